@@ -1,0 +1,1 @@
+"""The development entry point, fakes of outside services, and seed data."""

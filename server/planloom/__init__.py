@@ -1,0 +1,1 @@
+"""The Planloom server."""

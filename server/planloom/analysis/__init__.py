@@ -1,0 +1,1 @@
+"""Turns a PDF into a cited summary. Imports neither Flask nor the database."""

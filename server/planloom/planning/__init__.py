@@ -1,0 +1,1 @@
+"""Drafts, assigns, schedules and forecasts tasks. Imports neither Flask nor the database."""
