@@ -1,0 +1,36 @@
+// Packages that publish untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  'lucide-react-native',
+];
+
+function createProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, { caller }] = preset.transform['\\.[jt]sx?$'];
+  // The per-platform presets name no Babel preset.
+  const babelTransform = ['babel-jest', { presets: ['expo/internal/babel-preset'], caller }];
+  return {
+    ...preset,
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // With a cold cache, the first test of a run also transforms the modules that it loads lazily.
+  testTimeout: 120_000,
+};
