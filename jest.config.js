@@ -17,6 +17,7 @@ function createProject(platform) {
   const babelTransform = ['babel-jest', { presets: ['expo/internal/babel-preset'], caller }];
   return {
     ...preset,
+    displayName: platform,
     roots: ['src', 'dev', 'scripts', 'tests'].map((directory) => `<rootDir>/${directory}`),
     testMatch: ['**/*.test.{ts,tsx}'],
     transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
