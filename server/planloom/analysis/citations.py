@@ -1,0 +1,81 @@
+"""Locates quotes in a document, for every engine."""
+
+import re
+import unicodedata
+from bisect import bisect_right
+from itertools import accumulate
+
+from planloom.analysis.pdf import PdfDocument, PdfPage
+from planloom.analysis.schemas import MAX_QUOTE_LENGTH, Citation
+
+CONTEXT_LENGTH = 160
+
+_IGNORED_PATTERN = re.compile(r"[^\w ]+|_+")
+
+
+class CitationFinder:
+    """Matches letters and digits only, so case, accents, punctuation, whitespace, ligatures and
+    hyphenation can differ between a quote and the page."""
+
+    def __init__(self, document: PdfDocument) -> None:
+        self._pages = document.pages
+        self._indexes: dict[int, _PageIndex] = {}
+
+    def find_citation(self, quote: str, page_number: int | None = None) -> Citation | None:
+        """Return the page's own wording of quote with its context, or None if no page has it.
+
+        The pages are searched in order of their distance from page_number.
+        """
+        key = _normalize_text(quote).replace(" ", "")
+        if not key:
+            return None
+        for page in sorted(self._pages, key=lambda page: abs(page.number - (page_number or 1))):
+            if page.number not in self._indexes:
+                self._indexes[page.number] = _PageIndex(page)
+            if citation := self._indexes[page.number].find_citation(key):
+                return citation
+        return None
+
+
+class _PageIndex:
+    def __init__(self, page: PdfPage) -> None:
+        self._page_number = page.number
+        self._words = page.text.split()
+        keys = _normalize_text(page.text).split(" ")
+        self._key = "".join(keys)
+        self._word_ends = list(accumulate(map(len, keys)))
+
+    def find_citation(self, key: str) -> Citation | None:
+        start = self._find_start(key)
+        if start < 0:
+            return None
+        first_index = bisect_right(self._word_ends, start)
+        end_index = bisect_right(self._word_ends, start + len(key) - 1) + 1
+        before = " ".join(self._words[max(first_index - CONTEXT_LENGTH, 0) : first_index])
+        after = " ".join(self._words[end_index : end_index + CONTEXT_LENGTH])
+        if len(before) > CONTEXT_LENGTH:
+            before = before[-CONTEXT_LENGTH:].partition(" ")[2]
+        if len(after) > CONTEXT_LENGTH:
+            after = after[:CONTEXT_LENGTH].rpartition(" ")[0]
+        return Citation(
+            page=self._page_number,
+            quote=" ".join(self._words[first_index:end_index])[:MAX_QUOTE_LENGTH],
+            context_before=before,
+            context_after=after,
+        )
+
+    def _find_start(self, key: str) -> int:
+        """Return the offset of key, preferring an occurrence that starts a word, or -1."""
+        first_start = start = self._key.find(key)
+        while start > 0 and self._word_ends[bisect_right(self._word_ends, start) - 1] != start:
+            start = self._key.find(key, start + 1)
+        return first_start if start < 0 else start
+
+
+def _normalize_text(text: str) -> str:
+    """Return the letters and digits of each word of text, with one space after each word."""
+    if text.isascii():
+        return _IGNORED_PATTERN.sub("", " ".join(text.lower().split()))
+    # Some characters decompose to a space and a mark, which would split a word.
+    words = (unicodedata.normalize("NFKD", word).replace(" ", "") for word in text.split())
+    return _IGNORED_PATTERN.sub("", " ".join(words).casefold())

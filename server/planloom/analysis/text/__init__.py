@@ -1,0 +1,1 @@
+"""Reads positioned, styled lines of text from a PDF page."""

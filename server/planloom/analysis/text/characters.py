@@ -1,0 +1,38 @@
+"""Repairs the characters that PDF text extraction returns."""
+
+import re
+import unicodedata
+
+BULLET = "•"
+
+_LIGATURES = "ﬀﬁﬂﬃﬄﬅﬆ"
+_TRANSLATION: dict[int, str | None] = {
+    **{ord(ligature): unicodedata.normalize("NFKC", ligature) for ligature in _LIGATURES},
+    **dict.fromkeys(map(ord, "\x00\u200b\u200c\u200d\u200e\u200f\u2060\ufeff\ufe0f\u202c\u202d")),
+    **dict.fromkeys(map(ord, "\u00ad\u2010\u2011"), "-"),
+    # Office writes the "ti" and "tt" ligatures of Calibri with these code points.
+    ord("Ɵ"): "ti",
+    ord("Ʃ"): "tt",
+}
+# Symbol fonts map their bullets to the private use area, and ReportLab maps them to DEL.
+_BULLET_PATTERN = re.compile("[\ue000-\uf8ff\x7f\x95●○◦▪▫■□◆◇❖➢➤►▶▸‣⁃∙⦁✓✔☐☑❑➔➜✦★]")
+_CONTROL_PATTERN = re.compile("[\x01-\x08\x0e-\x1f\x80-\x9f\ud800-\udfff\ufffd]")
+# TeX draws an accent as a separate glyph before its letter.
+_COMBINING_ACCENTS = {"´": "\u0301", "¨": "\u0308", "˜": "\u0303", "ˆ": "\u0302", "`": "\u0300"}
+_SPACING_ACCENT_PATTERN = re.compile(r"(?<=\w) ?([´¨˜ˆ`]) ?([aeiouın])")
+
+
+def clean_text(text: str) -> str:
+    """Return text on one line, with expanded ligatures, composed accents and one bullet glyph."""
+    if not (text.isascii() and text.isprintable()) or "`" in text:
+        text = _BULLET_PATTERN.sub(BULLET, text.translate(_TRANSLATION))
+        text = _SPACING_ACCENT_PATTERN.sub(_compose_accent, _CONTROL_PATTERN.sub("", text))
+        text = unicodedata.normalize("NFC", text)
+    return " ".join(text.split())
+
+
+def _compose_accent(match: re.Match[str]) -> str:
+    is_code_delimiter = match[1] == "`" and match[0].startswith(" ")
+    if is_code_delimiter:
+        return match[0]
+    return match[2].replace("ı", "i") + _COMBINING_ACCENTS[match[1]]

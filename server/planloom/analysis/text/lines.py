@@ -1,0 +1,98 @@
+"""Joins runs into lines. Each table cell or column on a baseline is a separate line."""
+
+import re
+from dataclasses import dataclass
+from itertools import pairwise
+
+from planloom.analysis.text.characters import clean_text
+from planloom.analysis.text.runs import COLUMN_GAP_EM, SPACE_WIDTH_EM, Run
+
+_MAX_BASELINE_SHIFT_EM = 0.55
+_MIN_WORD_GAP_EM = 0.15
+_MAX_MARKER_GAP_EM = 4.0
+_MARKER_PATTERN = re.compile(r"[^\w\s]|o|\(?(?:\d{1,2}|[a-zA-Z]|[ivxIVX]{1,4})[.)]|\d(?:\.\d+)+\.?")
+
+
+@dataclass(slots=True)
+class Line:
+    """Coordinates are those of Run. text_left is the left edge of the text after a list marker."""
+
+    text: str
+    page: int
+    left: float
+    text_left: float
+    right: float
+    y: float
+    size: float
+    is_bold: bool
+    is_italic: bool
+    bold_prefix: str
+
+    def shares_baseline(self, other: "Line") -> bool:
+        return abs(self.y - other.y) <= _MAX_BASELINE_SHIFT_EM * self.size
+
+
+def build_lines(runs: list[Run], page_number: int) -> list[Line]:
+    """Return the lines of one page in content stream order."""
+    groups: list[list[Run]] = []
+    for run in runs:
+        if not run.text.strip():
+            if groups:
+                groups[-1][-1].text += " "
+        elif groups and _continues_line(groups[-1], run):
+            groups[-1].append(run)
+        else:
+            groups.append([run])
+    lines = (_build_line(group, page_number) for group in groups)
+    return [line for line in lines if line.text]
+
+
+def _continues_line(group: list[Run], run: Run) -> bool:
+    previous = group[-1]
+    size = max(previous.size, run.size)
+    if abs(run.y - previous.y) > _MAX_BASELINE_SHIFT_EM * size or run.left < previous.left - size:
+        return False
+    gap = run.left - previous.right
+    if gap <= COLUMN_GAP_EM * size:
+        return True
+    return len(group) == 1 and gap <= _MAX_MARKER_GAP_EM * size and _is_marker(previous)
+
+
+def _is_marker(run: Run) -> bool:
+    return len(run.text) < 12 and bool(_MARKER_PATTERN.fullmatch(clean_text(run.text)))
+
+
+def _build_line(runs: list[Run], page_number: int) -> Line:
+    first = runs[0]
+    content = runs[1:] if len(runs) > 1 and _is_marker(first) else runs
+    longest = max(content, key=lambda run: len(run.text))
+    regular_index = next(
+        (
+            index
+            for index, run in enumerate(content)
+            if not run.font.is_bold and any(map(str.isalnum, run.text))
+        ),
+        None,
+    )
+    indent = (len(first.text) - len(first.text.lstrip())) * SPACE_WIDTH_EM * first.size
+    return Line(
+        text=_join_runs(runs),
+        page=page_number,
+        left=first.left + indent,
+        text_left=max(content[0].left, first.left + indent),
+        right=max(run.right for run in runs),
+        y=longest.y,
+        size=round(longest.size, 1),
+        is_bold=regular_index is None and longest.font.is_bold,
+        is_italic=all(run.font.is_italic for run in content),
+        bold_prefix=_join_runs(content[:regular_index]) if regular_index else "",
+    )
+
+
+def _join_runs(runs: list[Run]) -> str:
+    parts = [runs[0].text]
+    for previous, run in pairwise(runs):
+        if run.left - previous.right > _MIN_WORD_GAP_EM * run.size:
+            parts.append(" ")
+        parts.append(run.text)
+    return clean_text("".join(parts))

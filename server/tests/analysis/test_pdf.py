@@ -1,0 +1,82 @@
+import pytest
+
+from planloom.analysis.errors import AnalysisError, AnalysisErrorCode
+from planloom.analysis.pdf import MAX_FILE_SIZE_BYTES, read_pdf
+from tests import pdf_builder as pdf
+
+
+@pytest.fixture
+def read_content(tmp_path):
+    def read(content, **options):
+        pdf_path = tmp_path / "document.pdf"
+        pdf_path.write_bytes(content)
+        return read_pdf(pdf_path, **options)
+
+    return read
+
+
+@pytest.mark.parametrize(
+    ("build_content", "expected_code"),
+    [
+        (lambda: b"", AnalysisErrorCode.NOT_PDF),
+        (lambda: b"PK\x03\x04 a zip archive", AnalysisErrorCode.NOT_PDF),
+        (lambda: pdf.build_brief()[:900], AnalysisErrorCode.DAMAGED),
+        (lambda: pdf.encrypt_pdf(pdf.build_brief()), AnalysisErrorCode.PASSWORD_REQUIRED),
+        (lambda: pdf.build_scan(2), AnalysisErrorCode.NO_TEXT),
+        (lambda: pdf.build_text_pages(["Scanned with PocketScan"] * 3), AnalysisErrorCode.NO_TEXT),
+        (lambda: b"%PDF-1.7" + bytes(MAX_FILE_SIZE_BYTES), AnalysisErrorCode.FILE_TOO_LARGE),
+    ],
+    ids=["empty", "zip", "truncated", "password", "scan", "stamped scan", "oversized"],
+)
+def test_unreadable_file_reports_its_cause(read_content, build_content, expected_code):
+    with pytest.raises(AnalysisError) as error:
+        read_content(build_content())
+
+    assert error.value.code == expected_code
+
+
+def test_too_many_pages_reports_the_page_count(read_content):
+    with pytest.raises(AnalysisError) as error:
+        read_content(pdf.build_scan(61))
+
+    assert (error.value.code, error.value.page_count) == (AnalysisErrorCode.TOO_MANY_PAGES, 61)
+
+
+def test_page_limit_is_inclusive(read_content):
+    content = pdf.build_text_pages(["The kiosk prints one ticket."] * 60)
+
+    assert read_content(content).page_count == 60
+
+
+def test_extraction_stops_at_the_timeout(read_content):
+    with pytest.raises(AnalysisError) as error:
+        read_content(pdf.build_brief(), timeout_seconds=0)
+
+    assert error.value.code == AnalysisErrorCode.TIMEOUT
+
+
+def test_file_with_only_an_owner_password_is_read(read_content):
+    document = read_content(pdf.encrypt_pdf(pdf.build_brief(), user_password=""))
+
+    assert document.pages[0].text.startswith(pdf.BRIEF_TITLE)
+
+
+def test_partly_scanned_file_lists_its_pages_without_text(read_content):
+    document = read_content(pdf.merge_pdfs(pdf.build_scan(), pdf.build_brief(), pdf.build_scan()))
+
+    assert document.pages_without_text == [1, 3]
+
+
+@pytest.mark.parametrize("degrees", [90, 180, 270])
+def test_rotated_page_has_the_text_of_the_upright_page(read_content, degrees):
+    expected_text = read_content(pdf.build_brief()).pages[0].text
+
+    assert read_content(pdf.rotate_pdf(pdf.build_brief(), degrees)).pages[0].text == expected_text
+
+
+def test_table_cells_are_separate_lines(read_content):
+    table = pdf.create_table([["Risk", "Owner"], ["Late permits", "Site manager"]])
+
+    lines = read_content(pdf.build_pdf(table)).pages[0].lines
+
+    assert [line.text for line in lines] == ["Risk", "Owner", "Late permits", "Site manager"]
