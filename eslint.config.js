@@ -5,12 +5,10 @@ const PRODUCTION_PATHS = ['./index.ts', './app', './src'];
 
 module.exports = defineConfig([
   globalIgnores([
-    '.cache',
-    'dist',
     'server',
     'src/api/generated',
     'test-results',
-    '{,dev/}{.expo,android,ios}',
+    '{,dev/}{.cache,.expo,android,dist,ios}',
   ]),
   expoConfig,
   {

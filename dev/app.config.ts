@@ -1,0 +1,16 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { createBaseConfig } from '../config/baseConfig';
+
+const config: ExpoConfig = {
+  ...createBaseConfig({
+    name: 'Planloom Dev',
+    applicationId: 'app.planloom.dev',
+    assetDirectory: '../assets',
+    allowsLocalHttp: true,
+  }),
+  // The end-to-end tests and the screenshots run this entry in a browser.
+  platforms: ['ios', 'android', 'web'],
+};
+
+export default config;
