@@ -1,0 +1,110 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useReducer,
+  type Dispatch,
+  type ReactNode,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { motion } from '../../theme';
+
+interface SheetEntry {
+  id: string;
+  element: ReactNode;
+  isClosing: boolean;
+}
+
+type StackAction =
+  { type: 'render'; id: string; element: ReactNode } | { type: 'close' | 'remove'; id: string };
+
+function reduceStack(entries: SheetEntry[], action: StackAction): SheetEntry[] {
+  const { id } = action;
+  switch (action.type) {
+    case 'render': {
+      const updated = { id, element: action.element, isClosing: false };
+      return entries.some((entry) => entry.id === id)
+        ? entries.map((entry) => (entry.id === id ? updated : entry))
+        : [...entries, updated];
+    }
+    case 'close':
+      return entries.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry));
+    case 'remove':
+      return entries.filter((entry) => entry.id !== id);
+  }
+}
+
+const DispatchContext = createContext<Dispatch<StackAction> | null>(null);
+
+/** True while the enclosing sheet plays its exit animation. */
+export const IsSheetClosingContext = createContext(false);
+
+/** Draws open sheets over `children`, and exposes only the frontmost layer to screen readers. */
+export function SheetHost({ children }: { children: ReactNode }) {
+  const [entries, dispatch] = useReducer(reduceStack, []);
+  const frontmostEntry = entries.filter((entry) => !entry.isClosing).at(-1);
+
+  return (
+    <DispatchContext value={dispatch}>
+      <View collapsable={false} aria-hidden={!!frontmostEntry} style={styles.content}>
+        {children}
+      </View>
+      {entries.map((entry) => (
+        <SheetLayer key={entry.id} {...entry} isFrontmost={entry === frontmostEntry} />
+      ))}
+    </DispatchContext>
+  );
+}
+
+function useStackDispatch(): Dispatch<StackAction> {
+  const dispatch = use(DispatchContext);
+  if (!dispatch) throw new Error('A sheet must be rendered inside UiProvider.');
+  return dispatch;
+}
+
+function SheetLayer({
+  id,
+  element,
+  isClosing,
+  isFrontmost,
+}: SheetEntry & { isFrontmost: boolean }) {
+  const dispatch = useStackDispatch();
+  useEffect(() => {
+    if (!isClosing) return;
+    const timer = setTimeout(() => dispatch({ type: 'remove', id }), motion.sheetExit.duration);
+    return () => clearTimeout(timer);
+  }, [dispatch, id, isClosing]);
+
+  return (
+    <View collapsable={false} aria-hidden={!isFrontmost} style={StyleSheet.absoluteFill}>
+      <IsSheetClosingContext value={isClosing}>{element}</IsSheetClosingContext>
+      {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+/**
+ * Renders `children` in the host. After this component unmounts, the host keeps the last children
+ * for the exit animation, under a view that absorbs touches.
+ */
+export function SheetPortal({ children }: { children: ReactNode }) {
+  const id = useId();
+  const dispatch = useStackDispatch();
+  useLayoutEffect(
+    () => dispatch({ type: 'render', id, element: children }),
+    [children, dispatch, id],
+  );
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => {
+      Keyboard.dismiss();
+      dispatch({ type: 'close', id });
+    };
+  }, [dispatch, id]);
+  return null;
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
