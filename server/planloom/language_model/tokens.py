@@ -25,7 +25,7 @@ def estimate_max_tokens(text: str) -> int:
 
 def estimate_min_tokens(text: str) -> int:
     """Return a low estimate of the tokens in text, for detecting a truncated prompt."""
-    words = re.findall(r"\w+", text)
+    words = re.findall(r"[^\W_]+", text)
     return sum(max(1, len(word.encode()) // MAX_BYTES_PER_TOKEN) for word in words)
 
 
