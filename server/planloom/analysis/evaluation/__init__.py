@@ -1,0 +1,1 @@
+"""Scores an analysis engine against labelled PDFs. docs/evaluation.md defines the metric."""
