@@ -62,8 +62,17 @@ class LanguageModelAnalyzer:
                 halves = chunk.split_in_half()
                 replies += self._request_replies(halves, deadline, remaining_depth - 1)
             else:
+                _clamp_pages(reply, chunk)
                 replies.append(reply)
         return replies
+
+
+def _clamp_pages(reply: SummaryReply, chunk: Chunk) -> None:
+    """Move each page into chunk, so that its quote is not matched to a contents page first."""
+    first_page, last_page = chunk.lines[0].page, chunk.lines[-1].page
+    for items in (reply.goals, reply.deliverables, reply.risks, reply.phases, reply.requirements):
+        for item in items:
+            item.page = min(max(item.page, first_page), last_page)
 
 
 def _has_items(summary: SummaryReply | ProjectSummary) -> bool:

@@ -89,6 +89,16 @@ def test_corrects_a_wrong_page(model_server, analyze_pages, reported_page):
     assert (deliverable.page, deliverable.quote) == (2, "booking site")
 
 
+def test_corrects_a_page_to_the_chunk_that_reported_it(model_server, analyze_pages):
+    def report_on_last_page(data):
+        items = [create_item("module 12", page=1)] if data["pages"][-1]["page"] == 13 else []
+        return create_reply(deliverables=items)
+
+    model_server.replies = [report_on_last_page]
+    summary = analyze_pages(["Contents: module 12", *LONG_PAGES]).summary
+    assert summary.deliverables[0].page == 13
+
+
 def test_drops_whatever_has_no_quote_in_the_document(model_server, analyze_pages):
     model_server.replies = [
         create_reply(
