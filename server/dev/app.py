@@ -1,0 +1,25 @@
+"""The production app with stand-ins for outside services, and routes to inspect them."""
+
+from typing import Literal
+
+from flask import Flask
+from flask_cors import CORS
+
+from dev.mail_capture import capture_mail
+from dev.settings import load_dev_settings
+from planloom.app import create_app
+from planloom.services import create_services
+
+
+def create_dev_app(async_mode: Literal["gevent", "threading"] = "threading") -> Flask:
+    settings = load_dev_settings()
+    app = create_app(
+        settings,
+        create_services(settings),
+        async_mode=async_mode,
+        flask_config={"MAIL_SUPPRESS_SEND": True, "RATELIMIT_ENABLED": False},
+    )
+    # The browser preview is served from another port.
+    CORS(app, expose_headers=["Content-Disposition", "ETag", "X-Server-Time"], max_age=3600)
+    capture_mail(app)
+    return app

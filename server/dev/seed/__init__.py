@@ -1,0 +1,17 @@
+"""The sample team and its projects. Dates are relative to the day of seeding."""
+
+from sqlalchemy import select
+
+from dev.seed.projects import seed_projects
+from dev.seed.users import seed_users
+from planloom.accounts.models import User
+from planloom.database import commit_transaction, get_session
+
+
+def seed_database() -> None:
+    """Add the sample data, unless the database already has a user."""
+    if get_session().scalar(select(User.id).limit(1)):
+        return
+    users = seed_users()
+    seed_projects(users)
+    commit_transaction()

@@ -1,0 +1,22 @@
+"""Development settings: local addresses unless the environment names others."""
+
+import os
+from pathlib import Path
+
+from planloom.settings import Settings
+
+DEFAULT_ENVIRONMENT = {
+    "DATABASE_URL": "postgresql://localhost/planloom_dev",
+    "REDIS_URL": "redis://localhost:6379/0",
+    "REDIS_KEY_PREFIX": "planloom-dev",
+    "STORAGE_DIRECTORY": str(Path(__file__).parent.parent / ".cache" / "storage"),
+    "MAIL_SERVER": "localhost",
+    "MAIL_DEFAULT_SENDER": "Planloom <planloom@example.com>",
+    "PORT": "5050",
+}
+
+
+def load_dev_settings() -> Settings:
+    for name, value in DEFAULT_ENVIRONMENT.items():
+        os.environ.setdefault(name, value)
+    return Settings()

@@ -1,0 +1,10 @@
+"""Runs Alembic on the app's engine. Flask-Migrate provides the application context."""
+
+from alembic import context
+
+from planloom.database import Base, db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,34 @@
+from datetime import datetime
+from enum import StrEnum, auto
+
+from sqlalchemy import CheckConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from planloom.clock import get_now
+from planloom.database import Base, CreatedAt, PrimaryKey
+
+
+class AccountPlan(StrEnum):
+    FREE = auto()
+    PREMIUM = auto()
+
+
+class User(Base):
+    __tablename__ = "users"
+    __table_args__ = (CheckConstraint("email = lower(email)", name="email_is_lowercase"),)
+
+    id: Mapped[PrimaryKey]
+    email: Mapped[str] = mapped_column(unique=True)
+    email_verified: Mapped[bool] = mapped_column(default=False)
+    password_hash: Mapped[str]
+    display_name: Mapped[str]
+    time_zone: Mapped[str] = mapped_column(default="UTC")
+    projects_created: Mapped[int] = mapped_column(default=0)
+    summaries_used: Mapped[int] = mapped_column(default=0)
+    premium_until: Mapped[datetime | None]
+    created_at: Mapped[CreatedAt]
+
+    @property
+    def plan(self) -> AccountPlan:
+        is_premium = self.premium_until is not None and self.premium_until > get_now()
+        return AccountPlan.PREMIUM if is_premium else AccountPlan.FREE

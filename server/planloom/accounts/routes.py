@@ -1,0 +1,21 @@
+from planloom.accounts.schemas import Account, AccountUpdate
+from planloom.auth.current_user import get_current_user
+from planloom.http.router import Router
+from planloom.realtime.events import publish_user_change
+from planloom.realtime.schemas import UserTopic
+
+router = Router()
+
+
+@router.add_route("GET", "/account")
+def get_account() -> Account:
+    return Account.model_validate(get_current_user())
+
+
+@router.add_route("PATCH", "/account")
+def update_account(body: AccountUpdate) -> Account:
+    user = get_current_user()
+    user.display_name = body.display_name or user.display_name
+    user.time_zone = body.time_zone or user.time_zone
+    publish_user_change([user.id], UserTopic.ACCOUNT)
+    return Account.model_validate(user)

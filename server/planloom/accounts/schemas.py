@@ -1,0 +1,55 @@
+import unicodedata
+from datetime import datetime
+from functools import cache
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, EmailStr, Field
+
+from planloom.accounts.models import AccountPlan
+from planloom.accounts.quota import FREE_PROJECT_LIMIT, FREE_SUMMARY_LIMIT
+from planloom.schema import InputSchema, Schema
+
+_get_time_zones = cache(available_timezones)
+
+
+def validate_time_zone(name: str) -> str:
+    if name not in _get_time_zones():
+        raise ValueError("expected an IANA time zone name")
+    return name
+
+
+def normalize_display_name(name: str) -> str:
+    return " ".join(unicodedata.normalize("NFC", name).split())
+
+
+Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
+DisplayName = Annotated[
+    str, Field(min_length=1, max_length=60), AfterValidator(normalize_display_name)
+]
+TimeZone = Annotated[str, AfterValidator(validate_time_zone)]
+
+
+class UserProfile(Schema):
+    """What other users see of a user."""
+
+    id: UUID
+    display_name: str
+
+
+class Account(UserProfile):
+    email: str
+    email_verified: bool
+    time_zone: str
+    plan: AccountPlan
+    projects_created: int
+    summaries_used: int
+    free_project_limit: int = FREE_PROJECT_LIMIT
+    free_summary_limit: int = FREE_SUMMARY_LIMIT
+    created_at: datetime
+
+
+class AccountUpdate(InputSchema):
+    display_name: DisplayName | None = None
+    time_zone: TimeZone | None = None

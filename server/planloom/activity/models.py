@@ -1,0 +1,36 @@
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import JsonValue
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from planloom.database import Base, CreatedAt
+
+
+class ActivityType(StrEnum):
+    """The first word is the kind of target_id. The comments list each payload's keys."""
+
+    PROJECT_CREATED = auto()  # name
+
+    TASK_CREATED = auto()  # title, assigneeId
+    TASK_UPDATED = auto()  # title, fields
+    TASK_ASSIGNED = auto()  # title, assigneeId
+    TASK_MOVED = auto()  # title, fromStatus, toStatus
+    TASK_DELETED = auto()  # title
+
+
+class ActivityEvent(Base):
+    __tablename__ = "activity_events"
+    __table_args__ = (Index(None, "project_id", "id"),)
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    project_id: Mapped[UUID] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"))
+    actor_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    type: Mapped[ActivityType]
+    target_id: Mapped[UUID]
+    payload: Mapped[dict[str, JsonValue]] = mapped_column(JSONB)
+    created_at: Mapped[CreatedAt]

@@ -1,0 +1,72 @@
+"""The API's error codes, and the exception that produces an error response."""
+
+from enum import StrEnum, auto
+from http import HTTPStatus
+
+from pydantic import JsonValue
+
+
+class ErrorCode(StrEnum):
+    # Any request
+    INVALID_REQUEST = auto()
+    UNAUTHENTICATED = auto()
+    FORBIDDEN = auto()
+    NOT_FOUND = auto()
+    PAYLOAD_TOO_LARGE = auto()
+    RATE_LIMITED = auto()
+    ID_CONFLICT = auto()
+    INTERNAL_ERROR = auto()
+    SERVICE_UNAVAILABLE = auto()
+
+    # Accounts
+    INVALID_CREDENTIALS = auto()
+    EMAIL_TAKEN = auto()
+    INVALID_CODE = auto()
+    PROJECT_QUOTA_EXCEEDED = auto()
+    SUMMARY_QUOTA_EXCEEDED = auto()
+
+    # Projects
+    PROJECT_ARCHIVED = auto()
+
+
+class ApiError(Exception):
+    """A refused request. The default status, 409, is that of a violated rule."""
+
+    def __init__(
+        self,
+        code: ErrorCode,
+        message: str,
+        details: dict[str, JsonValue] | None = None,
+        *,
+        status: HTTPStatus = HTTPStatus.CONFLICT,
+    ) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.details = details or {}
+        self.status = status
+
+
+class NotFoundError(ApiError):
+    """The resource does not exist, or the caller may not know that it does."""
+
+    def __init__(self, resource_name: str, resource_id: object) -> None:
+        message = f"{resource_name} {resource_id} was not found"
+        super().__init__(ErrorCode.NOT_FOUND, message, status=HTTPStatus.NOT_FOUND)
+
+
+class ForbiddenError(ApiError):
+    def __init__(self, message: str, code: ErrorCode = ErrorCode.FORBIDDEN) -> None:
+        super().__init__(code, message, status=HTTPStatus.FORBIDDEN)
+
+
+class InvalidFieldError(ApiError):
+    """A field that passed its schema but is invalid given the stored data."""
+
+    def __init__(self, field_name: str, message: str) -> None:
+        super().__init__(
+            ErrorCode.INVALID_REQUEST,
+            f"{field_name}: {message}",
+            {"fields": {field_name: message}},
+            status=HTTPStatus.UNPROCESSABLE_ENTITY,
+        )

@@ -1,0 +1,20 @@
+"""The modules that declare routes and jobs. Importing this registers every model and job."""
+
+import planloom.activity.models
+import planloom.auth.jobs
+import planloom.deliverables.models
+import planloom.mail.jobs  # noqa: F401
+from planloom.accounts.routes import router as accounts_router
+from planloom.auth.routes import router as auth_router
+from planloom.health.routes import router as health_router
+from planloom.projects.routes import router as projects_router
+from planloom.tasks.board_routes import router as board_router
+
+ROUTERS = [
+    accounts_router,
+    auth_router,
+    board_router,
+    health_router,
+    projects_router,
+]
+ROUTES = [route for router in ROUTERS for route in router.routes]

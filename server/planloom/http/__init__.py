@@ -1,0 +1,1 @@
+"""Routing, error responses and rate limits, shared by every feature."""

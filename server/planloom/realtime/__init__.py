@@ -1,0 +1,1 @@
+"""Socket connections and the change events that they carry."""

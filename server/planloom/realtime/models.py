@@ -1,0 +1,18 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from planloom.database import Base
+
+
+class SocketConnection(Base):
+    """An open socket. Through this row any process can move it to a room or disconnect it."""
+
+    __tablename__ = "socket_connections"
+
+    socket_id: Mapped[str] = mapped_column(primary_key=True)
+    session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("sessions.id", ondelete="CASCADE"), index=True
+    )
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)

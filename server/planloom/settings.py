@@ -1,0 +1,29 @@
+"""Settings, read from the environment. `.env.example` describes each one."""
+
+from pathlib import Path
+
+from pydantic import SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import URL, make_url
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str
+    redis_url: str
+    redis_key_prefix: str = "planloom"
+    storage_directory: Path
+    proxy_count: int = 0
+
+    mail_server: str
+    mail_port: int = 587
+    mail_use_tls: bool = True
+    mail_use_ssl: bool = False
+    mail_username: str | None = None
+    mail_password: SecretStr | None = None
+    mail_default_sender: str
+
+    @property
+    def sqlalchemy_url(self) -> URL:
+        return make_url(self.database_url).set(drivername="postgresql+psycopg")

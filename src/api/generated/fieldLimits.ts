@@ -1,0 +1,111 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export const fieldLimits = {
+  "AccountUpdate": {
+    "displayName": {
+      "minLength": 1,
+      "maxLength": 60
+    }
+  },
+  "Citation": {
+    "contextAfter": {
+      "maxLength": 300
+    },
+    "contextBefore": {
+      "maxLength": 300
+    },
+    "page": {
+      "minimum": 1,
+      "maximum": 60
+    },
+    "quote": {
+      "maxLength": 2000
+    }
+  },
+  "Phase": {
+    "contextAfter": {
+      "maxLength": 300
+    },
+    "contextBefore": {
+      "maxLength": 300
+    },
+    "name": {
+      "minLength": 1,
+      "maxLength": 120
+    },
+    "page": {
+      "minimum": 1,
+      "maximum": 60
+    },
+    "quote": {
+      "maxLength": 2000
+    }
+  },
+  "ProjectSummary": {
+    "deliverables": {
+      "maxItems": 100
+    },
+    "goals": {
+      "maxItems": 100
+    },
+    "phases": {
+      "maxItems": 100
+    },
+    "risks": {
+      "maxItems": 100
+    },
+    "scope": {
+      "maxLength": 4000
+    },
+    "title": {
+      "minLength": 1,
+      "maxLength": 80
+    }
+  },
+  "SignInRequest": {
+    "email": {
+      "maxLength": 254
+    },
+    "password": {
+      "maxLength": 200
+    }
+  },
+  "SignUpRequest": {
+    "displayName": {
+      "minLength": 1,
+      "maxLength": 60
+    },
+    "email": {
+      "maxLength": 254
+    },
+    "password": {
+      "minLength": 8,
+      "maxLength": 200
+    }
+  },
+  "SummaryItem": {
+    "contextAfter": {
+      "maxLength": 300
+    },
+    "contextBefore": {
+      "maxLength": 300
+    },
+    "page": {
+      "minimum": 1,
+      "maximum": 60
+    },
+    "quote": {
+      "maxLength": 2000
+    },
+    "text": {
+      "minLength": 1,
+      "maxLength": 500
+    }
+  },
+  "VerifyEmailRequest": {
+    "code": {
+      "minLength": 6,
+      "maxLength": 6
+    }
+  }
+} as const;
