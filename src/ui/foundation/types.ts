@@ -8,3 +8,15 @@ export interface Action {
   /** Replaces `label` for screen readers where the label alone is ambiguous, such as "Add". */
   accessibilityLabel?: string;
 }
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconComponent;
+}
+
+export interface SingleChoiceProps<Value> {
+  options: readonly Option<Value>[];
+  value: NoInfer<Value>;
+  onChange: (value: NoInfer<Value>) => void;
+}
