@@ -1,0 +1,76 @@
+"""What holds for a whole summary: its language, its type of project and its proper nouns."""
+
+import re
+from collections import Counter
+from dataclasses import dataclass
+
+from planloom.analysis.schemas import ProjectSummary
+from planloom.planning.drafting.catalog import Domain, ProjectType, load_project_types
+from planloom.planning.drafting.language import Language, detect_language
+from planloom.planning.drafting.words import get_key, list_keywords
+
+GENERAL_TYPE_NAME = "general"
+SAMPLE_LENGTH = 6000
+TITLE_WEIGHT = 3
+SCOPE_WEIGHT = 2
+MIN_TYPE_SCORE = 2
+MIN_SECONDARY_SCORE_RATIO = 0.5
+
+# A capitalized word between two lowercase words, or at the end of a clause.
+PROPER_NOUN_PATTERN = re.compile(r"(?<=[a-zà-ÿ] )[A-ZÀ-Ý]\w+(?= [a-zà-ÿ]|[,.;]|$)", re.MULTILINE)
+
+
+@dataclass(frozen=True)
+class Brief:
+    summary: ProjectSummary
+    language: Language
+    project_type: ProjectType
+    domains: frozenset[Domain]
+    proper_nouns: frozenset[str]
+
+
+def read_brief(summary: ProjectSummary) -> Brief:
+    item_texts = [item.text for item in (*summary.deliverables, *summary.goals)]
+    item_texts += [phase.name for phase in summary.phases]
+    item_sample = "\n".join(item_texts)[:SAMPLE_LENGTH]
+    language = detect_language(f"{summary.title}\n{summary.scope}\n{item_sample}")
+    project_types = rank_project_types(summary, item_sample, language)
+    prose = "\n".join([summary.scope, *(goal.text for goal in summary.goals)])
+    return Brief(
+        summary=summary,
+        language=language,
+        project_type=project_types[0],
+        domains=frozenset({Domain.ANY, *(entry.domain for entry in project_types)}),
+        proper_nouns=find_proper_nouns(prose[:SAMPLE_LENGTH], language),
+    )
+
+
+def rank_project_types(
+    summary: ProjectSummary, item_sample: str, language: Language
+) -> list[ProjectType]:
+    """Return the type that fits summary best, then any type that fits nearly as well."""
+    weights: Counter[str] = Counter()
+    for text, weight in (
+        (summary.title, TITLE_WEIGHT),
+        (summary.scope, SCOPE_WEIGHT),
+        (item_sample, 1),
+    ):
+        weights.update(dict.fromkeys(list_keywords(text), weight))
+    scores = {
+        name: sum(weights[keyword] for keyword in text.keywords)
+        for name, text in language.wording.types.items()
+    }
+    threshold = max(MIN_TYPE_SCORE, max(scores.values()) * MIN_SECONDARY_SCORE_RATIO)
+    names = [name for name in sorted(scores, key=lambda n: -scores[n]) if scores[name] >= threshold]
+    return [load_project_types()[name] for name in names or [GENERAL_TYPE_NAME]]
+
+
+def find_proper_nouns(prose: str, language: Language) -> frozenset[str]:
+    lowercase_words = set(prose.split())
+    return language.grammar.proper_nouns.union(
+        word
+        for word in PROPER_NOUN_PATTERN.findall(prose)
+        if word.lower() not in lowercase_words
+        and get_key(word) not in language.kinds_by_noun
+        and get_key(word) not in language.ignored_keys
+    )

@@ -1,0 +1,63 @@
+"""Reduces the text of a summary item to its first clause, in the case of running text."""
+
+import re
+
+from planloom.planning.drafting.brief import Brief
+from planloom.planning.drafting.language import Language
+
+EDGE_CHARACTERS = " .,;:!?¡¿*•·–—-_#|"
+MAX_ACRONYM_LENGTH = 4
+
+NUMBERING_PATTERN = re.compile(
+    r"^(?:[^\w\"“«'(]+|\(?(?:\d{1,2}(?:\.\d+)*[.)]|\d\.\d[.\d]*|\w\))\s)+"
+)
+BRACKETS_PATTERN = re.compile(r"\s*(?:\([^()]*\)?|\[[^\[\]]*\]|https?://\S+)")
+SENTENCE_END_PATTERN = re.compile(r"(?<=[\w)%”]{2})(?<!\bvs)(?<!\b[DMS][rst])[.!?]\s+(?=[A-ZÀ-Ý])")
+NAME_END_PATTERN = re.compile(r"\s*[:;]\s+|\s+[-–—|]+\s+|—")
+CAPITALIZED_WORD_PATTERN = re.compile(r"[“\"«][^”\"»]*[”\"»]|\b[A-ZÀ-Ý][a-zà-ÿ]*\b(?![.+#&]\S)")
+
+
+def split_sentences(text: str) -> list[str]:
+    return SENTENCE_END_PATTERN.split(text)
+
+
+def remove_label(text: str, language: Language) -> str:
+    """Return text without its bullet, its number and a label such as "Deliverable 2:"."""
+    unnumbered = NUMBERING_PATTERN.sub("", " ".join(text.split()))
+    return language.grammar.label.sub("", unnumbered).strip(EDGE_CHARACTERS) or unnumbered
+
+
+def split_name(text: str, language: Language) -> tuple[str, str]:
+    """Return the first clause of text and the explanation that follows it, which can be empty."""
+    sentence = split_sentences(remove_label(text, language))[0]
+    name, *rest = NAME_END_PATTERN.split(BRACKETS_PATTERN.sub("", sentence), maxsplit=1)
+    return name.strip(EDGE_CHARACTERS), "".join(rest).strip(EDGE_CHARACTERS)
+
+
+def normalize_case(text: str, brief: Brief) -> str:
+    """Lowercase the words that are capitalized only as a heading or as the start of a sentence."""
+    words = text.split()
+    if text.isupper() and any(len(word) > MAX_ACRONYM_LENGTH + 1 for word in words):
+        return " ".join(lowercase_unless_acronym(word, brief.language) for word in words)
+    function_words = brief.language.grammar.function_words
+    is_heading = not any(word.islower() and word not in function_words for word in words)
+
+    def lowercase_match(match: re.Match[str]) -> str:
+        word = match[0]
+        is_letter = len(word) == 1 and (match.start() > 0 or word.lower() not in function_words)
+        if word in brief.proper_nouns or is_letter or not word.isalpha():
+            return word
+        return word.lower() if is_heading or is_in_opening(match) else word
+
+    return CAPITALIZED_WORD_PATTERN.sub(lowercase_match, text)
+
+
+def is_in_opening(match: re.Match[str]) -> bool:
+    """Return whether no lowercase word precedes match."""
+    return not any(word.islower() for word in match.string[: match.start()].split())
+
+
+def lowercase_unless_acronym(word: str, language: Language) -> str:
+    lowercase = word.lower()
+    is_known = lowercase in language.grammar.function_words or lowercase in language.verbs
+    return word if len(word) < MAX_ACRONYM_LENGTH and not is_known else lowercase

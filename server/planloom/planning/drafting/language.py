@@ -1,0 +1,186 @@
+"""Loads the vocabulary and templates of each language in data/, and detects a text's language."""
+
+import re
+from collections import defaultdict
+from functools import cache, cached_property
+from typing import Annotated
+
+from pydantic import BeforeValidator
+
+from planloom.planning.drafting.catalog import (
+    DataModel,
+    read_data_file,
+    read_stage_files,
+    split_commas,
+)
+from planloom.planning.drafting.words import WORD_PATTERN, get_stem, join_keys, split_keys
+
+LANGUAGE_CODES = ("en", "es", "fr")
+
+
+def compile_pattern(source: str) -> re.Pattern[str]:
+    return re.compile(source, re.IGNORECASE | re.VERBOSE)
+
+
+def split_keywords(text: str) -> list[str]:
+    return [join_keys(entry) for entry in split_commas(text)]
+
+
+def split_pairs(text: str) -> dict[str, str]:
+    pairs = (entry.partition(":") for entry in split_commas(text))
+    return {key: value.strip() for key, _, value in pairs}
+
+
+Pattern = Annotated[re.Pattern[str], BeforeValidator(compile_pattern)]
+Rewrites = list[tuple[Pattern, str]]
+WordSet = Annotated[frozenset[str], BeforeValidator(split_commas)]
+WordMap = Annotated[dict[str, str], BeforeValidator(split_pairs)]
+KeywordSet = Annotated[frozenset[str], BeforeValidator(split_keywords)]
+
+
+class Grammar(DataModel):
+    """data/en/grammar.toml documents the fields."""
+
+    head_is_last: bool
+    function_words: WordSet
+    determiners: WordSet
+    vague_words: KeywordSet
+    proper_nouns: WordSet
+    verbs: WordSet
+    ambiguous_verbs: WordSet
+    compound_heads: KeywordSet
+    user_verbs: WordSet
+    irregular_forms: WordMap
+    gerund_endings: list[tuple[str, str]]
+    participle_endings: list[tuple[str, str]]
+    leading_participles: WordSet
+    action_nouns: WordMap
+    label: Pattern
+    filler: Pattern
+    passive: list[Pattern]
+    action_noun: list[Pattern]
+    statement: Pattern
+    exclusion: Pattern
+    list_opener: Pattern
+    list_separator: Pattern
+    head_end: Pattern
+    boundaries: list[Pattern]
+    incomplete_ending: Pattern
+    rewrites: Rewrites
+    capability: Pattern
+    capability_rewrites: Rewrites
+    statement_rewrites: Rewrites
+    articles: list[tuple[Pattern, str]]
+    contractions: Rewrites
+
+
+class KindText(DataModel):
+    """docs/task-drafting.md documents the fields."""
+
+    nouns: KeywordSet = frozenset()
+    weak_nouns: KeywordSet = frozenset()
+    verbs: WordSet = frozenset()
+    risks: KeywordSet = frozenset()
+    title_verb: str
+    step_verb: str
+    done: str
+    steps: list[str]
+
+
+class ProjectTypeText(DataModel):
+    """data/en/projects.toml documents the fields."""
+
+    keywords: KeywordSet
+    phases: list[str]
+    tasks: list[tuple[str, str]]
+
+
+class Wording(DataModel):
+    """data/en/projects.toml documents the fields."""
+
+    general_headings: KeywordSet
+    stage_names: list[KeywordSet]
+    capability: str
+    statement: str
+    quotation: str
+    phase_title: str
+    part_title: str
+    from_deliverable: str
+    from_part: str
+    from_goal: str
+    from_phase: str
+    from_scope: str
+    from_project_type: str
+    related_goal: str
+    risk_step: str
+    types: dict[str, ProjectTypeText]
+
+
+class Language(DataModel):
+    grammar: Grammar
+    kinds: dict[str, KindText]
+    wording: Wording
+
+    @cached_property
+    def kinds_by_noun(self) -> dict[str, list[str]]:
+        index = defaultdict(list)
+        for name, text in self.kinds.items():
+            for noun in text.nouns | text.weak_nouns:
+                index[noun].append(name)
+        return dict(index)
+
+    @cached_property
+    def kinds_by_verb(self) -> dict[str, str]:
+        return {verb: name for name, text in self.kinds.items() for verb in text.verbs}
+
+    @cached_property
+    def verbs(self) -> frozenset[str]:
+        grammar = self.grammar
+        return grammar.verbs.union(grammar.ambiguous_verbs, grammar.user_verbs, self.kinds_by_verb)
+
+    @cached_property
+    def ignored_keys(self) -> frozenset[str]:
+        return self.grammar.vague_words.union(map(join_keys, self.grammar.function_words))
+
+    @cached_property
+    def general_heading_terms(self) -> frozenset[str]:
+        return frozenset(map(get_stem, " ".join(self.wording.general_headings).split()))
+
+    def extract_terms(self, text: str) -> frozenset[str]:
+        """Return the stems of the words that say what text is about."""
+        ignored_keys = self.ignored_keys
+        return frozenset(
+            get_stem(key)
+            for key in split_keys(text)
+            if len(key) > 1 and key not in ignored_keys and not key.isdigit()
+        )
+
+
+@cache
+def load_language(code: str) -> Language:
+    return Language.model_validate(
+        {
+            "grammar": read_data_file(f"{code}/grammar.toml"),
+            "kinds": {name: table for _, name, table in read_stage_files(f"{code}/kinds")},
+            "wording": read_data_file(f"{code}/projects.toml"),
+        }
+    )
+
+
+def detect_language(text: str) -> Language:
+    """Return the language that knows the most words of text, or English on a tie."""
+    words = WORD_PATTERN.findall(text.lower())
+    keys = split_keys(text)
+
+    def count_known_words(language: Language) -> int:
+        function_words, nouns = language.grammar.function_words, language.kinds_by_noun
+        function_word_count = sum(word in function_words for word in words)
+        return 2 * function_word_count + sum(key in nouns for key in keys)
+
+    return max(map(load_language, LANGUAGE_CODES), key=count_known_words)
+
+
+def apply_rewrites(text: str, rewrites: Rewrites) -> str:
+    for pattern, replacement in rewrites:
+        text = pattern.sub(replacement, text)
+    return text

@@ -1,0 +1,38 @@
+"""Attaches each stated risk to the tasks that it threatens."""
+
+from collections import defaultdict
+
+from planloom.planning.drafting.brief import Brief
+from planloom.planning.drafting.matching import TermIndex
+from planloom.planning.drafting.tasks import Task
+from planloom.planning.drafting.words import list_keywords
+
+MIN_RISK_SCORE = 0.5
+MIN_BEST_SCORE_RATIO = 0.75
+KIND_SCORE = 1.0
+MAX_TASKS_PER_RISK = 3
+
+
+def attach_risks(tasks: list[Task], brief: Brief) -> None:
+    """Attach risks by shared terms and by kind. A risk to the whole project goes to its plan."""
+    term_index = TermIndex(task.terms for task in tasks)
+    indexes_by_kind = defaultdict(list)
+    for index, task in enumerate(tasks):
+        indexes_by_kind[task.kind.name].append(index)
+    plan_indexes = indexes_by_kind["plan"][-1:]
+    for text in dict.fromkeys(risk.text for risk in brief.summary.risks):
+        scores = term_index.score_matches(brief.language.extract_terms(text))
+        keywords = set(list_keywords(text))
+        for name, indexes in indexes_by_kind.items():
+            kind_text = brief.language.kinds[name]
+            if name != "plan" and (hit_count := len(keywords & kind_text.risks)):
+                for index in indexes:
+                    scores[index] += KIND_SCORE * hit_count
+        for index in select_best_indexes(scores) or plan_indexes:
+            tasks[index].risks.append(text)
+
+
+def select_best_indexes(scores: dict[int, float]) -> list[int]:
+    threshold = max(MIN_RISK_SCORE, max(scores.values(), default=0) * MIN_BEST_SCORE_RATIO)
+    ranked_indexes = sorted(scores, key=lambda index: (-scores[index], index))
+    return [index for index in ranked_indexes[:MAX_TASKS_PER_RISK] if scores[index] >= threshold]

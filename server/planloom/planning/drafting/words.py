@@ -1,0 +1,60 @@
+"""Splits and normalizes words, so that texts can be compared in any supported language."""
+
+import re
+import unicodedata
+from functools import lru_cache
+from itertools import pairwise
+
+CACHE_SIZE = 20_000
+STEM_LENGTH = 6
+
+WORD_PATTERN = re.compile(r"[^\W_]+")
+SUFFIX_PATTERN = re.compile(r"(?<=\w{4})(?:ation|acion|ment|ing|ion|ed|er|ar|ir|y|a|o)$")
+
+
+@lru_cache(maxsize=CACHE_SIZE)
+def fold_word(word: str) -> str:
+    """Return word in lowercase and without accents."""
+    decomposed = unicodedata.normalize("NFKD", word.casefold())
+    return "".join(character for character in decomposed if not unicodedata.combining(character))
+
+
+@lru_cache(maxsize=CACHE_SIZE)
+def get_key(word: str) -> str:
+    """Return the form that the singular and the plural of word have in common."""
+    folded = fold_word(word)
+    if len(folded) <= 3:
+        return folded
+    if folded.endswith("ies"):
+        return folded[:-3] + "y"
+    singular = folded if folded.endswith("ss") else folded.removesuffix("s")
+    return singular.removesuffix("e") if len(singular) > 4 else singular
+
+
+@lru_cache(maxsize=CACHE_SIZE)
+def get_stem(key: str) -> str:
+    """Return the form that key shares with related words, as "deploy" does with "deployment"."""
+    return SUFFIX_PATTERN.sub("", key).removesuffix("e")[:STEM_LENGTH]
+
+
+def split_keys(text: str) -> list[str]:
+    return [get_key(word) for word in WORD_PATTERN.findall(text)]
+
+
+def join_keys(text: str) -> str:
+    """Return a form of text that ignores case, accents, plurals and punctuation."""
+    return " ".join(split_keys(text))
+
+
+def list_keywords(text: str) -> list[str]:
+    """Return the keys of every word and of every pair of adjacent words in text."""
+    keys = split_keys(text)
+    return keys + [f"{first} {second}" for first, second in pairwise(keys)]
+
+
+def capitalize_first(text: str) -> str:
+    return text[:1].upper() + text[1:]
+
+
+def lowercase_first(text: str) -> str:
+    return text[:1].lower() + text[1:]
