@@ -17,6 +17,7 @@ _MIN_BOLD_WEIGHT = 600
 
 @dataclass(frozen=True, slots=True)
 class Font:
+    name: str
     is_bold: bool
     is_italic: bool
     is_composite: bool
@@ -37,6 +38,7 @@ def read_font(resource: Any) -> Font:
     name = str(_get_entry(resource, "/BaseFont", "") or _get_entry(descriptor, "/FontName", ""))
     name = name.rpartition("+")[2]
     return Font(
+        name=name,
         is_bold=bool(_BOLD_NAME_PATTERN.search(name))
         or _get_entry(descriptor, "/FontWeight", 0) >= _MIN_BOLD_WEIGHT,
         is_italic=bool(_ITALIC_NAME_PATTERN.search(name)),

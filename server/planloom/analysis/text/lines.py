@@ -10,7 +10,9 @@ from planloom.analysis.text.runs import COLUMN_GAP_EM, SPACE_WIDTH_EM, Run
 _MAX_BASELINE_SHIFT_EM = 0.55
 _MIN_WORD_GAP_EM = 0.15
 _MAX_MARKER_GAP_EM = 4.0
-_MARKER_PATTERN = re.compile(r"[^\w\s]|o|\(?(?:\d{1,2}|[a-zA-Z]|[ivxIVX]{1,4})[.)]|\d(?:\.\d+)+\.?")
+_MARKER_PATTERN = re.compile(
+    r"[^\w\s#$€£]|o|\(?(?:\d{1,2}|[a-zA-Z]|[ivxIVX]{1,4})[.)]|\d(?:\.\d+)+\.?"
+)
 
 
 @dataclass(slots=True)
@@ -24,6 +26,7 @@ class Line:
     right: float
     y: float
     size: float
+    font_name: str
     is_bold: bool
     is_italic: bool
     bold_prefix: str
@@ -53,6 +56,8 @@ def _continues_line(group: list[Run], run: Run) -> bool:
     if abs(run.y - previous.y) > _MAX_BASELINE_SHIFT_EM * size or run.left < previous.left - size:
         return False
     gap = run.left - previous.right
+    if previous.text.endswith(" "):
+        gap += SPACE_WIDTH_EM * size / 2
     if gap <= COLUMN_GAP_EM * size:
         return True
     return len(group) == 1 and gap <= _MAX_MARKER_GAP_EM * size and _is_marker(previous)
@@ -83,6 +88,7 @@ def _build_line(runs: list[Run], page_number: int) -> Line:
         right=max(run.right for run in runs),
         y=longest.y,
         size=round(longest.size, 1),
+        font_name=longest.font.name,
         is_bold=regular_index is None and longest.font.is_bold,
         is_italic=all(run.font.is_italic for run in content),
         bold_prefix=_join_runs(content[:regular_index]) if regular_index else "",

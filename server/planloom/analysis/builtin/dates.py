@@ -1,0 +1,116 @@
+"""Reads the calendar dates that a document states."""
+
+import calendar
+import re
+from collections import Counter
+from dataclasses import dataclass
+from datetime import date
+from functools import cached_property
+
+from planloom.analysis.builtin.vocabulary import Terms, get_lines
+from planloom.schema import MAX_DATE, MIN_DATE
+
+_MONTH_LINES = get_lines("dates.months")
+_MONTH_PATTERNS = [re.compile("|".join(_MONTH_LINES[index::12])) for index in range(12)]
+_DAY = r"\d{1,2}(?:st|nd|rd|th|er)?"
+_YEAR = r"(?:,? (?:del? )?|,|-)(?:19|20)\d\d"
+DATE_EXPRESSION = (
+    r"\b(?:20\d\d[-/]\d\d?[-/]\d\d?|\d\d?[-/.]\d\d?[-/.]20\d\d|\d\d?/\d\d?/\d\d"
+    rf"|{_DAY}(?: of | de | |-)<dates.months>\b\.?(?:{_YEAR})?"
+    rf"|<dates.months>\.?(?: {_DAY}\b(?:{_YEAR})?|{_YEAR})|q[1-4] 20\d\d)(?!\w)"
+)
+_DATE_TERMS = Terms(DATE_EXPRESSION)
+_NUMERIC_DATE_PATTERN = re.compile(r"(\d\d?)[-/.](\d\d?)[-/.](?:20)?\d\d\b")
+_YEAR_PATTERN = re.compile(r"20\d\d\b")
+_ENGLISH_PATTERN = re.compile(r" (?:the|and) ")
+
+
+@dataclass(frozen=True, slots=True)
+class DateMention:
+    """A month or a quarter covers the days from first_day to last_day."""
+
+    first_day: date
+    last_day: date
+    start: int
+    end: int
+
+
+class DateReader:
+    """Resolves a missing year and the order of day and month from the rest of the document."""
+
+    def __init__(self, document_text: str) -> None:
+        self._document_text = document_text
+
+    def find_dates(self, text: str) -> list[DateMention]:
+        if not any(map(str.isdigit, text)):
+            return []
+        mentions = []
+        for match in _DATE_TERMS.finditer(text):
+            try:
+                first_day, last_day = self._parse_date(match[0], text[match.end() :])
+            except ValueError:
+                continue
+            if MIN_DATE <= first_day <= MAX_DATE:
+                mentions.append(DateMention(first_day, last_day, *match.span()))
+        return mentions
+
+    def _parse_date(self, text: str, following_text: str) -> tuple[date, date]:
+        numbers = [int(number) for number in re.findall(r"\d+", text)]
+        if text[0] == "q":
+            return _get_month_range(numbers[1], numbers[0] * 3 - 2, numbers[0] * 3)
+        month = _find_month(text)
+        if month and numbers[0] > 31:
+            return _get_month_range(numbers[0], month, month)
+        if month:
+            year = numbers[1] if len(numbers) > 1 else self._infer_year(following_text)
+            day = date(year, month, numbers[0])
+        elif numbers[0] > 31:
+            day = date(*numbers)
+        else:
+            first, second, year = numbers
+            if first > 12 or (second <= 12 and self._is_day_first):
+                first, second = second, first
+            day = date(2000 + year % 100, first, second)
+        return day, day
+
+    def _infer_year(self, following_text: str) -> int:
+        if match := _YEAR_PATTERN.search(following_text):
+            return int(match[0])
+        if self._only_year is None:
+            raise ValueError("The date has no year, and the document has no predominant year.")
+        return self._only_year
+
+    @cached_property
+    def _only_year(self) -> int | None:
+        """The year of the document's full dates, if they all have the same one."""
+        text = self._document_text
+        years = {
+            int(match[0])
+            for match in _YEAR_PATTERN.finditer(text)
+            if _DATE_TERMS.search(text[max(match.start() - 14, 0) : match.end() + 6])
+        }
+        return years.pop() if len(years) == 1 else None
+
+    @cached_property
+    def _is_day_first(self) -> bool:
+        votes = Counter(
+            int(first) > 12
+            for first, second in _NUMERIC_DATE_PATTERN.findall(self._document_text)
+            if (int(first) > 12) != (int(second) > 12)
+        )
+        if votes:
+            return votes[True] > votes[False]
+        return not _ENGLISH_PATTERN.search(self._document_text)
+
+
+def _find_month(text: str) -> int | None:
+    for word in re.findall(r"[a-z]{3,}", text):
+        for number, pattern in enumerate(_MONTH_PATTERNS, 1):
+            if pattern.fullmatch(word):
+                return number
+    return None
+
+
+def _get_month_range(year: int, first_month: int, last_month: int) -> tuple[date, date]:
+    day_count = calendar.monthrange(year, last_month)[1]
+    return date(year, first_month, 1), date(year, last_month, day_count)

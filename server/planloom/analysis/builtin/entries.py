@@ -1,0 +1,143 @@
+"""Lists the entries of a section, whether they are list items, table rows or subheadings."""
+
+import re
+from dataclasses import dataclass
+
+from planloom.analysis.builtin.layout.headings import split_label
+from planloom.analysis.builtin.layout.outline import Node, NodeKind
+from planloom.analysis.builtin.phrases import count_words
+from planloom.analysis.builtin.table_rows import TableRow, read_rows
+from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.vocabulary import Terms
+
+NUMBER_EXPRESSION = (
+    r" ?[#-]?(?:\d{1,2}(?:\.\d{1,2})*[a-z]?|(?<= )(?:[ivx]{1,4}|[a-f](?=[:.]| [-–—])))\b"
+)
+
+_NUMBER_PREFIX_TERMS = Terms(
+    r"(?:(?:<numbered.goals>|<numbered.deliverables>|<numbered.risks>|<numbered.other>)"
+    rf"{NUMBER_EXPRESSION}|[a-z]{{1,4}}[-_.]?\d{{1,3}}(?:\.\d+)*(?= ?[:.)–—-] ))[ :.)–—-]*"
+)
+_PERIOD_TERMS = Terms(rf"(?:<numbered.phases>|<numbered.periods>){NUMBER_EXPRESSION}|.* phase:?$")
+_REFERENCE_TERMS = Terms(r"\b<sentences.reference>\b")
+_CAPTION_PATTERN = re.compile(r"(?:fig(?:ure|ura)?|table|tabla|tableau)\.? ?\d", re.IGNORECASE)
+_MAX_GROUP_NAME_WORD_COUNT = 4
+_MAX_LINE_ENTRY_WORD_COUNT = 25
+
+
+@dataclass(frozen=True, slots=True)
+class Entry:
+    """name is the entry's text, or its label if it has a description."""
+
+    name: str
+    description: str
+    page: int
+    node: Node
+    row: TableRow | None = None
+
+
+@dataclass(frozen=True)
+class EntryRules:
+    """topics are those of the subsections that hold more entries. With prefers_details, a short
+    name above a list is a category and the list holds the entries."""
+
+    topics: frozenset[Topic]
+    column_terms: Terms
+    prefers_details: bool = False
+    groups_by_period: bool = True
+
+
+def create_entry(node: Node) -> Entry:
+    """Return node as an entry, without a prefix such as "Objective 2:"."""
+    if match := _NUMBER_PREFIX_TERMS.match(node.text):
+        if text := node.text[match.end() :]:
+            has_own_label = len(node.label) > match.end()
+            label, body = split_label(text, node.label[match.end() :] if has_own_label else "")
+            return Entry(label or body, body if label else "", node.page, node)
+        if node.children and node.children[0].text:
+            return create_entry(node.children[0])
+    return Entry(node.label or node.text, node.body if node.label else "", node.page, node)
+
+
+def collect_entries(section: Node, rules: EntryRules) -> list[Entry]:
+    """Return the entries of section. The result is empty for a section of plain prose."""
+    listed: list[Entry] = []
+    labelled: list[Entry] = []
+    subheadings: list[Entry] = []
+    for child in section.children:
+        if child.table:
+            listed += read_entries(child, rules)
+        elif _is_other_subject(child, rules) or _CAPTION_PATTERN.match(child.text):
+            continue
+        elif _is_group(child, rules):
+            listed += collect_entries(child, rules)
+        elif child.kind == NodeKind.LIST_ITEM:
+            listed.append(create_entry(child))
+        elif child.kind == NodeKind.HEADING:
+            subheadings.append(create_entry(child))
+        elif child.label or _is_line_entry(child):
+            labelled.append(create_entry(child))
+    entries = listed + (subheadings if len(subheadings) > 1 or not listed else [])
+    if len(labelled) > max(len(entries), 1):
+        entries = labelled + entries
+    return sorted(entries, key=lambda entry: entry.node.index)
+
+
+def read_entries(node: Node, rules: EntryRules) -> list[Entry]:
+    entries = []
+    for row in read_rows(node, rules.column_terms):
+        for block in row.item_blocks:
+            text = block.text
+            if (match := _NUMBER_PREFIX_TERMS.match(text)) and match.end() < len(text):
+                text = text[match.end() :]
+            label, body = split_label(text, block.bold_prefix)
+            entries.append(Entry(label or body, body if label else "", block.first.page, node, row))
+    return entries
+
+
+def _is_other_subject(node: Node, rules: EntryRules) -> bool:
+    topics = node.subject.topics
+    if not topics or topics & rules.topics:
+        return False
+    if node.kind == NodeKind.LIST_ITEM and not node.text.endswith(":"):
+        return bool(node.subject.exact_topics & {Topic.EXCLUDED}) or (
+            not rules.prefers_details and node.subject.exact_topics == {Topic.OTHER}
+        )
+    return node.subject.is_exact or Topic.EXCLUDED in topics
+
+
+def _is_group(node: Node, rules: EntryRules) -> bool:
+    """Return whether node only introduces or categorizes the entries below it."""
+    if node.kind == NodeKind.HEADING and node.subject.exact_topics & rules.topics:
+        return not _NUMBER_PREFIX_TERMS.match(node.text) and not node.label
+    has_list = any(child.kind != NodeKind.PARAGRAPH for child in node.children)
+    if not has_list or _NUMBER_PREFIX_TERMS.match(node.text):
+        return False
+    if _PERIOD_TERMS.match(node.text):
+        return rules.groups_by_period
+    if node.kind == NodeKind.PARAGRAPH:
+        is_name = node.label or count_words(node.text) <= _MAX_GROUP_NAME_WORD_COUNT
+        if not is_name or not _has_sibling_group(node):
+            return True
+    if node.subject.topics & rules.topics and not node.label:
+        return True
+    is_short = count_words(node.text) <= _MAX_GROUP_NAME_WORD_COUNT
+    has_attributes = any(Topic.OTHER in child.subject.exact_topics for child in node.children)
+    return rules.prefers_details and is_short and not has_attributes
+
+
+def _has_sibling_group(node: Node) -> bool:
+    siblings = node.parent.children if node.parent else []
+    return any(
+        other is not node and other.kind == node.kind and other.children for other in siblings
+    )
+
+
+def _is_line_entry(node: Node) -> bool:
+    """Return whether a paragraph is an item of a list that has neither bullets nor an indent."""
+    return (
+        count_words(node.text) <= _MAX_LINE_ENTRY_WORD_COUNT
+        and (bool(node.children) or not node.text.endswith(":"))
+        and ". " not in node.text
+        and not _REFERENCE_TERMS.search(node.text)
+    )

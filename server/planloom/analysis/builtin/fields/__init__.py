@@ -1,0 +1,1 @@
+"""Extracts each field of the summary from the document's sections."""

@@ -1,0 +1,91 @@
+"""Extracts what the project hands over."""
+
+from planloom.analysis.builtin.entries import (
+    EntryRules,
+    collect_entries,
+    create_entry,
+    read_entries,
+)
+from planloom.analysis.builtin.fields.findings import (
+    Finding,
+    convert_entry,
+    create_finding,
+    find_complements,
+    remove_duplicates,
+)
+from planloom.analysis.builtin.layout.outline import Node
+from planloom.analysis.builtin.sections import (
+    Sections,
+    compile_numbered_terms,
+    get_sentences,
+    select_project_level,
+)
+from planloom.analysis.builtin.table_rows import find_column, get_headers
+from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.vocabulary import Terms
+
+_COLUMN_TERMS = Terms(r"\b<columns.deliverables>\b")
+_RULES = EntryRules(frozenset([Topic.DELIVERABLES, Topic.OUTCOMES]), _COLUMN_TERMS)
+_FEATURE_RULES = EntryRules(
+    frozenset([Topic.FEATURES, Topic.SCOPE, Topic.DELIVERABLES]), _COLUMN_TERMS
+)
+_HEADER_TERMS = Terms(r"\b<headings.deliverables>\b")
+_NUMBERED_TERMS = compile_numbered_terms("deliverables")
+_CUE_TERMS = Terms(r"\b<sentences.deliverable>:? ")
+_MIN_NAME_WORD_COUNT = 2
+_MAX_PROSE_DELIVERABLE_COUNT = 4
+
+
+def extract_deliverables(sections: Sections) -> list[Finding]:
+    """Read the stated deliverables, or else the features or the scope that stand in for them."""
+    stated = select_project_level(sections.find_sections(Topic.DELIVERABLES))
+    deliverables = (
+        _read_lists(stated, _RULES)
+        or _read_numbered(sections)
+        or _read_columns(sections)
+        or _read_lists(sections.find_sections(Topic.DELIVERABLES, is_exact=False), _RULES)
+        or _read_prose(stated)
+        or _read_lists(sections.find_sections(Topic.FEATURES), _FEATURE_RULES)
+        or _read_lists(sections.find_sections(Topic.SCOPE), _FEATURE_RULES)
+        or _read_lists(sections.find_sections(Topic.FEATURES, is_exact=False), _FEATURE_RULES)
+        or _read_lists(sections.find_sections(Topic.OUTCOMES), _RULES)
+        or _read_lists(sections.find_sections(Topic.SCOPE, is_exact=False), _FEATURE_RULES)
+        or _read_lists(sections.find_sections(Topic.OVERVIEW), _FEATURE_RULES)
+        or find_complements(sections.opening_sentences, _CUE_TERMS)[:_MAX_PROSE_DELIVERABLE_COUNT]
+    )
+    return remove_duplicates(deliverables)
+
+
+def _read_lists(sections: list[Node], rules: EntryRules) -> list[Finding]:
+    return [
+        convert_entry(entry, _MIN_NAME_WORD_COUNT)
+        for section in sections
+        for entry in collect_entries(section, rules)
+    ]
+
+
+def _read_numbered(sections: Sections) -> list[Finding]:
+    nodes = sections.find_numbered(_NUMBERED_TERMS)
+    if len(nodes) < 2:
+        return []
+    return [convert_entry(create_entry(node), _MIN_NAME_WORD_COUNT) for node in nodes]
+
+
+def _read_columns(sections: Sections) -> list[Finding]:
+    rules = EntryRules(frozenset(), _HEADER_TERMS)
+    return [
+        convert_entry(entry, _MIN_NAME_WORD_COUNT)
+        for table in sections.tables
+        if find_column(get_headers(table), _HEADER_TERMS)
+        for entry in read_entries(table, rules)
+    ]
+
+
+def _read_prose(sections: list[Node]) -> list[Finding]:
+    findings = []
+    for section in sections:
+        sentences = get_sentences(section)
+        findings += find_complements(sentences, _CUE_TERMS) or [
+            create_finding(sentence.text, sentence.node.page) for sentence in sentences[:1]
+        ]
+    return findings

@@ -1,0 +1,81 @@
+"""The result of extracting an item, and the wording rules that the fields share."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import date
+
+from planloom.analysis.builtin.entries import Entry
+from planloom.analysis.builtin.phrases import (
+    count_words,
+    get_content_words,
+    polish_phrase,
+    shorten_phrase,
+)
+from planloom.analysis.builtin.sections import Sentence
+from planloom.analysis.builtin.vocabulary import Terms
+from planloom.analysis.schemas import MAX_ITEM_COUNT, MAX_ITEM_LENGTH
+
+MAX_ITEM_WORD_COUNT = 26
+
+_MAX_LABELLED_WORD_COUNT = 18
+_DUPLICATE_OVERLAP = 0.8
+_OBLIGATION_TERMS = Terms(r"<sentences.obligation> |to (?=\w)")
+
+
+@dataclass(frozen=True, slots=True)
+class Finding:
+    """text is what the owner reads, and quote is the document's wording of it near page."""
+
+    text: str
+    quote: str
+    page: int
+    start_date: date | None = None
+    end_date: date | None = None
+
+
+def create_finding(text: str, page: int, quote: str = "") -> Finding:
+    phrase = shorten_phrase(text, MAX_ITEM_WORD_COUNT)
+    if match := _OBLIGATION_TERMS.match(phrase):
+        phrase = phrase[match.end() :]
+    return Finding(polish_phrase(phrase, MAX_ITEM_LENGTH), quote or text, page)
+
+
+def convert_entry(entry: Entry, min_name_word_count: int) -> Finding:
+    """Word an entry as "name: description", or as its name if that alone says enough."""
+    if not entry.description:
+        return create_finding(entry.name, entry.page)
+    quote = f"{entry.name} {entry.description}"
+    if entry.node.subject.is_exact and count_words(entry.name) < 3:
+        return create_finding(entry.description, entry.page, quote)
+    name = polish_phrase(entry.name, MAX_ITEM_LENGTH)
+    description = shorten_phrase(entry.description, _MAX_LABELLED_WORD_COUNT - count_words(name))
+    text = f"{name}: {description}"
+    if count_words(name) >= min_name_word_count and count_words(text) > _MAX_LABELLED_WORD_COUNT:
+        text = name
+    return Finding(polish_phrase(text, MAX_ITEM_LENGTH), quote, entry.page)
+
+
+def find_complements(sentences: Iterable[Sentence], cue_terms: Terms) -> list[Finding]:
+    """Return what follows the cue in each sentence that has one, as in "Our goal is to ..."."""
+    findings = []
+    for sentence in sentences:
+        if match := cue_terms.search(sentence.text):
+            complement = sentence.text[match.end() :].strip()
+            if count_words(complement) >= 3 and not complement.endswith(":"):
+                findings.append(create_finding(complement, sentence.node.page, sentence.text))
+    return findings
+
+
+def remove_duplicates(findings: Iterable[Finding]) -> list[Finding]:
+    """Keep the first of the findings that have nearly the same words, and none without words."""
+    kept: list[tuple[frozenset[str], Finding]] = []
+    for finding in findings:
+        words = get_content_words(finding.text)
+        if sum(map(str.isalpha, finding.text)) >= 3 and not any(
+            len(words & other) > _DUPLICATE_OVERLAP * max(len(words), len(other))
+            for other, _ in kept
+        ):
+            kept.append((words, finding))
+            if len(kept) == MAX_ITEM_COUNT:
+                break
+    return [finding for _, finding in kept]

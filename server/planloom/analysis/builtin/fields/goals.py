@@ -1,0 +1,72 @@
+"""Extracts what the project is meant to achieve."""
+
+from planloom.analysis.builtin.entries import EntryRules, collect_entries, create_entry
+from planloom.analysis.builtin.fields.findings import (
+    Finding,
+    convert_entry,
+    create_finding,
+    find_complements,
+    remove_duplicates,
+)
+from planloom.analysis.builtin.layout.outline import Node, NodeKind
+from planloom.analysis.builtin.sections import (
+    Sections,
+    compile_numbered_terms,
+    get_sentences,
+    select_project_level,
+)
+from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.vocabulary import Terms
+
+_RULES = EntryRules(
+    topics=frozenset([Topic.GOALS, Topic.PURPOSE, Topic.OUTCOMES]),
+    column_terms=Terms(r"\b<columns.goals>\b"),
+    prefers_details=True,
+)
+_NUMBERED_TERMS = compile_numbered_terms("goals")
+_STATED_TERMS = Terms(r"\b<sentences.stated_goal>(?: |(?<='))")
+_IMPLIED_TERMS = Terms(r"\b<sentences.implied_goal>(?: |(?<='))")
+_MIN_NAME_WORD_COUNT = 3
+_MAX_PROSE_GOAL_COUNT = 3
+
+
+def extract_goals(sections: Sections) -> list[Finding]:
+    numbered = [
+        convert_entry(create_entry(node), _MIN_NAME_WORD_COUNT)
+        for node in sections.find_numbered(_NUMBERED_TERMS)
+    ]
+    if len(numbered) > 1:
+        return remove_duplicates(numbered)
+    goals = (
+        _read_sections(select_project_level(sections.find_sections(Topic.GOALS)))
+        or _read_sections(sections.find_sections(Topic.GOALS, is_exact=False)[:2])
+        or _read_sections(sections.find_sections(Topic.PURPOSE)[:1])
+        or find_complements(sections.opening_sentences, _STATED_TERMS)[:_MAX_PROSE_GOAL_COUNT]
+        or _read_sections(sections.find_sections(Topic.OUTCOMES)[:1])
+        or find_complements(sections.opening_sentences, _IMPLIED_TERMS)[:1]
+    )
+    return remove_duplicates(goals)
+
+
+def _read_sections(sections: list[Node]) -> list[Finding]:
+    return [goal for section in sections for goal in _read_section(section)]
+
+
+def _read_section(section: Node) -> list[Finding]:
+    entries = collect_entries(section, _RULES)
+    goals = [convert_entry(entry, _MIN_NAME_WORD_COUNT) for entry in entries]
+    # A subsection such as "General objective" can be prose beside a list of specific objectives.
+    for child in section.children:
+        is_subsection = Topic.GOALS in child.subject.exact_topics and child.kind == NodeKind.HEADING
+        if is_subsection and not collect_entries(child, _RULES):
+            goals = _read_prose(child) + goals
+    return goals or _read_prose(section)
+
+
+def _read_prose(section: Node) -> list[Finding]:
+    sentences = get_sentences(section)
+    if stated := find_complements(sentences, _STATED_TERMS):
+        return stated[:_MAX_PROSE_GOAL_COUNT]
+    if not section.subject.is_exact:
+        return []
+    return [create_finding(sentence.text, sentence.node.page) for sentence in sentences[:1]]

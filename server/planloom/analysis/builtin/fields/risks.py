@@ -1,0 +1,88 @@
+"""Extracts what threatens the project, without the mitigations."""
+
+from planloom.analysis.builtin.entries import (
+    EntryRules,
+    collect_entries,
+    create_entry,
+    read_entries,
+)
+from planloom.analysis.builtin.fields.findings import (
+    Finding,
+    convert_entry,
+    create_finding,
+    find_complements,
+    remove_duplicates,
+)
+from planloom.analysis.builtin.layout.outline import Node
+from planloom.analysis.builtin.sections import (
+    Sections,
+    Sentence,
+    compile_numbered_terms,
+    get_sentences,
+)
+from planloom.analysis.builtin.table_rows import find_column, get_headers
+from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.vocabulary import Terms
+
+_COLUMN_TERMS = Terms(r"\b<columns.risks>\b")
+_RULES = EntryRules(frozenset([Topic.RISKS, Topic.CHALLENGES]), _COLUMN_TERMS, prefers_details=True)
+_HEADER_TERMS = Terms(r"\b<headings.risks>\b")
+_NUMBERED_TERMS = compile_numbered_terms("risks")
+_STATED_TERMS = Terms(r"\b<sentences.stated_risk> ")
+_RISK_TERMS = Terms(r"\b<sentences.risk>\b")
+_MITIGATION_TERMS = Terms(r"\b<sentences.mitigation>\b")
+_MIN_NAME_WORD_COUNT = 2
+_MAX_RISKS_PER_PARAGRAPH = 2
+
+
+def extract_risks(sections: Sections) -> list[Finding]:
+    stated = sections.find_sections(Topic.RISKS)
+    challenges = sections.find_sections(Topic.CHALLENGES)
+    risks = (
+        _read_tables(sections)
+        or _read_lists(stated)
+        or _read_lists(sections.find_sections(Topic.RISKS, is_exact=False))
+        or _read_prose(stated)
+        or _read_lists(challenges)
+        or _read_prose(challenges)
+        or find_complements(sections.opening_sentences, _STATED_TERMS)
+    )
+    return remove_duplicates(risks)
+
+
+def _read_tables(sections: Sections) -> list[Finding]:
+    """Read the risk registers, whose first columns name the risk, under any heading."""
+    return [
+        convert_entry(entry, _MIN_NAME_WORD_COUNT)
+        for table in sections.tables
+        if find_column(get_headers(table)[:3], _HEADER_TERMS)
+        for entry in read_entries(table, _RULES)
+    ]
+
+
+def _read_lists(sections: list[Node]) -> list[Finding]:
+    risks = []
+    for section in sections:
+        numbered = [node for node in section.walk_descendants() if _NUMBERED_TERMS.match(node.text)]
+        entries = list(map(create_entry, numbered)) or collect_entries(section, _RULES)
+        risks += [
+            convert_entry(entry, _MIN_NAME_WORD_COUNT)
+            for entry in entries
+            if not _MITIGATION_TERMS.match(entry.name)
+        ]
+    return risks
+
+
+def _read_prose(sections: list[Node]) -> list[Finding]:
+    paragraphs: dict[Node, list[Sentence]] = {}
+    for section in sections:
+        for sentence in get_sentences(section):
+            if _RISK_TERMS.search(sentence.text) and not _MITIGATION_TERMS.search(sentence.text):
+                paragraphs.setdefault(sentence.node, []).append(sentence)
+    risks = []
+    for sentences in paragraphs.values():
+        risks += find_complements(sentences, _STATED_TERMS) or [
+            create_finding(sentence.text, sentence.node.page)
+            for sentence in sentences[:_MAX_RISKS_PER_PARAGRAPH]
+        ]
+    return risks

@@ -1,0 +1,101 @@
+"""Extracts the requirements, features and activities that planning turns into steps."""
+
+from collections.abc import Iterator
+
+from planloom.analysis.builtin.entries import Entry, EntryRules, create_entry, read_entries
+from planloom.analysis.builtin.fields.findings import convert_entry, create_finding
+from planloom.analysis.builtin.layout.outline import Node, NodeKind
+from planloom.analysis.builtin.phrases import count_words, polish_phrase, split_sentences
+from planloom.analysis.builtin.sections import Sections
+from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.vocabulary import Terms
+from planloom.analysis.schemas import MAX_ITEM_LENGTH, WorkItem
+
+MAX_WORK_ITEM_COUNT = 300
+
+_WORK_TOPICS = frozenset(
+    [
+        Topic.ACTIVITIES,
+        Topic.FEATURES,
+        Topic.DELIVERABLES,
+        Topic.SCOPE,
+        Topic.MILESTONES,
+        Topic.SCHEDULE,
+    ]
+)
+_TABLE_RULES = EntryRules(
+    frozenset(), Terms(r"\b(?:<headings.activities>|<columns.deliverables>)\b")
+)
+_PART_TERMS = Terms(r"(?:<numbered.phases>|<numbered.other>|<numbered.deliverables>) ?\d")
+_REQUIREMENT_TERMS = Terms(r"\b<sentences.requirement>\b")
+_MAX_SENTENCES_PER_PARAGRAPH = 3
+_MIN_WORD_COUNT = 2
+
+
+def extract_work_items(sections: Sections) -> list[WorkItem]:
+    items: dict[tuple[str, str], WorkItem] = {}
+    for node in sections.nodes:
+        if not _is_work(node):
+            continue
+        for text, page, parent_text in _read_node(node):
+            if count_words(text) >= _MIN_WORD_COUNT and text != parent_text:
+                items.setdefault(
+                    (text, parent_text), WorkItem(text=text, page=page, parent_text=parent_text)
+                )
+        if len(items) >= MAX_WORK_ITEM_COUNT:
+            break
+    return list(items.values())[:MAX_WORK_ITEM_COUNT]
+
+
+def _is_work(node: Node) -> bool:
+    """Return whether the nearest section with a known subject is about the work to be done."""
+    if node.subject.is_exact and (node.children or Topic.OTHER in node.subject.topics):
+        return False
+    for ancestor in node.walk_ancestors():
+        if ancestor.subject.topics & _WORK_TOPICS or _PART_TERMS.match(ancestor.text):
+            return True
+        if ancestor.subject.is_exact:
+            return False
+    return False
+
+
+def _read_node(node: Node) -> Iterator[tuple[str, int, str]]:
+    """Yield the text, the page and the parent text of each work item in node."""
+    parent_text = _get_parent_text(node)
+    if node.table:
+        for entry in read_entries(node, _TABLE_RULES):
+            yield convert_entry(entry, 2).text, entry.page, _get_row_name(entry) or parent_text
+    elif node.kind == NodeKind.PARAGRAPH and not node.label:
+        sentences = split_sentences(node.text)[:_MAX_SENTENCES_PER_PARAGRAPH]
+        for sentence in filter(_REQUIREMENT_TERMS.search, sentences):
+            if not sentence.endswith(":"):
+                yield create_finding(sentence, node.page).text, node.page, parent_text
+    else:
+        entry = create_entry(node)
+        name = create_finding(entry.name, node.page).text
+        if count_words(entry.description) > 3:
+            yield create_finding(entry.description, node.page).text, node.page, name
+        yield name, node.page, parent_text
+
+
+def _get_parent_text(node: Node) -> str:
+    """Return the nearest name above node. A lead-in such as "This includes:" is not a name."""
+    for ancestor in node.walk_ancestors():
+        is_lead_in = ancestor.kind == NodeKind.PARAGRAPH and count_words(ancestor.text) > 4
+        is_generic = ancestor.subject.is_exact and ancestor.kind != NodeKind.HEADING
+        if not is_generic and (ancestor.label or not is_lead_in):
+            text = (
+                ancestor.text if ancestor.kind == NodeKind.HEADING else create_entry(ancestor).name
+            )
+            return polish_phrase(text, MAX_ITEM_LENGTH)
+    return ""
+
+
+def _get_row_name(entry: Entry) -> str:
+    """Return the text of a cell before the entry's own, such as the name of its phase."""
+    for cell in entry.row.cells if entry.row else []:
+        if entry.name in cell.text:
+            break
+        if sum(map(str.isalpha, cell.text)) > 4:
+            return polish_phrase(cell.text, MAX_ITEM_LENGTH)
+    return ""

@@ -1,0 +1,1 @@
+"""Rebuilds a document's headings, paragraphs, lists and tables from its lines."""

@@ -1,0 +1,99 @@
+"""Removes the lines that repeat keywords without being content: running headers and contents."""
+
+import re
+from collections import Counter
+
+from planloom.analysis.pdf import PdfDocument
+from planloom.analysis.text.lines import Line
+
+_MARGIN_BASELINE_COUNT = 3
+_MIN_REPEATED_PAGE_RATIO = 0.4
+_MIN_CONTENTS_ENTRY_COUNT = 4
+_MAX_CONTENTS_ENTRY_DISTANCE = 4
+
+_DIGITS_PATTERN = re.compile(r"\d+")
+_PAGE_NUMBER_PATTERN = re.compile(
+    r"[-–| ]*(?:(?:p ?a ?g ?e|p[aá]g(?:ina)?\.?|seite) ?)?(?:\d{1,3}|[ivx]{1,4})"
+    r"(?: ?(?:of|de|sur|von|/) ?\d+| ?\| ?p ?a ?g ?e)?[-–| ]*",
+    re.IGNORECASE,
+)
+_LEADER_PATTERN = re.compile(r"(?:[.…_] ?){5}\s*(?:\d{1,3}|[ivx]+)$")
+
+
+def remove_margin_lines(document: PdfDocument) -> list[list[Line]]:
+    """Return each page's lines without running headers, page numbers and contents entries."""
+    margins = [_find_margin_lines(page.lines) for page in document.pages]
+    counts = Counter(key for lines in margins for key in {_get_key(line) for line in lines})
+    min_count = max(2, _MIN_REPEATED_PAGE_RATIO * document.page_count)
+    pages = []
+    for page, margin_lines in zip(document.pages, margins, strict=True):
+        removed_ids = {
+            id(line)
+            for line in margin_lines
+            if _is_page_number(line, margin_lines)
+            or (counts[_get_key(line)] >= min_count and _is_isolated(line, page.lines))
+        }
+        lines = [line for line in page.lines if id(line) not in removed_ids]
+        pages.append(_remove_contents(lines, document.page_count))
+    return pages
+
+
+def _find_margin_lines(lines: list[Line]) -> list[Line]:
+    baselines = sorted({round(line.y) for line in lines})
+    outer = {*baselines[:_MARGIN_BASELINE_COUNT], *baselines[-_MARGIN_BASELINE_COUNT:]}
+    return [line for line in lines if round(line.y) in outer]
+
+
+def _get_key(line: Line) -> tuple[str, int, float]:
+    return _DIGITS_PATTERN.sub("", line.text), round(line.y / 4), line.size
+
+
+def _is_page_number(line: Line, margin_lines: list[Line]) -> bool:
+    if not _PAGE_NUMBER_PATTERN.fullmatch(line.text):
+        return False
+    others = [other.y for other in margin_lines if other is not line]
+    return all(y < line.y - 2 for y in others) or all(y > line.y + 2 for y in others)
+
+
+def _is_isolated(line: Line, lines: list[Line]) -> bool:
+    """Return False for a slide's heading, which can differ from the next only by its number."""
+    return line.size <= 1.25 * sorted(other.size for other in lines)[len(lines) // 2]
+
+
+def _remove_contents(lines: list[Line], page_count: int) -> list[Line]:
+    """Remove each sequence of entries that end in non-decreasing page numbers."""
+    sequences: list[list[int]] = []
+    previous_number = 0
+    for index, line in enumerate(lines):
+        number = _get_entry_page_number(lines, index)
+        if number is None or (number > page_count + 10 and not _LEADER_PATTERN.search(line.text)):
+            continue
+        if (
+            not sequences
+            or index - sequences[-1][-1] > _MAX_CONTENTS_ENTRY_DISTANCE
+            or number < previous_number
+        ):
+            sequences.append([])
+        sequences[-1].append(index)
+        previous_number = number
+    for indexes in reversed(sequences):
+        has_leader = any(_LEADER_PATTERN.search(lines[index].text) for index in indexes)
+        is_front_matter = lines[0].page <= 1 + page_count / 3
+        if has_leader or (is_front_matter and len(indexes) >= _MIN_CONTENTS_ENTRY_COUNT):
+            start = indexes[0]
+            while start and lines[start - 1].shares_baseline(lines[indexes[0]]):
+                start -= 1
+            lines = lines[:start] + lines[indexes[-1] + 1 :]
+    return lines
+
+
+def _get_entry_page_number(lines: list[Line], index: int) -> int | None:
+    line = lines[index]
+    if not line.text[-1].isdigit():
+        return None
+    if index + 1 < len(lines) and lines[index + 1].shares_baseline(line):
+        return None
+    is_separate = line.text.isdigit() and index > 0 and line.shares_baseline(lines[index - 1])
+    if is_separate or _LEADER_PATTERN.search(line.text):
+        return int(_DIGITS_PATTERN.findall(line.text[-4:])[-1]) if line.text.isascii() else 0
+    return None

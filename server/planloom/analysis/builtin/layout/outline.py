@@ -1,0 +1,219 @@
+"""Arranges blocks and tables as a tree of sections, paragraphs and nested lists."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass, field, replace
+from enum import Enum, auto
+
+from planloom.analysis.builtin.layout.blocks import Block, BodyStyle
+from planloom.analysis.builtin.layout.headings import (
+    HeadingStyle,
+    detect_heading,
+    parse_number,
+    split_label,
+)
+from planloom.analysis.builtin.layout.tables import Table
+from planloom.analysis.builtin.phrases import count_words, split_sentences
+from planloom.analysis.builtin.topics import (
+    NO_SUBJECT,
+    Subject,
+    Topic,
+    classify_heading,
+    classify_lead_in,
+)
+
+_INDENT_TOLERANCE = 4.0
+_MAX_DEPTH = 12
+_SECTION_NUMBER_PATTERN = re.compile(r"\d{1,2}(?:\.\d{1,2})*\.?|[A-Z]\.|[IVX]+\.")
+
+
+class NodeKind(Enum):
+    HEADING = auto()
+    PARAGRAPH = auto()
+    LIST_ITEM = auto()
+    TABLE = auto()
+
+
+@dataclass(eq=False, slots=True)
+class Node:
+    """label is the name that a text starts with, in bold or before a colon; body is the rest.
+
+    index is the node's position in document order.
+    """
+
+    kind: NodeKind
+    text: str
+    page: int
+    label: str = ""
+    body: str = ""
+    subject: Subject = NO_SUBJECT
+    block: Block | None = None
+    table: Table | None = None
+    index: int = 0
+    parent: "Node | None" = None
+    children: list["Node"] = field(default_factory=list)
+
+    def walk_descendants(self) -> Iterator["Node"]:
+        for child in self.children:
+            yield child
+            yield from child.walk_descendants()
+
+    def walk_ancestors(self) -> Iterator["Node"]:
+        node = self.parent
+        while node:
+            yield node
+            node = node.parent
+
+
+def build_outline(elements: list[Block | Table], body: BodyStyle) -> Node:
+    builder = _OutlineBuilder(body)
+    for element in elements:
+        if isinstance(element, Table):
+            builder.add_table(element)
+        else:
+            builder.add_block(element)
+    for index, node in enumerate(builder.root.walk_descendants()):
+        node.index = index
+        node.subject = _classify_node(node)
+    return builder.root
+
+
+class _OutlineBuilder:
+    def __init__(self, body: BodyStyle) -> None:
+        self.root = Node(NodeKind.HEADING, "", page=1)
+        self._body = body
+        self._headings: list[tuple[HeadingStyle, Node]] = []
+        self._open_items: list[tuple[Block, Node]] = []
+
+    def add_block(self, block: Block) -> None:
+        if not block.text:
+            return
+        style = detect_heading(block, self._body) or self._find_sibling_style(block)
+        if style and not self._is_inside_list(block, style):
+            self._add_heading(block, style)
+        else:
+            self._add_text(block)
+
+    def add_table(self, table: Table) -> None:
+        if _is_form(table):
+            self._add_form(table)
+            return
+        page = next(block.first.page for cell in table.rows[0] for block in cell.blocks)
+        _attach_node(Node(NodeKind.TABLE, "", page, table=table), self._get_section())
+        self._open_items = []
+
+    def _add_form(self, table: Table) -> None:
+        """Add a table that only lays out headings and their content."""
+        for row in table.rows:
+            cells = [cell for cell in row if cell.blocks]
+            if len(cells) > 1 and _SECTION_NUMBER_PATTERN.fullmatch(cells[0].text):
+                cells[1].blocks[0].marker = cells[0].text
+                cells = cells[1:]
+            elif len(cells) > 1 and len(cells[0].blocks) <= 2 and len(cells[0].text) < 60:
+                first = cells[0].blocks[0]
+                label = Block(cells[0].text, first.marker, first.lines, first.left, first.right)
+                self._add_heading(label, HeadingStyle.for_form_label(self._body))
+                cells = cells[1:]
+            for cell in cells:
+                self._open_items = []
+                for block in cell.blocks:
+                    self.add_block(block)
+
+    def _get_section(self) -> Node:
+        return self._headings[-1][1] if self._headings else self.root
+
+    def _is_inside_list(self, block: Block, style: HeadingStyle) -> bool:
+        """Return whether a block that looks like a heading is the next item of an open list."""
+        return any(
+            node.kind == NodeKind.LIST_ITEM
+            and _is_next_item(block, other)
+            and not any(style.follows(heading) for heading, _ in self._headings)
+            for other, node in self._open_items
+        )
+
+    def _find_sibling_style(self, block: Block) -> HeadingStyle | None:
+        """Return a heading style for a labelled item whose predecessor was only a label."""
+        for style, node in self._headings[-1:]:
+            if block.bold_prefix and node.block and _is_next_item(block, node.block):
+                return replace(style, number=parse_number(block.marker)[1])
+        return None
+
+    def _add_heading(self, block: Block, style: HeadingStyle) -> None:
+        del self._headings[style.find_depth([other for other, _ in self._headings]) :]
+        del self._headings[_MAX_DEPTH:]
+        node = _create_node(NodeKind.HEADING, block)
+        _attach_node(node, self._get_section())
+        self._headings.append((style, node))
+        self._open_items = []
+
+    def _add_text(self, block: Block) -> None:
+        while self._open_items and not _is_child(block, *self._open_items[-1]):
+            self._open_items.pop()
+        del self._open_items[_MAX_DEPTH:]
+        parent = self._open_items[-1][1] if self._open_items else self._get_section()
+        is_item = block.marker or parent.kind == NodeKind.PARAGRAPH
+        node = _create_node(NodeKind.LIST_ITEM if is_item else NodeKind.PARAGRAPH, block)
+        _attach_node(node, parent)
+        self._open_items.append((block, node))
+
+
+def _is_next_item(block: Block, previous: Block) -> bool:
+    number, previous_number = parse_number(block.marker)[1], parse_number(previous.marker)[1]
+    return (
+        len(number) == len(previous_number) == 1
+        and number[0] == previous_number[0] + 1
+        and abs(block.left - previous.left) <= 2 * _INDENT_TOLERANCE
+        and abs(block.first.size - previous.first.size) < 0.5
+    )
+
+
+def _is_child(block: Block, parent_block: Block, parent: Node) -> bool:
+    indent = block.left - parent_block.left
+    if parent.kind == NodeKind.PARAGRAPH:
+        if block.marker:
+            return indent > -_INDENT_TOLERANCE or parent.text.endswith(":")
+        # Browsers draw bullets as graphics, which leaves only the indent.
+        return indent > 2 * _INDENT_TOLERANCE and (
+            parent.text.endswith(":") or len(block.lines) > 1 or indent < 45
+        )
+    if abs(indent) <= _INDENT_TOLERANCE:
+        return parent_block.is_numbered and block.marker == "•"
+    return indent > 0
+
+
+def _create_node(kind: NodeKind, block: Block) -> Node:
+    label, body = split_label(block.text, block.bold_prefix)
+    return Node(kind, block.text, block.first.page, label, body, block=block)
+
+
+def _classify_node(node: Node) -> Subject:
+    if node.label:
+        subject = classify_heading(node.label)
+        if subject.is_exact or node.kind == NodeKind.HEADING:
+            return subject
+    elif node.kind == NodeKind.HEADING or (node.children and count_words(node.text) <= 4):
+        subject = classify_heading(node.text)
+        if subject.topics or not node.text.endswith(":"):
+            return subject
+    if node.children and (node.kind == NodeKind.PARAGRAPH or node.text.endswith(":")):
+        return classify_lead_in(split_sentences(node.text)[-1])
+    return NO_SUBJECT
+
+
+def _attach_node(node: Node, parent: Node) -> None:
+    node.parent = parent
+    parent.children.append(node)
+
+
+def _is_form(table: Table) -> bool:
+    if len(table.rows) == 1:
+        return True
+    if len(table.rows[0]) > 2:
+        return False
+    if all(_SECTION_NUMBER_PATTERN.fullmatch(row[0].text) for row in table.rows):
+        return True
+    topics = {
+        topic for row in table.rows for topic in classify_heading(row[0].text[:60]).exact_topics
+    }
+    has_prose = any(len(row[1].text) > 60 for row in table.rows)
+    return has_prose and len(topics - {Topic.OTHER, Topic.ACTIVITIES}) >= 2

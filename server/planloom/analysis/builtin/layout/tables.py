@@ -1,0 +1,171 @@
+"""Finds tables among blocks.
+
+PDF producers write a table one cell after another, so a row is a sequence of blocks that moves
+right without moving down.
+"""
+
+from dataclasses import dataclass, field
+
+from planloom.analysis.builtin.layout.blocks import Block, join_text
+
+_MAX_COLUMN_LINE_COUNT = 18
+_MAX_ROW_GAP_EM = 7
+_TOLERANCE = 2.0
+
+
+@dataclass(slots=True)
+class Cell:
+    blocks: list[Block] = field(default_factory=list)
+
+    @property
+    def text(self) -> str:
+        text = ""
+        for block in self.blocks:
+            text = join_text(text, block.text or block.marker)
+        return text
+
+    @property
+    def left(self) -> float:
+        return min(block.left for block in self.blocks)
+
+    @property
+    def right(self) -> float:
+        return max(block.right for block in self.blocks)
+
+
+Row = list[Cell]
+
+
+@dataclass(slots=True)
+class Table:
+    """Every row has one cell for each column. A cell with no text has no blocks."""
+
+    rows: list[Row]
+
+
+def find_tables(blocks: list[Block]) -> list[Block | Table]:
+    """Return blocks with the cells of each table replaced by a Table."""
+    elements: list[Block | Table] = []
+    rows: list[Row] = []
+    for row in _group_rows(blocks):
+        if rows and not _continues_table(rows, row):
+            elements += _build_table(rows)
+            rows = []
+        if rows or len(row) > 1:
+            rows.append(row)
+        else:
+            elements += row[0].blocks
+    return elements + _build_table(rows)
+
+
+def _group_rows(blocks: list[Block]) -> list[Row]:
+    rows: list[Row] = []
+    for block in blocks:
+        row = rows[-1] if rows else []
+        if row and _starts_cell(row, block):
+            if len(row) == 1:
+                _extend_first_cell(rows, block)
+            row.append(Cell([block]))
+        elif len(row) > 1 and _continues_cell(row, block):
+            row[-1].blocks.append(block)
+        else:
+            rows.append([Cell([block])])
+    return [part for row in rows for part in _split_page_columns(row)]
+
+
+def _starts_cell(row: Row, block: Block) -> bool:
+    previous = row[-1].blocks[-1].last
+    if block.first.page != previous.page or block.left < row[-1].right - _TOLERANCE:
+        return False
+    bottom = max(cell.blocks[-1].last.y for cell in row)
+    return block.first.y <= bottom + 0.8 * previous.size
+
+
+def _extend_first_cell(rows: list[Row], neighbor: Block) -> None:
+    """Move the earlier blocks that are level with neighbor into the last row's only cell."""
+    while len(rows) > 1 and len(rows[-2]) == 1:
+        block = rows[-2][0].blocks[0]
+        is_level = block.last.y > neighbor.first.y - 0.8 * block.last.size
+        if block.last.page != neighbor.first.page or not is_level or block.right > neighbor.left:
+            return
+        rows[-1][0].blocks.insert(0, block)
+        del rows[-2]
+
+
+def _continues_cell(row: Row, block: Block) -> bool:
+    previous = row[-1].blocks[-1].last
+    return (
+        block.first.page == previous.page
+        and block.left > max(row[-2].right - _TOLERANCE, row[-1].left - 3 * previous.size)
+        and block.left < row[-1].right
+        and 0 < block.first.y - previous.y < 2.6 * previous.size
+    )
+
+
+def _split_page_columns(row: Row) -> list[Row]:
+    """Return the blocks of a multi-column page as separate rows, and a table row unchanged."""
+    if len(row) > 1:
+        line_counts = sorted(sum(len(block.lines) for block in cell.blocks) for cell in row)
+        if line_counts[-2] > _MAX_COLUMN_LINE_COUNT and len(row) <= 3:
+            return [[Cell([block])] for cell in row for block in cell.blocks]
+    return [row]
+
+
+def _continues_table(rows: list[Row], row: Row) -> bool:
+    first = row[0].blocks[0].first
+    previous = max(
+        (cell.blocks[-1].last for cell in rows[-1]), key=lambda line: (line.page, line.y)
+    )
+    if first.page == previous.page and first.y - previous.y > _MAX_ROW_GAP_EM * first.size:
+        return False
+    if first.size > 1.25 * previous.size:
+        return False
+    columns = max(rows[:6], key=len)
+    if len(row) > 1:
+        is_new_header = len(row) != len(columns) and all(cell.blocks[0].is_bold for cell in row)
+        return not is_new_header
+    is_inner_cell = row[0].left > columns[0].right and any(
+        abs(cell.left - row[0].left) < _TOLERANCE for other in rows[-4:] for cell in other[1:]
+    )
+    is_wrapped_cell = first.text[0].islower() and row[0].right < columns[1].left
+    return is_inner_cell or is_wrapped_cell
+
+
+def _build_table(rows: list[Row]) -> list[Block | Table]:
+    if not rows:
+        return []
+    column_count = max(map(len, rows))
+    full_rows = [row for row in rows if len(row) == column_count]
+    columns = [
+        (min(cell.left for cell in cells), max(cell.right for cell in cells))
+        for cells in zip(*full_rows, strict=True)
+    ]
+    table = Table([])
+    header_texts = [cell.text for cell in rows[0]]
+    for row in rows:
+        if table.rows and [cell.text for cell in row] == header_texts:
+            continue
+        aligned = row if len(row) == column_count else _align_row(row, columns)
+        if table.rows and _continues_row(row, aligned):
+            for cell, continuation in zip(table.rows[-1], aligned, strict=True):
+                cell.blocks += continuation.blocks
+        else:
+            table.rows.append(aligned)
+    return [table]
+
+
+def _align_row(row: Row, columns: list[tuple[float, float]]) -> Row:
+    aligned = [Cell() for _ in columns]
+    for cell in row:
+        left = cell.blocks[0].first.text_left
+        overlaps = [min(cell.right, left + 80, end) - max(left, start) for start, end in columns]
+        aligned[overlaps.index(max(overlaps))].blocks += cell.blocks
+    return aligned
+
+
+def _continues_row(row: Row, aligned: Row) -> bool:
+    """Return whether row is the rest of a row that a page break or a line break divided."""
+    lowercase_count = sum(cell.blocks[0].first.text[0].islower() for cell in row)
+    if len(row) == len(aligned):
+        return lowercase_count == len(row)
+    return lowercase_count >= len(row) / 2 or (len(row) == 1 and not aligned[0].blocks)

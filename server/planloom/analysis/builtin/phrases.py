@@ -1,0 +1,106 @@
+"""Splits text into sentences and shapes it into whole, short phrases."""
+
+import re
+
+from planloom.analysis.builtin.vocabulary import FUNCTION_WORDS, Terms, fold_text
+
+_SENTENCE_END_PATTERN = re.compile(r"[.!?][”\")]?(?:\d{1,2}(?:,\d{1,2})*)? (?=[“\"(¿]?[^\W\d_a-z])")
+_ABBREVIATION_TERMS = Terms(r"\(?(?:<sentences.abbreviations>|[a-z])")
+_CLAUSE_TERMS = Terms(r"; | [–—] |—|: |,? (?=<sentences.clause>\b)")
+_ADJUNCT_TERMS = Terms(r" \(|,? (?=<sentences.adjunct>\b)")
+_COMMA_TERMS = Terms(r", ")
+_NOISE_PATTERN = re.compile(r" ?\[\d[\d, –-]*\]|\*\*|[\U0001f000-\U0001faff☀-➿•]|_{3,}")
+_SPACE_BEFORE_PUNCTUATION_PATTERN = re.compile(r" (?=[,.)](?: |$))|(?<=\() ")
+_CONTENT_WORD_PATTERN = re.compile(r"[^\W_]+")
+_MIN_CLAUSE_WORD_COUNT = 5
+_MAX_ACRONYM_LENGTH = 4
+
+
+def count_words(text: str) -> int:
+    return len(text.split())
+
+
+def get_content_words(text: str) -> frozenset[str]:
+    words = _CONTENT_WORD_PATTERN.findall(fold_text(text))
+    return frozenset(word.removesuffix("s") for word in words if word not in FUNCTION_WORDS)
+
+
+def split_sentences(text: str) -> list[str]:
+    sentences = []
+    start = 0
+    for match in _SENTENCE_END_PATTERN.finditer(text):
+        last_word = text[start : match.start()].rpartition(" ")[2]
+        if not _ABBREVIATION_TERMS.fullmatch(last_word):
+            sentences.append(text[start : match.end() - 1])
+            start = match.end()
+    return [*sentences, text[start:]]
+
+
+def shorten_phrase(text: str, max_word_count: int) -> str:
+    """Return the first sentence of text, without its trailing clauses if it is too long.
+
+    The result exceeds max_word_count when no clause ends early enough.
+    """
+    sentence = split_sentences(text)[0]
+    if count_words(sentence) <= max_word_count:
+        return sentence
+    longer_prefixes = []
+    for terms in (_CLAUSE_TERMS, _ADJUNCT_TERMS):
+        prefixes = _find_prefixes(sentence, terms)
+        if fitting := [prefix for prefix in prefixes if count_words(prefix) <= max_word_count]:
+            return fitting[-1]
+        longer_prefixes += prefixes
+    if count_words(sentence) > 2 * max_word_count:
+        longer_prefixes += [
+            prefix
+            for prefix in _find_prefixes(sentence, _COMMA_TERMS)
+            if count_words(prefix) > max_word_count
+        ]
+    return min(longer_prefixes, key=len, default=sentence)
+
+
+def _find_prefixes(sentence: str, boundaries: Terms) -> list[str]:
+    prefixes = (sentence[: match.start()] for match in boundaries.finditer(sentence))
+    return [
+        prefix
+        for prefix in prefixes
+        if count_words(prefix) >= _MIN_CLAUSE_WORD_COUNT
+        and prefix.count("(") == prefix.count(")")
+        and fold_text(prefix.rpartition(" ")[2]) not in FUNCTION_WORDS
+    ]
+
+
+def remove_noise(text: str) -> str:
+    """Remove reference marks, emoji and stray spaces."""
+    return _SPACE_BEFORE_PUNCTUATION_PATTERN.sub("", " ".join(_NOISE_PATTERN.sub("", text).split()))
+
+
+def polish_phrase(text: str, max_length: int) -> str:
+    """Return text as an item reads: capitalized, balanced, and with no dangling end."""
+    text = remove_noise(text).lstrip(":;,.–—-) ")
+    if len(text) > max_length:
+        text = text[: max_length + 1].rpartition(" ")[0] or text[:max_length]
+    if text.count("(") > text.count(")"):
+        text = text[: text.rfind("(")]
+    words = text.rstrip(":;,.–—-|/& ").split()
+    while len(words) > 1 and words[-1] in FUNCTION_WORDS and not text.endswith("."):
+        words.pop()
+    text = " ".join(words).rstrip(":;, ")
+    if text[:1] in '“"' and text[-1:] in '”"' and not re.search('[“”"]', text[1:-1]):
+        text = text[1:-1]
+    elif text.count("“") != text.count("”"):
+        text = text.replace("“", "").replace("”", "")
+    if text.isupper() and len(words) > 1:
+        text = " ".join(map(_recase_word, text.split()))
+    is_plain_word = text.partition(" ")[0].replace("-", "").replace("'", "").rstrip(",").isalpha()
+    return text[0].upper() + text[1:] if is_plain_word and not text[1:2].isupper() else text
+
+
+def _recase_word(word: str) -> str:
+    """Convert a word of an uppercase phrase to title case, unless it looks like an acronym."""
+    if fold_text(word) in FUNCTION_WORDS - {"it"}:
+        return word.lower()
+    letters = fold_text(word.strip("(),:"))
+    is_pronounceable = re.fullmatch(r"[^aeiou]{1,2}[aeiou]{1,2}[^aeiou]{1,2}[aeiou]?|user", letters)
+    is_acronym = len(letters) <= _MAX_ACRONYM_LENGTH and not is_pronounceable
+    return word if is_acronym or not letters.isalpha() else word.title()

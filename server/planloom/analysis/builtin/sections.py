@@ -1,0 +1,128 @@
+"""Finds the sections, paragraphs and sentences that each field is read from."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import cached_property
+
+from planloom.analysis.builtin.entries import NUMBER_EXPRESSION
+from planloom.analysis.builtin.layout.outline import Node, NodeKind
+from planloom.analysis.builtin.phrases import count_words, split_sentences
+from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.vocabulary import Terms
+
+_REFERENCE_TERMS = Terms(r"\b<sentences.reference>\b")
+_PART_TERMS = Terms(
+    rf"(?:<numbered.phases>|<numbered.periods>|<numbered.other>){NUMBER_EXPRESSION}"
+)
+_MIN_SENTENCE_WORD_COUNT = 5
+_MAX_OPENING_SENTENCE_COUNT = 70
+_UNRELATED_TOPICS = frozenset([Topic.EXCLUDED, Topic.OTHER])
+
+
+@dataclass(frozen=True, slots=True)
+class Sentence:
+    text: str
+    node: Node
+
+
+class Sections:
+    def __init__(self, root: Node) -> None:
+        self.root = root
+        self.nodes = [node for node in root.walk_descendants() if not _is_excluded(node)]
+
+    def find_sections(self, *topics: Topic, is_exact: bool = True) -> list[Node]:
+        """Return the outermost headings, labels and lead-ins that name one of topics."""
+        sections: list[Node] = []
+        for node in self.nodes:
+            if (
+                node.subject.is_exact == is_exact
+                and not node.subject.topics.isdisjoint(topics)
+                and (node.children or node.label)
+                and not (sections and sections[-1] in node.walk_ancestors())
+            ):
+                sections.append(node)
+        return sections
+
+    def find_numbered(self, terms: Terms) -> list[Node]:
+        """Return the nodes that start like "Phase 2". terms is from compile_numbered_terms."""
+        return [node for node in self.nodes if terms.match(node.text[:40])]
+
+    @cached_property
+    def tables(self) -> list[Node]:
+        return [node for node in self.nodes if node.table]
+
+    @cached_property
+    def opening_sentences(self) -> list[Sentence]:
+        """The first sentences of prose, where a document says what it is about."""
+        sentences: list[Sentence] = []
+        for node in self.nodes:
+            if not get_topics(node) or not get_topics(node) <= _UNRELATED_TOPICS:
+                sentences += _split_prose(node)
+            if len(sentences) >= _MAX_OPENING_SENTENCE_COUNT:
+                break
+        return sentences
+
+
+def compile_numbered_terms(key: str) -> Terms:
+    return Terms(rf"(?P<word><numbered.{key}>)(?P<number>{NUMBER_EXPRESSION})(?: ?[:.(–—-]| |$)")
+
+
+def get_topics(node: Node) -> frozenset[Topic]:
+    """Return the topics of node's own label, or else those of the heading above it."""
+    if node.subject.is_exact or not node.parent:
+        return node.subject.topics
+    if node.parent.kind == NodeKind.HEADING:
+        return node.parent.subject.topics
+    return get_topics(node.parent)
+
+
+def get_sentences(section: Node) -> list[Sentence]:
+    """Return the prose of section, without that of subsections on other subjects."""
+    return list(_walk_sentences(section, section.subject.topics))
+
+
+def _walk_sentences(node: Node, topics: frozenset[Topic]) -> Iterator[Sentence]:
+    yield from _split_prose(node, is_section=bool(node.subject.topics & topics))
+    for child in node.children:
+        if not child.subject.is_exact or child.subject.topics & topics:
+            yield from _walk_sentences(child, topics)
+
+
+def _split_prose(node: Node, is_section: bool = False) -> list[Sentence]:
+    if node.kind != NodeKind.PARAGRAPH and not (is_section and node.label):
+        if count_words(node.text) < 3 * _MIN_SENTENCE_WORD_COUNT or node.block is None:
+            return []
+        if node.block.marker == "•":
+            return []
+    min_word_count = 2 if is_section else _MIN_SENTENCE_WORD_COUNT
+    return [
+        Sentence(text, node)
+        for text in split_sentences(node.body if node.subject.is_exact else node.text)
+        if count_words(text) >= min_word_count and not _REFERENCE_TERMS.search(text)
+    ]
+
+
+def _is_excluded(node: Node) -> bool:
+    """Return whether node is, or is content of, a section such as "Out of scope"."""
+    for candidate in (node, *node.walk_ancestors()):
+        if candidate.subject.topics == {Topic.EXCLUDED}:
+            return True
+        if candidate.kind == NodeKind.HEADING:
+            return False
+    return False
+
+
+def select_project_level(sections: list[Node]) -> list[Node]:
+    """Drop the sections that belong to one phase or one list item, unless there are no others."""
+    headings = [
+        node
+        for node in sections
+        if node.kind != NodeKind.LIST_ITEM
+        and not any(_PART_TERMS.match(ancestor.text) for ancestor in node.walk_ancestors())
+        and sum(_get_name(other) == _get_name(node) for other in sections) <= 2
+    ]
+    return headings or sections
+
+
+def _get_name(node: Node) -> str:
+    return node.label or node.text

@@ -1,0 +1,89 @@
+"""Classifies a heading, a label or the sentence that introduces a list by its subject."""
+
+import re
+from dataclasses import dataclass
+from enum import StrEnum, auto
+from functools import lru_cache
+
+from planloom.analysis.builtin.vocabulary import FUNCTION_WORDS, Terms, fold_text, get_words
+
+
+class Topic(StrEnum):
+    """Each value is a key of [headings]. Where two terms start together, the first topic wins."""
+
+    EXCLUDED = auto()
+    OTHER = auto()
+    TITLE = auto()
+    OUTCOMES = auto()
+    GOALS = auto()
+    PURPOSE = auto()
+    DELIVERABLES = auto()
+    FEATURES = auto()
+    RISKS = auto()
+    CHALLENGES = auto()
+    MILESTONES = auto()
+    SCHEDULE = auto()
+    SCOPE = auto()
+    OVERVIEW = auto()
+    BACKGROUND = auto()
+    ACTIVITIES = auto()
+
+
+@dataclass(frozen=True, slots=True)
+class Subject:
+    """is_exact means that the text has no word besides the topics' terms and qualifiers."""
+
+    topics: frozenset[Topic] = frozenset()
+    is_exact: bool = False
+
+    @property
+    def exact_topics(self) -> frozenset[Topic]:
+        return self.topics if self.is_exact else frozenset()
+
+
+NO_SUBJECT = Subject()
+
+_MAX_UNKNOWN_WORD_COUNT = 2
+_TOPIC_TERMS = Terms(
+    r"\b(?:" + "|".join(f"(?P<{topic}><headings.{topic}>)" for topic in Topic) + r")\b"
+)
+_LEAD_IN_TERMS = {
+    topic: Terms(rf"\b<lead_ins.{topic}>\b")
+    for topic in (Topic.EXCLUDED, Topic.DELIVERABLES, Topic.GOALS, Topic.FEATURES, Topic.SCOPE)
+}
+_IGNORED_WORDS = FUNCTION_WORDS | get_words("words.qualifiers")
+_PARENTHESES_PATTERN = re.compile(r"\(.*?(?:\)|$)")
+_WORD_PATTERN = re.compile(r"[^\W\d_]{2,}")
+
+
+@lru_cache(maxsize=2048)
+def classify_heading(text: str) -> Subject:
+    topics, unknown_count = _find_topics(_PARENTHESES_PATTERN.sub(" ", text))
+    if not topics or unknown_count > _MAX_UNKNOWN_WORD_COUNT:
+        return NO_SUBJECT
+    return Subject(topics, is_exact=unknown_count == 0)
+
+
+def classify_lead_in(sentence: str) -> Subject:
+    """Classify the sentence before a list, such as "We will deliver the following:"."""
+    if _LEAD_IN_TERMS[Topic.EXCLUDED].search(sentence):
+        return Subject(frozenset([Topic.EXCLUDED]), is_exact=True)
+    topics, unknown_count = _find_topics(sentence)
+    if not topics or unknown_count:
+        for topic, terms in _LEAD_IN_TERMS.items():
+            if terms.search(sentence):
+                return Subject(frozenset([topic]))
+    return Subject(topics, is_exact=bool(topics) and unknown_count == 0)
+
+
+def _find_topics(text: str) -> tuple[frozenset[Topic], int]:
+    """Return the topics that text names and the number of its other significant words."""
+    topics = set()
+    remainder = fold_text(text)
+    for match in reversed(list(_TOPIC_TERMS.finditer(text))):
+        topics.add(Topic(str(match.lastgroup)))
+        remainder = f"{remainder[: match.start()]} {remainder[match.end() :]}"
+    if not topics:
+        return frozenset(), 0
+    words = _WORD_PATTERN.findall(remainder)
+    return frozenset(topics), sum(word not in _IGNORED_WORDS for word in words)

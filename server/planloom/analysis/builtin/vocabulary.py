@@ -1,0 +1,73 @@
+"""Loads the terms in languages/*.toml as regular expressions.
+
+The terms of all languages are merged, so a document needs no language detection and can mix them.
+"""
+
+import re
+import tomllib
+import unicodedata
+from collections import defaultdict
+from collections.abc import Iterator
+from pathlib import Path
+
+LANGUAGE_DIRECTORY = Path(__file__).with_name("languages")
+
+_FOLDING = {
+    **{code: unicodedata.normalize("NFD", chr(code))[0].lower() for code in range(0x41, 0x250)},
+    ord("’"): "'",
+}
+
+
+def fold_text(text: str) -> str:
+    """Return text in lowercase without accents. Every character keeps its offset."""
+    return text.lower() if text.isascii() else text.translate(_FOLDING)
+
+
+def _load_terms() -> dict[str, list[str]]:
+    terms: defaultdict[str, list[str]] = defaultdict(list)
+    for path in sorted(LANGUAGE_DIRECTORY.glob("*.toml")):
+        for group, entries in tomllib.loads(path.read_text(encoding="utf-8")).items():
+            for name, lines in entries.items():
+                terms[f"{group}.{name}"] += fold_text(lines).strip().splitlines()
+    return dict(terms)
+
+
+_TERMS = _load_terms()
+
+
+def get_lines(key: str) -> list[str]:
+    """Return the lines of key, such as "headings.goals", in every language."""
+    return _TERMS[key]
+
+
+def get_words(key: str) -> frozenset[str]:
+    """Return the terms of a key that holds plain words separated by spaces."""
+    return frozenset(" ".join(_TERMS[key]).split())
+
+
+class Terms:
+    """A pattern that ignores case and accents. Match offsets apply to the original text.
+
+    In template, <group.name> stands for the terms of that key.
+    """
+
+    def __init__(self, template: str) -> None:
+        expression = re.sub(
+            r"<(\w+\.\w+)>", lambda match: f"(?:{'|'.join(_TERMS[match[1]])})", template
+        )
+        self._pattern = re.compile(expression)
+
+    def search(self, text: str) -> re.Match[str] | None:
+        return self._pattern.search(fold_text(text))
+
+    def match(self, text: str) -> re.Match[str] | None:
+        return self._pattern.match(fold_text(text))
+
+    def fullmatch(self, text: str) -> re.Match[str] | None:
+        return self._pattern.fullmatch(fold_text(text))
+
+    def finditer(self, text: str) -> Iterator[re.Match[str]]:
+        return self._pattern.finditer(fold_text(text))
+
+
+FUNCTION_WORDS = get_words("words.function")
