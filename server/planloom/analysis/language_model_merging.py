@@ -97,9 +97,9 @@ class ReplyMerger:
         items: list[SummaryItem] = []
         for item_list in item_lists:
             # One sentence can state several items, so only an earlier chunk's quote is a repeat.
-            earlier_quotes = {(item.page, item.quote) for item in items}
+            earlier_quotes = {item.quote for item in items}
             for item in map(self._verify_item, item_list):
-                if item and (item.page, item.quote) not in earlier_quotes:
+                if item and item.quote not in earlier_quotes:
                     items.append(item)
         return _remove_duplicates(items, lambda item: item.text)[:MAX_ITEM_COUNT]
 
