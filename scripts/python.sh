@@ -18,5 +18,8 @@ else
   cd "$server_directory"
 fi
 
+# Without cached bytecode, each start compiles every imported package again.
+unset PYTHONDONTWRITEBYTECODE
+
 # -P keeps modules in the working directory from shadowing the server's.
 PYTHONPATH="$server_directory" exec "$python" -P "$@"
