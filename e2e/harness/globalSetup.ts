@@ -1,0 +1,26 @@
+import sirv from 'sirv';
+
+import { Backend } from './backend';
+import { listenOnFreePort, LOOPBACK_HOST } from './httpServer';
+import { exportDevEntry } from './webExport';
+
+/** Starts the app and its backend, and returns the function that removes them. */
+export default async function startServers(): Promise<() => Promise<void>> {
+  // The export comes first, so that interrupting the slowest step leaves nothing to remove.
+  const exportDirectory = await exportDevEntry();
+
+  const backend = new Backend();
+  try {
+    process.env.E2E_API_URL = await backend.start();
+  } catch (error) {
+    await backend.stop().catch(() => undefined); // The startup error names the cause.
+    throw error;
+  }
+
+  const appServer = await listenOnFreePort(sirv(exportDirectory, { single: true }));
+  process.env.E2E_APP_URL = `http://${LOOPBACK_HOST}:${appServer.port}`;
+
+  return async () => {
+    await Promise.all([appServer.close(), backend.stop()]);
+  };
+}

@@ -1,0 +1,20 @@
+import { join } from 'node:path';
+import { z } from 'zod';
+
+import { SCREENSHOTS_DIRECTORY } from './paths';
+
+const HEIGHTS_BY_WIDTH = { '320': 693, '390': 844, '430': 932 };
+
+const { SCREEN_WIDTH, SCREEN_THEME } = z
+  .object({
+    SCREEN_WIDTH: z.enum(['320', '390', '430']).default('390'),
+    SCREEN_THEME: z.enum(['dark', 'light']).default('dark'),
+  })
+  .parse(process.env);
+
+/** The phone size and theme that this run of the screenshots renders. */
+export const variant = {
+  viewport: { width: Number(SCREEN_WIDTH), height: HEIGHTS_BY_WIDTH[SCREEN_WIDTH] },
+  theme: SCREEN_THEME,
+  outputDirectory: join(SCREENSHOTS_DIRECTORY, `${SCREEN_WIDTH}-${SCREEN_THEME}`),
+};

@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+import { basename, join } from 'node:path';
+
+import { variant } from '../harness/screenshotVariant';
+import { test as baseTest } from './fixtures';
+
+// Longer than the slowest transition, a bottom sheet's entrance.
+const TRANSITION_WAIT_MS = 500;
+
+interface ScreenshotFixtures {
+  /** Saves the screen of `page`, or of another `device`, under the test file's feature name. */
+  captureScreen: (name: string, device?: Page) => Promise<void>;
+}
+
+export const screenshotTest = baseTest.extend<ScreenshotFixtures>({
+  captureScreen: async ({ page }, use, testInfo) => {
+    const featureName = basename(testInfo.file, '.screens.ts');
+    await use(async (name, device = page) => {
+      const path = join(variant.outputDirectory, featureName, `${name}.png`);
+      await device.waitForTimeout(TRANSITION_WAIT_MS);
+      await device.screenshot({ path });
+      testInfo.attachments.push({ name, path, contentType: 'image/png' });
+    });
+  },
+});
