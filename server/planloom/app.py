@@ -18,6 +18,7 @@ from planloom.http.json_provider import JsonProvider
 from planloom.http.rate_limits import configure_rate_limits
 from planloom.http.router import MAX_JSON_BODY_BYTES, register_route
 from planloom.jobs import create_celery
+from planloom.logs import log_requests
 from planloom.mail.outbox import configure_mail
 from planloom.realtime.connections import configure_sockets
 from planloom.services import Services
@@ -55,6 +56,7 @@ def create_app(
     )
     app.config.update(flask_config or {})
 
+    log_requests(app)
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)

@@ -83,6 +83,7 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         task_queues={name.value: {"routing_key": name.value} for name in QueueName},
         task_default_queue=QueueName.SHORT.value,
         worker_prefetch_multiplier=1,
+        worker_hijack_root_logger=False,
         broker_connection_retry_on_startup=True,
         broker_connection_timeout=REDIS_TIMEOUT_SECONDS,
         broker_transport_options={
