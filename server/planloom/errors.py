@@ -28,6 +28,15 @@ class ErrorCode(StrEnum):
     # Projects
     PROJECT_ARCHIVED = auto()
 
+    # Tasks. The comments list the keys of details.
+    ASSIGNEE_NOT_MEMBER = auto()
+    DEPENDENCY_CYCLE = auto()  # taskId, title: the dependency that already waits on the task
+    DEPENDENCY_NOT_FOUND = auto()  # taskId
+    STALE_MOVE = auto()  # status: the status that the task keeps
+    STEP_LIMIT_EXCEEDED = auto()  # maxCount
+    TASK_LIMIT_EXCEEDED = auto()  # maxCount
+    TASK_LOCKED = auto()  # taskId, title: an unfinished dependency
+
 
 class ApiError(Exception):
     """A refused request. The default status, 409, is that of a violated rule."""

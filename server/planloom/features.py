@@ -9,6 +9,7 @@ from planloom.auth.routes import router as auth_router
 from planloom.health.routes import router as health_router
 from planloom.projects.routes import router as projects_router
 from planloom.tasks.board_routes import router as board_router
+from planloom.tasks.routes import router as tasks_router
 
 ROUTERS = [
     accounts_router,
@@ -16,5 +17,6 @@ ROUTERS = [
     board_router,
     health_router,
     projects_router,
+    tasks_router,
 ]
 ROUTES = [route for router in ROUTERS for route in router.routes]

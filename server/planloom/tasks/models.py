@@ -16,6 +16,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from planloom.database import Base, CreatedAt, PrimaryKey, UpdatedAt
 
+MAX_TASK_COUNT = 10_000
+
 
 class TaskStatus(StrEnum):
     TODO = auto()
@@ -44,7 +46,7 @@ class Task(Base):
     title: Mapped[str]
     description: Mapped[str] = mapped_column(default="")
     phase: Mapped[str] = mapped_column(default="")
-    # The JSON form of list[TechStep].
+    # The JSON form of list[TechStep]. tasks/steps.py adds an id to each.
     tech_steps: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
     step_count: Mapped[int] = mapped_column(
         Computed("jsonb_array_length(tech_steps)", persisted=True)
