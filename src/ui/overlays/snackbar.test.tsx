@@ -1,0 +1,44 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { UiProvider } from '../UiProvider';
+import { showSnackbar } from './snackbarStore';
+
+jest.useFakeTimers();
+
+const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTime(durationMs));
+
+beforeEach(() => {
+  render(<UiProvider scheme="dark">{null}</UiProvider>);
+});
+
+test('a snackbar stays for 4 seconds', () => {
+  act(() => showSnackbar({ message: 'Saved' }));
+  advanceTime(3999);
+  expect(screen.getByRole('status')).toHaveTextContent('Saved');
+  advanceTime(1);
+  expect(screen.queryByRole('status')).toBeNull();
+});
+
+test('a new snackbar replaces the current one and gets its own 4 seconds', () => {
+  act(() => showSnackbar({ message: 'First' }));
+  advanceTime(3000);
+  act(() => showSnackbar({ message: 'Second' }));
+  advanceTime(3000);
+  expect(screen.getByRole('status')).toHaveTextContent('Second');
+});
+
+test('pressing the action runs it and hides the snackbar', () => {
+  const onPress = jest.fn();
+  act(() => showSnackbar({ message: 'Moved to Review', action: { label: 'Undo', onPress } }));
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByRole('status')).toBeNull();
+});
+
+test('both lines are announced to screen readers', () => {
+  act(() => showSnackbar({ message: 'This task is locked', detail: 'Finish “Design” first.' }));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'This task is locked. Finish “Design” first.',
+  );
+});
