@@ -35,6 +35,7 @@ export function MetricTile({ value, label, symbol, valueColor, onPress }: Metric
         variant="labelSmall"
         weight="500"
         color="foregroundMedium"
+        style={styles.label}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       >
         {label}
@@ -54,4 +55,5 @@ const styles = StyleSheet.create({
   },
   valueRow: { flexDirection: 'row', alignItems: 'center' },
   value: { flex: 1 },
+  label: { marginRight: -8 },
 });

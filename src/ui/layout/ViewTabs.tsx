@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, corners, MIN_TARGET_SIZE, spacing } from '../../theme';
 import { AppText } from '../foundation/AppText';
@@ -6,6 +6,8 @@ import { triggerHaptic } from '../foundation/haptics';
 import { Icon } from '../foundation/Icon';
 import { createStyles } from '../foundation/ThemeProvider';
 import type { SingleChoiceProps } from '../foundation/types';
+
+const MIN_EQUAL_TAB_WIDTH = 52;
 
 /** Underlined tabs: icons over small labels, or text alone without icons. */
 export function ViewTabs<Value extends string>({
@@ -15,6 +17,7 @@ export function ViewTabs<Value extends string>({
 }: SingleChoiceProps<Value>) {
   const styles = useStyles();
   const hasIcons = options.some((option) => option.icon);
+  const isCrowded = useWindowDimensions().width / options.length < MIN_EQUAL_TAB_WIDTH;
 
   return (
     <View role="tablist" style={[styles.tabs, hasIcons && styles.iconTabs]}>
@@ -35,6 +38,7 @@ export function ViewTabs<Value extends string>({
             style={({ pressed }) => [
               styles.tab,
               hasIcons && styles.iconTab,
+              isCrowded && styles.crowdedTab,
               pressed && styles.pressed,
             ]}
           >
@@ -74,7 +78,8 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   // Each tab starts at its label's width, so that seven labels fit a 320-point screen.
-  iconTab: { flexBasis: 'auto', minHeight: 50, gap: 3, paddingBottom: 2 },
+  crowdedTab: { flexBasis: 'auto' },
+  iconTab: { minHeight: 50, gap: 3, paddingBottom: 2 },
   pressed: { ...corners.extraSmall, backgroundColor: colors.layer2 },
   underline: {
     ...corners.full,

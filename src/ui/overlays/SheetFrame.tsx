@@ -98,6 +98,8 @@ export function SheetFrame({
         animatedIndex={animatedIndex}
         animationConfigs={ENTER_ANIMATION}
         enableDynamicSizing={false}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose={isDraggable}
         keyboardBlurBehavior="restore"
         onClose={requestClose}
@@ -173,10 +175,9 @@ const useStyles = createStyles(({ colors }) => ({
   background: {
     ...StyleSheet.absoluteFill,
     ...corners.extraLarge,
-    // The side and bottom strokes fall outside the screen.
-    marginHorizontal: -1,
-    marginBottom: -corners.extraLarge.borderRadius,
-    borderWidth: 1,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    borderTopWidth: 1,
     borderColor: colors.strokeEmphasis,
     backgroundColor: colors.layer0,
     pointerEvents: 'none',
