@@ -1,0 +1,9 @@
+import type { Services } from '../../src/services/services';
+import { browserFileTransfer } from './browserFileTransfer';
+import { localStorageTokenStore } from './localStorageTokenStore';
+
+/** Stand-ins for the device modules that do not exist in a browser. */
+export const browserServices = {
+  tokenStore: localStorageTokenStore,
+  fileTransfer: browserFileTransfer,
+} satisfies Partial<Services>;

@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { createApp } from '../src/createApp';
+import { deviceServices } from '../src/services/device/deviceServices';
+import { getDevApiUrl } from './apiUrl';
+import { browserServices } from './browser/browserServices';
+
+registerRootComponent(
+  createApp({
+    ...deviceServices,
+    ...(Platform.OS === 'web' && browserServices),
+    apiUrl: getDevApiUrl(),
+  }),
+);

@@ -1,0 +1,17 @@
+import { getAdapter } from 'axios';
+
+import { deviceFileTransfer } from './deviceFileTransfer';
+import { deviceNetworkMonitor } from './deviceNetworkMonitor';
+import { documentFilePicker } from './documentFilePicker';
+import { secureTokenStore } from './secureTokenStore';
+import { socketIoTransport } from './socketIoTransport';
+
+/** The services that need no vendor account, shared by the production and dev entries. */
+export const deviceServices = {
+  httpAdapter: getAdapter('xhr'),
+  realtimeTransport: socketIoTransport,
+  networkMonitor: deviceNetworkMonitor,
+  tokenStore: secureTokenStore,
+  filePicker: documentFilePicker,
+  fileTransfer: deviceFileTransfer,
+};
