@@ -1,0 +1,17 @@
+import { Stack } from 'expo-router';
+
+import { ReturnPathTracker } from '../../src/features/auth/ReturnPathTracker';
+import { useTimeZoneReport } from '../../src/features/auth/timeZone';
+
+// Keeps Projects under a screen that a link or a notification opens.
+export const unstable_settings = { anchor: 'index' };
+
+export default function SignedInLayout() {
+  useTimeZoneReport();
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <ReturnPathTracker />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router';
+
+import { useSessionStore } from '../src/features/auth/sessionStore';
+import { AppProviders } from '../src/features/shell/AppProviders';
+
+export { RenderErrorScreen as ErrorBoundary } from '../src/features/shell/RenderErrorScreen';
+
+export default function RootLayout() {
+  const isSignedIn = useSessionStore((session) => session.status === 'signedIn');
+  return (
+    <AppProviders>
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+    </AppProviders>
+  );
+}

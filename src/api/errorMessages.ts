@@ -1,0 +1,45 @@
+import { ApiError, type ApiErrorCode } from './apiError';
+
+const UNEXPECTED_MESSAGE = 'Something went wrong. Try again.';
+const UNREACHABLE_MESSAGE = 'Couldn’t reach Planloom. Check your connection and try again.';
+
+export const OFFLINE_MESSAGE = 'You’re offline. Reconnect to do this.';
+
+/** A new server error code is a type error until it has its wording here. */
+const MESSAGES: Record<ApiErrorCode, string> = {
+  // Raised by the app
+  offline: OFFLINE_MESSAGE,
+  network_error: UNREACHABLE_MESSAGE,
+  server_unreachable: UNREACHABLE_MESSAGE,
+  timeout: 'The server took too long to answer. Check your connection and try again.',
+  canceled: 'This was canceled.',
+  download_failed: 'Couldn’t download this file.',
+  unexpected_response: UNEXPECTED_MESSAGE,
+
+  // Any request
+  invalid_request: 'Some of what you entered isn’t valid. Check it and try again.',
+  unauthenticated: 'You were signed out. Sign in again to continue.',
+  forbidden: 'You don’t have permission to do this.',
+  not_found: 'This is no longer available.',
+  payload_too_large: 'This is too large to send.',
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  id_conflict: UNEXPECTED_MESSAGE,
+  internal_error: 'Something went wrong on our side. Try again.',
+  service_unavailable: 'Planloom is unavailable right now. Try again in a moment.',
+
+  // Accounts
+  invalid_credentials: 'Wrong email or password.',
+  email_taken: 'This email already has an account.',
+  invalid_code: 'This code is wrong or has expired.',
+  project_quota_exceeded: 'You’ve created all your free projects.',
+  summary_quota_exceeded: 'You’ve used all your free PDF summaries.',
+
+  // Projects
+  project_archived: 'This project is archived. Restore it to make changes.',
+};
+
+/** Returns the sentence that the user reads for `error`. */
+export function getErrorMessage(error: unknown): string {
+  // A newer server can send a code that this build does not know.
+  return (error instanceof ApiError && MESSAGES[error.code]) || UNEXPECTED_MESSAGE;
+}
