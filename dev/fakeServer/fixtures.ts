@@ -1,0 +1,93 @@
+import type { Schemas } from '../../src/api/types';
+
+export const USER_ID = 'user-maya';
+export const PROJECT_ID = 'project-bike-share';
+
+type Overrides<Name extends keyof Schemas> = Partial<Schemas[Name]>;
+
+export function buildAccount(overrides: Overrides<'Account'> = {}): Schemas['Account'] {
+  return {
+    id: USER_ID,
+    displayName: 'Maya Okafor',
+    email: 'maya@example.com',
+    emailVerified: true,
+    timeZone: 'America/Los_Angeles',
+    plan: 'free',
+    projectsCreated: 0,
+    summariesUsed: 0,
+    freeProjectLimit: 5,
+    freeSummaryLimit: 5,
+    createdAt: '2027-03-01T09:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildMember(overrides: Overrides<'ProjectMember'> = {}): Schemas['ProjectMember'] {
+  return {
+    userId: USER_ID,
+    displayName: 'Maya Okafor',
+    role: 'owner',
+    jobTitle: '',
+    skills: '',
+    ...overrides,
+  };
+}
+
+/** A project that the signed-in test user owns. */
+export function buildProject(overrides: Overrides<'ProjectDetail'> = {}): Schemas['ProjectDetail'] {
+  return {
+    id: PROJECT_ID,
+    ownerId: USER_ID,
+    name: 'Riverside Bike Share',
+    summary: {
+      title: 'Riverside Bike Share',
+      titleCitation: null,
+      scope: '',
+      scopeCitation: null,
+      goals: [],
+      deliverables: [],
+      risks: [],
+      phases: [],
+      deadline: null,
+      deadlineCitation: null,
+    },
+    startDate: '2027-03-01',
+    deadline: null,
+    workingWeekdays: [0, 1, 2, 3, 4],
+    archived: false,
+    revision: 1,
+    members: [buildMember()],
+    createdAt: '2027-03-01T09:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildTaskCard(overrides: Overrides<'TaskCard'> = {}): Schemas['TaskCard'] {
+  return {
+    id: 'task-station-map',
+    title: 'Build station map',
+    status: 'todo',
+    position: 1,
+    assigneeId: USER_ID,
+    phase: 'Build',
+    startDate: null,
+    dueDate: null,
+    dependsOn: [],
+    stepCount: 0,
+    doneStepCount: 0,
+    ...overrides,
+  };
+}
+
+export function buildProjectChange(
+  overrides: Overrides<'ProjectChange'> = {},
+): Schemas['ProjectChange'] {
+  return {
+    projectId: PROJECT_ID,
+    revision: 2,
+    tasks: [],
+    deletedTaskIds: [],
+    staleTopics: [],
+    ...overrides,
+  };
+}

@@ -1,0 +1,72 @@
+// Importing this module gives each test of a file a fresh fake server, device, cache and session.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanup } from '@testing-library/react-native';
+
+import { FakeDevice } from '../dev/fakeServer/FakeDevice';
+import { FakeServer } from '../dev/fakeServer/FakeServer';
+import { buildAccount } from '../dev/fakeServer/fixtures';
+import { configureApi } from '../src/api/client';
+import { useConnectivityStore } from '../src/api/connectivity';
+import { clearReturnPath } from '../src/features/auth/returnPath';
+import { deactivateSession, startSession } from '../src/features/auth/session';
+import { useSessionStore } from '../src/features/auth/sessionStore';
+import { closeUserData } from '../src/features/auth/userData';
+import { useSnackbarStore } from '../src/ui/overlays/snackbarStore';
+
+export * from '../dev/fakeServer/FakeServer';
+export * from '../dev/fakeServer/fixtures';
+
+export const server = new FakeServer();
+export const device = new FakeDevice(server);
+export const services = device.createServices();
+
+// The default scheduler, a timer, would deliver results outside the `act` that caused them.
+notifyManager.setScheduler(queueMicrotask);
+
+/** Signs in without rendering, so that a test can fill the cache or a user store first. */
+export async function signIn(account = buildAccount()) {
+  server.arrange('get', '/account', account);
+  await startSession(services, { token: `token-of-${account.id}`, user: account });
+}
+
+/** Advances the fake clock and lets every response and render that is due finish. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Returns a promise for a handler to return, and the function that makes the server answer. */
+export function createDeferred<Value>() {
+  let resolve!: (value: Value) => void;
+  const promise = new Promise<Value>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
+
+/** Unmounts the app and drops what it holds in memory, as ending its process does. */
+export async function terminateApp() {
+  cleanup();
+  deactivateSession();
+  clearReturnPath();
+  await closeUserData();
+  for (const store of [useSessionStore, useConnectivityStore, useSnackbarStore]) {
+    store.setState(store.getInitialState() as never, true);
+  }
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  configureApi(services);
+  server.arrange('get', '/health', { status: 'ok' });
+});
+
+afterEach(async () => {
+  await terminateApp();
+  const unexpectedRequests = [...server.unexpectedRequests];
+  server.reset();
+  device.reset();
+  await AsyncStorage.clear();
+  jest.clearAllTimers();
+  if (unexpectedRequests.length > 0) {
+    throw new Error(`No handler was arranged for: ${unexpectedRequests.join(', ')}`);
+  }
+});
