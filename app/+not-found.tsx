@@ -12,7 +12,10 @@ export default function NotFoundRoute() {
         icon={Unlink}
         title="This link doesn’t work"
         message="It may be incomplete, or made for a newer version of Planloom."
-        action={{ label: 'Open Planloom', onPress: () => router.dismissTo(isSignedIn ? '/' : '/sign-in') }}
+        action={{
+          label: 'Open Planloom',
+          onPress: () => router.dismissTo(isSignedIn ? '/' : '/sign-in'),
+        }}
       />
     </Screen>
   );

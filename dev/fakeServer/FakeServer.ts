@@ -65,8 +65,7 @@ export class FakeServer {
     method: Method,
     template: Path,
     respond?:
-      | ResponseBody<Method, Path>
-      | Handler<RequestBody<Method, Path>, ResponseBody<Method, Path>>,
+      ResponseBody<Method, Path> | Handler<RequestBody<Method, Path>, ResponseBody<Method, Path>>,
   ): void {
     this.routes.unshift({ method, template, respond });
   }
@@ -86,7 +85,9 @@ export class FakeServer {
     for (const list of [this.routes, this.requests, this.unexpectedRequests]) list.length = 0;
   }
 
-  async handleRequest(input: Omit<FakeRequest, 'path'>): Promise<{ status: number; body: unknown }> {
+  async handleRequest(
+    input: Omit<FakeRequest, 'path'>,
+  ): Promise<{ status: number; body: unknown }> {
     if (!this.isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     const route = this.routes.find(
       ({ method, template }) => method === input.method && matchPath(template, input.url),

@@ -53,7 +53,7 @@ export function buildProject(overrides: Overrides<'ProjectDetail'> = {}): Schema
     },
     startDate: '2027-03-01',
     deadline: null,
-    workingWeekdays: [0, 1, 2, 3, 4],
+    workingWeekdays: [1, 2, 3, 4, 5],
     archived: false,
     revision: 1,
     members: [buildMember()],

@@ -45,7 +45,8 @@ export class ApiError extends Error {
 
 export function parseErrorResponse(status: number, body: unknown): ApiError {
   const { data } = errorBodySchema.safeParse(body);
-  if (data) return new ApiError(data.code as ApiErrorCode, data.message, status, data.details ?? {});
+  if (data)
+    return new ApiError(data.code as ApiErrorCode, data.message, status, data.details ?? {});
   const code = GATEWAY_STATUSES.includes(status) ? 'server_unreachable' : 'unexpected_response';
   return new ApiError(code, `HTTP ${status} response has no error body`, status);
 }

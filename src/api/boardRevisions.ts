@@ -29,7 +29,8 @@ export function applyChanges(board: Board, changes: ProjectChange[]): Board {
 
   const tasksById = indexById(board.tasks);
   for (const { tasks, deletedTaskIds } of newerChanges) {
-    for (const task of tasks) tasksById.set(task.id, replaceEqualDeep(tasksById.get(task.id), task));
+    for (const task of tasks)
+      tasksById.set(task.id, replaceEqualDeep(tasksById.get(task.id), task));
     for (const taskId of deletedTaskIds) tasksById.delete(taskId);
   }
   return { ...board, revision, tasks: [...tasksById.values()] };

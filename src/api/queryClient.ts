@@ -1,4 +1,10 @@
-import { MutationCache, type Query, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  MutationCache,
+  type Query,
+  QueryCache,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import { ApiError, isUnavailableError } from './apiError';
 import { getIsOnline } from './connectivity';

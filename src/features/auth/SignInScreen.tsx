@@ -9,15 +9,8 @@ import { getErrorMessage } from '../../api/errorMessages';
 import { accountQueryOptions } from '../../api/queries';
 import { queryClient } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
-import {
-  AppText,
-  BrandMark,
-  FormTextField,
-  InlineAlert,
-  PressableButton,
-  Screen,
-  ScrollBody,
-} from '../../ui';
+import { AppText, BrandMark, InlineAlert, PressableButton, Screen, ScrollBody } from '../../ui';
+import { FormTextField } from '../forms/FormTextField';
 import { AuthAlert } from './AuthAlert';
 import { AuthFooter } from './AuthFooter';
 import { INVALID_EMAIL_MESSAGE, signInSchema } from './authSchemas';

@@ -10,12 +10,12 @@ import type { Schemas } from '../../api/types';
 import {
   AppText,
   ButtonRow,
-  FormTextField,
   InlineAlert,
   ModalSheet,
   PressableButton,
   showSnackbar,
 } from '../../ui';
+import { FormTextField } from '../forms/FormTextField';
 import { CODE_LENGTH, verifyEmailSchema } from './authSchemas';
 import { codeInputProps } from './inputProps';
 
@@ -59,7 +59,8 @@ export function VerifyEmailSheet({ email, onClose }: { email: string; onClose():
       }
     >
       <AppText color="foregroundMedium">
-        Enter the {CODE_LENGTH}-digit code we sent to <AppText color="foregroundHigh">{email}</AppText>.
+        Enter the {CODE_LENGTH}-digit code we sent to{' '}
+        <AppText color="foregroundHigh">{email}</AppText>.
       </AppText>
       <FormTextField
         {...codeInputProps}

@@ -26,7 +26,10 @@ export const displayNameSchema = z
   .string()
   .trim()
   .min(limits.displayName.minLength, 'Enter your name.')
-  .max(limits.displayName.maxLength, `Keep your name to ${limits.displayName.maxLength} characters.`);
+  .max(
+    limits.displayName.maxLength,
+    `Keep your name to ${limits.displayName.maxLength} characters.`,
+  );
 
 /** A mailed code, which may be pasted with spaces or a hyphen. */
 export const codeSchema = z

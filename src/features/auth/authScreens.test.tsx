@@ -90,7 +90,9 @@ describe('Sign up', () => {
 
   test('succeeds in a time zone that the server does not know', async () => {
     const refuseTimeZone = refuseWith(422, 'invalid_request', { fields: { timeZone: 'unknown' } });
-    server.arrange('post', '/auth/signup', ({ body }) => (body.timeZone ? refuseTimeZone() : SESSION));
+    server.arrange('post', '/auth/signup', ({ body }) =>
+      body.timeZone ? refuseTimeZone() : SESSION,
+    );
 
     await submitForm('Create account', DETAILS);
 

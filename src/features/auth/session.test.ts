@@ -22,7 +22,11 @@ import { restoreSession, signOut } from './session';
 import { useSessionStore } from './sessionStore';
 
 function createDraftStore(name) {
-  return createUserStore({ name, schema: z.object({ text: z.string() }), initialState: { text: '' } });
+  return createUserStore({
+    name,
+    schema: z.object({ text: z.string() }),
+    initialState: { text: '' },
+  });
 }
 
 const useDraft = createDraftStore('draft');

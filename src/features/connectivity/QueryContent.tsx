@@ -21,7 +21,12 @@ interface QueryContentProps<Data> {
 }
 
 /** Renders a query's data, cached or fresh, or else the state that explains why there is none. */
-export function QueryContent<Data>({ query, subject, skeleton, children }: QueryContentProps<Data>) {
+export function QueryContent<Data>({
+  query,
+  subject,
+  skeleton,
+  children,
+}: QueryContentProps<Data>) {
   const isOnline = useIsOnline();
   const { data, error } = query;
 
