@@ -53,7 +53,7 @@ export default function AccountRoute() {
           )}
         </QueryContent>
         <VerifyEmailPrompt style={styles.section} />
-        <SectionHeader title="Appearance" />
+        <SectionHeader label="Appearance" />
         <AppearancePicker />
         <GroupedList style={styles.section}>
           <GroupedItem icon={LogOut} title="Sign out" onPress={() => signOut(services)} />

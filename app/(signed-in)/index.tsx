@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../src/api/queries';
+import { VerifyEmailPrompt } from '../../src/features/auth/VerifyEmailPrompt';
 import { corners } from '../../src/theme';
-import { AppBar, BrandMark, PressableSurface, Screen, UserAvatar } from '../../src/ui';
+import { AppBar, BrandMark, PressableSurface, Screen, ScrollBody, UserAvatar } from '../../src/ui';
 
 export default function HomeRoute() {
   const { data: account } = useAccount();
@@ -22,6 +23,9 @@ export default function HomeRoute() {
           </PressableSurface>
         }
       />
+      <ScrollBody>
+        <VerifyEmailPrompt />
+      </ScrollBody>
     </Screen>
   );
 }
