@@ -25,6 +25,11 @@ function createProject(platform) {
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Metro bundles the source too. Worklets in the CommonJS build capture all of react-native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
   };

@@ -24,6 +24,8 @@ export async function renderRoutes(
 ) {
   const isSignedIn = useSessionStore.getState().status === 'signedIn';
   if (options.account !== null && !isSignedIn) await signIn(options.account);
+  // `renderRouter` installs a new fake clock, which drops the pending timers.
+  await jest.runOnlyPendingTimersAsync();
 
   const testServices = { ...services, ...options.services };
   function ServicesProvider({ children }: { children: ReactNode }) {
