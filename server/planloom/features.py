@@ -7,6 +7,7 @@ import planloom.mail.jobs  # noqa: F401
 from planloom.accounts.routes import router as accounts_router
 from planloom.auth.routes import router as auth_router
 from planloom.health.routes import router as health_router
+from planloom.projects.creation import router as project_creation_router
 from planloom.projects.routes import router as projects_router
 from planloom.tasks.board_routes import router as board_router
 from planloom.tasks.routes import router as tasks_router
@@ -16,6 +17,7 @@ ROUTERS = [
     auth_router,
     board_router,
     health_router,
+    project_creation_router,
     projects_router,
     tasks_router,
 ]

@@ -6,18 +6,21 @@ from typing import cast
 from flask import current_app
 from socketio import Manager, RedisManager
 
+from planloom.engines import Engines, EngineSettings, create_engines
 from planloom.job_queue import REDIS_TIMEOUT_SECONDS, CeleryJobQueue, JobQueue
 from planloom.settings import Settings
 
 
 @dataclass(frozen=True)
 class Services:
+    engines: Engines
     job_queue: JobQueue
     socket_manager: Manager
 
 
 def create_services(settings: Settings) -> Services:
     return Services(
+        engines=create_engines(EngineSettings()),
         job_queue=CeleryJobQueue(),
         socket_manager=RedisManager(
             settings.redis_url,

@@ -229,6 +229,79 @@ def upgrade() -> None:
         op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False
     )
     op.create_table(
+        "source_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("pages", sa.Integer(), nullable=True),
+        sa.Column("pages_without_text", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "uploaded",
+                "analyzing",
+                "done",
+                "failed",
+                name="documentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "reading_pages",
+                "finding_items",
+                "matching_pages",
+                name="analysisstage",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column(
+            "summary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("work_items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'done') = (summary IS NOT NULL)",
+            name=op.f("ck_source_documents_done_has_summary"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_source_documents_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["users.id"],
+            name=op.f("fk_source_documents_uploader_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_source_documents")),
+        sa.UniqueConstraint("project_id", name=op.f("uq_source_documents_project_id")),
+    )
+    op.create_index(
+        op.f("ix_source_documents_status"),
+        "source_documents",
+        ["status"],
+        unique=False,
+        postgresql_where="status <> 'done'",
+    )
+    op.create_index(
+        op.f("ix_source_documents_uploader_id"), "source_documents", ["uploader_id"], unique=False
+    )
+    op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -362,6 +435,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_creator_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_index(op.f("ix_source_documents_uploader_id"), table_name="source_documents")
+    op.drop_index(
+        op.f("ix_source_documents_status"),
+        table_name="source_documents",
+        postgresql_where="status <> 'done'",
+    )
+    op.drop_table("source_documents")
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")

@@ -1,0 +1,1 @@
+"""Uploaded PDFs and their analysis."""
