@@ -49,6 +49,7 @@ export { InlineAlert } from './display/InlineAlert';
 export { MetricTile } from './display/MetricTile';
 export { PageChip } from './display/PageChip';
 export { PlaceholderView } from './display/PlaceholderView';
+export { PlanIllustration } from './display/PlanIllustration';
 export { PressableSurface } from './display/PressableSurface';
 export { ProgressBar, SegmentedProgress } from './display/ProgressBar';
 export { ProgressRing } from './display/ProgressRing';

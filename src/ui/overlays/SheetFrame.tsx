@@ -9,6 +9,7 @@ import { corners, motion, spacing } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../foundation/AppText';
 import { createStyles } from '../foundation/ThemeProvider';
+import { useAnnouncement } from '../foundation/useAnnouncement';
 import { BottomBar, BottomBarScope } from '../layout/BottomBar';
 import { useBottomPadding } from '../layout/useBottomPadding';
 import { IsSheetClosingContext } from './SheetHost';
@@ -56,6 +57,8 @@ export function SheetFrame({
   const topInset = useSafeAreaInsets().top + TOP_GAP;
   const bottomPadding = useBottomPadding();
   const maxHeight = useWindowDimensions().height - topInset;
+
+  useAnnouncement(title);
 
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(0);
