@@ -61,6 +61,13 @@ class ExistingTask(InputSchema):
 class DraftRequest(InputSchema):
     summary: ProjectSummary
     work_items: list[WorkItem] = []
+    analyzed_deliverables: list[str] = Field(
+        default=[],
+        description=(
+            "The texts of the deliverables that analysis found, before the owner edited the "
+            "summary. Pass them with work_items, so that work on a deleted one is not proposed."
+        ),
+    )
     existing_tasks: list[ExistingTask] = []
 
 
