@@ -87,6 +87,7 @@ export class Backend {
     });
     closeSync(logDescriptor);
     this.children.push(child);
+    process.once('exit', () => void killProcessGroup(child));
   }
 
   private async waitUntilHealthy(apiUrl: string): Promise<void> {

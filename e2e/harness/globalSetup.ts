@@ -10,6 +10,8 @@ export default async function startServers(): Promise<() => Promise<void>> {
   const exportDirectory = await exportDevEntry();
 
   const backend = new Backend();
+  // Playwright runs the teardown on SIGINT, but not on SIGTERM.
+  process.once('SIGTERM', () => void backend.stop().finally(() => process.exit(1)));
   try {
     process.env.E2E_API_URL = await backend.start();
   } catch (error) {

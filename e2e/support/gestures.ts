@@ -67,7 +67,10 @@ export async function longPressAndDrag(source: Locator, target: Locator | Point)
   await touch.release();
 }
 
-/** Pinches horizontally around the center of `target`. A `scale` above 1 zooms in. */
+/**
+ * Pinches horizontally around the center of `target`. A `scale` above 1 zooms in. The app sees a
+ * scale closer to 1, because it measures from where the gesture is recognized.
+ */
 export async function pinch(target: Locator, scale: number): Promise<void> {
   const page = target.page();
   const session = await page.context().newCDPSession(page);

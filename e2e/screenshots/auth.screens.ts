@@ -1,0 +1,35 @@
+import { createUser, expect, screenshotTest as test } from '../support';
+
+test('sign in', async ({ page, openApp, captureScreen }) => {
+  await openApp(null);
+  await page.getByRole('textbox', { name: 'Email' }).fill('maya@example.com');
+  await page.getByRole('textbox', { name: 'Password' }).fill('not the password');
+  await captureScreen('sign-in');
+
+  await page.getByRole('button', { name: 'Sign in' }).tap();
+  await expect(page.getByText('Wrong email or password.')).toBeVisible();
+  await captureScreen('sign-in-wrong-password');
+});
+
+test('sign in while offline', async ({ page, openApp, captureScreen }) => {
+  await openApp(null);
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText('Reconnect to sign in')).toBeVisible();
+  await captureScreen('sign-in-offline');
+});
+
+test('sign up', async ({ page, openApp, captureScreen }) => {
+  await openApp(null, '/sign-up');
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Maya Chen');
+  await page.getByRole('textbox', { name: 'Email' }).fill('maya@example.com');
+  await page.getByRole('textbox', { name: 'Password' }).fill('correct horse');
+  await captureScreen('sign-up');
+});
+
+test('verify email', async ({ page, openApp, captureScreen }) => {
+  await openApp(await createUser({ isVerified: false, email: 'alex@example.com' }));
+  await page.getByText('Enter code').tap();
+  await expect(page.getByRole('textbox', { name: 'Code' })).toBeVisible();
+  await captureScreen('verify-email');
+});
