@@ -16,6 +16,7 @@ from planloom.analysis.builtin.fields.work_items import extract_work_items
 from planloom.analysis.builtin.layout.blocks import build_blocks, measure_body_style
 from planloom.analysis.builtin.layout.margins import remove_margin_lines
 from planloom.analysis.builtin.layout.outline import build_outline
+from planloom.analysis.builtin.layout.reading_order import sort_elements
 from planloom.analysis.builtin.layout.tables import find_tables
 from planloom.analysis.builtin.phrases import split_sentences
 from planloom.analysis.builtin.sections import Sections
@@ -48,15 +49,15 @@ def _analyze_pages(document: PdfDocument, report_stage: StageCallback) -> Docume
     pages = remove_margin_lines(document)
     body = measure_body_style(pages)
     blocks = build_blocks(pages, body)
-    sections = Sections(build_outline(find_tables(blocks), body))
+    sections = Sections(build_outline(sort_elements(find_tables(blocks)), body))
     dates = DateReader(text)
 
     goals = extract_goals(sections)
-    deliverables = extract_deliverables(sections)
+    deliverables = extract_deliverables(sections, goals)
     risks = extract_risks(sections)
     phases = extract_phases(sections, dates)
     deadline = extract_deadline(document, phases, dates)
-    title = extract_title(blocks, sections, goals, text)
+    title = extract_title(blocks, body, sections, goals, text)
     scope = extract_scope(sections, title.text if title else "")
     work_items = extract_work_items(sections)
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from planloom.analysis.builtin.layout.headings import split_label
 from planloom.analysis.builtin.layout.outline import Node, NodeKind
-from planloom.analysis.builtin.phrases import count_words
+from planloom.analysis.builtin.phrases import count_words, is_category
 from planloom.analysis.builtin.table_rows import TableRow, read_rows
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
@@ -27,13 +27,15 @@ _MAX_LINE_ENTRY_WORD_COUNT = 25
 
 @dataclass(frozen=True, slots=True)
 class Entry:
-    """name is the entry's text, or its label if it has a description."""
+    """name is the entry's text, or its label if it has a description. details is the paragraph
+    below an entry that has no description."""
 
     name: str
     description: str
     page: int
     node: Node
     row: TableRow | None = None
+    details: str = ""
 
 
 @dataclass(frozen=True)
@@ -44,19 +46,25 @@ class EntryRules:
     topics: frozenset[Topic]
     column_terms: Terms
     prefers_details: bool = False
+    has_categories: bool = False
     groups_by_period: bool = True
 
 
 def create_entry(node: Node) -> Entry:
     """Return node as an entry, without a prefix such as "Objective 2:"."""
+    name, description = (node.label, node.body) if node.label else (node.text, "")
     if match := _NUMBER_PREFIX_TERMS.match(node.text):
         if text := node.text[match.end() :]:
-            has_own_label = len(node.label) > match.end()
-            label, body = split_label(text, node.label[match.end() :] if has_own_label else "")
-            return Entry(label or body, body if label else "", node.page, node)
-        if node.children and node.children[0].text:
+            label, body = split_label(text, node.label[match.end() :])
+            name, description = (label, body) if label else (body, "")
+        elif node.children and node.children[0].text:
             return create_entry(node.children[0])
-    return Entry(node.label or node.text, node.body if node.label else "", node.page, node)
+    if not description and node.children and node.children[0].kind == NodeKind.PARAGRAPH:
+        child = node.children[0]
+        if not child.text.endswith(":") and Topic.OTHER not in child.subject.topics:
+            details = child.body if child.subject.is_exact else child.text
+            return Entry(name, description, node.page, node, details=details)
+    return Entry(name, description, node.page, node)
 
 
 def collect_entries(section: Node, rules: EntryRules) -> list[Entry]:
@@ -77,7 +85,9 @@ def collect_entries(section: Node, rules: EntryRules) -> list[Entry]:
             subheadings.append(create_entry(child))
         elif child.label or _is_line_entry(child):
             labelled.append(create_entry(child))
-    entries = listed + (subheadings if len(subheadings) > 1 or not listed else [])
+    has_own_list = any(child.kind == NodeKind.LIST_ITEM for child in section.children)
+    is_series = len(subheadings) > 1 and not (has_own_list and len(listed) > 1)
+    entries = listed + subheadings if is_series else listed
     if len(labelled) > max(len(entries), 1):
         entries = labelled + entries
     return sorted(entries, key=lambda entry: entry.node.index)
@@ -99,10 +109,14 @@ def _is_other_subject(node: Node, rules: EntryRules) -> bool:
     topics = node.subject.topics
     if not topics or topics & rules.topics:
         return False
+    if rules.has_categories and is_category(node.label or node.text):
+        return False
     if node.kind == NodeKind.LIST_ITEM and not node.text.endswith(":"):
         return bool(node.subject.exact_topics & {Topic.EXCLUDED}) or (
             not rules.prefers_details and node.subject.exact_topics == {Topic.OTHER}
         )
+    if node.kind == NodeKind.HEADING and topics <= {Topic.FEATURES} and not rules.prefers_details:
+        return False
     return node.subject.is_exact or Topic.EXCLUDED in topics
 
 
@@ -110,6 +124,8 @@ def _is_group(node: Node, rules: EntryRules) -> bool:
     """Return whether node only introduces or categorizes the entries below it."""
     if node.kind == NodeKind.HEADING and node.subject.exact_topics & rules.topics:
         return not _NUMBER_PREFIX_TERMS.match(node.text) and not node.label
+    if node.kind == NodeKind.PARAGRAPH and node.text.endswith(":") and not node.children:
+        return True
     has_list = any(child.kind != NodeKind.PARAGRAPH for child in node.children)
     if not has_list or _NUMBER_PREFIX_TERMS.match(node.text):
         return False

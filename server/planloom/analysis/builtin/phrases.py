@@ -2,12 +2,20 @@
 
 import re
 
-from planloom.analysis.builtin.vocabulary import FUNCTION_WORDS, Terms, fold_text
+from planloom.analysis.builtin.vocabulary import FUNCTION_WORDS, Terms, fold_text, get_words
 
 _SENTENCE_END_PATTERN = re.compile(r"[.!?][”\")]?(?:\d{1,2}(?:,\d{1,2})*)? (?=[“\"(¿]?[^\W\d_a-z])")
-_ABBREVIATION_TERMS = Terms(r"\(?(?:<sentences.abbreviations>|[a-z])")
+_ABBREVIATION_TERMS = Terms(r"\(?(?:<sentences.abbreviations>)")
+_INITIAL_PATTERN = re.compile(r"(?:^|[A-Z]\S* |by )[A-Z]$")
 _CLAUSE_TERMS = Terms(r"; | [–—] |—|: |,? (?=<sentences.clause>\b)")
 _ADJUNCT_TERMS = Terms(r" \(|,? (?=<sentences.adjunct>\b)")
+_ATTRIBUTE_TERMS = Terms(r"(?<=[\w)])[ ,;|(–—→-]+<sentences.attribute> ?:")
+_VERBS = get_words("words.verbs")
+_INFINITIVE_TERMS = Terms(r"<sentences.infinitive>")
+_SHORT_WORDS = get_words("words.short")
+_FOUR_LETTER_WORD_PATTERN = re.compile(r"[^aeiou](?:[aeiou].|[lrht][aeiou]).")
+_DANGLING_WORDS = FUNCTION_WORDS | get_words("words.list_openers")
+_CATEGORY_WORDS = FUNCTION_WORDS | get_words("words.categories")
 _COMMA_TERMS = Terms(r", ")
 _NOISE_PATTERN = re.compile(r" ?\[\d[\d, –-]*\]|\*\*|[\U0001f000-\U0001faff☀-➿•]|_{3,}")
 _SPACE_BEFORE_PUNCTUATION_PATTERN = re.compile(r" (?=[,.)](?: |$))|(?<=\() ")
@@ -29,8 +37,9 @@ def split_sentences(text: str) -> list[str]:
     sentences = []
     start = 0
     for match in _SENTENCE_END_PATTERN.finditer(text):
-        last_word = text[start : match.start()].rpartition(" ")[2]
-        if not _ABBREVIATION_TERMS.fullmatch(last_word):
+        last_word = text[text.rfind(" ", 0, match.start()) + 1 : match.start()]
+        is_initial = len(last_word) == 1 and _INITIAL_PATTERN.search(text[start : match.start()])
+        if not is_initial and not _ABBREVIATION_TERMS.fullmatch(last_word):
             sentences.append(text[start : match.end() - 1])
             start = match.end()
     return [*sentences, text[start:]]
@@ -41,7 +50,12 @@ def shorten_phrase(text: str, max_word_count: int) -> str:
 
     The result exceeds max_word_count when no clause ends early enough.
     """
-    sentence = split_sentences(text)[0]
+    sentence, *following = split_sentences(text)
+    # A rhetorical question only introduces the statement.
+    if sentence.endswith("?") and following and count_words(sentence) < 8:
+        sentence = following[0]
+    if ":" in sentence and (attribute := _ATTRIBUTE_TERMS.search(sentence, )):
+        sentence = sentence[: attribute.start()]
     if count_words(sentence) <= max_word_count:
         return sentence
     longer_prefixes = []
@@ -78,14 +92,16 @@ def remove_noise(text: str) -> str:
 def polish_phrase(text: str, max_length: int) -> str:
     """Return text as an item reads: capitalized, balanced, and with no dangling end."""
     text = remove_noise(text).lstrip(":;,.–—-) ")
+    is_cut = len(text) > max_length or text.endswith(":")
     if len(text) > max_length:
         text = text[: max_length + 1].rpartition(" ")[0] or text[:max_length]
     if text.count("(") > text.count(")"):
         text = text[: text.rfind("(")]
     words = text.rstrip(":;,.–—-|/& ").split()
-    while len(words) > 1 and words[-1] in FUNCTION_WORDS and not text.endswith("."):
+    while is_cut and len(words) > 1 and words[-1] in _DANGLING_WORDS:
         words.pop()
     text = " ".join(words).rstrip(":;, ")
+    text = re.sub(r"[;,] (?:and|or|y|et)$", "", text)
     if text[:1] in '“"' and text[-1:] in '”"' and not re.search('[“”"]', text[1:-1]):
         text = text[1:-1]
     elif text.count("“") != text.count("”"):
@@ -101,6 +117,17 @@ def _recase_word(word: str) -> str:
     if fold_text(word) in FUNCTION_WORDS - {"it"}:
         return word.lower()
     letters = fold_text(word.strip("(),:"))
-    is_pronounceable = re.fullmatch(r"[^aeiou]{1,2}[aeiou]{1,2}[^aeiou]{1,2}[aeiou]?|user", letters)
-    is_acronym = len(letters) <= _MAX_ACRONYM_LENGTH and not is_pronounceable
+    is_word = letters in _SHORT_WORDS or _FOUR_LETTER_WORD_PATTERN.fullmatch(letters)
+    is_acronym = len(letters) <= _MAX_ACRONYM_LENGTH and not is_word
     return word if is_acronym or not letters.isalpha() else word.title()
+
+
+def starts_with_verb(text: str) -> bool:
+    """Return whether text starts like a goal: with "to" or with an infinitive."""
+    word = fold_text(text.partition(" ")[0])
+    return word == "to" or word in _VERBS or bool(_INFINITIVE_TERMS.fullmatch(word))
+
+
+def is_category(text: str) -> bool:
+    """Return whether text only names a kind of item, as "Budget" does in a list of risks."""
+    return set(_CONTENT_WORD_PATTERN.findall(fold_text(text))) <= _CATEGORY_WORDS

@@ -36,7 +36,7 @@ def read_font(resource: Any) -> Font:
         resource = resource["/DescendantFonts"][0].get_object()
     descriptor = _get_entry(resource, "/FontDescriptor", {})
     name = str(_get_entry(resource, "/BaseFont", "") or _get_entry(descriptor, "/FontName", ""))
-    name = name.rpartition("+")[2]
+    name = name.rpartition("+")[2].lstrip("/")
     return Font(
         name=name,
         is_bold=bool(_BOLD_NAME_PATTERN.search(name))

@@ -4,7 +4,7 @@ import math
 import re
 import time
 from dataclasses import dataclass
-from typing import Any
+from typing import Any, NamedTuple
 
 from pypdf import PageObject, mult
 
@@ -14,8 +14,9 @@ COLUMN_GAP_EM = 0.9
 SPACE_WIDTH_EM = 0.25
 
 _SHOW_OPERATORS = frozenset((b"Tj", b"TJ", b"'", b'"'))
+_RECORDED_OPERATORS = _SHOW_OPERATORS | {b"q", b"Q", b"Tc", b"Tw"}
 _MAX_SKEW = 0.1
-_WORD_GAP_PATTERN = re.compile(r"(?<=\S)\s+(?=\S)")
+_WORD_GAP_PATTERN = re.compile(r"\s+")
 
 
 @dataclass(slots=True)
@@ -39,6 +40,11 @@ class _Span:
     glyph_count: int = 0
 
 
+class _Spacing(NamedTuple):
+    character: float = 0.0
+    word: float = 0.0
+
+
 class RunExtractor:
     """Extracts the runs of one document's pages until deadline, a time.monotonic() value.
 
@@ -50,12 +56,15 @@ class RunExtractor:
         self._deadline = deadline
         self._fonts: dict[int, tuple[Any, Font]] = {}
         self._runs: list[Run] = []
-        self._operations: list[tuple[Any, list[float], list[float]]] = []
+        self._operations: list[tuple[Any, list[float], list[float], _Spacing]] = []
+        self._spacing = _Spacing()
+        self._saved_spacings: list[_Spacing] = []
 
     def extract_runs(self, page: PageObject) -> list[Run]:
         """Return the runs of page in content stream order, or raise TimeoutError."""
         self._runs = []
         self._operations = []
+        self._spacing = _Spacing()
         page.extract_text(visitor_operand_after=self._record_operation, visitor_text=self._add_text)
         self._check_deadline()
         return self._runs
@@ -67,14 +76,24 @@ class RunExtractor:
     def _record_operation(
         self, operator: bytes, operands: list[Any], matrix: list[float], text_matrix: list[float]
     ) -> None:
-        if operator in _SHOW_OPERATORS and operands:
-            self._operations.append((operands[-1], matrix, text_matrix[:]))
+        if operator not in _RECORDED_OPERATORS:
+            return
+        if operator == b"q":
+            self._saved_spacings.append(self._spacing)
+        elif operator == b"Q":
+            self._spacing = self._saved_spacings.pop() if self._saved_spacings else _Spacing()
+        elif operands and operator in _SHOW_OPERATORS:
+            self._operations.append((operands[-1], matrix, text_matrix[:], self._spacing))
+        elif operands and isinstance(operands[-1], int | float):
+            value = float(operands[-1])
+            character, word = self._spacing
+            self._spacing = _Spacing(value, word) if operator == b"Tc" else _Spacing(character, value)
 
     def _add_text(self, text: str, _cm: Any, _tm: Any, resource: Any, font_size: float) -> None:
         if not self._operations:
             return
         self._check_deadline()
-        _, page_matrix, text_matrix = self._operations[0]
+        _, page_matrix, text_matrix, _ = self._operations[0]
         a, b, c, d, e, f = mult(text_matrix, page_matrix)
         scale = math.hypot(a, b)
         # Diagonal text is a watermark or a chart label.
@@ -103,7 +122,7 @@ class RunExtractor:
         max_gap = COLUMN_GAP_EM * font_size
         spans: list[_Span] = []
         offset = 0.0
-        for operand, _, matrix in self._operations:
+        for operand, _, matrix, spacing in self._operations:
             if matrix != previous_matrix:
                 offset = ((matrix[4] - origin_x) * a + (matrix[5] - origin_y) * b) / squared_scale
                 previous_matrix = matrix
@@ -113,7 +132,10 @@ class RunExtractor:
                         spans.append(_Span(offset, offset))
                     glyphs = font.decode_glyphs(element)
                     offset += sum(map(get_width, glyphs)) * font_size
-                    spans[-1].end = offset
+                    offset += spacing.character * len(glyphs)
+                    if spacing.word and not font.is_composite:
+                        offset += spacing.word * element.count(b" ")
+                    spans[-1].end = offset - spacing.character
                     spans[-1].glyph_count += len(glyphs)
                 elif isinstance(element, int | float):
                     offset -= element * font_size / 1000

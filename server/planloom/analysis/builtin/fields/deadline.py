@@ -15,7 +15,8 @@ def extract_deadline(
     document: PdfDocument, phases: list[Finding], dates: DateReader
 ) -> Finding | None:
     """Return the latest of the dates that follow a cue such as "End date" or that end a phase."""
-    candidates = [phase for phase in phases if phase.end_date]
+    has_dated_end = bool(phases and phases[-1].end_date)
+    candidates = [phase for phase in phases if phase.end_date and has_dated_end]
     for page in document.pages:
         text = page.text.replace("\n", " ")
         for mention in dates.find_dates(text):

@@ -32,11 +32,12 @@ _FEATURE_RULES = EntryRules(
 _HEADER_TERMS = Terms(r"\b<headings.deliverables>\b")
 _NUMBERED_TERMS = compile_numbered_terms("deliverables")
 _CUE_TERMS = Terms(r"\b<sentences.deliverable>:? ")
+_ARTIFACT_TERMS = Terms(r"\b<sentences.artifact>s?\b")
 _MIN_NAME_WORD_COUNT = 2
 _MAX_PROSE_DELIVERABLE_COUNT = 4
 
 
-def extract_deliverables(sections: Sections) -> list[Finding]:
+def extract_deliverables(sections: Sections, goals: list[Finding]) -> list[Finding]:
     """Read the stated deliverables, or else the features or the scope that stand in for them."""
     stated = select_project_level(sections.find_sections(Topic.DELIVERABLES))
     deliverables = (
@@ -48,7 +49,7 @@ def extract_deliverables(sections: Sections) -> list[Finding]:
         or _read_lists(sections.find_sections(Topic.FEATURES), _FEATURE_RULES)
         or _read_lists(sections.find_sections(Topic.SCOPE), _FEATURE_RULES)
         or _read_lists(sections.find_sections(Topic.FEATURES, is_exact=False), _FEATURE_RULES)
-        or _read_lists(sections.find_sections(Topic.OUTCOMES), _RULES)
+        or _read_outcomes(sections, goals)
         or _read_lists(sections.find_sections(Topic.SCOPE, is_exact=False), _FEATURE_RULES)
         or _read_lists(sections.find_sections(Topic.OVERVIEW), _FEATURE_RULES)
         or find_complements(sections.opening_sentences, _CUE_TERMS)[:_MAX_PROSE_DELIVERABLE_COUNT]
@@ -89,3 +90,14 @@ def _read_prose(sections: list[Node]) -> list[Finding]:
             create_finding(sentence.text, sentence.node.page) for sentence in sentences[:1]
         ]
     return findings
+
+
+def _read_outcomes(sections: Sections, goals: list[Finding]) -> list[Finding]:
+    """Return the expected outcomes that are things, unless they already stand in for the goals."""
+    goal_quotes = {goal.quote for goal in goals}
+    outcomes = _read_lists(sections.find_sections(Topic.OUTCOMES), _RULES)
+    return [
+        outcome
+        for outcome in outcomes
+        if outcome.quote not in goal_quotes and _ARTIFACT_TERMS.search(outcome.text)
+    ]

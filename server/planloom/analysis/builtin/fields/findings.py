@@ -8,11 +8,13 @@ from planloom.analysis.builtin.entries import Entry
 from planloom.analysis.builtin.phrases import (
     count_words,
     get_content_words,
+    is_category,
     polish_phrase,
     shorten_phrase,
 )
 from planloom.analysis.builtin.sections import Sentence
-from planloom.analysis.builtin.vocabulary import Terms
+from planloom.analysis.builtin.vocabulary import FUNCTION_WORDS, Terms, fold_text, get_words
+from planloom.analysis.builtin.topics import Topic, classify_heading
 from planloom.analysis.schemas import MAX_ITEM_COUNT, MAX_ITEM_LENGTH
 
 MAX_ITEM_WORD_COUNT = 26
@@ -42,17 +44,26 @@ def create_finding(text: str, page: int, quote: str = "") -> Finding:
 
 def convert_entry(entry: Entry, min_name_word_count: int) -> Finding:
     """Word an entry as "name: description", or as its name if that alone says enough."""
-    if not entry.description:
-        return create_finding(entry.name, entry.page)
-    quote = f"{entry.name} {entry.description}"
-    if entry.node.subject.is_exact and count_words(entry.name) < 3:
-        return create_finding(entry.description, entry.page, quote)
     name = polish_phrase(entry.name, MAX_ITEM_LENGTH)
-    description = shorten_phrase(entry.description, _MAX_LABELLED_WORD_COUNT - count_words(name))
-    text = f"{name}: {description}"
-    if count_words(name) >= min_name_word_count and count_words(text) > _MAX_LABELLED_WORD_COUNT:
-        text = name
+    is_vague = is_category(name) or count_words(name) < min_name_word_count
+    description = entry.description or (entry.details if is_vague else "")
+    if not description:
+        return create_finding(entry.name, entry.page)
+    quote = f"{entry.name} {description}"
+    if entry.description and _is_generic_label(entry):
+        return create_finding(description, entry.page, quote)
+    word_budget = MAX_ITEM_WORD_COUNT if is_vague else _MAX_LABELLED_WORD_COUNT - count_words(name)
+    text = f"{name}: {shorten_phrase(description, word_budget)}"
+    if not is_vague and count_words(text) > _MAX_LABELLED_WORD_COUNT:
+        text = shorten_phrase(name, MAX_ITEM_WORD_COUNT)
     return Finding(polish_phrase(text, MAX_ITEM_LENGTH), quote, entry.page)
+
+
+def _is_generic_label(entry: Entry) -> bool:
+    """Return whether the label only names the field, as "Primary objective" does."""
+    topics = classify_heading(entry.name).exact_topics
+    is_field = bool(topics & {Topic.GOALS, Topic.DELIVERABLES, Topic.PURPOSE, Topic.OUTCOMES})
+    return is_field or (count_words(entry.name) == 1 and bool(topics))
 
 
 def find_complements(sentences: Iterable[Sentence], cue_terms: Terms) -> list[Finding]:

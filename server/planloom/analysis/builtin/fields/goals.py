@@ -9,6 +9,7 @@ from planloom.analysis.builtin.fields.findings import (
     remove_duplicates,
 )
 from planloom.analysis.builtin.layout.outline import Node, NodeKind
+from planloom.analysis.builtin.phrases import starts_with_verb
 from planloom.analysis.builtin.sections import (
     Sections,
     compile_numbered_terms,
@@ -54,6 +55,9 @@ def _read_sections(sections: list[Node]) -> list[Finding]:
 
 def _read_section(section: Node) -> list[Finding]:
     entries = collect_entries(section, _RULES)
+    is_shared = Topic.DELIVERABLES in section.subject.topics
+    if is_shared and not any(Topic.GOALS in child.subject.topics for child in section.children):
+        entries = [entry for entry in entries if starts_with_verb(entry.name)]
     goals = [convert_entry(entry, _MIN_NAME_WORD_COUNT) for entry in entries]
     # A subsection such as "General objective" can be prose beside a list of specific objectives.
     for child in section.children:
@@ -67,6 +71,6 @@ def _read_prose(section: Node) -> list[Finding]:
     sentences = get_sentences(section)
     if stated := find_complements(sentences, _STATED_TERMS):
         return stated[:_MAX_PROSE_GOAL_COUNT]
-    if not section.subject.is_exact:
+    if not section.subject.is_exact or section.subject.topics - {Topic.GOALS, Topic.PURPOSE, Topic.OUTCOMES, Topic.SCOPE}:
         return []
     return [create_finding(sentence.text, sentence.node.page) for sentence in sentences[:1]]

@@ -19,13 +19,14 @@ from planloom.analysis.builtin.sections import (
     Sentence,
     compile_numbered_terms,
     get_sentences,
+    select_project_level,
 )
 from planloom.analysis.builtin.table_rows import find_column, get_headers
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
 _COLUMN_TERMS = Terms(r"\b<columns.risks>\b")
-_RULES = EntryRules(frozenset([Topic.RISKS, Topic.CHALLENGES]), _COLUMN_TERMS, prefers_details=True)
+_RULES = EntryRules(frozenset([Topic.RISKS, Topic.CHALLENGES]), _COLUMN_TERMS, prefers_details=True, has_categories=True)
 _HEADER_TERMS = Terms(r"\b<headings.risks>\b")
 _NUMBERED_TERMS = compile_numbered_terms("risks")
 _STATED_TERMS = Terms(r"\b<sentences.stated_risk> ")
@@ -36,7 +37,7 @@ _MAX_RISKS_PER_PARAGRAPH = 2
 
 
 def extract_risks(sections: Sections) -> list[Finding]:
-    stated = sections.find_sections(Topic.RISKS)
+    stated = select_project_level(sections.find_sections(Topic.RISKS))
     challenges = sections.find_sections(Topic.CHALLENGES)
     risks = (
         _read_tables(sections)

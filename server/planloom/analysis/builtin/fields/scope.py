@@ -11,69 +11,98 @@ from planloom.analysis.builtin.phrases import (
     remove_noise,
     shorten_phrase,
 )
-from planloom.analysis.builtin.sections import Sections, Sentence, get_sentences, get_topics
+from planloom.analysis.builtin.sections import (
+    Sections,
+    Sentence,
+    get_sentences,
+    get_topics,
+    select_project_level,
+)
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.schemas import MAX_SCOPE_LENGTH
 
-MAX_SCOPE_WORD_COUNT = 140
+MAX_SCOPE_WORD_COUNT = 145
 
 _TOPIC_WEIGHTS = {
     Topic.SCOPE: 3.0,
     Topic.OVERVIEW: 3.0,
     Topic.PURPOSE: 2.5,
     Topic.GOALS: 2.0,
-    Topic.BACKGROUND: 1.0,
+    Topic.BACKGROUND: 1.5,
 }
-_UNTITLED_WEIGHT = 1.0
-_MIN_RELATIVE_SCORE = 0.4
+_UNKNOWN_TOPIC_WEIGHT = 1.0
+_CONTINUATION_BONUS = 1.5
+_MIN_RELATIVE_SCORE = 0.55
+_MAX_PASSAGE_COUNT = 4
+_MAX_SHARED_WORD_RATIO = 0.7
 _MAX_SENTENCE_WORD_COUNT = 60
+_MIN_UNPUNCTUATED_WORD_COUNT = 12
 _MAX_LIST_ITEM_WORD_COUNT = 12
-_MAX_LIST_ITEM_COUNT = 6
+_MAX_LIST_ITEM_COUNT = 5
 _DESCRIPTION_TERMS = Terms(r"\b(?:<sentences.description>|<sentences.stated_goal>)\b")
+_CONTINUATION_TERMS = Terms(r"(?!<sentences.description>)<sentences.continuation>\b")
 _EXCLUSION_TERMS = Terms(r"\b<lead_ins.excluded>\b|https?:")
 
 
 @dataclass(frozen=True, slots=True)
 class _Candidate:
+    """is_dependent marks a sentence that refers to the one before it."""
+
+    index: int
     text: str
     sentence: Sentence
     score: float
     words: frozenset[str]
+    is_dependent: bool
 
 
 def extract_scope(sections: Sections, title: str) -> Finding | None:
-    """Return the sentences that best say what the project is, in document order."""
+    """Return the few passages that best say what the project is, in document order."""
     candidates = _score_sentences(_collect_sentences(sections), get_content_words(title))
-    ranked = sorted(candidates, key=lambda candidate: -candidate.score)
-    selected: list[_Candidate] = []
-    word_count = 0
-    for candidate in ranked:
-        if candidate.score < _MIN_RELATIVE_SCORE * ranked[0].score:
-            break
-        is_repetition = any(
-            len(candidate.words & other.words) > 0.7 * len(candidate.words) for other in selected
-        )
-        if not is_repetition and word_count + count_words(candidate.text) <= MAX_SCOPE_WORD_COUNT:
-            selected.append(candidate)
-            word_count += count_words(candidate.text)
+    selected: dict[int, _Candidate] = {}
+    while candidate := _select_next(candidates, selected):
+        selected[candidate.index] = candidate
     if not selected:
         return None
-    text = " ".join(candidate.text for candidate in candidates if candidate in selected)
-    best = selected[0].sentence
+    text = " ".join(selected[index].text for index in sorted(selected))
+    best = next(iter(selected.values())).sentence
     return Finding(text[:MAX_SCOPE_LENGTH], best.text, best.node.page)
+
+
+def _select_next(candidates: list[_Candidate], selected: dict[int, _Candidate]) -> _Candidate | None:
+    word_budget = MAX_SCOPE_WORD_COUNT - sum(count_words(other.text) for other in selected.values())
+    can_start_passage = sum(index - 1 not in selected for index in selected) < _MAX_PASSAGE_COUNT
+    best = None
+    best_score = _MIN_RELATIVE_SCORE * max((other.score for other in selected.values()), default=0)
+    for candidate in candidates:
+        previous = selected.get(candidate.index - 1)
+        is_continuation = previous is not None and previous.sentence.node is candidate.sentence.node
+        score = candidate.score + _CONTINUATION_BONUS * is_continuation
+        if (
+            score > best_score
+            and (is_continuation or (can_start_passage and not candidate.is_dependent))
+            and count_words(candidate.text) <= word_budget
+            and not any(_is_repetition(candidate, other) for other in selected.values())
+        ):
+            best, best_score = candidate, score
+    return best
+
+
+def _is_repetition(candidate: _Candidate, other: _Candidate) -> bool:
+    return len(candidate.words & other.words) > _MAX_SHARED_WORD_RATIO * len(candidate.words)
 
 
 def _collect_sentences(sections: Sections) -> list[Sentence]:
     sentences = list(sections.opening_sentences)
-    for section in sections.find_sections(Topic.SCOPE, Topic.OVERVIEW, Topic.PURPOSE)[:4]:
+    summaries = sections.find_sections(Topic.SCOPE, Topic.OVERVIEW, Topic.PURPOSE)
+    for section in select_project_level(summaries)[:4]:
         sentences += get_sentences(section)[:12]
-        for node in (section, *section.children):
-            is_scope_list = (
-                node.subject.topics & {Topic.SCOPE} and Topic.EXCLUDED not in node.subject.topics
-            )
-            if is_scope_list and _get_list_items(node) and count_words(node.text) < 5:
-                sentences.append(Sentence(node.text.rstrip(":") + ":", node))
+        sentences += [
+            Sentence(node.text.rstrip(":") + ":", node)
+            for node in (section, *section.children)
+            if node.subject.exact_topics == {Topic.SCOPE} and not node.label
+        ]
     return sorted(dict.fromkeys(sentences), key=lambda sentence: sentence.node.index)
 
 
@@ -84,21 +113,21 @@ def _score_sentences(sentences: list[Sentence], title_words: frozenset[str]) -> 
     section_counts: Counter[Node | None] = Counter()
     candidates = []
     for index, (sentence, text, words) in enumerate(zip(sentences, texts, word_sets, strict=True)):
-        if not words or _EXCLUSION_TERMS.search(text):
+        topics = get_topics(sentence.node)
+        weight = max((_TOPIC_WEIGHTS.get(topic, 0) for topic in topics), default=_UNKNOWN_TOPIC_WEIGHT)
+        if not weight or words <= title_words or _EXCLUSION_TERMS.search(text):
             continue
-        topics = get_topics(sentence.node) or sentence.node.subject.topics
-        weights = [_TOPIC_WEIGHTS.get(topic, 0.0) for topic in topics]
-        position = section_counts[sentence.node.parent]
         section_counts[sentence.node.parent] += 1
         score = (
-            max(weights, default=_UNTITLED_WEIGHT)
+            weight
             + 1.5 * bool(_DESCRIPTION_TERMS.search(text))
-            + 1.5 / (1 + position)
-            + 1.5 / (1 + index / 10)
+            + 1.0 / section_counts[sentence.node.parent]
+            + 2.0 / (1 + index / 10)
             + 1.5 * len(words & title_words) / (len(title_words) or 1)
             + 2.0 * sum(frequencies[word] > 2 for word in words) / (len(words) + 4)
         )
-        candidates.append(_Candidate(text, sentence, score, words))
+        is_dependent = bool(_CONTINUATION_TERMS.match(text))
+        candidates.append(_Candidate(index, text, sentence, score, words, is_dependent))
     return candidates
 
 
@@ -108,14 +137,18 @@ def _complete_sentence(sentence: Sentence) -> str:
     if text.endswith(":"):
         items = [
             shorten_phrase(item.label or item.text, _MAX_LIST_ITEM_WORD_COUNT).rstrip(".,;: ")
-            for item in _get_list_items(sentence.node)[:_MAX_LIST_ITEM_COUNT]
+            for item in sentence.node.children[:_MAX_LIST_ITEM_COUNT]
+            if item.kind == NodeKind.LIST_ITEM
         ]
         return remove_noise(f"{text} {'; '.join(items)}.") if items else ""
-    is_whole = sentence.text.endswith((".", "!", "”", ")")) or count_words(text) >= 8
-    if not is_whole or not text or (text[0].islower() and not sentence.node.label):
+    is_named = sentence.node.subject.is_exact
+    is_whole = sentence.text.endswith((".", "!", ".”", ".)")) or (
+        count_words(text) >= _MIN_UNPUNCTUATED_WORD_COUNT and not sentence.node.label
+    )
+    first_word = text.partition(" ")[0]
+    is_fragment = not is_whole or (first_word.isalpha() and first_word.islower())
+    if not text or (is_fragment and not is_named):
         return ""
-    return text[0].upper() + text[1:].rstrip(",;") + ("" if text.endswith((".", "!", "?")) else ".")
-
-
-def _get_list_items(node: Node) -> list[Node]:
-    return [child for child in node.children if child.kind == NodeKind.LIST_ITEM]
+    if is_named:
+        text = text[0].upper() + text[1:]
+    return text if text.endswith((".", "!", "?", ".”")) else text.rstrip(",;") + "."

@@ -6,21 +6,22 @@ from itertools import pairwise
 
 from planloom.analysis.builtin.dates import DATE_EXPRESSION
 from planloom.analysis.builtin.fields.findings import Finding
-from planloom.analysis.builtin.layout.blocks import Block
+from planloom.analysis.builtin.layout.blocks import Block, BodyStyle
 from planloom.analysis.builtin.phrases import (
     count_words,
     get_content_words,
     polish_phrase,
     shorten_phrase,
 )
-from planloom.analysis.builtin.sections import Sections
+from planloom.analysis.builtin.sections import Sections, Sentence
 from planloom.analysis.builtin.topics import classify_heading
 from planloom.analysis.builtin.vocabulary import Terms, fold_text
 from planloom.analysis.schemas import MAX_TITLE_LENGTH
 
 _LABEL_TERMS = Terms(r"(?:<headings.title>|<titles.labels>) ?(?:[:–—-] ?|$)")
 _KIND_PREFIX_TERMS = Terms(
-    r"<titles.document_kinds>\b(?: ?\(\w+\))?(?: <titles.connectors> |[ :–—-]*)"
+    r"(?:<titles.document_kinds>(?: ?\(\w+\))?(?: <titles.connectors> |$| (?=v?\d))"
+    r"|(?=\w+ <titles.document_kinds> )<titles.document_kinds> )"
 )
 _KIND_SUFFIX_TERMS = Terms(r"[ (]+<titles.document_kinds>(?: ?\(\w+\))?\)?(?: v?[\d.]+)?$")
 _COVER_TERMS = Terms(
@@ -28,16 +29,21 @@ _COVER_TERMS = Terms(
     r"|^[a-z]{2,4} ?\d{3,4}\b|^[\d\W]+$"
 )
 _COVER_LABEL_TERMS = Terms(r"(?:\w+ )?<titles.cover>(?: \w+)?(?:\(s\))? ?:")
+_NAMING_TERMS = Terms(r"\b(?:<sentences.artifact>|<titles.labels>),? <titles.naming> ")
+_DEFINITION_TERMS = Terms(r" <titles.definition> ")
+_PRONOUN_TERMS = Terms(r"<sentences.continuation>|there|here")
+_PROPER_NAME_PATTERN = re.compile(r'[“"]?(?P<name>[A-Z][\w.’-]*(?: (?:and |of |& )?[A-Z(][\w.’)-]*)*)[”"]?')
 _PRODUCT_TERMS = Terms(r"\b<titles.products>\b")
 _SEPARATOR_PATTERN = re.compile(r" ?: | [–—|·-] |—")
 _MAX_CANDIDATE_COUNT = 14
 _MAX_CANDIDATE_WORD_COUNT = 28
 _LABEL_SEARCH_PAGE_COUNT = 4
 _FALLBACK_WORD_COUNT = 8
+_NAME_SEARCH_SENTENCE_COUNT = 20
 
 
 def extract_title(
-    blocks: list[Block], sections: Sections, goals: list[Finding], document_text: str
+    blocks: list[Block], body: BodyStyle, sections: Sections, goals: list[Finding], document_text: str
 ) -> Finding | None:
     """Prefer a labelled name, then the first page's most prominent name, then the first goal."""
     for text, page in _find_labelled_names(blocks):
@@ -48,11 +54,13 @@ def extract_title(
     candidates = [
         (_score_candidate(block, index, name, body_text), -index, name)
         for index, block in enumerate(first_blocks[:_MAX_CANDIDATE_COUNT])
-        if _is_candidate(block, index) and (name := _remove_document_kind(block.text))
+        if _is_candidate(block, index, body) and (name := _remove_document_kind(block.text))
     ]
     if candidates:
         _, index, name = max(candidates)
         return Finding(_fit_title(name), first_blocks[-index].text, first_blocks[0].first.page)
+    if named := _find_named_subject(sections.opening_sentences[:_NAME_SEARCH_SENTENCE_COUNT]):
+        return named
     fallbacks = [(goal.text, goal.page) for goal in goals[:1]] + [
         (sentence.text, sentence.node.page) for sentence in sections.opening_sentences[:1]
     ]
@@ -74,11 +82,25 @@ def _find_labelled_names(blocks: list[Block]) -> Iterator[tuple[str, int]]:
                 yield text, block.first.page
 
 
-def _is_candidate(block: Block, index: int) -> bool:
-    is_prose = block.text.endswith((".", ":")) and not (index == 0 and block.is_bold)
-    return (
-        count_words(block.text) <= _MAX_CANDIDATE_WORD_COUNT and not block.marker and not is_prose
-    )
+def _is_candidate(block: Block, index: int, body: BodyStyle) -> bool:
+    is_prominent = block.is_bold or block.first.size > body.size + 0.4 or block.text.isupper()
+    is_prose = block.text.endswith((".", ":")) and not (index == 0 and is_prominent)
+    has_room = is_prominent or (index < 3 and len(block.lines) == 1)
+    return has_room and not (is_prose or block.marker) and count_words(block.text) <= _MAX_CANDIDATE_WORD_COUNT
+
+
+def _find_named_subject(sentences: list[Sentence]) -> Finding | None:
+    """Return the name in a sentence such as "Tidewatch is an app" or "an app called Tidewatch"."""
+    for sentence in sentences:
+        text = sentence.text
+        name = None
+        if match := _NAMING_TERMS.search(text):
+            name = _PROPER_NAME_PATTERN.match(text, match.end())
+        elif match := _DEFINITION_TERMS.search(text):
+            name = _PROPER_NAME_PATTERN.fullmatch(text, 0, match.start())
+        if name and not _PRONOUN_TERMS.fullmatch(name["name"]):
+            return Finding(_fit_title(name["name"]), text, sentence.node.page)
+    return None
 
 
 def _remove_document_kind(text: str) -> str:
@@ -110,7 +132,7 @@ def _score_candidate(block: Block, index: int, name: str, body_text: str) -> flo
     score *= 0.6 + 0.4 * repeated_count / len(words)
     if body_text.count(folded_name) > 2:
         score *= 1.15
-    if _is_descriptive(name):
+    if _is_descriptive(name) and count_words(name) <= _FALLBACK_WORD_COUNT:
         score *= 1.15
     return score
 

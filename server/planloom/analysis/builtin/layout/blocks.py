@@ -119,7 +119,7 @@ def split_marker(text: str) -> tuple[str, str]:
 
 def join_text(text: str, continuation: str) -> str:
     """Join two lines, removing a hyphen that only splits a word."""
-    if text[-1:] == "-" and text[-2:-1].isalpha():
+    if text[-1:] == "-" and text[-2:-1].isalnum():
         stem = text[:-1].rpartition(" ")[2]
         parts = {stem.lower(), continuation.partition(" ")[0].rstrip(".,")}
         is_split_word = (

@@ -12,7 +12,7 @@ from planloom.analysis.builtin.layout.headings import (
     parse_number,
     split_label,
 )
-from planloom.analysis.builtin.layout.tables import Table
+from planloom.analysis.builtin.layout.tables import Cell, Table
 from planloom.analysis.builtin.phrases import count_words, split_sentences
 from planloom.analysis.builtin.topics import (
     NO_SUBJECT,
@@ -24,6 +24,7 @@ from planloom.analysis.builtin.topics import (
 
 _INDENT_TOLERANCE = 4.0
 _MAX_DEPTH = 12
+_FORM_TOPICS = frozenset(Topic) - {Topic.OTHER, Topic.ACTIVITIES, Topic.EXCLUDED}
 _SECTION_NUMBER_PATTERN = re.compile(r"\d{1,2}(?:\.\d{1,2})*\.?|[A-Z]\.|[IVX]+\.")
 
 
@@ -95,6 +96,10 @@ class _OutlineBuilder:
             self._add_text(block)
 
     def add_table(self, table: Table) -> None:
+        if _has_section_columns(table):
+            table = _transpose_table(table)
+            self._add_form(table)
+            return
         if _is_form(table):
             self._add_form(table)
             return
@@ -124,12 +129,18 @@ class _OutlineBuilder:
 
     def _is_inside_list(self, block: Block, style: HeadingStyle) -> bool:
         """Return whether a block that looks like a heading is the next item of an open list."""
+        is_plain = not style.is_bold and not style.is_uppercase and style.size <= self._body.size
+        if is_plain and not block.marker and self._is_after_lead_in():
+            return True
         return any(
             node.kind == NodeKind.LIST_ITEM
             and _is_next_item(block, other)
             and not any(style.follows(heading) for heading, _ in self._headings)
             for other, node in self._open_items
         )
+
+    def _is_after_lead_in(self) -> bool:
+        return bool(self._open_items) and self._open_items[-1][1].text.endswith(":")
 
     def _find_sibling_style(self, block: Block) -> HeadingStyle | None:
         """Return a heading style for a labelled item whose predecessor was only a label."""
@@ -192,7 +203,7 @@ def _classify_node(node: Node) -> Subject:
         if subject.is_exact or node.kind == NodeKind.HEADING:
             return subject
     elif node.kind == NodeKind.HEADING or (node.children and count_words(node.text) <= 4):
-        subject = classify_heading(node.text)
+        subject = classify_heading(node.text.rstrip(":"))
         if subject.topics or not node.text.endswith(":"):
             return subject
     if node.children and (node.kind == NodeKind.PARAGRAPH or node.text.endswith(":")):
@@ -216,4 +227,26 @@ def _is_form(table: Table) -> bool:
         topic for row in table.rows for topic in classify_heading(row[0].text[:60]).exact_topics
     }
     has_prose = any(len(row[1].text) > 60 for row in table.rows)
-    return has_prose and len(topics - {Topic.OTHER, Topic.ACTIVITIES}) >= 2
+    is_labelled = all(row[0].blocks and len(row[0].text) < 60 for row in table.rows)
+    has_header = all(cell.blocks and cell.blocks[0].is_bold for cell in table.rows[0])
+    min_topic_count = 1 if is_labelled and not has_header else 2
+    return has_prose and len(topics & _FORM_TOPICS) >= min_topic_count
+
+
+def _has_section_columns(table: Table) -> bool:
+    """Return whether each column is a section, as in a table of "In scope" and "Out of scope"."""
+    if not 2 <= len(table.rows[0]) <= 3 or len(table.rows) < 2:
+        return False
+    subjects = [classify_heading(cell.text[:60]) for cell in table.rows[0]]
+    return all(subject.is_exact for subject in subjects) and (
+        len(table.rows) == 2 or any(Topic.EXCLUDED in subject.topics for subject in subjects)
+    )
+
+
+def _transpose_table(table: Table) -> Table:
+    return Table(
+        [
+            [header, Cell([block for cell in cells for block in cell.blocks])]
+            for header, *cells in zip(*table.rows, strict=True)
+        ]
+    )
