@@ -16,7 +16,7 @@ _DAY = r"\d{1,2}(?:st|nd|rd|th|er)?"
 _YEAR = r"(?:,? (?:del? )?|,|-)(?:19|20)\d\d"
 DATE_EXPRESSION = (
     r"\b(?:20\d\d[-/]\d\d?[-/]\d\d?|\d\d?[-/.]\d\d?[-/.]20\d\d|\d\d?/\d\d?/\d\d"
-    rf"|{_DAY}(?: of | de | |-)<dates.months>\b\.?(?:{_YEAR})?"
+    rf"|{_DAY}(?: of | de |\.? |-)<dates.months>\b\.?(?:{_YEAR})?"
     rf"|<dates.months>\.?(?: {_DAY}\b(?:{_YEAR})?|{_YEAR})|q[1-4] 20\d\d)(?!\w)"
 )
 _DATE_TERMS = Terms(DATE_EXPRESSION)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from planloom.analysis.builtin.layout.headings import split_label
 from planloom.analysis.builtin.layout.outline import Node, NodeKind
-from planloom.analysis.builtin.phrases import count_words, is_category
+from planloom.analysis.builtin.phrases import count_words, is_category, starts_with_verb
 from planloom.analysis.builtin.table_rows import TableRow, read_rows
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
@@ -75,6 +75,8 @@ def collect_entries(section: Node, rules: EntryRules) -> list[Entry]:
     for child in section.children:
         if child.table:
             listed += read_entries(child, rules)
+        elif listed and _is_unstyled_heading(child):
+            break
         elif _is_other_subject(child, rules) or _CAPTION_PATTERN.match(child.text):
             continue
         elif _is_group(child, rules):
@@ -139,7 +141,14 @@ def _is_group(node: Node, rules: EntryRules) -> bool:
         return True
     is_short = count_words(node.text) <= _MAX_GROUP_NAME_WORD_COUNT
     has_attributes = any(Topic.OTHER in child.subject.exact_topics for child in node.children)
-    return rules.prefers_details and is_short and not has_attributes
+    if rules.has_categories and node.kind == NodeKind.LIST_ITEM:
+        return is_category(node.text) and not has_attributes
+    return (
+        rules.prefers_details
+        and is_short
+        and not has_attributes
+        and not starts_with_verb(node.text)
+    )
 
 
 def _has_sibling_group(node: Node) -> bool:
@@ -156,4 +165,17 @@ def _is_line_entry(node: Node) -> bool:
         and (bool(node.children) or not node.text.endswith(":"))
         and ". " not in node.text
         and not _REFERENCE_TERMS.search(node.text)
+    )
+
+
+def _is_unstyled_heading(node: Node) -> bool:
+    """Return whether node starts a new section in a document that has only one text style."""
+    section = node.parent
+    return (
+        node.kind == NodeKind.PARAGRAPH
+        and bool(node.children)
+        and not node.text.endswith((":", "."))
+        and count_words(node.text) <= _MAX_GROUP_NAME_WORD_COUNT
+        and section is not None
+        and section.children[0].kind == NodeKind.LIST_ITEM
     )

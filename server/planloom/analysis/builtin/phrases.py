@@ -16,6 +16,15 @@ _SHORT_WORDS = get_words("words.short")
 _FOUR_LETTER_WORD_PATTERN = re.compile(r"[^aeiou](?:[aeiou].|[lrht][aeiou]).")
 _DANGLING_WORDS = FUNCTION_WORDS | get_words("words.list_openers")
 _CATEGORY_WORDS = FUNCTION_WORDS | get_words("words.categories")
+_INLINE_NUMBER_TERMS = Terms(
+    r"(?:^|[,;]? (?:<sentences.conjunction> )?)\(?(?:\d|[a-h]|i{2,3}|iv|i)\) "
+)
+_SEMICOLON_TERMS = Terms(r"; (?:<sentences.conjunction> )?")
+_CONJUNCTION_TERMS = Terms(
+    r", (?:<sentences.conjunction> )?| <sentences.conjunction> (?=<sentences.article> )"
+)
+_ARTICLE_TERMS = Terms(r"<sentences.article> ")
+_TRAILING_CONJUNCTION_TERMS = Terms(r"[;,] <sentences.conjunction>$")
 _COMMA_TERMS = Terms(r", ")
 _NOISE_PATTERN = re.compile(r" ?\[\d[\d, –-]*\]|\*\*|[\U0001f000-\U0001faff☀-➿•]|_{3,}")
 _SPACE_BEFORE_PUNCTUATION_PATTERN = re.compile(r" (?=[,.)](?: |$))|(?<=\() ")
@@ -54,7 +63,11 @@ def shorten_phrase(text: str, max_word_count: int) -> str:
     # A rhetorical question only introduces the statement.
     if sentence.endswith("?") and following and count_words(sentence) < 8:
         sentence = following[0]
-    if ":" in sentence and (attribute := _ATTRIBUTE_TERMS.search(sentence, )):
+    if ":" in sentence and (
+        attribute := _ATTRIBUTE_TERMS.search(
+            sentence,
+        )
+    ):
         sentence = sentence[: attribute.start()]
     if count_words(sentence) <= max_word_count:
         return sentence
@@ -101,7 +114,8 @@ def polish_phrase(text: str, max_length: int) -> str:
     while is_cut and len(words) > 1 and words[-1] in _DANGLING_WORDS:
         words.pop()
     text = " ".join(words).rstrip(":;, ")
-    text = re.sub(r"[;,] (?:and|or|y|et)$", "", text)
+    if conjunction := _TRAILING_CONJUNCTION_TERMS.search(text):
+        text = text[: conjunction.start()]
     if text[:1] in '“"' and text[-1:] in '”"' and not re.search('[“”"]', text[1:-1]):
         text = text[1:-1]
     elif text.count("“") != text.count("”"):
@@ -131,3 +145,40 @@ def starts_with_verb(text: str) -> bool:
 def is_category(text: str) -> bool:
     """Return whether text only names a kind of item, as "Budget" does in a list of risks."""
     return set(_CONTENT_WORD_PATTERN.findall(fold_text(text))) <= _CATEGORY_WORDS
+
+
+def split_enumeration(text: str, splits_phrases: bool) -> list[str]:
+    """Return the members of a list inside a sentence, or only text if it has no such list.
+
+    With splits_phrases, commas and conjunctions between noun phrases also separate members.
+    """
+    if len(parts := _split_text(text, _INLINE_NUMBER_TERMS)) > 2:
+        return parts[1:]
+    if len(parts := _split_text(text, _SEMICOLON_TERMS)) > (1 if splits_phrases else 2):
+        return parts
+    if splits_phrases and _are_parallel(parts := _split_text(text, _CONJUNCTION_TERMS), text):
+        return parts
+    return [text]
+
+
+def _split_text(text: str, separators: Terms) -> list[str]:
+    """Split text at the separators that are outside parentheses."""
+    parts = []
+    start = 0
+    for match in separators.finditer(text):
+        if text.count("(", 0, match.start()) <= text.count(")", 0, match.start()):
+            parts.append(text[start : match.start()])
+            start = match.end()
+    return [*parts, text[start:]]
+
+
+def _are_parallel(parts: list[str], text: str) -> bool:
+    """Return whether parts are separate noun phrases and not the words of a single phrase."""
+    if all(_ARTICLE_TERMS.match(part) for part in parts):
+        return True
+    is_clause = any(
+        _CLAUSE_TERMS.search(f" {part}") or starts_with_verb(part) for part in parts[1:]
+    )
+    return (
+        "," in text and not is_clause and all(2 <= count_words(part) <= 10 for part in parts[:-1])
+    )

@@ -38,7 +38,11 @@ class Sections:
                 node.subject.is_exact == is_exact
                 and not node.subject.topics.isdisjoint(topics)
                 and (node.children or node.label)
-                and not (node.parent and node.parent.subject.topics == {Topic.OTHER} and Topic.PURPOSE in node.subject.topics)
+                and not (
+                    node.parent
+                    and node.parent.subject.topics == {Topic.OTHER}
+                    and Topic.PURPOSE in node.subject.topics
+                )
                 and not (sections and sections[-1] in node.walk_ancestors())
             ):
                 sections.append(node)

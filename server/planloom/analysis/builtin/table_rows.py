@@ -18,7 +18,8 @@ _HEADER_TERMS = Terms(
 )
 _NON_ITEM_TERMS = Terms(
     rf"{DATE_EXPRESSION}|\b(?:<numbered.periods>|<numbered.phases>)(?= ?#?\d)"
-    r"|\b[a-z]{1,4}[-_]?\d+|\d ?<numbered.periods>\b|\b<dates.months>\b|^total\b.*|^<columns.levels>$"
+    r"|\b[a-z]{1,4}[-_]?\d+|\d ?<numbered.periods>\b"
+    r"|\b<dates.months>\b|^total\b.*|^<columns.levels>$"
 )
 _WORD_PATTERN = re.compile(r"[^\W\d_]{3}")
 _MAX_HEADER_WORD_COUNT = 6

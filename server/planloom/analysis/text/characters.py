@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections import Counter
 
 BULLET = "•"
 
@@ -19,6 +20,8 @@ _BULLET_PATTERN = re.compile("[\ue000-\uf8ff\x7f\x95●○◦▪▫■□◆◇�
 _CONTROL_PATTERN = re.compile("[\x01-\x08\x0e-\x1f\x80-\x9f\ud800-\udfff\ufffd]")
 # TeX draws an accent as a separate glyph before its letter.
 _COMBINING_ACCENTS = {"´": "\u0301", "¨": "\u0308", "˜": "\u0303", "ˆ": "\u0302", "`": "\u0300"}
+_BROKEN_LIGATURE_PATTERN = re.compile(r"([!-&(-,0-9:-@A-Z])(?<=[a-z][aciu].)(?:ons?|onal|ves?)\b")
+_MIN_BROKEN_LIGATURE_COUNT = 2
 _SPACING_ACCENT_PATTERN = re.compile(r"(?<=\w) ?([´¨˜ˆ`]) ?([aeiouın])")
 
 
@@ -29,6 +32,19 @@ def clean_text(text: str) -> str:
         text = _SPACING_ACCENT_PATTERN.sub(_compose_accent, _CONTROL_PATTERN.sub("", text))
         text = unicodedata.normalize("NFC", text)
     return " ".join(text.split())
+
+
+def repair_ligatures(lines: list[str]) -> list[str]:
+    """Restore "ti" in the lines of a page whose font maps that ligature to an arbitrary character.
+
+    The character is recognized by its place in words that end in "tion" or "tive".
+    """
+    counts = Counter(_BROKEN_LIGATURE_PATTERN.findall(" ".join(lines)))
+    for character, count in counts.items():
+        if count >= _MIN_BROKEN_LIGATURE_COUNT:
+            pattern = re.compile(f"(?<=[^\\W\\d_]){re.escape(character)}(?=[a-zé])")
+            lines = [pattern.sub("ti", line) for line in lines]
+    return lines
 
 
 def _compose_accent(match: re.Match[str]) -> str:

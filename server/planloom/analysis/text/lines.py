@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 from itertools import pairwise
 
-from planloom.analysis.text.characters import clean_text
+from planloom.analysis.text.characters import clean_text, repair_ligatures
 from planloom.analysis.text.runs import COLUMN_GAP_EM, SPACE_WIDTH_EM, Run
 
 _MAX_BASELINE_SHIFT_EM = 0.55
@@ -46,7 +46,9 @@ def build_lines(runs: list[Run], page_number: int) -> list[Line]:
             groups[-1].append(run)
         else:
             groups.append([run])
-    lines = (_build_line(group, page_number) for group in groups)
+    lines = [_build_line(group, page_number) for group in groups]
+    for line, text in zip(lines, repair_ligatures([line.text for line in lines]), strict=True):
+        line.text = text
     return [line for line in lines if line.text]
 
 

@@ -87,7 +87,9 @@ class RunExtractor:
         elif operands and isinstance(operands[-1], int | float):
             value = float(operands[-1])
             character, word = self._spacing
-            self._spacing = _Spacing(value, word) if operator == b"Tc" else _Spacing(character, value)
+            self._spacing = (
+                _Spacing(value, word) if operator == b"Tc" else _Spacing(character, value)
+            )
 
     def _add_text(self, text: str, _cm: Any, _tm: Any, resource: Any, font_size: float) -> None:
         if not self._operations:

@@ -9,13 +9,14 @@ from planloom.analysis.builtin.entries import (
 from planloom.analysis.builtin.fields.findings import (
     Finding,
     convert_entry,
-    create_finding,
+    convert_sentences,
     find_complements,
     remove_duplicates,
 )
 from planloom.analysis.builtin.layout.outline import Node
 from planloom.analysis.builtin.sections import (
     Sections,
+    Sentence,
     compile_numbered_terms,
     get_sentences,
     select_project_level,
@@ -31,8 +32,10 @@ _FEATURE_RULES = EntryRules(
 )
 _HEADER_TERMS = Terms(r"\b<headings.deliverables>\b")
 _NUMBERED_TERMS = compile_numbered_terms("deliverables")
-_CUE_TERMS = Terms(r"\b<sentences.deliverable>:? ")
+_STATED_TERMS = Terms(r"\b<sentences.stated_deliverable>:? ")
+_CUE_TERMS = Terms(r"\b(?:<sentences.stated_deliverable>|<sentences.deliverable>):? ")
 _ARTIFACT_TERMS = Terms(r"\b<sentences.artifact>s?\b")
+_MAX_NOUN_PHRASE_WORD_COUNT = 8
 _MIN_NAME_WORD_COUNT = 2
 _MAX_PROSE_DELIVERABLE_COUNT = 4
 
@@ -52,7 +55,7 @@ def extract_deliverables(sections: Sections, goals: list[Finding]) -> list[Findi
         or _read_outcomes(sections, goals)
         or _read_lists(sections.find_sections(Topic.SCOPE, is_exact=False), _FEATURE_RULES)
         or _read_lists(sections.find_sections(Topic.OVERVIEW), _FEATURE_RULES)
-        or find_complements(sections.opening_sentences, _CUE_TERMS)[:_MAX_PROSE_DELIVERABLE_COUNT]
+        or _read_promises(sections.opening_sentences)
     )
     return remove_duplicates(deliverables)
 
@@ -86,10 +89,21 @@ def _read_prose(sections: list[Node]) -> list[Finding]:
     findings = []
     for section in sections:
         sentences = get_sentences(section)
-        findings += find_complements(sentences, _CUE_TERMS) or [
-            create_finding(sentence.text, sentence.node.page) for sentence in sentences[:1]
-        ]
+        complements = find_complements(sentences, _CUE_TERMS)
+        findings += convert_sentences(complements or sentences[:1], splits_phrases=True)
     return findings
+
+
+def _read_promises(sentences: list[Sentence]) -> list[Finding]:
+    """Return the things that sentences such as "We will build a dashboard" promise."""
+    if stated := find_complements(sentences, _STATED_TERMS):
+        return convert_sentences(stated, splits_phrases=True)
+    complements = [
+        complement
+        for complement in find_complements(sentences, _CUE_TERMS)
+        if _ARTIFACT_TERMS.search(" ".join(complement.text.split()[:_MAX_NOUN_PHRASE_WORD_COUNT]))
+    ]
+    return convert_sentences(complements[:_MAX_PROSE_DELIVERABLE_COUNT], splits_phrases=True)
 
 
 def _read_outcomes(sections: Sections, goals: list[Finding]) -> list[Finding]:

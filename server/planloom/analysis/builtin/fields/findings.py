@@ -1,7 +1,7 @@
 """The result of extracting an item, and the wording rules that the fields share."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 
 from planloom.analysis.builtin.entries import Entry
@@ -11,10 +11,11 @@ from planloom.analysis.builtin.phrases import (
     is_category,
     polish_phrase,
     shorten_phrase,
+    split_enumeration,
 )
 from planloom.analysis.builtin.sections import Sentence
-from planloom.analysis.builtin.vocabulary import FUNCTION_WORDS, Terms, fold_text, get_words
 from planloom.analysis.builtin.topics import Topic, classify_heading
+from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.schemas import MAX_ITEM_COUNT, MAX_ITEM_LENGTH
 
 MAX_ITEM_WORD_COUNT = 26
@@ -66,15 +67,24 @@ def _is_generic_label(entry: Entry) -> bool:
     return is_field or (count_words(entry.name) == 1 and bool(topics))
 
 
-def find_complements(sentences: Iterable[Sentence], cue_terms: Terms) -> list[Finding]:
+def find_complements(sentences: Iterable[Sentence], cue_terms: Terms) -> list[Sentence]:
     """Return what follows the cue in each sentence that has one, as in "Our goal is to ..."."""
-    findings = []
+    complements = []
     for sentence in sentences:
         if match := cue_terms.search(sentence.text):
-            complement = sentence.text[match.end() :].strip()
-            if count_words(complement) >= 3 and not complement.endswith(":"):
-                findings.append(create_finding(complement, sentence.node.page, sentence.text))
-    return findings
+            text = sentence.text[match.end() :].strip()
+            if count_words(text) >= 3 and not text.endswith(":"):
+                complements.append(replace(sentence, text=text))
+    return complements
+
+
+def convert_sentences(sentences: Iterable[Sentence], splits_phrases: bool = False) -> list[Finding]:
+    """Return a finding for each sentence, or for each member of a list inside it."""
+    return [
+        create_finding(text, sentence.node.page)
+        for sentence in sentences
+        for text in split_enumeration(sentence.text, splits_phrases)
+    ]
 
 
 def remove_duplicates(findings: Iterable[Finding]) -> list[Finding]:

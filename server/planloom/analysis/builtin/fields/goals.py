@@ -4,7 +4,7 @@ from planloom.analysis.builtin.entries import EntryRules, collect_entries, creat
 from planloom.analysis.builtin.fields.findings import (
     Finding,
     convert_entry,
-    create_finding,
+    convert_sentences,
     find_complements,
     remove_duplicates,
 )
@@ -12,8 +12,10 @@ from planloom.analysis.builtin.layout.outline import Node, NodeKind
 from planloom.analysis.builtin.phrases import starts_with_verb
 from planloom.analysis.builtin.sections import (
     Sections,
+    Sentence,
     compile_numbered_terms,
     get_sentences,
+    get_topics,
     select_project_level,
 )
 from planloom.analysis.builtin.topics import Topic
@@ -27,6 +29,7 @@ _RULES = EntryRules(
 _NUMBERED_TERMS = compile_numbered_terms("goals")
 _STATED_TERMS = Terms(r"\b<sentences.stated_goal>(?: |(?<='))")
 _IMPLIED_TERMS = Terms(r"\b<sentences.implied_goal>(?: |(?<='))")
+_OVERVIEW_TOPICS = frozenset([Topic.OVERVIEW, Topic.SCOPE])
 _MIN_NAME_WORD_COUNT = 3
 _MAX_PROSE_GOAL_COUNT = 3
 
@@ -41,10 +44,10 @@ def extract_goals(sections: Sections) -> list[Finding]:
     goals = (
         _read_sections(select_project_level(sections.find_sections(Topic.GOALS)))
         or _read_sections(sections.find_sections(Topic.GOALS, is_exact=False)[:2])
-        or _read_sections(sections.find_sections(Topic.PURPOSE)[:1])
-        or find_complements(sections.opening_sentences, _STATED_TERMS)[:_MAX_PROSE_GOAL_COUNT]
+        or _read_sections(sections.find_sections(Topic.PURPOSE)[:2])
+        or _read_stated(sections.opening_sentences)
         or _read_sections(sections.find_sections(Topic.OUTCOMES)[:1])
-        or find_complements(sections.opening_sentences, _IMPLIED_TERMS)[:1]
+        or _read_implied(sections.opening_sentences)
     )
     return remove_duplicates(goals)
 
@@ -69,8 +72,19 @@ def _read_section(section: Node) -> list[Finding]:
 
 def _read_prose(section: Node) -> list[Finding]:
     sentences = get_sentences(section)
-    if stated := find_complements(sentences, _STATED_TERMS):
-        return stated[:_MAX_PROSE_GOAL_COUNT]
-    if not section.subject.is_exact or section.subject.topics - {Topic.GOALS, Topic.PURPOSE, Topic.OUTCOMES, Topic.SCOPE}:
+    if stated := _read_stated(sentences):
+        return stated
+    if not section.subject.is_exact or not section.subject.topics <= _RULES.topics | {Topic.SCOPE}:
         return []
-    return [create_finding(sentence.text, sentence.node.page) for sentence in sentences[:1]]
+    further = [sentence for sentence in sentences[1:] if starts_with_verb(sentence.text)]
+    return convert_sentences(sentences[:1] + further)
+
+
+def _read_stated(sentences: list[Sentence]) -> list[Finding]:
+    return convert_sentences(find_complements(sentences, _STATED_TERMS)[:_MAX_PROSE_GOAL_COUNT])
+
+
+def _read_implied(sentences: list[Sentence]) -> list[Finding]:
+    """Return the first purpose or plan that the overview states, or else that any section does."""
+    overview = [sentence for sentence in sentences if get_topics(sentence.node) & _OVERVIEW_TOPICS]
+    return convert_sentences(find_complements(overview + sentences, _IMPLIED_TERMS)[:1])

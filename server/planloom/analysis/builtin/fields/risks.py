@@ -9,7 +9,7 @@ from planloom.analysis.builtin.entries import (
 from planloom.analysis.builtin.fields.findings import (
     Finding,
     convert_entry,
-    create_finding,
+    convert_sentences,
     find_complements,
     remove_duplicates,
 )
@@ -26,7 +26,12 @@ from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
 _COLUMN_TERMS = Terms(r"\b<columns.risks>\b")
-_RULES = EntryRules(frozenset([Topic.RISKS, Topic.CHALLENGES]), _COLUMN_TERMS, prefers_details=True, has_categories=True)
+_RULES = EntryRules(
+    frozenset([Topic.RISKS, Topic.CHALLENGES]),
+    _COLUMN_TERMS,
+    prefers_details=True,
+    has_categories=True,
+)
 _HEADER_TERMS = Terms(r"\b<headings.risks>\b")
 _NUMBERED_TERMS = compile_numbered_terms("risks")
 _STATED_TERMS = Terms(r"\b<sentences.stated_risk> ")
@@ -46,7 +51,7 @@ def extract_risks(sections: Sections) -> list[Finding]:
         or _read_prose(stated)
         or _read_lists(challenges)
         or _read_prose(challenges)
-        or find_complements(sections.opening_sentences, _STATED_TERMS)
+        or _read_stated(sections.opening_sentences)
     )
     return remove_duplicates(risks)
 
@@ -78,12 +83,18 @@ def _read_prose(sections: list[Node]) -> list[Finding]:
     paragraphs: dict[Node, list[Sentence]] = {}
     for section in sections:
         for sentence in get_sentences(section):
-            if _RISK_TERMS.search(sentence.text) and not _MITIGATION_TERMS.search(sentence.text):
+            is_labelled = sentence.node is section and section.body.startswith(sentence.text)
+            is_risk = is_labelled or _RISK_TERMS.search(sentence.text)
+            if is_risk and not _MITIGATION_TERMS.search(sentence.text):
                 paragraphs.setdefault(sentence.node, []).append(sentence)
     risks = []
     for sentences in paragraphs.values():
-        risks += find_complements(sentences, _STATED_TERMS) or [
-            create_finding(sentence.text, sentence.node.page)
-            for sentence in sentences[:_MAX_RISKS_PER_PARAGRAPH]
-        ]
+        stated = find_complements(sentences, _STATED_TERMS)
+        risks += convert_sentences(stated or sentences[:_MAX_RISKS_PER_PARAGRAPH])
     return risks
+
+
+def _read_stated(sentences: list[Sentence]) -> list[Finding]:
+    """Outside a section on risks, a "challenge" is the problem that the project solves."""
+    mentions = [sentence for sentence in sentences if _HEADER_TERMS.search(sentence.text)]
+    return convert_sentences(find_complements(mentions, _STATED_TERMS), splits_phrases=True)

@@ -70,7 +70,9 @@ def extract_scope(sections: Sections, title: str) -> Finding | None:
     return Finding(text[:MAX_SCOPE_LENGTH], best.text, best.node.page)
 
 
-def _select_next(candidates: list[_Candidate], selected: dict[int, _Candidate]) -> _Candidate | None:
+def _select_next(
+    candidates: list[_Candidate], selected: dict[int, _Candidate]
+) -> _Candidate | None:
     word_budget = MAX_SCOPE_WORD_COUNT - sum(count_words(other.text) for other in selected.values())
     can_start_passage = sum(index - 1 not in selected for index in selected) < _MAX_PASSAGE_COUNT
     best = None
@@ -114,7 +116,9 @@ def _score_sentences(sentences: list[Sentence], title_words: frozenset[str]) -> 
     candidates = []
     for index, (sentence, text, words) in enumerate(zip(sentences, texts, word_sets, strict=True)):
         topics = get_topics(sentence.node)
-        weight = max((_TOPIC_WEIGHTS.get(topic, 0) for topic in topics), default=_UNKNOWN_TOPIC_WEIGHT)
+        weight = max(
+            (_TOPIC_WEIGHTS.get(topic, 0) for topic in topics), default=_UNKNOWN_TOPIC_WEIGHT
+        )
         if not weight or words <= title_words or _EXCLUSION_TERMS.search(text):
             continue
         section_counts[sentence.node.parent] += 1

@@ -32,7 +32,10 @@ _COVER_LABEL_TERMS = Terms(r"(?:\w+ )?<titles.cover>(?: \w+)?(?:\(s\))? ?:")
 _NAMING_TERMS = Terms(r"\b(?:<sentences.artifact>|<titles.labels>),? <titles.naming> ")
 _DEFINITION_TERMS = Terms(r" <titles.definition> ")
 _PRONOUN_TERMS = Terms(r"<sentences.continuation>|there|here")
-_PROPER_NAME_PATTERN = re.compile(r'[“"]?(?P<name>[A-Z][\w.’-]*(?: (?:and |of |& )?[A-Z(][\w.’)-]*)*)[”"]?')
+_PROPER_NAME_PATTERN = re.compile(
+    r'[“"]?(?P<name>[A-Z][\w.’-]*(?: (?:and |of |& )?[A-Z(][\w.’)-]*)*)[”"]?'
+)
+_VERSION_PATTERN = re.compile(r" \(?v ?\d+(?:\.\d+)*\)?$", re.IGNORECASE)
 _PRODUCT_TERMS = Terms(r"\b<titles.products>\b")
 _SEPARATOR_PATTERN = re.compile(r" ?: | [–—|·-] |—")
 _MAX_CANDIDATE_COUNT = 14
@@ -43,7 +46,11 @@ _NAME_SEARCH_SENTENCE_COUNT = 20
 
 
 def extract_title(
-    blocks: list[Block], body: BodyStyle, sections: Sections, goals: list[Finding], document_text: str
+    blocks: list[Block],
+    body: BodyStyle,
+    sections: Sections,
+    goals: list[Finding],
+    document_text: str,
 ) -> Finding | None:
     """Prefer a labelled name, then the first page's most prominent name, then the first goal."""
     for text, page in _find_labelled_names(blocks):
@@ -86,7 +93,11 @@ def _is_candidate(block: Block, index: int, body: BodyStyle) -> bool:
     is_prominent = block.is_bold or block.first.size > body.size + 0.4 or block.text.isupper()
     is_prose = block.text.endswith((".", ":")) and not (index == 0 and is_prominent)
     has_room = is_prominent or (index < 3 and len(block.lines) == 1)
-    return has_room and not (is_prose or block.marker) and count_words(block.text) <= _MAX_CANDIDATE_WORD_COUNT
+    return (
+        has_room
+        and not (is_prose or block.marker)
+        and count_words(block.text) <= _MAX_CANDIDATE_WORD_COUNT
+    )
 
 
 def _find_named_subject(sentences: list[Sentence]) -> Finding | None:
@@ -108,7 +119,7 @@ def _remove_document_kind(text: str) -> str:
     if _COVER_LABEL_TERMS.match(text):
         return ""
     parts: list[str] = []
-    for part in _SEPARATOR_PATTERN.split(text):
+    for part in _SEPARATOR_PATTERN.split(_VERSION_PATTERN.sub("", text)):
         if match := _KIND_PREFIX_TERMS.match(part):
             part = part[match.end() :]
         if match := _KIND_SUFFIX_TERMS.search(part):

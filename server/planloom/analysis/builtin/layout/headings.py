@@ -136,7 +136,11 @@ def _is_plain_heading(block: Block, body: BodyStyle) -> bool:
         return True
     if "." in block.marker.rstrip(".") and ": " not in text:
         return True
-    return classify_heading(text).is_exact and ": " not in text and not (block.marker and not block.marker[0].isdigit() and block.marker.islower())
+    return (
+        classify_heading(text).is_exact
+        and ": " not in text
+        and not (block.marker and not block.marker[0].isdigit() and block.marker.islower())
+    )
 
 
 def parse_number(marker: str) -> tuple[str, tuple[int, ...]]:

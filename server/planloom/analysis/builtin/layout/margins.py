@@ -4,14 +4,17 @@ import re
 from collections import Counter
 
 from planloom.analysis.pdf import PdfDocument
+from planloom.analysis.text.characters import BULLET
 from planloom.analysis.text.lines import Line
 
 _MARGIN_BASELINE_COUNT = 3
 _MIN_REPEATED_PAGE_RATIO = 0.4
+_MIN_MARGIN_GAP_EM = 1.3
+_MAX_PAGE_NUMBER_OFFSET = 8
 _MIN_CONTENTS_ENTRY_COUNT = 4
 _MAX_CONTENTS_ENTRY_DISTANCE = 4
 
-_DIGITS_PATTERN = re.compile(r"\d+")
+_DIGITS_PATTERN = re.compile(r"\d{1,3}")
 _PAGE_NUMBER_PATTERN = re.compile(
     r"[-–| ]*(?:(?:p ?a ?g ?e|p[aá]g(?:ina)?\.?|seite) ?)?(?:\d{1,3}|[ivx]{1,4})"
     r"(?: ?(?:of|de|sur|von|/) ?\d+| ?\| ?p ?a ?g ?e)?[-–| ]*",
@@ -22,19 +25,25 @@ _LEADER_PATTERN = re.compile(r"(?:[.…_] ?){5}\s*(?:\d{1,3}|[ivx]+)$")
 
 def remove_margin_lines(document: PdfDocument) -> list[list[Line]]:
     """Return each page's lines without running headers, page numbers and contents entries."""
+    page_count = document.page_count
     margins = [_find_margin_lines(page.lines) for page in document.pages]
-    counts = Counter(key for lines in margins for key in {_get_key(line) for line in lines})
-    min_count = max(2, _MIN_REPEATED_PAGE_RATIO * document.page_count)
+    counts = Counter(
+        key for lines in margins for key in {_get_key(line, page_count) for line in lines}
+    )
+    min_count = max(2, _MIN_REPEATED_PAGE_RATIO * page_count)
     pages = []
     for page, margin_lines in zip(document.pages, margins, strict=True):
+        repeated_ids = {
+            id(line) for line in margin_lines if counts[_get_key(line, page_count)] >= min_count
+        }
         removed_ids = {
             id(line)
             for line in margin_lines
             if _is_page_number(line, margin_lines)
-            or (counts[_get_key(line)] >= min_count and _is_isolated(line, page.lines))
+            or (id(line) in repeated_ids and _is_running_text(line, page.lines, repeated_ids))
         }
         lines = [line for line in page.lines if id(line) not in removed_ids]
-        pages.append(_remove_contents(lines, document.page_count))
+        pages.append(_remove_contents(lines, page_count))
     return pages
 
 
@@ -44,8 +53,13 @@ def _find_margin_lines(lines: list[Line]) -> list[Line]:
     return [line for line in lines if round(line.y) in outer]
 
 
-def _get_key(line: Line) -> tuple[str, int, float]:
-    return _DIGITS_PATTERN.sub("", line.text), round(line.y / 4), line.size
+def _get_key(line: Line, page_count: int) -> tuple[str, int, float]:
+    """Ignore the numbers that can be page numbers."""
+    text = _DIGITS_PATTERN.sub(
+        lambda match: "" if int(match[0]) <= page_count + _MAX_PAGE_NUMBER_OFFSET else match[0],
+        line.text,
+    )
+    return text, round(line.y / 4), line.size
 
 
 def _is_page_number(line: Line, margin_lines: list[Line]) -> bool:
@@ -55,9 +69,17 @@ def _is_page_number(line: Line, margin_lines: list[Line]) -> bool:
     return all(y < line.y - 2 for y in others) or all(y > line.y + 2 for y in others)
 
 
-def _is_isolated(line: Line, lines: list[Line]) -> bool:
-    """Return False for a slide's heading, which can differ from the next only by its number."""
-    return line.size <= 1.25 * sorted(other.size for other in lines)[len(lines) // 2]
+def _is_running_text(line: Line, lines: list[Line], repeated_ids: set[int]) -> bool:
+    """Return False for content that differs between pages only by a number, such as the heading
+    of a slide or the row of a table."""
+    is_large = line.size > 1.25 * sorted(other.size for other in lines)[len(lines) // 2]
+    is_adjacent = any(
+        abs(other.y - line.y) < _MIN_MARGIN_GAP_EM * line.size
+        and not other.shares_baseline(line)
+        and id(other) not in repeated_ids
+        for other in lines
+    )
+    return not (is_large or is_adjacent or line.text.startswith(BULLET))
 
 
 def _remove_contents(lines: list[Line], page_count: int) -> list[Line]:
@@ -89,11 +111,11 @@ def _remove_contents(lines: list[Line], page_count: int) -> list[Line]:
 
 def _get_entry_page_number(lines: list[Line], index: int) -> int | None:
     line = lines[index]
-    if not line.text[-1].isdigit():
+    if not line.text[-1].isdecimal():
         return None
     if index + 1 < len(lines) and lines[index + 1].shares_baseline(line):
         return None
-    is_separate = line.text.isdigit() and index > 0 and line.shares_baseline(lines[index - 1])
+    is_separate = line.text.isdecimal() and index > 0 and line.shares_baseline(lines[index - 1])
     if is_separate or _LEADER_PATTERN.search(line.text):
-        return int(_DIGITS_PATTERN.findall(line.text[-4:])[-1]) if line.text.isascii() else 0
+        return int(_DIGITS_PATTERN.findall(line.text[-3:])[-1])
     return None

@@ -85,7 +85,9 @@ def _extend_first_cell(rows: list[Row], neighbor: Block) -> None:
     """Move the earlier blocks that are level with neighbor into the last row's only cell."""
     while len(rows) > 1 and len(rows[-2]) == 1:
         block = rows[-2][0].blocks[0]
-        is_level = neighbor.first.y - 0.8 * block.last.size < block.last.y < rows[-1][0].blocks[0].first.y
+        is_level = (
+            neighbor.first.y - 0.8 * block.last.size < block.last.y < rows[-1][0].blocks[0].first.y
+        )
         if block.last.page != neighbor.first.page or not is_level or block.right > neighbor.left:
             return
         rows[-1][0].blocks.insert(0, block)

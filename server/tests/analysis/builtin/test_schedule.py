@@ -1,0 +1,91 @@
+from datetime import date
+
+import pytest
+
+from planloom.analysis.builtin.dates import DateReader
+from tests.pdf_builder import create_heading, create_list, create_paragraph, create_table
+
+
+@pytest.mark.parametrize(
+    "items",
+    [
+        ["Phase 1: Site survey (weeks 1-2)", "Phase 2: Planting (weeks 3-8)"],
+        ["Weeks 1-2: Site survey", "Weeks 3-8: Planting"],
+        ["Site survey - 3 March 2031", "Planting, by the end of May 2031"],
+        ["March 3, 2031 – Site survey", "May 2031: Planting"],
+        ["Start date: 2031-03-03", "M1 Site survey", "M2 Planting", "End date: 2031-05-30"],
+        ["<b>Site survey</b>: two surveyors map the grounds", "<b>Planting</b>: crews add trees"],
+        ["Phase 1 (March): Site survey", "Phase 2 (April to May): Planting"],
+    ],
+)
+def test_phase_names_have_no_numbers_or_dates(summarize_elements, items):
+    summary = summarize_elements(create_heading("Timeline"), create_list(items))
+
+    assert [phase.name for phase in summary.phases] == ["Site survey", "Planting"]
+
+
+def test_numbered_headings_are_phases_outside_a_schedule(summarize_elements):
+    summary = summarize_elements(
+        create_heading("Stage 1: Site survey"),
+        create_list(["Map the trees"]),
+        create_heading("Stage 2: Planting"),
+        create_list(["Plant the oaks"]),
+    )
+
+    assert [phase.name for phase in summary.phases] == ["Site survey", "Planting"]
+
+
+def test_phase_dates_come_from_table_columns(summarize_elements):
+    rows = [
+        ["Start", "End", "Phase"],
+        ["03/03/2031", "14/03/2031", "Site survey"],
+        ["17/03/2031", "02/05/2031", "Planting"],
+    ]
+
+    summary = summarize_elements(create_heading("Schedule"), create_table(rows))
+
+    assert [(phase.name, phase.start_date, phase.end_date) for phase in summary.phases] == [
+        ("Site survey", date(2031, 3, 3), date(2031, 3, 14)),
+        ("Planting", date(2031, 3, 17), date(2031, 5, 2)),
+    ]
+
+
+def test_last_milestone_is_the_deadline(summarize_elements):
+    items = create_list(["Site survey: 3 March 2031", "Opening: 7 June 2031"])
+
+    assert summarize_elements(create_heading("Milestones"), items).deadline == date(2031, 6, 7)
+
+
+def test_stated_deadline_is_cited(summarize_elements):
+    summary = summarize_elements(create_paragraph("All work must be completed by June 7, 2031."))
+
+    assert summary.deadline == date(2031, 6, 7)
+    assert summary.deadline_citation.quote == "work must be completed by June 7, 2031."
+
+
+def test_date_of_the_document_is_not_a_deadline(summarize_elements):
+    assert summarize_elements(create_paragraph("Date: 7 June 2031")).deadline is None
+
+
+@pytest.mark.parametrize(
+    ("text", "document_text", "expected_day"),
+    [
+        ("2031-06-07", "", date(2031, 6, 7)),
+        ("7th of June, 2031", "", date(2031, 6, 7)),
+        ("7 de junio de 2031", "", date(2031, 6, 7)),
+        ("1er août 2031", "", date(2031, 8, 1)),
+        ("Q2 2031", "", date(2031, 6, 30)),
+        ("February 2032", "", date(2032, 2, 29)),
+        ("06/07/2031", "Signed on 25/03/2031 by the mayor.", date(2031, 7, 6)),
+        ("06/07/2031", "Signed by the mayor.", date(2031, 6, 7)),
+        ("06/07/2031", "Firmado por la alcaldesa.", date(2031, 7, 6)),
+        ("June 7", "Signed on 3 March 2031.", date(2031, 6, 7)),
+    ],
+)
+def test_date_is_parsed(text, document_text, expected_day):
+    assert [day.last_day for day in DateReader(document_text).find_dates(text)] == [expected_day]
+
+
+@pytest.mark.parametrize("text", ["31 June 2031", "June 7", "4 July 1976", "version 1.2.3"])
+def test_invalid_or_incomplete_date_is_ignored(text):
+    assert DateReader("").find_dates(text) == []
