@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from functools import cache
 
 from planloom.planning.graph import TaskGraph
 from planloom.planning.reasons import EQUAL_FIT_RATIO, AssignmentExplainer
@@ -65,12 +66,13 @@ def allocate_work(
         else {}
         for request in requests
     ]
+    rank_candidates = cache(_rank_candidates)
     jobs = []
     for request, matches in zip(requests, task_matches, strict=True):
         member = member_indexes[request.assignee_id] if request.assignee_id else None
         if request.is_assignable:
             fits = _rate_members(matches, len(team), matcher.members_without_skills)
-            candidates, fallback_candidates = _rank_candidates(fits, request.duration, member)
+            candidates, fallback_candidates = rank_candidates(tuple(fits), request.duration, member)
         else:
             candidates, fallback_candidates = [] if member is None else [Candidate(0, member)], []
         previous_date = request.previous_start_date

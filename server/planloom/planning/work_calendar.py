@@ -19,9 +19,6 @@ class WorkCalendar:
             for weekday in range(1, 8)
         ]
 
-    def is_working_day(self, day: date) -> bool:
-        return day.isoweekday() in self._weekdays
-
     def get_start_index(self, day: date) -> int:
         """Return the index of the first working day on or after day."""
         # Ordinal 1 is a Monday.

@@ -25,9 +25,9 @@ def find_free_start(timeline: int, earliest_start: int, duration: int) -> int:
 
 
 def order_jobs(problem: Problem, priorities: Sequence[float]) -> list[int]:
-    """Sort the jobs by ascending priority, started ones first, each after its predecessors."""
+    """Sort the jobs by ascending priority, running ones first, each after its predecessors."""
     keys = list(priorities)
-    for index in problem.started_indexes:
+    for index in problem.running_indexes:
         keys[index] = _STARTED_PRIORITY + (problem.jobs[index].previous_start or 0)
     predecessors = problem.graph.predecessors
     for index in problem.graph.topological_order:

@@ -43,8 +43,13 @@ class Problem:
         return self.graph.list_successors()
 
     @cached_property
-    def started_indexes(self) -> list[int]:
-        return [index for index, job in enumerate(self.jobs) if job.is_started]
+    def running_indexes(self) -> set[int]:
+        """The started jobs, except those that wait for a job that has not started."""
+        indexes: set[int] = set()
+        for index in self.graph.topological_order:
+            if self.jobs[index].is_started and indexes.issuperset(self.graph.predecessors[index]):
+                indexes.add(index)
+        return indexes
 
     @cached_property
     def tail_lengths(self) -> list[int]:

@@ -1,4 +1,4 @@
-"""A seeded local search over job orders and assignments, bounded by a count of placements."""
+"""A seeded local search over job orders and assignments, bounded by a count of iterations."""
 
 from collections.abc import Sequence
 from random import Random
@@ -6,11 +6,14 @@ from random import Random
 from planloom.planning.scheduler.placement import compact_schedule, order_jobs, place_jobs
 from planloom.planning.scheduler.problem import Candidate, Problem, Schedule
 
-PLACEMENT_BUDGET = 24_000
-MAX_ITERATION_COUNT = 400
-# An iteration places each job three times, and the bookkeeping costs about as much as a fourth.
-_PLACEMENTS_PER_JOB = 4
+# Divided by the squared job count: an iteration costs more, and gains less, in a large problem.
+_ITERATION_BUDGET = 200_000
+_MAX_ITERATION_COUNT = 400
+# Above this many pairs of job and candidate, only one schedule is constructed.
+_MAX_PAIR_COUNT = 10_000
 _MAX_REOPENED_JOB_COUNT = 12
+# Continuing from a slightly worse schedule lets the search leave a local minimum.
+_ACCEPTED_LOSS_DAYS = 1
 
 Choices = Sequence[Sequence[Candidate]]
 
@@ -21,17 +24,16 @@ def search_schedule(problem: Problem, choices: Choices, initial: Schedule | None
     schedules = [initial] if initial else []
     schedules += _construct_schedules(problem, choices, lower_bound)
     best = current = min(schedules, key=lambda schedule: schedule.cost)
-    best_cost = current_cost = best.cost
+    best_cost = best.cost
     flexible_indexes = [index for index, candidates in enumerate(choices) if len(candidates) > 1]
     random = Random(0)
-    iteration_count = PLACEMENT_BUDGET // (_PLACEMENTS_PER_JOB * len(choices))
-    for _ in range(min(iteration_count, MAX_ITERATION_COUNT)):
+    for _ in range(min(_ITERATION_BUDGET // len(choices) ** 2, _MAX_ITERATION_COUNT)):
         if best_cost <= lower_bound:
             break
         neighbor = _create_neighbor(problem, current, choices, flexible_indexes, random)
         cost = neighbor.cost
-        if cost <= current_cost:
-            current, current_cost = neighbor, cost
+        if cost <= best_cost + _ACCEPTED_LOSS_DAYS:
+            current = neighbor
         if cost < best_cost:
             best, best_cost = neighbor, cost
     return best
@@ -56,7 +58,7 @@ def _construct_schedules(problem: Problem, choices: Choices, lower_bound: int) -
     assignments = [_get_clear_choice(candidates) for candidates in choices]
     open_choices = {index: item for index, item in enumerate(choices) if len(item) > 1}
     schedules = [place_jobs(problem, order, assignments, open_choices, lower_bound)]
-    if open_choices and sum(map(len, choices)) <= PLACEMENT_BUDGET:
+    if open_choices and sum(map(len, choices)) <= _MAX_PAIR_COUNT:
         for target_length in (0, schedules[0].length):
             schedules.append(place_jobs(problem, order, assignments, open_choices, target_length))
     return [compact_schedule(problem, schedule) for schedule in schedules]
@@ -77,7 +79,7 @@ def _create_neighbor(
     random: Random,
 ) -> Schedule:
     """Perturb the order, choose again for a few jobs, and sometimes force one assignment."""
-    noise_days = random.random() * 3 * sum(problem.durations) / len(choices)
+    noise_days = random.random() * 5 * sum(problem.durations) / len(choices)
     order = order_jobs(problem, [start + random.random() * noise_days for start in schedule.starts])
     assignments = list(schedule.assignments)
     open_choices = {}

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from planloom.planning.schemas import TeamMember
 from planloom.planning.skills.profiles import Skill, parse_skills
-from planloom.planning.skills.terms import split_words
+from planloom.planning.skills.terms import create_term_key, split_words
 from planloom.planning.skills.vocabulary import load_vocabulary
 
 _FIRST_HINT_WEIGHT = 1.0
@@ -49,7 +49,12 @@ class SkillMatcher:
                 self.members_without_skills.discard(index)
                 self._skills_by_term.setdefault(skill.term, []).append((index, skill))
                 for field in self._vocabulary.fields_by_term.get(skill.term, ()):
-                    self._skills_by_field.setdefault(field, {}).setdefault(index, skill)
+                    skills = self._skills_by_field.setdefault(field, {})
+                    # Of "C++ & embedded", the second explains embedded work better.
+                    if index not in skills or (
+                        skill.term == create_term_key(field) and not skill.is_job_title
+                    ):
+                        skills[index] = skill
         self._unknown_terms = self._skills_by_term.keys() - self._vocabulary.fields_by_term.keys()
 
     def match_task(
