@@ -36,6 +36,15 @@ const MESSAGES: Record<ApiErrorCode, string> = {
 
   // Projects
   project_archived: 'This project is archived. Restore it to make changes.',
+
+  // Tasks
+  assignee_not_member: 'This person is no longer in the project. Choose someone else.',
+  dependency_cycle: 'This would create a loop',
+  dependency_not_found: 'A task in “Blocked by” was deleted. Check the list and try again.',
+  stale_move: 'Someone moved this task after you did. We kept the latest version.',
+  step_limit_exceeded: 'A task can have up to 100 steps.',
+  task_limit_exceeded: 'A project can have up to 10,000 tasks.',
+  task_locked: 'This task is locked until the tasks it waits on are done.',
 };
 
 /** Returns the sentence that the user reads for `error`. */

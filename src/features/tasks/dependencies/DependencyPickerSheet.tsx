@@ -1,0 +1,158 @@
+import { useMutation } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import { ApiError, hasErrorCode } from '../../../api/apiError';
+import { getErrorMessage } from '../../../api/errorMessages';
+import { fieldLimits } from '../../../api/generated/fieldLimits';
+import type { Schemas } from '../../../api/types';
+import {
+  InlineAlert,
+  ModalSheet,
+  PlaceholderView,
+  PressableButton,
+  SearchField,
+  SheetList,
+  showSnackbar,
+  triggerHaptic,
+} from '../../../ui';
+import { findAssignee } from '../assignees';
+import { indexTasks, isTaskLocked } from '../taskRules';
+import { CandidateRow } from './CandidateRow';
+import { listCandidates, searchCandidates } from './dependencyCandidates';
+import { collectDescendantIds } from './dependencyGraph';
+
+const MAX_DEPENDENCY_COUNT = fieldLimits.TaskCreation.dependsOn.maxItems;
+
+interface DependencyPickerSheetProps {
+  /** The task that waits. Undefined while it is being created. */
+  task?: { id: string; title: string };
+  tasks: readonly Schemas['TaskCard'][];
+  members: readonly Schemas['ProjectMember'][];
+  value: readonly string[];
+  /** The sheet closes when this returns or resolves, and shows the error when it rejects. */
+  onSave: (dependencyIds: string[]) => Promise<void> | void;
+  onClose: () => void;
+}
+
+/** Returns the dependency that the server refused because of an edit that this device missed. */
+function findCycleTaskId(error: unknown): string | undefined {
+  const isCycle = error instanceof ApiError && error.code === 'dependency_cycle';
+  return isCycle ? String(error.details.taskId) : undefined;
+}
+
+/** Mount it to open it. */
+export function DependencyPickerSheet({
+  task,
+  tasks,
+  members,
+  value,
+  onSave,
+  onClose,
+}: DependencyPickerSheetProps) {
+  const [initialIds] = useState(value);
+  const [selectedIds, setSelectedIds] = useState(value);
+  const [rejectedId, setRejectedId] = useState<string>();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  const taskId = task?.id;
+  const tasksById = indexTasks(tasks);
+  const candidates = useMemo(
+    () => listCandidates(tasks, taskId, initialIds),
+    [tasks, taskId, initialIds],
+  );
+  const matches = useMemo(
+    () => searchCandidates(candidates, deferredQuery),
+    [candidates, deferredQuery],
+  );
+
+  function rejectCandidate(candidateId: string) {
+    triggerHaptic('operationRejected');
+    setRejectedId(candidateId);
+    setSelectedIds((ids) => ids.filter((id) => id !== candidateId));
+  }
+
+  const save = useMutation({
+    // A chosen task can be deleted while the sheet is open.
+    mutationFn: async () => onSave(selectedIds.filter((id) => tasksById.has(id))),
+    meta: { handlesErrors: true },
+    onSuccess: onClose,
+    onError(error) {
+      const cycleTaskId = findCycleTaskId(error);
+      if (!cycleTaskId) return;
+      rejectCandidate(cycleTaskId);
+      // The rejected row may be out of view.
+      setQuery(tasksById.get(cycleTaskId)?.title ?? '');
+    },
+  });
+
+  function toggleCandidate(candidateId: string) {
+    setRejectedId(undefined);
+    if (selectedIds.includes(candidateId)) {
+      setSelectedIds(selectedIds.filter((id) => id !== candidateId));
+    } else if (taskId && collectDescendantIds(taskId, tasks).has(candidateId)) {
+      rejectCandidate(candidateId);
+    } else if (selectedIds.length >= MAX_DEPENDENCY_COUNT) {
+      const message = `A task can wait on up to ${MAX_DEPENDENCY_COUNT} others.`;
+      showSnackbar({ message, tone: 'warning' });
+    } else {
+      setSelectedIds([...selectedIds, candidateId]);
+    }
+  }
+
+  const isDirty =
+    selectedIds.length !== initialIds.length || selectedIds.some((id) => !initialIds.includes(id));
+  const hasCandidates = candidates.length > 0;
+
+  return (
+    <ModalSheet
+      visible
+      tall
+      title="Blocked by"
+      subtitle={`What must finish before ${task ? `“${task.title}”` : 'this task'}?`}
+      isDirty={isDirty}
+      onClose={onClose}
+      header={
+        hasCandidates && (
+          <SearchField placeholder="Search tasks" value={query} onChangeText={setQuery} />
+        )
+      }
+      footer={
+        hasCandidates && (
+          <>
+            {save.error && !hasErrorCode(save.error, 'dependency_cycle') && (
+              <InlineAlert tone="error" message={getErrorMessage(save.error)} />
+            )}
+            <PressableButton
+              label="Save"
+              busy={save.isPending}
+              onPress={isDirty ? () => save.mutate() : onClose}
+            />
+          </>
+        )
+      }
+    >
+      <SheetList
+        items={matches}
+        getKey={(candidate) => candidate.id}
+        renderItem={(candidate) => (
+          <CandidateRow
+            task={candidate}
+            assignee={findAssignee(members, candidate.assigneeId)}
+            isLocked={isTaskLocked(candidate, tasksById)}
+            isChecked={selectedIds.includes(candidate.id)}
+            isRejected={candidate.id === rejectedId}
+            onPress={() => toggleCandidate(candidate.id)}
+          />
+        )}
+        emptyView={
+          <PlaceholderView
+            icon={SearchX}
+            title={hasCandidates ? 'No tasks match' : 'No other tasks in this project'}
+          />
+        }
+      />
+    </ModalSheet>
+  );
+}

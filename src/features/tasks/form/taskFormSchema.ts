@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { fieldLimits } from '../../../api/generated/fieldLimits';
+import { formatNumber } from '../../../lib/format';
+
+const { title, description } = fieldLimits.TaskCreation;
+
+export const DATE_ORDER_MESSAGE = 'The due date can’t be before the start date.';
+
+export const taskFormSchema = z
+  .object({
+    title: z
+      .string()
+      .trim()
+      .min(title.minLength, 'Give the task a title.')
+      .max(title.maxLength, `Keep the title to ${title.maxLength} characters.`),
+    description: z
+      .string()
+      .trim()
+      .max(
+        description.maxLength,
+        `Keep the description to ${formatNumber(description.maxLength)} characters.`,
+      ),
+    assigneeId: z.string().nullable(),
+    startDate: z.string().nullable(),
+    dueDate: z.string().nullable(),
+    estimateDays: z.number().nullable(),
+    phase: z.string(),
+    dependsOn: z.array(z.string()),
+  })
+  .refine(({ startDate, dueDate }) => !startDate || !dueDate || startDate <= dueDate, {
+    path: ['dueDate'],
+    message: DATE_ORDER_MESSAGE,
+  });
+
+export type TaskFormValues = z.infer<typeof taskFormSchema>;
+
+/** Takes the form's fields from `source`, which may be a whole task. */
+export function getFormValues(source: Partial<TaskFormValues> = {}): TaskFormValues {
+  return {
+    title: source.title ?? '',
+    description: source.description ?? '',
+    assigneeId: source.assigneeId ?? null,
+    startDate: source.startDate ?? null,
+    dueDate: source.dueDate ?? null,
+    estimateDays: source.estimateDays ?? null,
+    phase: source.phase ?? '',
+    dependsOn: source.dependsOn ?? [],
+  };
+}
+
+/** Returns only what the user changed, so that saving keeps a teammate's edit of another field. */
+export function getChangedValues(
+  initialValues: TaskFormValues,
+  values: TaskFormValues,
+): Partial<TaskFormValues> {
+  const changedNames = taskFormSchema
+    .keyof()
+    .options.filter((name) => JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]));
+  return Object.fromEntries(changedNames.map((name) => [name, values[name]]));
+}
