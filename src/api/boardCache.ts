@@ -63,7 +63,7 @@ export function getBoardQueryOptions(projectId: string) {
   });
 }
 
-/** Patches the cached board with `change`, and refetches it if an earlier change is missing. */
+/** Patches the cached board with `change`, and refetches it if that leaves it incomplete. */
 export function patchBoard(change: ProjectChange): void {
   const query = findBoardQuery(change.projectId);
   const board = getCachedBoard(change.projectId);

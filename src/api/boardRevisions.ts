@@ -12,7 +12,8 @@ function indexById(tasks: TaskCard[]): Map<string, TaskCard> {
 
 /**
  * Applies the changes that are newer than `board`, in revision order. Cards show every change,
- * but `revision` stops before a missing one: it says up to where the board is complete.
+ * but `revision` says up to where the board is complete: it stops before a missing change, and
+ * before a bulk change that reports the board stale instead of carrying its cards.
  */
 export function applyChanges(board: Board, changes: ProjectChange[]): Board {
   const newerChanges = changes
@@ -21,7 +22,9 @@ export function applyChanges(board: Board, changes: ProjectChange[]): Board {
   if (newerChanges.length === 0) return board;
 
   let { revision } = board;
-  for (const change of newerChanges) if (change.revision === revision + 1) revision += 1;
+  for (const change of newerChanges) {
+    if (change.revision === revision + 1 && !change.staleTopics.includes('board')) revision += 1;
+  }
   const changesCards = newerChanges.some(
     (change) => change.tasks.length + change.deletedTaskIds.length > 0,
   );

@@ -48,7 +48,9 @@ export function applyProjectChange(change: Schemas['ProjectChange']): void {
   if (recentChangeIds.includes(changeId)) return;
   recentChangeIds = [...recentChangeIds, changeId].slice(-MAX_RECENT_CHANGES);
 
-  for (const topic of staleTopics) void refreshQueries(getProjectKey(projectId, topic));
+  for (const topic of staleTopics) {
+    if (topic !== 'board') void refreshQueries(getProjectKey(projectId, topic));
+  }
   if (!staleTopics.includes('task')) {
     refreshTasks(projectId, new Set([...tasks.map((task) => task.id), ...deletedTaskIds]));
   }

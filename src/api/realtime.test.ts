@@ -94,6 +94,18 @@ describe('the board', () => {
     expect(getCachedBoard(PROJECT_ID)).toMatchObject({ revision: 7, tasks: [{ status: 'done' }] });
   });
 
+  test('is refetched with its earlier ETag after a bulk change', async () => {
+    await openBoard();
+    server.arrange('get', BOARD_PATH, { revision: 6, tasks: [] });
+
+    device.emitProjectChange(buildProjectChange({ revision: 6, staleTopics: ['board'] }));
+    await advanceTime();
+
+    const etags = server.requests.map((request) => request.headers['If-None-Match']);
+    expect(etags).toEqual([undefined, 'W/"5"']);
+    expect(getCachedBoard(PROJECT_ID)).toEqual({ revision: 6, tasks: [] });
+  });
+
   test('ends in the newest state when events arrive in reverse order', async () => {
     await openBoard();
     deferBoardResponse();
