@@ -4,20 +4,23 @@ import re
 from collections import Counter
 from dataclasses import dataclass
 
-from planloom.analysis.schemas import ProjectSummary
+from planloom.analysis.schemas import ProjectSummary, WorkItem
 from planloom.planning.drafting.catalog import Domain, ProjectType, load_project_types
 from planloom.planning.drafting.language import Language, detect_language
 from planloom.planning.drafting.words import get_key, list_keywords
 
 GENERAL_TYPE_NAME = "general"
 SAMPLE_LENGTH = 6000
-TITLE_WEIGHT = 3
-SCOPE_WEIGHT = 2
-MIN_TYPE_SCORE = 2
+TITLE_WEIGHT = 8
+SCOPE_WEIGHT = 3
+ITEM_WEIGHT = 2
+MIN_TYPE_SCORE = 3
 MIN_SECONDARY_SCORE_RATIO = 0.5
 
-# A capitalized word between two lowercase words, or at the end of a clause.
-PROPER_NOUN_PATTERN = re.compile(r"(?<=[a-zà-ÿ] )[A-ZÀ-Ý]\w+(?= [a-zà-ÿ]|[,.;]|$)", re.MULTILINE)
+# A capitalized word in running text, as opposed to a heading.
+PROPER_NOUN_PATTERN = re.compile(
+    r" [a-zà-ÿ]+ [a-zà-ÿ]+ ([A-ZÀ-Ý]\w+)(?= [a-zà-ÿ]{4}|[,.;]|$)", re.MULTILINE
+)
 
 
 @dataclass(frozen=True)
@@ -29,31 +32,34 @@ class Brief:
     proper_nouns: frozenset[str]
 
 
-def read_brief(summary: ProjectSummary) -> Brief:
+def read_brief(summary: ProjectSummary, work_items: list[WorkItem]) -> Brief:
     item_texts = [item.text for item in (*summary.deliverables, *summary.goals)]
     item_texts += [phase.name for phase in summary.phases]
     item_sample = "\n".join(item_texts)[:SAMPLE_LENGTH]
     language = detect_language(f"{summary.title}\n{summary.scope}\n{item_sample}")
-    project_types = rank_project_types(summary, item_sample, language)
-    prose = "\n".join([summary.scope, *(goal.text for goal in summary.goals)])
+    details = [item.text for item in summary.risks] + [item.text for item in work_items]
+    detail_sample = "\n".join(details)[:SAMPLE_LENGTH]
+    project_types = rank_project_types(summary, item_sample, detail_sample, language)
+    prose = "\n".join([summary.scope, item_sample, detail_sample])
     return Brief(
         summary=summary,
         language=language,
         project_type=project_types[0],
         domains=frozenset({Domain.ANY, *(entry.domain for entry in project_types)}),
-        proper_nouns=find_proper_nouns(prose[:SAMPLE_LENGTH], language),
+        proper_nouns=find_proper_nouns(prose, language),
     )
 
 
 def rank_project_types(
-    summary: ProjectSummary, item_sample: str, language: Language
+    summary: ProjectSummary, item_sample: str, detail_sample: str, language: Language
 ) -> list[ProjectType]:
     """Return the type that fits summary best, then any type that fits nearly as well."""
     weights: Counter[str] = Counter()
     for text, weight in (
         (summary.title, TITLE_WEIGHT),
         (summary.scope, SCOPE_WEIGHT),
-        (item_sample, 1),
+        (item_sample, ITEM_WEIGHT),
+        (detail_sample, 1),
     ):
         weights.update(dict.fromkeys(list_keywords(text), weight))
     scores = {

@@ -55,6 +55,7 @@ class Kind(DataModel):
     follows_related: NameList = ()
     follows_stages: bool = False
     is_feature: bool = False
+    is_document: bool = False
 
 
 class ProjectType(DataModel):
@@ -63,7 +64,7 @@ class ProjectType(DataModel):
     name: str
     domain: Domain
     default_kind: str
-    essential_kinds: NameList
+    essential_kinds: dict[str, NameList]
 
 
 def read_data_file(relative_path: str) -> dict[str, Any]:

@@ -2,66 +2,100 @@
 
 from collections import defaultdict
 from collections.abc import Iterator
+from dataclasses import dataclass
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import Domain, Kind, load_kinds
-from planloom.planning.drafting.phrases import Phrase, split_head_keys
+from planloom.planning.drafting.catalog import Domain, Kind, Stage, load_kinds
+from planloom.planning.drafting.language import Language
+from planloom.planning.drafting.phrases import Form, Phrase
+from planloom.planning.drafting.verbs import split_head_keys
 from planloom.planning.drafting.words import split_keys
 
 VERB_SCORE = 13.0
 HEAD_SCORE = 10.0
 MIN_MODIFIER_SCORE = 6.0
 OUTSIDE_HEAD_SCORE = 2.0
-COMPOUND_BONUS = 1.5
+COMPOUND_BONUS = 0.5
 WEAK_NOUN_FACTOR = 0.4
-CAPABILITY_KIND_NAME = "feature"
+MAX_COMPOUND_LENGTH = 3
+MAX_SCORED_WORD_COUNT = 14
+FEATURE_KIND_NAME = "feature"
 
 
-def classify_phrase(phrase: Phrase, brief: Brief) -> Kind | None:
-    """Return the kind of phrase, or None when it contains no word of any kind."""
+@dataclass(frozen=True)
+class Classification:
+    kind: Kind
+    is_named_by_head: bool
+
+
+def classify_phrase(phrase: Phrase, brief: Brief) -> Classification | None:
+    """Return the kind of phrase, or None when it contains no word of any plausible kind."""
     kinds, language = load_kinds(), brief.language
     scores: dict[str, float] = defaultdict(float)
+    head_kind_names = set()
     verb_kind_name = language.kinds_by_verb.get(phrase.verb.rstrip(","))
     if verb_kind_name and kinds[verb_kind_name].domain in brief.domains:
         scores[verb_kind_name] = VERB_SCORE
-    for noun, score in score_nouns(phrase, brief):
+    for noun, score in score_nouns(phrase, language):
         for name in language.kinds_by_noun[noun]:
             is_weak = noun in language.kinds[name].weak_nouns
-            if is_plausible(kinds[name], phrase, brief, score >= HEAD_SCORE and not is_weak):
+            if is_plausible(kinds[name], phrase, brief, score, is_weak):
                 scores[name] = max(scores[name], score * WEAK_NOUN_FACTOR if is_weak else score)
+                if score >= HEAD_SCORE:
+                    head_kind_names.add(name)
     if not scores:
-        return kinds[CAPABILITY_KIND_NAME] if phrase.is_capability else None
-    return kinds[max(scores, key=scores.__getitem__)]
+        is_capability = phrase.form is Form.CAPABILITY
+        return Classification(kinds[FEATURE_KIND_NAME], False) if is_capability else None
+    best_name = max(scores, key=scores.__getitem__)
+    return Classification(kinds[best_name], best_name in head_kind_names)
 
 
-def is_plausible(kind: Kind, phrase: Phrase, brief: Brief, is_named_by_head: bool) -> bool:
-    if phrase.is_capability:
-        return kind.is_feature
-    if kind.domain is Domain.PHYSICAL and phrase.verb:
-        return kind.domain in brief.domains
-    return kind.domain in brief.domains or is_named_by_head
+def is_plausible(kind: Kind, phrase: Phrase, brief: Brief, score: float, is_weak: bool) -> bool:
+    """Return whether a noun of kind, which has score in phrase, is evidence for kind."""
+    if phrase.form is Form.CAPABILITY:
+        return kind.is_feature and kind.name != "application"
+    is_head = score >= HEAD_SCORE
+    if kind.domain not in brief.domains:
+        return is_head and not is_weak and not (phrase.verb and kind.domain is Domain.PHYSICAL)
+    is_unusual = (
+        brief.project_type.default_kind == FEATURE_KIND_NAME and kind.domain is not Domain.SOFTWARE
+    )
+    if is_unusual and kind.stage is Stage.BUILD:
+        # In a software project, "export the photos" is a feature and not photography.
+        is_made = not phrase.verb or phrase.verb in brief.language.grammar.making_verbs
+        return is_head and is_made and not is_weak
+    if is_head:
+        return True
+    # A modifier says what the work is about, and seldom that it comes first or last.
+    if score > OUTSIDE_HEAD_SCORE:
+        return kind.stage is Stage.BUILD or not is_weak
+    return kind.stage is Stage.BUILD and not is_weak
 
 
-def score_nouns(phrase: Phrase, brief: Brief) -> Iterator[tuple[str, float]]:
+def find_head_key(text: str, language: Language) -> str:
+    keys = split_head_keys(text, language)
+    return keys[find_head_index(keys, language)] if keys else ""
+
+
+def find_head_index(head_keys: list[str], language: Language) -> int:
+    indexes = range(len(head_keys))
+    candidates = reversed(indexes) if language.grammar.head_is_last else indexes
+    return next((i for i in candidates if head_keys[i] not in language.non_head_keys), 0)
+
+
+def score_nouns(phrase: Phrase, language: Language) -> Iterator[tuple[str, float]]:
     """Yield each known word or compound of phrase, scored by its distance from the head noun."""
-    language = brief.language
-    keys = split_keys(phrase.complement)
-    head_length = len(split_head_keys(phrase.complement, language))
-    if language.grammar.head_is_last:
-        head_index = head_length - 1
-    else:
-        head_index = next((i for i, key in enumerate(keys) if key not in language.ignored_keys), 0)
-
-    def score_index(index: int) -> float:
-        if index >= head_length:
-            return OUTSIDE_HEAD_SCORE
-        return max(HEAD_SCORE - abs(head_index - index), MIN_MODIFIER_SCORE)
-
-    for index, key in enumerate(keys):
-        if key in language.kinds_by_noun:
-            yield key, score_index(index)
-        for length in (2, 3):
-            compound = " ".join(keys[index : index + length])
-            if index + length <= len(keys) and compound in language.kinds_by_noun:
-                score = max(score_index(index), score_index(index + length - 1))
-                yield compound, score + COMPOUND_BONUS
+    keys = split_keys(phrase.complement)[:MAX_SCORED_WORD_COUNT]
+    head_keys = split_head_keys(phrase.complement, language)
+    head_index = find_head_index(head_keys, language)
+    scores = [
+        max(HEAD_SCORE - abs(head_index - index), MIN_MODIFIER_SCORE)
+        if index < len(head_keys)
+        else OUTSIDE_HEAD_SCORE
+        for index in range(len(keys))
+    ]
+    for start in range(len(keys)):
+        for end in range(start + 1, min(start + MAX_COMPOUND_LENGTH, len(keys)) + 1):
+            noun = " ".join(keys[start:end])
+            if noun in language.kinds_by_noun:
+                yield noun, max(scores[start:end]) + COMPOUND_BONUS * (end - start > 1)

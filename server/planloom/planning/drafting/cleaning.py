@@ -4,6 +4,7 @@ import re
 
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.language import Language
+from planloom.planning.drafting.words import get_key
 
 EDGE_CHARACTERS = " .,;:!?¡¿*•·–—-_#|"
 MAX_ACRONYM_LENGTH = 4
@@ -14,7 +15,9 @@ NUMBERING_PATTERN = re.compile(
 BRACKETS_PATTERN = re.compile(r"\s*(?:\([^()]*\)?|\[[^\[\]]*\]|https?://\S+)")
 SENTENCE_END_PATTERN = re.compile(r"(?<=[\w)%”]{2})(?<!\bvs)(?<!\b[DMS][rst])[.!?]\s+(?=[A-ZÀ-Ý])")
 NAME_END_PATTERN = re.compile(r"\s*[:;]\s+|\s+[-–—|]+\s+|—")
-CAPITALIZED_WORD_PATTERN = re.compile(r"[“\"«][^”\"»]*[”\"»]|\b[A-ZÀ-Ý][a-zà-ÿ]*\b(?![.+#&]\S)")
+CAPITALIZED_WORD_PATTERN = re.compile(
+    r"[“\"«][^”\"»]*[”\"»]|(?<![A-Z]/)\b[A-ZÀ-Ý][a-zà-ÿ]*\b(?![.+#&]\S)"
+)
 
 
 def split_sentences(text: str) -> list[str]:
@@ -31,13 +34,20 @@ def split_name(text: str, language: Language) -> tuple[str, str]:
     """Return the first clause of text and the explanation that follows it, which can be empty."""
     sentence = split_sentences(remove_label(text, language))[0]
     name, *rest = NAME_END_PATTERN.split(BRACKETS_PATTERN.sub("", sentence), maxsplit=1)
+    opening, _, last_word = name.rpartition(" ")
+    if rest and last_word in language.grammar.function_words:
+        name = opening
     return name.strip(EDGE_CHARACTERS), "".join(rest).strip(EDGE_CHARACTERS)
 
 
 def normalize_case(text: str, brief: Brief) -> str:
     """Lowercase the words that are capitalized only as a heading or as the start of a sentence."""
     words = text.split()
-    if text.isupper() and any(len(word) > MAX_ACRONYM_LENGTH + 1 for word in words):
+    if (
+        text.isupper()
+        and len(words) > 1
+        and any(len(word) > MAX_ACRONYM_LENGTH + 1 for word in words)
+    ):
         return " ".join(lowercase_unless_acronym(word, brief.language) for word in words)
     function_words = brief.language.grammar.function_words
     is_heading = not any(word.islower() and word not in function_words for word in words)
@@ -47,9 +57,18 @@ def normalize_case(text: str, brief: Brief) -> str:
         is_letter = len(word) == 1 and (match.start() > 0 or word.lower() not in function_words)
         if word in brief.proper_nouns or is_letter or not word.isalpha():
             return word
-        return word.lower() if is_heading or is_in_opening(match) else word
+        is_common = is_heading or is_in_opening(match) or is_common_word(match, brief.language)
+        return word.lower() if is_common else word
 
     return CAPITALIZED_WORD_PATTERN.sub(lowercase_match, text)
+
+
+def is_common_word(match: re.Match[str], language: Language) -> bool:
+    """Return whether match is a known noun that does not continue a name, as in "Acme Cloud"."""
+    grammar, key = language.grammar, get_key(match[0])
+    is_known = key in language.kinds_by_noun or key in grammar.compound_heads
+    previous_word = match.string[: match.start()].split()[-1]
+    return (is_known or key in grammar.action_nouns) and previous_word.islower()
 
 
 def is_in_opening(match: re.Match[str]) -> bool:

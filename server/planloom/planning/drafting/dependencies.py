@@ -4,7 +4,7 @@ from collections import defaultdict
 
 from planloom.planning.drafting.catalog import Stage
 from planloom.planning.drafting.matching import TermIndex
-from planloom.planning.drafting.tasks import Task
+from planloom.planning.drafting.tasks import Origin, Task
 from planloom.planning.drafts import MAX_DEPENDENCY_COUNT
 
 MIN_RELATED_SCORE = 0.3
@@ -24,6 +24,7 @@ def find_dependencies(tasks: list[Task]) -> list[list[int]]:
     term_index = TermIndex(task.terms for task in tasks)
     masks_by_kind: dict[str, int] = defaultdict(int)
     masks_by_stage = [0] * len(Stage)
+    phase_task_mask = 0
     prerequisite_masks = []
     for index, task in enumerate(tasks):
         kind = task.kind
@@ -33,6 +34,9 @@ def find_dependencies(tasks: list[Task]) -> list[list[int]]:
         for other_index, score in term_index.score_matches(task.terms).items():
             if other_index < index and is_related_prerequisite(task, tasks[other_index], score):
                 mask |= 1 << other_index
+        if task.origin is Origin.PHASE:
+            mask |= masks_by_kind[kind.name] & phase_task_mask
+            phase_task_mask |= 1 << index
         mask = mask or find_fallback_mask(task, masks_by_stage, masks_by_kind["plan"])
         prerequisite_masks.append(mask)
         masks_by_kind[kind.name] |= 1 << index

@@ -9,6 +9,7 @@ from pydantic import BeforeValidator
 
 from planloom.planning.drafting.catalog import (
     DataModel,
+    Stage,
     read_data_file,
     read_stage_files,
     split_commas,
@@ -50,13 +51,24 @@ class Grammar(DataModel):
     ambiguous_verbs: WordSet
     compound_heads: KeywordSet
     user_verbs: WordSet
+    making_verbs: WordSet
     irregular_forms: WordMap
     gerund_endings: list[tuple[str, str]]
     participle_endings: list[tuple[str, str]]
     leading_participles: WordSet
     action_nouns: WordMap
     label: Pattern
-    filler: Pattern
+    present_endings: list[tuple[str, str]]
+    finite_verb: Pattern
+    unlisted_verb: Pattern
+    noun_continuation: Pattern
+    noun_rewrites: Rewrites
+    non_heads: KeywordSet
+    head_verbs: WordMap
+    prose: Pattern
+    obligation: Pattern
+    non_work: Pattern
+    user_reference: Pattern
     passive: list[Pattern]
     action_noun: list[Pattern]
     statement: Pattern
@@ -83,6 +95,7 @@ class KindText(DataModel):
     risks: KeywordSet = frozenset()
     title_verb: str
     step_verb: str
+    subject: str = ""
     done: str
     steps: list[str]
 
@@ -102,7 +115,8 @@ class Wording(DataModel):
     stage_names: list[KeywordSet]
     capability: str
     statement: str
-    quotation: str
+    prose_title: str
+    notes_heading: str
     phase_title: str
     part_title: str
     from_deliverable: str
@@ -141,6 +155,19 @@ class Language(DataModel):
     @cached_property
     def ignored_keys(self) -> frozenset[str]:
         return self.grammar.vague_words.union(map(join_keys, self.grammar.function_words))
+
+    @cached_property
+    def non_head_keys(self) -> frozenset[str]:
+        grammar = self.grammar
+        return grammar.non_heads.union(map(join_keys, grammar.function_words | grammar.determiners))
+
+    @cached_property
+    def verbs_by_head(self) -> dict[str, str]:
+        return {join_keys(noun): verb for noun, verb in self.grammar.head_verbs.items()}
+
+    @cached_property
+    def stages_by_key(self) -> dict[str, Stage]:
+        return {key: stage for stage in Stage for key in self.wording.stage_names[stage]}
 
     @cached_property
     def general_heading_terms(self) -> frozenset[str]:

@@ -41,3 +41,8 @@ class TermIndex:
 def measure_similarity(first: frozenset[str], second: frozenset[str]) -> float:
     """Return the Dice coefficient of two term sets, from 0 to 1."""
     return 2 * len(first & second) / (len(first) + len(second)) if first and second else 0
+
+
+def measure_containment(part: frozenset[str], whole: frozenset[str]) -> float:
+    """Return the fraction of the terms of part that whole contains."""
+    return len(part & whole) / len(part) if part else 0

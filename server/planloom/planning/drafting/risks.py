@@ -8,6 +8,7 @@ from planloom.planning.drafting.tasks import Task
 from planloom.planning.drafting.words import list_keywords
 
 MIN_RISK_SCORE = 0.5
+MIN_PROJECT_WIDE_SCORE = 2.0
 MIN_BEST_SCORE_RATIO = 0.75
 KIND_SCORE = 1.0
 MAX_TASKS_PER_RISK = 3
@@ -19,7 +20,7 @@ def attach_risks(tasks: list[Task], brief: Brief) -> None:
     indexes_by_kind = defaultdict(list)
     for index, task in enumerate(tasks):
         indexes_by_kind[task.kind.name].append(index)
-    plan_indexes = indexes_by_kind["plan"][-1:]
+    plan_indexes = indexes_by_kind["plan"][:1] or [0]
     for text in dict.fromkeys(risk.text for risk in brief.summary.risks):
         scores = term_index.score_matches(brief.language.extract_terms(text))
         keywords = set(list_keywords(text))
@@ -28,11 +29,13 @@ def attach_risks(tasks: list[Task], brief: Brief) -> None:
             if name != "plan" and (hit_count := len(keywords & kind_text.risks)):
                 for index in indexes:
                     scores[index] += KIND_SCORE * hit_count
-        for index in select_best_indexes(scores) or plan_indexes:
+        is_project_wide = not keywords.isdisjoint(brief.language.kinds["plan"].risks)
+        min_score = MIN_PROJECT_WIDE_SCORE if is_project_wide else MIN_RISK_SCORE
+        for index in select_best_indexes(scores, min_score) or plan_indexes:
             tasks[index].risks.append(text)
 
 
-def select_best_indexes(scores: dict[int, float]) -> list[int]:
-    threshold = max(MIN_RISK_SCORE, max(scores.values(), default=0) * MIN_BEST_SCORE_RATIO)
+def select_best_indexes(scores: dict[int, float], min_score: float) -> list[int]:
+    threshold = max(min_score, max(scores.values(), default=0) * MIN_BEST_SCORE_RATIO)
     ranked_indexes = sorted(scores, key=lambda index: (-scores[index], index))
     return [index for index in ranked_indexes[:MAX_TASKS_PER_RISK] if scores[index] >= threshold]

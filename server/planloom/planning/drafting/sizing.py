@@ -6,85 +6,99 @@ from dataclasses import replace
 
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import Stage
-from planloom.planning.drafting.phrases import split_list
-from planloom.planning.drafting.tasks import Origin, Task, create_task
-from planloom.planning.drafting.titles import shorten_text
+from planloom.planning.drafting.phrases import Form, split_list
+from planloom.planning.drafting.tasks import Origin, Task, create_task, write_task_title
 
 MAX_ESTIMATE_DAYS = 10
 MAX_PART_DAYS = 4
-MAX_ITEMS_PER_TASK = 6
-MAX_SPLIT_COUNT = 10
+MAX_SUBTASKS_PER_TASK = 6
+MIN_SPLIT_COUNT = 3
+MAX_SPLIT_COUNT = 20
 MAX_DETAIL_WORD_COUNT = 8
-FREE_PART_COUNT = 1
-DAYS_PER_PART_RATIO = 0.2
+DAYS_PER_SUBTASK_RATIO = 0.2
+DAYS_PER_SECTION_RATIO = 0.1
 
-# A count of things, which excludes years, percentages and version numbers.
-QUANTITY_PATTERN = re.compile(r"(?<![\w.$€£])(?!19\d\d|20\d\d)(\d{2,6}) [^\W\d]")
+# A count of things, which excludes years, prices and percentages.
+QUANTITY_PATTERN = re.compile(r"^(?!19\d\d|20\d\d)(?:\d+[-–])?(\d{2,6}) [^\W\d]")
 
 
-def list_details(task: Task, brief: Brief) -> list[str]:
-    """Return the parts that the task's own text lists, as in "app with maps and payments"."""
+def add_listed_subtasks(task: Task, brief: Brief) -> None:
+    """Give a task without subtasks those that its text lists: "app with maps and payments"."""
     language = brief.language
     _, *rest = language.grammar.list_opener.split(task.phrase.complement, maxsplit=1)
-    entries = split_list("".join(rest) or task.phrase.explanation, language)
-    is_list = len(entries) > 1 and all(
-        len(entry.split()) <= MAX_DETAIL_WORD_COUNT for entry in entries
-    )
-    return entries[:MAX_SPLIT_COUNT] if is_list else []
+    text = "".join(rest) or task.phrase.explanation
+    entries = split_list(text, language)[:MAX_SPLIT_COUNT]
+    is_list = len(entries) == 2 or (len(entries) > 2 and "," in text)
+    if task.subtasks or not is_list:
+        return
+    if all(len(entry.split()) <= MAX_DETAIL_WORD_COUNT for entry in entries):
+        subtasks = [create_task(entry, Origin.PART, brief, task.page) for entry in entries]
+        if all(subtask.phrase.form not in (Form.PROSE, Form.STATEMENT) for subtask in subtasks):
+            task.subtasks = subtasks
 
 
-def measure_days(task: Task, brief: Brief) -> int:
+def measure_days(task: Task) -> int:
     """Return the working days that task needs, which can exceed MAX_ESTIMATE_DAYS."""
-    base_days = min(task.kind.days, MAX_PART_DAYS) if task.origin is Origin.PART else task.kind.days
-    part_count = len(task.work_items) or len(list_details(task, brief))
-    extra_days = max(part_count - FREE_PART_COUNT, 0) * base_days * DAYS_PER_PART_RATIO
+    is_whole = task.origin is not Origin.PART and (task.is_named_by_head or not task.is_classified)
+    is_full_size = is_whole or task.origin in (Origin.PHASE, Origin.PROJECT_TYPE, Origin.GOAL)
+    base_days = task.kind.days if is_full_size else min(task.kind.days, MAX_PART_DAYS)
+    ratio = DAYS_PER_SECTION_RATIO if task.kind.is_document else DAYS_PER_SUBTASK_RATIO
+    extra_days = max(len(task.subtasks) - 1, 0) * base_days * ratio
     if match := QUANTITY_PATTERN.search(task.phrase.complement):
         extra_days += math.log10(max(int(match[1]), 1))
     return round(base_days + extra_days)
 
 
-def estimate_days(task: Task, brief: Brief) -> int:
-    return min(measure_days(task, brief), MAX_ESTIMATE_DAYS)
+def estimate_days(task: Task) -> int:
+    return min(measure_days(task), MAX_ESTIMATE_DAYS)
 
 
 def split_large_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
+    for task in tasks:
+        add_listed_subtasks(task, brief)
     return [part for task in tasks for part in split_task(task, brief)]
 
 
 def split_task(task: Task, brief: Brief) -> list[Task]:
-    item_count = len(task.work_items)
-    if measure_days(task, brief) <= MAX_ESTIMATE_DAYS and item_count <= MAX_ITEMS_PER_TASK:
+    """Split large production work. A document or a meeting stays one task, however detailed."""
+    subtask_count = len(task.subtasks)
+    is_large = measure_days(task) > MAX_ESTIMATE_DAYS or subtask_count > MAX_SUBTASKS_PER_TASK
+    verb_count = sum(bool(subtask.phrase.verb) for subtask in task.subtasks)
+    is_production = task.kind.stage is Stage.BUILD or 2 * verb_count > subtask_count
+    if not is_large or not is_production or task.kind.is_document:
         return [task]
-    is_divisible = task.kind.stage is Stage.BUILD or task.origin is Origin.PHASE
-    if is_divisible and 1 < item_count <= MAX_SPLIT_COUNT:
-        return [create_part(item.text, item.page, task, brief) for item in task.work_items]
-    if item_count > MAX_ITEMS_PER_TASK:
+    if subtask_count > MAX_SPLIT_COUNT:
         return split_evenly(task, brief)
-    if is_divisible and (details := list_details(task, brief)):
-        return [create_part(text, task.page, task, brief) for text in details]
-    return [task]
+    return split_by_subtask(task)
 
 
-def create_part(text: str, page: int | None, whole: Task, brief: Brief) -> Task:
-    part = create_task(text, Origin.PART, brief, page, fallback_kind=whole.kind)
-    return replace(part, deliverables=list(whole.deliverables), phase_index=whole.phase_index)
+def split_by_subtask(task: Task) -> list[Task]:
+    """Return a task for each subtask that is a piece of work. The conditions remain steps."""
+    conditions = [item for item in task.subtasks if item.phrase.form is Form.STATEMENT]
+    parts = [item for item in task.subtasks if item not in conditions]
+    if len(parts) < MIN_SPLIT_COUNT:
+        return [task]
+    for part in parts:
+        part.deliverables = list(task.deliverables)
+        part.phase_index = task.phase_index
+        part.whole = task
+        if not part.is_classified and task.kind.stage is Stage.BUILD and not task.kind.is_feature:
+            part.kind = task.kind
+    # The features of a product still need the product's own skeleton.
+    needs_whole = task.kind.is_feature or conditions
+    return [replace(task, subtasks=conditions), *parts] if needs_whole else parts
 
 
 def split_evenly(task: Task, brief: Brief) -> list[Task]:
-    """Return numbered tasks that each take a run of consecutive work items as their steps."""
-    items = task.work_items[: MAX_SPLIT_COUNT * MAX_ITEMS_PER_TASK]
-    count = math.ceil(len(items) / MAX_ITEMS_PER_TASK)
-    runs = [items[len(items) * i // count : len(items) * (i + 1) // count] for i in range(count)]
-    title = shorten_text(task.title, brief.language)
-    template = brief.language.wording.part_title
-    return [
-        replace(
-            task,
-            title=template.format(title=title, number=number, count=count),
-            page=run[0].page,
-            deliverables=list(task.deliverables),
-            work_items=run,
-            risks=[],
+    """Return numbered tasks that each take a run of consecutive subtasks as their steps."""
+    subtasks = task.subtasks
+    count = math.ceil(len(subtasks) / MAX_SUBTASKS_PER_TASK)
+    title = write_task_title(task, brief)
+    parts = []
+    for index in range(count):
+        run = subtasks[len(subtasks) * index // count : len(subtasks) * (index + 1) // count]
+        part_title = brief.language.wording.part_title.format(
+            title=title, number=index + 1, count=count
         )
-        for number, run in enumerate(runs, start=1)
-    ]
+        parts.append(replace(task, title=part_title, page=run[0].page, subtasks=run, risks=[]))
+    return parts

@@ -1,39 +1,34 @@
 """Creates the first tasks: from the deliverables, or without any from the scope and the goals."""
 
-from planloom.planning.drafting.brief import Brief
+from collections import defaultdict
+
+from planloom.planning.drafting.brief import GENERAL_TYPE_NAME, Brief
 from planloom.planning.drafting.cleaning import split_name, split_sentences
-from planloom.planning.drafting.phrases import split_list
+from planloom.planning.drafting.phrases import Form, split_list
 from planloom.planning.drafting.tasks import Origin, Task, create_task
 from planloom.planning.drafting.words import join_keys
 
-MAX_SCOPE_SENTENCE_COUNT = 12
+MAX_SCOPE_TASK_COUNT = 20
 MAX_ENTRY_WORD_COUNT = 7
 MIN_BUNDLE_ENTRY_COUNT = 3
-MAX_BUNDLE_ENTRY_COUNT = 6
-
-
-def create_source_tasks(brief: Brief) -> list[Task]:
-    if brief.summary.deliverables:
-        return merge_duplicates(create_deliverable_tasks(brief))
-    return merge_duplicates(create_scope_tasks(brief) + create_goal_tasks(brief))
+MAX_BUNDLE_ENTRY_COUNT = 8
 
 
 def create_deliverable_tasks(brief: Brief) -> list[Task]:
     tasks = []
     for item in brief.summary.deliverables:
-        for task in split_bundle(item.text, brief) or [
-            create_task(item.text, Origin.DELIVERABLE, brief)
-        ]:
+        bundled_tasks = split_bundle(item.text, brief)
+        for task in bundled_tasks or [create_task(item.text, Origin.DELIVERABLE, brief)]:
             task.page = item.page
             task.deliverables = [item.text]
             tasks.append(task)
-    return tasks
+    return merge_duplicates(tasks, brief)
 
 
 def split_bundle(text: str, brief: Brief) -> list[Task]:
     """Return a task for each entry when text lists different kinds of work, else no task."""
     name, _ = split_name(text, brief.language)
-    entries = [entry.strip() for entry in name.split(", ")]
+    entries = name.split(", ")
     if not MIN_BUNDLE_ENTRY_COUNT <= len(entries) <= MAX_BUNDLE_ENTRY_COUNT:
         return []
     if brief.language.grammar.list_opener.search(entries[0]):
@@ -42,52 +37,75 @@ def split_bundle(text: str, brief: Brief) -> list[Task]:
     if any(len(entry.split()) > MAX_ENTRY_WORD_COUNT for entry in entries):
         return []
     tasks = [create_task(entry, Origin.PART, brief) for entry in entries]
+    if any(task.phrase.form not in (Form.NOUN, Form.RESULT) for task in tasks):
+        return []
     kind_names = [task.kind.name for task in tasks if task.is_classified]
     is_bundle = tasks[0].is_classified and len(set(kind_names)) > 1
     return tasks if is_bundle and 2 * len(kind_names) > len(tasks) else []
 
 
-def create_goal_tasks(brief: Brief) -> list[Task]:
-    return [create_task(goal.text, Origin.GOAL, brief, goal.page) for goal in brief.summary.goals]
+def create_outline_tasks(brief: Brief) -> list[Task]:
+    """Return tasks from the scope and the goals, or else from the title."""
+    summary = brief.summary
+    # A scope from a PDF is mostly background, so it serves only when nothing else does.
+    is_scope_needed = not summary.scope_citation or not (summary.goals or summary.phases)
+    tasks = create_scope_tasks(brief) if is_scope_needed else []
+    tasks += [create_task(goal.text, Origin.GOAL, brief, goal.page) for goal in summary.goals]
+    if not tasks and brief.project_type.name == GENERAL_TYPE_NAME:
+        tasks.append(create_task(summary.title, Origin.SCOPE, brief))
+    return merge_duplicates(tasks, brief)
 
 
 def create_scope_tasks(brief: Brief) -> list[Task]:
     """Return a task for each piece of work that the scope lists or states as an instruction."""
-    summary, language = brief.summary, brief.language
+    summary, grammar = brief.summary, brief.language.grammar
     page = summary.scope_citation.page if summary.scope_citation else None
     sentences = [part for line in summary.scope.splitlines() for part in split_sentences(line)]
     tasks = []
-    for sentence in sentences[:MAX_SCOPE_SENTENCE_COUNT]:
-        if not sentence.strip() or language.grammar.exclusion.search(sentence):
+    for sentence in sentences[:MAX_SCOPE_TASK_COUNT]:
+        if not sentence.strip() or grammar.exclusion.search(sentence):
             continue
-        opening, *rest = language.grammar.list_opener.split(sentence, maxsplit=1)
-        entries = split_list("".join(rest), language)
-        if len(entries) > 1:
-            tasks += [
-                create_task(entry, Origin.SCOPE, brief, page)
-                for entry in entries[:MAX_SCOPE_SENTENCE_COUNT]
-                if len(entry.split()) <= MAX_ENTRY_WORD_COUNT and language.extract_terms(entry)
-            ]
-        task = create_task(opening if len(entries) > 1 else sentence, Origin.SCOPE, brief, page)
-        if task.terms and is_stated_work(task, brief):
+        opening, *rest = grammar.list_opener.split(sentence, maxsplit=1)
+        entry_tasks = create_entry_tasks("".join(rest), page, brief)
+        task = create_task(opening if entry_tasks else sentence, Origin.SCOPE, brief, page)
+        if task.terms and is_stated_work(task):
             tasks.append(task)
-    return tasks
+        tasks += entry_tasks
+    return tasks[:MAX_SCOPE_TASK_COUNT]
 
 
-def is_stated_work(task: Task, brief: Brief) -> bool:
+def create_entry_tasks(text: str, page: int | None, brief: Brief) -> list[Task]:
+    """Return a task for each entry when text is a list of short entries, else no task."""
+    entries = split_list(text, brief.language)[:MAX_SCOPE_TASK_COUNT]
+    if len(entries) < 2 or any(len(entry.split()) > MAX_ENTRY_WORD_COUNT for entry in entries):
+        return []
+    tasks = [create_task(entry, Origin.SCOPE, brief, page) for entry in entries]
+    return [task for task in tasks if task.terms and task.phrase.form is not Form.PROSE]
+
+
+def is_stated_work(task: Task) -> bool:
     """Return whether a sentence of the scope names work, as opposed to giving background."""
-    if brief.language.grammar.statement.match(task.source_text) and not task.phrase.verb:
-        return False
-    is_statement = task.phrase.verb == brief.language.wording.statement.partition(" ")[0]
-    return not is_statement and (task.is_classified or bool(task.phrase.verb))
+    if task.phrase.form is Form.NOUN:
+        return task.is_named_by_head and task.kind.name != "research"
+    return task.phrase.form is Form.IMPERATIVE
 
 
-def merge_duplicates(tasks: list[Task]) -> list[Task]:
+def merge_duplicates(tasks: list[Task], brief: Brief) -> list[Task]:
     """Return one task for each distinct phrase, with the deliverables of its duplicates."""
-    tasks_by_phrase: dict[str, Task] = {}
+    function_words = brief.language.grammar.function_words
+    distinct_tasks = []
+    tasks_by_key = defaultdict(list)
     for task in tasks:
-        phrase = task.phrase
-        key = join_keys(f"{phrase.text} {phrase.explanation}") or task.source_text
-        first = tasks_by_phrase.setdefault(key, task)
-        first.deliverables += [text for text in task.deliverables if text not in first.deliverables]
-    return list(tasks_by_phrase.values())
+        words = [word for word in task.phrase.text.split() if word not in function_words]
+        namesakes = tasks_by_key[join_keys(" ".join(words)) or task.source_text]
+        first = next((other for other in namesakes if not differ_in_explanation(task, other)), None)
+        if first is None:
+            namesakes.append(task)
+            distinct_tasks.append(task)
+        else:
+            first.deliverables = list(dict.fromkeys(first.deliverables + task.deliverables))
+    return distinct_tasks
+
+
+def differ_in_explanation(first: Task, second: Task) -> bool:
+    return len({first.phrase.explanation, second.phrase.explanation} - {""}) > 1

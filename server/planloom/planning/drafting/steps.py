@@ -1,55 +1,67 @@
 """Writes a task's steps: the brief's own words first, completed with the steps of its kind."""
 
 from planloom.planning.drafting.brief import Brief
+from planloom.planning.drafting.cleaning import remove_label
 from planloom.planning.drafting.language import apply_rewrites
-from planloom.planning.drafting.phrases import parse_phrase
-from planloom.planning.drafting.sizing import MAX_ITEMS_PER_TASK, list_details
-from planloom.planning.drafting.tasks import Task
-from planloom.planning.drafting.titles import (
-    add_article,
-    shorten_text,
-    write_instruction,
-    write_subject,
-)
+from planloom.planning.drafting.phrases import Form
+from planloom.planning.drafting.shortening import shorten_text
+from planloom.planning.drafting.sizing import MAX_SUBTASKS_PER_TASK
+from planloom.planning.drafting.tasks import Task, choose_verb
+from planloom.planning.drafting.titles import add_article, write_instruction
 from planloom.planning.drafting.words import capitalize_first
 
 MAX_STEP_COUNT = 7
-TARGET_STEP_LENGTH = 160
+TARGET_STEP_LENGTH = 140
+MAX_SUBJECT_LENGTH = 45
 MIN_SUFFICIENT_STEP_COUNT = 3
 
 
 def write_steps(task: Task, brief: Brief) -> list[str]:
-    language = brief.language
-    texts = [item.text for item in task.work_items] or list_details(task, brief)
-    stated_steps = [write_stated_step(text, task, brief) for text in texts[:MAX_ITEMS_PER_TASK]]
+    subtasks = task.subtasks[:MAX_SUBTASKS_PER_TASK]
+    stated_steps = list(dict.fromkeys(write_stated_step(item, task, brief) for item in subtasks))
     first_step, *middle_steps, last_step = write_kind_steps(task, brief)
     if len(stated_steps) >= MIN_SUFFICIENT_STEP_COUNT:
         middle_steps = []
     if task.risks and task.kind.name == "plan":
-        middle_steps.append(language.wording.risk_step)
-    opening_steps = [first_step] if len(stated_steps) < MAX_ITEMS_PER_TASK else []
-    steps = list(dict.fromkeys([*opening_steps, *stated_steps, *middle_steps]))
-    return [*steps[: MAX_STEP_COUNT - 1], last_step]
+        middle_steps.append(brief.language.wording.risk_step)
+    opening_steps = [first_step] if len(stated_steps) < MAX_SUBTASKS_PER_TASK else []
+    steps = [*opening_steps, *stated_steps, *middle_steps][: MAX_STEP_COUNT - 1]
+    return list(dict.fromkeys([*steps, last_step]))
 
 
 def write_kind_steps(task: Task, brief: Brief) -> list[str]:
-    subject = write_subject(task.phrase, task.title, brief)
-    contractions = brief.language.grammar.contractions
+    language = brief.language
+    kind_text = language.kinds[task.kind.name]
+    subject = write_subject(task, brief) or kind_text.subject
     return [
-        apply_rewrites(step.format(subject=subject), contractions) if "{" in step else step
-        for step in brief.language.kinds[task.kind.name].steps
+        apply_rewrites(step.format(subject=subject), language.grammar.contractions)
+        if "{" in step
+        else step
+        for step in kind_text.steps
     ]
 
 
-def write_stated_step(text: str, task: Task, brief: Brief) -> str:
-    language = brief.language
-    phrase = parse_phrase(text, brief)
-    kind_text = language.kinds[task.kind.name]
-    if phrase.verb:
-        step = write_instruction(phrase, task.kind, brief)
+def write_subject(task: Task, brief: Brief) -> str:
+    """Return a short name of the result of task, or "" when its text has none."""
+    if task.phrase.form not in (Form.NOUN, Form.RESULT) or not task.is_named_by_head:
+        return ""
+    noun_phrase = add_article(task.phrase.complement, brief)
+    subject = shorten_text(noun_phrase, brief.language, MAX_SUBJECT_LENGTH)
+    return subject if len(subject) <= MAX_SUBJECT_LENGTH else ""
+
+
+def write_stated_step(subtask: Task, task: Task, brief: Brief) -> str:
+    language, phrase = brief.language, subtask.phrase
+    if phrase.form is Form.STATEMENT:
+        step = capitalize_first(remove_label(subtask.source_text, language))
     else:
-        step = f"{kind_text.step_verb} {add_article(phrase.complement, brief)}"
-        step = capitalize_first(apply_rewrites(step, language.grammar.contractions))
-    if phrase.explanation:
-        step = f"{step}: {phrase.explanation}"
+        has_own_verb = subtask.is_named_by_head and not task.kind.is_document
+        verb = (
+            choose_verb(subtask, brief)
+            if has_own_verb
+            else language.kinds[task.kind.name].step_verb
+        )
+        step = write_instruction(phrase, verb, brief)
+        if phrase.explanation:
+            step = f"{step}: {phrase.explanation}"
     return shorten_text(step, language, TARGET_STEP_LENGTH)

@@ -2,38 +2,48 @@
 
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import load_kinds
-from planloom.planning.drafting.phrases import Phrase
+from planloom.planning.drafting.phrases import Form, Phrase
 from planloom.planning.drafting.tasks import Origin, Task
 
-MIN_DETAILED_TASK_COUNT = 5
+MIN_DETAILED_TASK_COUNT = 3
 
 
 def create_supporting_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
-    """Return the type's essential tasks, or its whole outline when tasks are few.
+    """Return the essential tasks of the type's outline, or all of it when the brief is sparse.
 
     An entry is omitted when one of tasks is already of its kind.
     """
-    project_type = brief.project_type
-    present_kind_names = {task.kind.name for task in tasks}
-    is_detailed = len(tasks) >= MIN_DETAILED_TASK_COUNT
+    present_names = {task.kind.name for task in tasks if task.is_classified}
+    all_names = {task.kind.name for task in tasks}
+    stated_count = sum(bool(task.deliverables or task.page) for task in tasks)
     has_features = any(task.kind.is_feature for task in tasks)
+
+    def is_needed(kind_name: str) -> bool:
+        if kind_name in present_names or (has_features and load_kinds()[kind_name].is_feature):
+            return False
+        if stated_count < MIN_DETAILED_TASK_COUNT:
+            return True
+        triggers = brief.project_type.essential_kinds.get(kind_name)
+        return triggers is not None and (not triggers or not all_names.isdisjoint(triggers))
+
     return [
-        create_supporting_task(kind_name, title, brief)
-        for kind_name, title in brief.language.wording.types[project_type.name].tasks
-        if kind_name not in present_kind_names
-        and (kind_name in project_type.essential_kinds or not is_detailed)
-        and not (has_features and load_kinds()[kind_name].is_feature)
+        task
+        for task in create_type_tasks(brief.project_type.name, brief)
+        if is_needed(task.kind.name)
     ]
 
 
-def create_supporting_task(kind_name: str, title: str, brief: Brief) -> Task:
-    verb, _, complement = title.partition(" ")
-    return Task(
-        origin=Origin.PROJECT_TYPE,
-        source_text=title,
-        phrase=Phrase(verb, complement, has_noun_complement=False),
-        kind=load_kinds()[kind_name],
-        is_classified=True,
-        title=title,
-        terms=frozenset(),
-    )
+def create_type_tasks(type_name: str, brief: Brief) -> list[Task]:
+    """Return every task of the outline of a type of project."""
+    return [
+        Task(
+            origin=Origin.PROJECT_TYPE,
+            source_text=title,
+            phrase=Phrase(Form.IMPERATIVE, "", title),
+            kind=load_kinds()[kind_name],
+            is_classified=True,
+            terms=frozenset(),
+            title=title,
+        )
+        for kind_name, title in brief.language.wording.types[type_name].tasks
+    ]

@@ -3,12 +3,13 @@
 from dataclasses import dataclass, field
 from enum import Enum, auto
 
-from planloom.analysis.schemas import WorkItem
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import Kind, load_kinds
-from planloom.planning.drafting.classification import classify_phrase
+from planloom.planning.drafting.catalog import Domain, Kind, load_kinds
+from planloom.planning.drafting.classification import classify_phrase, find_head_key
 from planloom.planning.drafting.phrases import Phrase, parse_phrase
-from planloom.planning.drafting.titles import shorten_text, write_instruction
+from planloom.planning.drafting.titles import write_title
+
+GENERAL_KIND_NAME = "general"
 
 
 class Origin(Enum):
@@ -22,37 +23,54 @@ class Origin(Enum):
 
 @dataclass(eq=False)
 class Task:
+    """Subtasks become steps, or tasks of their own when this one is too large.
+
+    notes are the document's sentences about the task that state no work. whole is the task that
+    this one was split from.
+    """
+
     origin: Origin
     source_text: str
     phrase: Phrase
     kind: Kind
     is_classified: bool
-    title: str
     terms: frozenset[str]
+    is_named_by_head: bool = False
+    title: str = ""
+    whole: "Task | None" = None
     page: int | None = None
-    deliverables: list[str] = field(default_factory=list)
-    work_items: list[WorkItem] = field(default_factory=list)
     phase_index: int | None = None
+    deliverables: list[str] = field(default_factory=list)
+    subtasks: list["Task"] = field(default_factory=list)
+    notes: list[str] = field(default_factory=list)
     risks: list[str] = field(default_factory=list)
 
 
-def create_task(
-    text: str,
-    origin: Origin,
-    brief: Brief,
-    page: int | None = None,
-    fallback_kind: Kind | None = None,
-) -> Task:
+def create_task(text: str, origin: Origin, brief: Brief, page: int | None = None) -> Task:
     phrase = parse_phrase(text, brief)
-    classified_kind = classify_phrase(phrase, brief)
-    kind = classified_kind or fallback_kind or load_kinds()[brief.project_type.default_kind]
+    classification = classify_phrase(phrase, brief)
+    default_kind = load_kinds()[brief.project_type.default_kind]
     return Task(
         origin=origin,
         source_text=text,
         phrase=phrase,
-        kind=kind,
-        is_classified=classified_kind is not None,
-        title=shorten_text(write_instruction(phrase, kind, brief), brief.language),
-        terms=brief.language.extract_terms(phrase.complement or text),
+        kind=classification.kind if classification else default_kind,
+        is_classified=classification is not None,
+        is_named_by_head=classification is not None and classification.is_named_by_head,
+        terms=brief.language.extract_terms(phrase.complement),
         page=page,
     )
+
+
+def choose_verb(task: Task, brief: Brief) -> str:
+    """Return the verb for a noun phrase. A kind's own verb fits only the nouns of that kind."""
+    language = brief.language
+    head_key = find_head_key(task.phrase.complement, language)
+    if head_key in language.verbs_by_head:
+        return language.verbs_by_head[head_key]
+    is_verb_safe = task.is_named_by_head or task.kind.domain is Domain.SOFTWARE
+    return language.kinds[task.kind.name if is_verb_safe else GENERAL_KIND_NAME].title_verb
+
+
+def write_task_title(task: Task, brief: Brief) -> str:
+    return task.title or write_title(task.phrase, choose_verb(task, brief), brief)

@@ -1,15 +1,13 @@
-"""Turns a phrase into a title that starts with a verb and fits on a card."""
+"""Words a phrase as an instruction that starts with a verb."""
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import Kind
-from planloom.planning.drafting.language import Language, apply_rewrites
-from planloom.planning.drafting.phrases import Phrase
+from planloom.planning.drafting.language import apply_rewrites
+from planloom.planning.drafting.phrases import Form, Phrase
+from planloom.planning.drafting.shortening import shorten_text
 from planloom.planning.drafting.words import capitalize_first
 
 TARGET_TITLE_LENGTH = 60
-MAX_EXCESS_LENGTH = 40
-MIN_CUT_LENGTH = 18
-MIN_CUT_WORD_COUNT = 3
+TARGET_QUOTATION_LENGTH = 48
 
 
 def add_article(noun_phrase: str, brief: Brief) -> str:
@@ -21,50 +19,23 @@ def add_article(noun_phrase: str, brief: Brief) -> str:
     return article + noun_phrase
 
 
-def write_instruction(phrase: Phrase, kind: Kind, brief: Brief) -> str:
-    """Return phrase as an imperative sentence without its final period."""
-    if not phrase.has_noun_complement:
-        return capitalize_first(phrase.text)
-    verb = phrase.verb or brief.language.kinds[kind.name].title_verb
-    instruction = f"{verb} {add_article(phrase.complement, brief)}"
-    return capitalize_first(apply_rewrites(instruction, brief.language.grammar.contractions))
+def write_instruction(phrase: Phrase, default_verb: str, brief: Brief) -> str:
+    """Return phrase in the imperative. default_verb serves a noun phrase that implies no verb."""
+    language = brief.language
+    match phrase.form:
+        case Form.IMPERATIVE | Form.CAPABILITY:
+            instruction = phrase.text
+        case Form.RESULT | Form.NOUN:
+            instruction = f"{phrase.verb or default_verb} {add_article(phrase.complement, brief)}"
+        case Form.STATEMENT:
+            statement = apply_rewrites(phrase.complement, language.grammar.statement_rewrites)
+            instruction = language.wording.statement.format(statement=statement)
+        case Form.PROSE:
+            quotation = shorten_text(phrase.complement, language, TARGET_QUOTATION_LENGTH)
+            instruction = language.wording.prose_title.format(text=capitalize_first(quotation))
+    return capitalize_first(apply_rewrites(instruction, language.grammar.contractions))
 
 
-def write_subject(phrase: Phrase, title: str, brief: Brief) -> str:
-    """Return the words by which a step refers to the result of the task."""
-    if phrase.has_noun_complement:
-        return shorten_text(add_article(phrase.complement, brief), brief.language)
-    return brief.language.wording.quotation.format(text=title)
-
-
-def shorten_text(text: str, language: Language, target_length: int = TARGET_TITLE_LENGTH) -> str:
-    """Cut text at the strongest phrase boundary that fits target_length, or at the first after."""
-    if len(text) <= target_length:
-        return text
-    max_length = target_length + MAX_EXCESS_LENGTH
-    all_cuts: list[int] = []
-    for boundary in language.grammar.boundaries:
-        cuts = [
-            match.start()
-            for match in boundary.finditer(text, MIN_CUT_LENGTH, max_length)
-            if is_complete(text[: match.start()], language)
-        ]
-        if fitting_cuts := [cut for cut in cuts if cut <= target_length]:
-            return text[: fitting_cuts[-1]].rstrip(",")
-        all_cuts += cuts
-    if all_cuts:
-        return text[: min(all_cuts)].rstrip(",")
-    if len(text) <= max_length:
-        return text
-    return text[:max_length].rsplit(" ", 1)[0] + "…"
-
-
-def is_complete(text: str, language: Language) -> bool:
-    words = text.split()
-    return (
-        len(words) >= MIN_CUT_WORD_COUNT
-        and words[-1] not in language.grammar.function_words
-        and not language.grammar.incomplete_ending.search(text)
-        and text.count("“") == text.count("”")
-        and text.count('"') % 2 == 0
-    )
+def write_title(phrase: Phrase, default_verb: str, brief: Brief) -> str:
+    instruction = write_instruction(phrase, default_verb, brief)
+    return shorten_text(instruction, brief.language, TARGET_TITLE_LENGTH)

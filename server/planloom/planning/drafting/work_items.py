@@ -1,71 +1,159 @@
-"""Attaches the document's work items to the tasks that they describe."""
+"""Attaches the document's work items to the tasks that they describe, or makes tasks of them."""
 
-from collections import defaultdict
-
-from planloom.analysis.schemas import WorkItem
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.cleaning import split_name
-from planloom.planning.drafting.matching import TermIndex, measure_similarity
-from planloom.planning.drafting.tasks import Task
+from planloom.planning.drafting.catalog import Stage
+from planloom.planning.drafting.cleaning import remove_label
+from planloom.planning.drafting.matching import TermIndex, measure_containment, measure_similarity
+from planloom.planning.drafting.phases import StatedPhase
+from planloom.planning.drafting.phrases import Form
+from planloom.planning.drafting.subtasks import WorkItemGroups, extract_name_terms
+from planloom.planning.drafting.tasks import Origin, Task, create_task
 from planloom.planning.drafting.words import join_keys, list_keywords
 
 MIN_PARENT_SIMILARITY = 0.7
-MIN_TEXT_SCORE = 1.5
+MIN_RESTATEMENT_RATIO = 0.8
+MIN_DESCRIPTION_SCORE = 1.25
 MIN_NAMED_TERM_RATIO = 0.6
-MAX_RESTATEMENT_SIMILARITY = 0.8
+SAME_KIND_SCORE = 1.0
+MAX_NEW_TASK_COUNT = 40
+MIN_EXHAUSTIVE_TASK_COUNT = 12
+INSTRUCTION_FORMS = (Form.IMPERATIVE, Form.CAPABILITY)
+PRODUCT_KIND_NAMES = ("application", "mobile")
 
 
-def attach_work_items(tasks: list[Task], work_items: list[WorkItem], brief: Brief) -> None:
-    """Attach each work item to at most one task.
+class WorkItemRouter:
+    """Sends each work item to at most one task.
 
-    A work item under a specific heading that matches no task is dropped, because that heading can
-    be a deliverable that the owner deleted.
+    Items under a specific heading that names no task and no phase are dropped, because that
+    heading can be a deliverable that the owner deleted.
     """
-    index = TermIndex(task.terms for task in tasks)
-    for parent_text, items in group_by_parent(work_items).items():
-        parent = find_parent_task(parent_text, tasks, index, brief)
-        if parent is None and not is_general_heading(parent_text, brief):
-            continue
+
+    def __init__(self, tasks: list[Task], phases: list[StatedPhase], brief: Brief) -> None:
+        self._tasks = tasks
+        self._phases = phases
+        self._brief = brief
+        self._index = TermIndex(task.terms for task in tasks)
+        self._tasks_by_text = {
+            text: task for task in tasks for text in (*task.deliverables, task.source_text)
+        }
+        self._new_tasks: list[Task] = []
+
+    def route_items(self, groups: WorkItemGroups) -> list[Task]:
+        """Fill the subtasks and notes of the tasks. Return the items that are new tasks."""
+        parent_texts = [
+            text for text in groups.items_by_parent if not groups.mentions_deleted_deliverable(text)
+        ]
+        for text in parent_texts:
+            if task := self._find_named_task(text):
+                subtasks, notes = groups.take_items(text)
+                task.subtasks += [item for item in subtasks if not self._find_restated_task(item)]
+                task.notes += notes
+        for text in parent_texts:
+            if phase := self._find_named_phase(text):
+                self._route_phase_items(phase, *groups.take_items(text))
+        for text in parent_texts:
+            if is_general_heading(text, self._brief):
+                self._route_general_items(groups.take_items(text)[0])
+        for text in parent_texts:
+            if groups.are_deletions_known and text in groups.items_by_parent:
+                self._route_instruction_heading(text, groups)
+        return self._new_tasks
+
+    def _route_phase_items(self, phase: StatedPhase, items: list[Task], notes: list[str]) -> None:
+        phase.task.notes += notes
         for item in items:
-            terms = brief.language.extract_terms(item.text)
-            task = parent or find_described_task(terms, tasks, index)
-            if task and measure_similarity(terms, task.terms) < MAX_RESTATEMENT_SIMILARITY:
-                task.work_items.append(item)
+            if task := self._find_restated_task(item):
+                if task.phase_index is None:
+                    task.phase_index = phase.task.phase_index
+            elif phase.is_general and (item.phrase.verb or item.is_named_by_head):
+                item.phase_index = phase.task.phase_index
+                self._add_new_task(item)
+            else:
+                phase.task.subtasks.append(item)
 
+    def _route_general_items(self, items: list[Task]) -> None:
+        other_items = [item for item in items if not self._find_restated_task(item)]
+        # When the summary was made from this list, the owner deleted the entries that it lacks.
+        is_summarized = 2 * len(other_items) <= len(items)
+        product = next((t for t in self._tasks if t.kind.name in PRODUCT_KIND_NAMES), None)
+        for item in [] if is_summarized else other_items:
+            is_instruction = item.phrase.form in INSTRUCTION_FORMS
+            is_feature = item.kind.is_feature and item.kind.name not in PRODUCT_KIND_NAMES
+            if task := self._find_described_task(item):
+                task.subtasks.append(item)
+            elif product and is_feature and (item.phrase.form is not Form.NOUN or item.subtasks):
+                product.subtasks.append(item)
+            elif is_instruction and len(self._tasks) < MIN_EXHAUSTIVE_TASK_COUNT:
+                self._add_new_task(item)
 
-def group_by_parent(work_items: list[WorkItem]) -> dict[str, list[WorkItem]]:
-    distinct_items = {(item.parent_text, join_keys(item.text)): item for item in work_items}
-    groups = defaultdict(list)
-    for item in distinct_items.values():
-        groups[item.parent_text].append(item)
-    return groups
+    def _route_instruction_heading(self, text: str, groups: WorkItemGroups) -> None:
+        """Make a task of a numbered heading that is an instruction: "Task 2: Patch the servers"."""
+        if self._brief.language.grammar.label.match(text):
+            page = groups.items_by_parent[text][0].page
+            task = create_task(text, Origin.SCOPE, self._brief, page)
+            if task.phrase.form in INSTRUCTION_FORMS:
+                task.subtasks, task.notes = groups.take_items(text)
+                self._add_new_task(task)
 
+    def _add_new_task(self, item: Task) -> None:
+        """Add item as a task, or as a step of an earlier new task that it refines."""
+        for task in self._new_tasks:
+            is_comparable = task.kind is item.kind and task.phase_index == item.phase_index
+            if is_comparable and task.terms <= item.terms:
+                task.subtasks += [item] if item.terms != task.terms else item.subtasks
+                return
+        if len(self._new_tasks) < MAX_NEW_TASK_COUNT:
+            item.origin = Origin.SCOPE
+            self._new_tasks.append(item)
 
-def find_parent_task(
-    parent_text: str, tasks: list[Task], index: TermIndex, brief: Brief
-) -> Task | None:
-    for task in tasks:
-        if task.source_text == parent_text:
-            return task
-    terms = brief.language.extract_terms(split_name(parent_text, brief.language)[0])
-    candidates = [tasks[task_index] for task_index in sorted(index.score_matches(terms))]
-    best = max(candidates, key=lambda task: measure_similarity(terms, task.terms), default=None)
-    return best if best and measure_similarity(terms, best.terms) >= MIN_PARENT_SIMILARITY else None
+    def _list_candidates(self, terms: frozenset[str]) -> list[Task]:
+        return [self._tasks[index] for index in sorted(self._index.score_matches(terms))]
+
+    def _find_named_task(self, parent_text: str) -> Task | None:
+        if parent_text in self._tasks_by_text:
+            return self._tasks_by_text[parent_text]
+        terms = extract_name_terms(parent_text, self._brief)
+        similarities = {t: measure_similarity(terms, t.terms) for t in self._list_candidates(terms)}
+        best = max(similarities, key=similarities.__getitem__, default=None)
+        return best if best and similarities[best] >= MIN_PARENT_SIMILARITY else None
+
+    def _find_named_phase(self, parent_text: str) -> StatedPhase | None:
+        keys = (join_keys(parent_text), join_keys(remove_label(parent_text, self._brief.language)))
+        for phase in self._phases:
+            if phase.key and any(f"{key} ".startswith(f"{phase.key} ") for key in keys):
+                return phase
+        return None
+
+    def _find_restated_task(self, item: Task) -> Task | None:
+        """Return the task that item repeats, as each entry of a list of deliverables does."""
+        if item.source_text in self._tasks_by_text:
+            return self._tasks_by_text[item.source_text]
+        for task in self._list_candidates(item.terms):
+            if measure_similarity(item.terms, task.terms) >= MIN_RESTATEMENT_RATIO:
+                return task
+        return None
+
+    def _find_described_task(self, item: Task) -> Task | None:
+        scores = {}
+        for index, score in sorted(self._index.score_matches(item.terms).items()):
+            task = self._tasks[index]
+            is_named = measure_containment(task.terms, item.terms) >= MIN_NAMED_TERM_RATIO
+            stage = item.kind.stage if item.is_classified else Stage.BUILD
+            if stage is task.kind.stage or (is_named and not item.is_named_by_head):
+                scores[task] = (
+                    score
+                    + is_named
+                    + SAME_KIND_SCORE * (task.kind is item.kind and item.is_classified)
+                )
+        best = max(scores, key=scores.__getitem__, default=None)
+        return best if best and scores[best] >= MIN_DESCRIPTION_SCORE else None
 
 
 def is_general_heading(text: str, brief: Brief) -> bool:
     """Return whether text is a heading such as "Requirements", which names no deliverable."""
     language = brief.language
-    headings = language.wording.general_headings
-    specific_terms = language.extract_terms(text) - language.general_heading_terms
-    return not text or (not specific_terms and not headings.isdisjoint(list_keywords(text)))
-
-
-def find_described_task(terms: frozenset[str], tasks: list[Task], index: TermIndex) -> Task | None:
-    scores = index.score_matches(terms)
-    for task_index in sorted(scores, key=lambda candidate: (-scores[candidate], candidate)):
-        task = tasks[task_index]
-        named_ratio = len(terms & task.terms) / len(task.terms)
-        if scores[task_index] >= MIN_TEXT_SCORE or named_ratio >= MIN_NAMED_TERM_RATIO:
-            return task
-    return None
+    return not text or (
+        language.extract_terms(text) <= language.general_heading_terms
+        and not language.wording.general_headings.isdisjoint(list_keywords(text))
+        and not language.grammar.exclusion.search(text)
+    )

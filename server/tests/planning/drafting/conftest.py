@@ -12,7 +12,7 @@ def draft_plan():
     def draft(title="Booking web app", *, work_items=(), phases=(), **fields):
         request_fields = {
             name: fields.pop(name)
-            for name in ("existing_tasks", "removed_deliverables")
+            for name in ("existing_tasks", "analyzed_deliverables")
             if name in fields
         }
         for name in ("goals", "deliverables", "risks"):

@@ -1,0 +1,112 @@
+"""Gives a phase to each task that no phase names, and a task to each phase that has none."""
+
+from collections import defaultdict
+from dataclasses import replace
+
+from planloom.planning.drafting.brief import GENERAL_TYPE_NAME, Brief
+from planloom.planning.drafting.catalog import Stage, load_kinds
+from planloom.planning.drafting.phases import StatedPhase
+from planloom.planning.drafting.supporting import create_type_tasks
+from planloom.planning.drafting.tasks import GENERAL_KIND_NAME, Origin, Task
+
+MAX_QUOTED_NAME_LENGTH = 80
+
+
+def assign_remaining_phases(tasks: list[Task], phases: list[StatedPhase]) -> None:
+    """Put each task in a phase of its stage, spreading the tasks over equally good phases."""
+    unassigned_tasks = sorted(
+        (task for task in tasks if task.phase_index is None), key=lambda task: task.kind.rank
+    )
+    if not phases:
+        for task in unassigned_tasks:
+            task.phase_index = task.kind.stage.value
+        return
+    indexes_by_stage = {stage: find_stage_phases(stage, phases) for stage in Stage}
+    tasks_by_indexes = defaultdict(list)
+    for task in unassigned_tasks:
+        indexes = select_closest_phases(task, indexes_by_stage[task.kind.stage], phases)
+        tasks_by_indexes[indexes].append(task)
+    for indexes, group in tasks_by_indexes.items():
+        for position, task in enumerate(group):
+            task.phase_index = indexes[position * len(indexes) // len(group)]
+    restore_stage_order(unassigned_tasks, tasks)
+
+
+def find_stage_phases(stage: Stage, phases: list[StatedPhase]) -> list[int]:
+    """Return the indexes of the phases in which work of stage can take place."""
+    if stage is Stage.DEFINE:
+        return [0]
+    if stage is Stage.CLOSE:
+        return [len(phases) - 1]
+    if indexes := [index for index, phase in enumerate(phases) if phase.stage is stage]:
+        return [index for index in indexes if phases[index].is_general] or indexes
+    earlier_indexes = [index for index, phase in enumerate(phases) if phase.stage < stage]
+    return earlier_indexes[-1:] if earlier_indexes and stage is not Stage.PREPARE else [0]
+
+
+def select_closest_phases(
+    task: Task, indexes: list[int], phases: list[StatedPhase]
+) -> tuple[int, ...]:
+    """Return those of indexes whose own kind of work is nearest to that of task."""
+    distances = {
+        index: 0 if phases[index].is_general else abs(phases[index].task.kind.rank - task.kind.rank)
+        for index in indexes
+    }
+    min_distance = min(distances.values())
+    return tuple(index for index in indexes if distances[index] == min_distance)
+
+
+def restore_stage_order(movable_tasks: list[Task], tasks: list[Task]) -> None:
+    """Move setup before the work that needs it, and checks and launches after what they follow."""
+    indexes_by_kind = defaultdict(list)
+    first_follower_indexes: dict[str, int] = {}
+    for task in tasks:
+        index = task.phase_index or 0
+        indexes_by_kind[task.kind.name].append(index)
+        for name in task.kind.follows:
+            first_follower_indexes[name] = min(first_follower_indexes.get(name, index), index)
+    for task in movable_tasks:
+        index = task.phase_index or 0
+        if task.origin is Origin.PROJECT_TYPE and task.kind.stage < Stage.BUILD:
+            task.phase_index = min(index, first_follower_indexes.get(task.kind.name, index))
+        elif task.kind.stage > Stage.BUILD:
+            followed = (max(indexes_by_kind[name], default=0) for name in task.kind.follows)
+            task.phase_index = max(index, *followed, 0)
+            indexes_by_kind[task.kind.name].append(task.phase_index)
+
+
+def fill_empty_phases(tasks: list[Task], phases: list[StatedPhase], brief: Brief) -> list[Task]:
+    """Return a task for each phase that has none, from the type's outline where one fits."""
+    used_indexes = {task.phase_index for task in tasks}
+    present_names = {task.kind.name for task in tasks}
+    outline = {
+        task.kind.name: task
+        for type_name in (GENERAL_TYPE_NAME, brief.project_type.name)
+        for task in create_type_tasks(type_name, brief)
+    }
+    spare_tasks = [task for name, task in reversed(outline.items()) if name not in present_names]
+    new_tasks = []
+    for index, phase in enumerate(phases):
+        if index in used_indexes:
+            continue
+        spare_task = next((t for t in spare_tasks if t.kind.stage is phase.stage), None)
+        if spare_task and phase.stage is not Stage.BUILD:
+            spare_tasks.remove(spare_task)
+            new_tasks.append(replace(spare_task, phase_index=index))
+        else:
+            new_tasks.append(create_phase_task(phase, brief))
+    return new_tasks
+
+
+def create_phase_task(phase: StatedPhase, brief: Brief) -> Task:
+    task = phase.task
+    name = task.source_text[:MAX_QUOTED_NAME_LENGTH]
+    is_own_kind = task.is_classified and task.kind.stage is phase.stage
+    general_kind = load_kinds()[GENERAL_KIND_NAME].model_copy(
+        update={"stage": phase.stage, "follows_stages": phase.stage > Stage.BUILD}
+    )
+    return replace(
+        task,
+        kind=task.kind if is_own_kind else general_kind,
+        title=brief.language.wording.phase_title.format(name=name),
+    )

@@ -1,0 +1,104 @@
+"""Turns the document's work items into subtasks, without the prose and the deleted work."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+
+from planloom.analysis.schemas import WorkItem
+from planloom.planning.drafting.brief import Brief
+from planloom.planning.drafting.cleaning import split_name
+from planloom.planning.drafting.matching import measure_containment, measure_similarity
+from planloom.planning.drafting.phrases import Form
+from planloom.planning.drafting.tasks import Origin, Task, create_task
+from planloom.planning.drafting.words import join_keys
+
+MAX_NOUN_WORD_COUNT = 9
+MAX_RESULT_WORD_COUNT = 16
+MIN_REWORDING_SIMILARITY = 0.5
+MIN_MENTION_RATIO = 0.66
+MAX_NESTING_DEPTH = 2
+
+
+@dataclass
+class WorkItemGroups:
+    """The work items by the text that they are listed under."""
+
+    items_by_parent: dict[str, list[WorkItem]]
+    deleted_terms: list[frozenset[str]]
+    are_deletions_known: bool
+    brief: Brief
+
+    def take_items(self, parent_text: str, depth: int = 0) -> tuple[list[Task], list[str]]:
+        """Remove the items under parent_text. Return those that state work, and the other texts."""
+        subtasks, notes = [], []
+        for item in self.items_by_parent.pop(parent_text, []):
+            if self.mentions_deleted_deliverable(item.text):
+                continue
+            subtask = create_task(item.text, Origin.PART, self.brief, item.page)
+            if not is_actionable(subtask, self.brief):
+                notes.append(item.text)
+                continue
+            if depth < MAX_NESTING_DEPTH:
+                subtask.subtasks, subtask.notes = self.take_items(item.text, depth + 1)
+            subtasks.append(subtask)
+        return subtasks, notes
+
+    def mentions_deleted_deliverable(self, text: str) -> bool:
+        if not self.deleted_terms:
+            return False
+        terms = self.brief.language.extract_terms(text)
+        return any(
+            measure_containment(deleted, terms) >= MIN_MENTION_RATIO
+            for deleted in self.deleted_terms
+        )
+
+
+def group_work_items(
+    work_items: list[WorkItem], analyzed_deliverables: list[str], brief: Brief
+) -> WorkItemGroups:
+    distinct_items = {(item.parent_text, join_keys(item.text)): item for item in work_items}
+    items_by_parent = defaultdict(list)
+    for item in distinct_items.values():
+        items_by_parent[item.parent_text].append(item)
+    deleted_texts = find_deleted_deliverables(analyzed_deliverables, brief)
+    for text in deleted_texts:
+        items_by_parent.pop(text, None)
+    deleted_terms = [extract_name_terms(text, brief) for text in deleted_texts]
+    return WorkItemGroups(dict(items_by_parent), deleted_terms, bool(analyzed_deliverables), brief)
+
+
+def find_deleted_deliverables(analyzed_texts: list[str], brief: Brief) -> list[str]:
+    """Return the analyzed deliverables that the summary neither keeps nor rewords."""
+    current_texts = {item.text for item in brief.summary.deliverables}
+    new_terms = [extract_name_terms(text, brief) for text in current_texts - set(analyzed_texts)]
+    return [
+        text
+        for text in analyzed_texts
+        if text not in current_texts
+        and not any(
+            measure_similarity(extract_name_terms(text, brief), terms) > MIN_REWORDING_SIMILARITY
+            for terms in new_terms
+        )
+    ]
+
+
+def extract_name_terms(text: str, brief: Brief) -> frozenset[str]:
+    """Return the terms of the part of text that names its subject."""
+    language = brief.language
+    name, _ = split_name(text, language)
+    return language.extract_terms(language.grammar.list_opener.split(name, maxsplit=1)[0])
+
+
+def is_actionable(subtask: Task, brief: Brief) -> bool:
+    grammar, phrase = brief.language.grammar, subtask.phrase
+    if not subtask.terms or grammar.non_work.search(subtask.source_text):
+        return False
+    word_count = len(phrase.complement.split())
+    match phrase.form:
+        case Form.NOUN:
+            return word_count <= MAX_NOUN_WORD_COUNT
+        case Form.RESULT:
+            return word_count <= MAX_RESULT_WORD_COUNT
+        case Form.STATEMENT:
+            return bool(grammar.obligation.search(phrase.complement))
+        case _:
+            return phrase.form is not Form.PROSE

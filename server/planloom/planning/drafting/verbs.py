@@ -1,0 +1,100 @@
+"""Recognizes the verbs of a clause from word lists and endings, and finds their infinitives."""
+
+from planloom.planning.drafting.language import Language
+from planloom.planning.drafting.words import get_key, split_keys
+
+MAX_COMPOUND_LENGTH = 2
+
+
+def find_infinitive(word: str, endings: list[tuple[str, str]], language: Language) -> str:
+    """Return the verb of which word is a form with one of endings, or ""."""
+    for ending, replacement in endings:
+        if word.endswith(ending):
+            base = word.removesuffix(ending)
+            undoubled = base[:-1] if base[-2:-1] == base[-1:] else base
+            for candidate in (base + replacement, undoubled + replacement):
+                if candidate.rpartition("-")[2] in language.verbs:
+                    return candidate
+    return ""
+
+
+def find_participle_verb(word: str, language: Language) -> str:
+    grammar = language.grammar
+    return grammar.irregular_forms.get(word) or find_infinitive(
+        word, grammar.participle_endings, language
+    )
+
+
+def parse_imperative(clause: str, language: Language) -> tuple[str, str] | None:
+    """Parse "build the app" and "building the app", but not "test plan" or "booking system"."""
+    grammar = language.grammar
+    first_word, _, rest = clause.partition(" ")
+    word = first_word.rstrip(",")
+    if not rest or word in grammar.function_words:
+        return None
+    if word in language.verbs:
+        is_noun = is_noun_before(rest, language, is_ambiguous=word in grammar.ambiguous_verbs)
+        return None if is_noun else (first_word, rest)
+    if verb := find_infinitive(word, grammar.gerund_endings, language):
+        return parse_gerund(verb + first_word.removeprefix(word), rest, language)
+    return (word, rest) if grammar.unlisted_verb.match(clause) else None
+
+
+def parse_gerund(verb: str, rest: str, language: Language) -> tuple[str, str] | None:
+    """Convert the gerunds that are coordinated with verb, as in "testing and fixing the app"."""
+    grammar = language.grammar
+    words = rest.split()
+    for index, word in enumerate(words):
+        previous_word = words[index - 1] if index else verb
+        is_coordinated = grammar.list_separator.fullmatch(f" {previous_word} ")
+        if is_coordinated or (index == 0 and verb.endswith(",")):
+            stem = word.rstrip(",")
+            infinitive = find_infinitive(stem, grammar.gerund_endings, language)
+            if infinitive and index < len(words) - 1:
+                words[index] = infinitive + word.removeprefix(stem)
+    converted = " ".join(words)
+    if len(words) == 1 or is_noun_before(converted, language, is_ambiguous=True):
+        return None
+    return verb, converted
+
+
+def is_noun_before(rest: str, language: Language, is_ambiguous: bool) -> bool:
+    """Return whether the word before rest, which can be a verb, is a noun."""
+    grammar = language.grammar
+    if grammar.noun_continuation.match(rest):
+        return True
+    next_word, _, remainder = rest.partition(" ")
+    if not is_ambiguous or next_word in grammar.determiners or next_word[0].isdigit():
+        return False
+    if grammar.list_separator.fullmatch(f" {next_word} "):
+        second_word, _, second_rest = remainder.partition(" ")
+        return second_word not in language.verbs or not second_rest
+    head_keys = split_head_keys(f"_ {rest}", language)
+    if not head_keys or grammar.statement.match(rest):
+        return True
+    is_compound = len(head_keys) <= MAX_COMPOUND_LENGTH and head_keys[-1] in grammar.compound_heads
+    return is_compound or get_key(next_word) in grammar.compound_heads
+
+
+def parse_passive(clause: str, language: Language) -> tuple[str, str] | None:
+    """Parse "the server is installed in the rack" and "server installed"."""
+    for pattern in language.grammar.passive:
+        match = pattern.match(clause)
+        if match and (verb := find_participle_verb(match["participle"], language)):
+            return verb, match["subject"] + match["rest"]
+    return None
+
+
+def has_finite_verb(clause: str, language: Language) -> bool:
+    """Return whether clause has a verb in the present tense, as "the tool lists all files" does."""
+    grammar = language.grammar
+    main_clause = grammar.boundaries[0].split(clause, maxsplit=1)[0]
+    return any(
+        find_infinitive(word, grammar.present_endings, language)
+        for word in grammar.finite_verb.findall(main_clause)
+    )
+
+
+def split_head_keys(text: str, language: Language) -> list[str]:
+    """Return the keys of the words of text that precede its first preposition or subclause."""
+    return split_keys(language.grammar.head_end.split(text, maxsplit=1)[0])
