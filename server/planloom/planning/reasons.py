@@ -9,6 +9,7 @@ from collections.abc import Sequence
 from planloom.planning.scheduler.problem import Schedule, create_day_mask
 from planloom.planning.schemas import TeamMember
 from planloom.planning.skills import SkillMatch, TaskMatches
+from planloom.planning.skills.terms import create_term_key
 
 CHOSEN_BY_OWNER = "Chosen by you"
 _MAX_NAME_LENGTH = 40
@@ -62,7 +63,7 @@ def _describe_match(match: SkillMatch) -> str:
         return _describe_skill(match)
     if match.is_related:
         return f"{_describe_skill(match)}, which is close to {match.field} work"
-    if match.field is None or match.field in match.skill.label.casefold():
+    if match.field is None or create_term_key(match.field) in create_term_key(match.skill.label):
         return f"Lists {match.skill.label} as a skill"
     return f"{_describe_skill(match)}, which fits {match.field} work"
 

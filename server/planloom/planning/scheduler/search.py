@@ -6,8 +6,8 @@ from random import Random
 from planloom.planning.scheduler.placement import compact_schedule, order_jobs, place_jobs
 from planloom.planning.scheduler.problem import Candidate, Problem, Schedule
 
-# Divided by the squared job count: an iteration costs more, and gains less, in a large problem.
-_ITERATION_BUDGET = 200_000
+# Divided by the cubed job count: an iteration costs more, and gains less, in a large problem.
+_ITERATION_BUDGET = 6_000_000
 _MAX_ITERATION_COUNT = 400
 # Above this many pairs of job and candidate, only one schedule is constructed.
 _MAX_PAIR_COUNT = 10_000
@@ -27,7 +27,7 @@ def search_schedule(problem: Problem, choices: Choices, initial: Schedule | None
     best_cost = best.cost
     flexible_indexes = [index for index, candidates in enumerate(choices) if len(candidates) > 1]
     random = Random(0)
-    for _ in range(min(_ITERATION_BUDGET // len(choices) ** 2, _MAX_ITERATION_COUNT)):
+    for _ in range(min(_ITERATION_BUDGET // len(choices) ** 3, _MAX_ITERATION_COUNT)):
         if best_cost <= lower_bound:
             break
         neighbor = _create_neighbor(problem, current, choices, flexible_indexes, random)

@@ -87,9 +87,13 @@ class SkillMatcher:
                     yield term, weight * _TITLE_WEIGHT / title_weight
                 elif term not in self._vocabulary.ambiguous_terms:
                     yield term, weight
-        # Without hints, the verb of "Design the logo" or "Test the pump" names the field.
+        if not skill_hints:
+            yield from self._find_title_verb(title)
+
+    def _find_title_verb(self, title: str) -> Iterator[tuple[str, float]]:
+        """The verb of "Design the logo" or "Test the pump" names the field."""
         for term, start, _ in self._vocabulary.index.find_terms(split_words(title)):
-            if start == 0 and not skill_hints and len(term) > 2:
+            if start == 0 and len(term) > 2:
                 is_weak = term in self._vocabulary.weak_verbs
                 yield term, _WEAK_VERB_WEIGHT if is_weak else _VERB_WEIGHT
 

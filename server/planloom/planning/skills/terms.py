@@ -24,6 +24,7 @@ def split_words(text: str) -> list[str]:
     return list(map(normalize_word, WORD_PATTERN.findall(unicodedata.normalize("NFC", text))))
 
 
+@lru_cache(maxsize=2_000)
 def create_term_key(text: str) -> str:
     """Return the same key for "Back-end", "back end" and "backends"."""
     return normalize_word("".join(WORD_PATTERN.findall(unicodedata.normalize("NFC", text))))
