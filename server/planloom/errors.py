@@ -25,6 +25,10 @@ class ErrorCode(StrEnum):
     PROJECT_QUOTA_EXCEEDED = auto()
     SUMMARY_QUOTA_EXCEEDED = auto()
 
+    # Documents and summaries
+    ANALYSIS_FINISHED = auto()
+    DELIVERABLE_IN_USE = auto()  # name
+
     # Projects
     PROJECT_ARCHIVED = auto()
 

@@ -3,12 +3,15 @@
 import planloom.activity.models
 import planloom.auth.jobs
 import planloom.deliverables.models
-import planloom.mail.jobs  # noqa: F401
+import planloom.mail.jobs
+import planloom.storage_cleanup  # noqa: F401
 from planloom.accounts.routes import router as accounts_router
 from planloom.auth.routes import router as auth_router
+from planloom.documents.routes import router as documents_router
 from planloom.health.routes import router as health_router
 from planloom.projects.creation import router as project_creation_router
 from planloom.projects.routes import router as projects_router
+from planloom.projects.summary import router as project_summary_router
 from planloom.tasks.board_routes import router as board_router
 from planloom.tasks.routes import router as tasks_router
 
@@ -16,8 +19,10 @@ ROUTERS = [
     accounts_router,
     auth_router,
     board_router,
+    documents_router,
     health_router,
     project_creation_router,
+    project_summary_router,
     projects_router,
     tasks_router,
 ]

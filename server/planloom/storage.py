@@ -19,7 +19,10 @@ def get_file_path(storage_key: str) -> Path:
 
 
 def store_file(stream: IO[bytes]) -> str:
-    """Write stream to disk and return its new storage key."""
+    """Write stream to disk and return its new storage key.
+
+    Save the key in a text column named `*_key`, or storage_cleanup.py deletes the file.
+    """
     storage_key = uuid4().hex
     get_files_directory().mkdir(parents=True, exist_ok=True)
     with get_file_path(storage_key).open("xb") as file:

@@ -34,6 +34,10 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   project_quota_exceeded: 'You’ve created all your free projects.',
   summary_quota_exceeded: 'You’ve used all your free PDF summaries.',
 
+  // Documents and summaries
+  analysis_finished: 'The summary is already ready.',
+  deliverable_in_use: 'A deliverable with submitted work can’t be removed from the summary.',
+
   // Projects
   project_archived: 'This project is archived. Restore it to make changes.',
 

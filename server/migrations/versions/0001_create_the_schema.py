@@ -108,6 +108,7 @@ def upgrade() -> None:
             "type",
             sa.Enum(
                 "project_created",
+                "project_summary_updated",
                 "task_created",
                 "task_updated",
                 "task_assigned",

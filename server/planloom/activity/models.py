@@ -13,6 +13,7 @@ class ActivityType(StrEnum):
     """The first word is the kind of target_id. The comments list each payload's keys."""
 
     PROJECT_CREATED = auto()  # name
+    PROJECT_SUMMARY_UPDATED = auto()  # name
 
     TASK_CREATED = auto()  # title, assigneeId
     TASK_UPDATED = auto()  # title, fields

@@ -51,3 +51,7 @@ class SourceDocument(Base):
     attempt_started_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
     updated_at: Mapped[UpdatedAt]
+
+    @property
+    def title(self) -> str | None:
+        return self.summary["title"] if self.summary else None

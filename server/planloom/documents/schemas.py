@@ -1,0 +1,63 @@
+import unicodedata
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from flask_openapi import FileStorage
+from pydantic import AfterValidator, Field, field_validator
+from werkzeug import datastructures
+
+from planloom.analysis.errors import AnalysisErrorCode
+from planloom.analysis.schemas import AnalysisStage, ProjectSummary
+from planloom.documents.models import DocumentStatus
+from planloom.schema import InputSchema, Schema
+
+
+def normalize_file_name(name: str) -> str:
+    return " ".join(unicodedata.normalize("NFC", name).split())
+
+
+class DocumentUpload(InputSchema):
+    id: UUID
+    file: FileStorage
+    file_name: Annotated[
+        str, Field(min_length=1, max_length=255), AfterValidator(normalize_file_name)
+    ]
+
+    @field_validator("file")
+    @classmethod
+    def require_file_part(cls, file: object) -> object:
+        """flask-openapi's FileStorage also accepts a text field."""
+        if not isinstance(file, datastructures.FileStorage):
+            raise ValueError("expected a file part")
+        return file
+
+
+class SummarySource(Schema):
+    """The file that a summary came from."""
+
+    file_name: str
+    pages: int | None
+    pages_without_text: list[int]
+
+
+class DocumentOverview(SummarySource):
+    id: UUID
+    size_bytes: int
+    status: DocumentStatus
+    stage: AnalysisStage | None
+    error: AnalysisErrorCode | Literal["summary_quota_exceeded"] | None
+    title: str | None
+    created_at: datetime
+
+
+class DocumentDetail(DocumentOverview):
+    summary: ProjectSummary | None
+
+
+class DocumentList(Schema):
+    documents: list[DocumentOverview]
+
+
+class DocumentSummaryUpdate(InputSchema):
+    summary: ProjectSummary

@@ -1,0 +1,142 @@
+"""Reads and saves the summary of an existing project.
+
+The project's name, its deadline and its Deliverable rows can also be changed elsewhere, so they
+take precedence over the stored summary, which supplies their citations.
+"""
+
+from collections.abc import Sequence
+from typing import Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+from sqlalchemy import exists, select
+
+from planloom.activity.models import ActivityType
+from planloom.activity.recording import record_activity
+from planloom.analysis.schemas import MAX_ITEM_COUNT, ProjectSummary, SummaryItem
+from planloom.auth.current_user import get_current_user
+from planloom.database import get_session
+from planloom.deliverables.models import Deliverable, DeliverableStatus
+from planloom.documents.models import SourceDocument
+from planloom.documents.schemas import SummarySource
+from planloom.errors import ApiError, ErrorCode
+from planloom.http.router import Router
+from planloom.projects.access import load_project
+from planloom.projects.models import Project
+from planloom.realtime.events import publish_project_change
+from planloom.realtime.schemas import ProjectTopic
+from planloom.schema import InputSchema, Schema
+
+router = Router()
+
+
+class SavedSummary(Schema):
+    summary: ProjectSummary
+    deliverable_ids: list[UUID] = Field(description="The id of each item of summary.deliverables.")
+    protected_deliverable_ids: list[UUID] = Field(
+        description="The deliverables that have an output or a status, and cannot be removed."
+    )
+    source: SummarySource | None
+
+
+class SummaryUpdate(InputSchema):
+    summary: ProjectSummary
+    deliverable_ids: list[UUID] = Field(
+        description="The id of each item of summary.deliverables. A new id adds a deliverable."
+    )
+    removed_deliverable_ids: list[UUID] = Field(default=[], max_length=MAX_ITEM_COUNT)
+
+    @model_validator(mode="after")
+    def check_deliverable_ids(self) -> Self:
+        ids = self.deliverable_ids + self.removed_deliverable_ids
+        if len(set(ids)) != len(ids):
+            raise ValueError("deliverableIds and removedDeliverableIds must not repeat an id")
+        if len(self.deliverable_ids) != len(self.summary.deliverables):
+            raise ValueError("deliverableIds must have one id per item of summary.deliverables")
+        return self
+
+
+@router.add_route("GET", "/projects/<uuid:project_id>/summary")
+def get_project_summary(project_id: UUID) -> SavedSummary:
+    return _load_saved_summary(load_project(get_current_user(), project_id))
+
+
+@router.add_route("PUT", "/projects/<uuid:project_id>/summary")
+def update_project_summary(project_id: UUID, body: SummaryUpdate) -> SavedSummary:
+    user = get_current_user()
+    project = load_project(user, project_id, owner_only=True, for_update=True)
+    _remove_deliverables(project, body.removed_deliverable_ids)
+    _save_deliverables(project, body)
+    project.name = body.summary.title
+    project.deadline = body.summary.deadline
+    project.summary = body.summary.model_dump(mode="json")
+    record_activity(
+        project, user, ActivityType.PROJECT_SUMMARY_UPDATED, project.id, {"name": project.name}
+    )
+    publish_project_change(
+        project, ProjectTopic.PROJECT, ProjectTopic.DELIVERABLES, ProjectTopic.TASK
+    )
+    return _load_saved_summary(project)
+
+
+def _load_saved_summary(project: Project) -> SavedSummary:
+    summary = ProjectSummary.model_validate(project.summary)
+    deliverables = _list_deliverables(project)[:MAX_ITEM_COUNT]
+    items_by_text = {item.text: item for item in summary.deliverables}
+    summary.deliverables = [
+        items_by_text.get(row.name) or SummaryItem(text=row.name) for row in deliverables
+    ]
+    summary.title = project.name
+    if summary.deadline != project.deadline:
+        summary.deadline = project.deadline
+        summary.deadline_citation = None
+    document = get_session().scalar(
+        select(SourceDocument).where(SourceDocument.project_id == project.id)
+    )
+    return SavedSummary(
+        summary=summary,
+        deliverable_ids=[row.id for row in deliverables],
+        protected_deliverable_ids=_list_protected_ids(project),
+        source=SummarySource.model_validate(document) if document else None,
+    )
+
+
+def _list_deliverables(project: Project) -> Sequence[Deliverable]:
+    statement = select(Deliverable).where(Deliverable.project_id == project.id)
+    return get_session().scalars(statement.order_by(Deliverable.position)).all()
+
+
+def _list_protected_ids(project: Project) -> list[UUID]:
+    statement = select(Deliverable.id).where(
+        Deliverable.project_id == project.id, Deliverable.status != DeliverableStatus.PENDING
+    )
+    return list(get_session().scalars(statement))
+
+
+def _remove_deliverables(project: Project, removed_ids: list[UUID]) -> None:
+    protected_ids = _list_protected_ids(project)
+    for row in _list_deliverables(project):
+        if row.id not in removed_ids:
+            continue
+        if row.id in protected_ids:
+            message = f"Deliverable {row.id} has an output or a status"
+            raise ApiError(ErrorCode.DELIVERABLE_IN_USE, message, {"name": row.name})
+        get_session().delete(row)
+
+
+def _save_deliverables(project: Project, update: SummaryUpdate) -> None:
+    """Rename, add and order the rows. A row that update does not mention stays, after the rest."""
+    session = get_session()
+    is_foreign = Deliverable.id.in_(update.deliverable_ids) & (Deliverable.project_id != project.id)
+    if session.scalar(select(exists().where(is_foreign))):
+        raise ApiError(ErrorCode.ID_CONFLICT, "deliverableIds has an id from another project")
+
+    remaining_rows = {row.id: row for row in _list_deliverables(project)}
+    rows = []
+    for row_id, item in zip(update.deliverable_ids, update.summary.deliverables, strict=True):
+        row = remaining_rows.pop(row_id, None) or Deliverable(id=row_id, project_id=project.id)
+        row.name = item.text
+        rows.append(row)
+    for position, row in enumerate([*rows, *remaining_rows.values()]):
+        row.position = position
+    session.add_all(rows)
