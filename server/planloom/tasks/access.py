@@ -11,20 +11,19 @@ from planloom.projects.access import load_project
 from planloom.projects.models import Project
 from planloom.tasks.models import Task
 
-_SELECT_PROJECT_ID = select(Task.project_id).where(Task.id == bindparam("task_id"))
-_SELECT_TASK = select(Task).where(Task.id == bindparam("task_id"))
+_SELECT_TASK = select(Task, Project.revision).join(Project).where(Task.id == bindparam("task_id"))
 
 
 def load_task(user: User, task_id: UUID, *, for_update: bool = False) -> tuple[Project, Task]:
     """Return the task and its project if user is a member. for_update is that of load_project."""
     session = get_session()
-    project_id = session.scalar(_SELECT_PROJECT_ID, {"task_id": task_id})
-    if project_id is None:
+    row = session.execute(_SELECT_TASK, {"task_id": task_id}).first()
+    if row is None:
         raise NotFoundError("Task", task_id)
-    project = load_project(user, project_id, for_update=for_update)
-    # The task can change or disappear while this request waits for the project's lock.
-    task = session.scalar(_SELECT_TASK, {"task_id": task_id})
-    if task is None:
+    task, revision = row
+    project = load_project(user, task.project_id, for_update=for_update)
+    # A change that committed while this request waited for the lock has raised the revision.
+    if project.revision != revision and session.get(Task, task_id, populate_existing=True) is None:
         raise NotFoundError("Task", task_id)
     return project, task
 

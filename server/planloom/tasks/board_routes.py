@@ -4,11 +4,10 @@ from uuid import UUID
 from flask import Response, request
 
 from planloom.auth.current_user import get_current_user
-from planloom.http.responses import create_json_response
 from planloom.http.router import Router
 from planloom.projects.access import load_project
 from planloom.tasks.card_schema import Board
-from planloom.tasks.cards import load_cards
+from planloom.tasks.cards import load_cards_json
 
 router = Router()
 
@@ -21,6 +20,7 @@ def get_board(project_id: UUID) -> Response:
     if request.if_none_match.contains_weak(str(revision)):
         response = Response(status=HTTPStatus.NOT_MODIFIED)
     else:
-        response = create_json_response(Board(revision=revision, tasks=load_cards(project_id)))
+        body = f'{{"revision":{revision},"tasks":{load_cards_json(project_id)}}}'
+        response = Response(body, mimetype="application/json")
     response.set_etag(str(revision), weak=True)
     return response
