@@ -50,7 +50,7 @@ export function VerifyEmailSheet({ email, onClose }: { email: string; onClose():
         <ButtonRow>
           <PressableButton
             variant="tonal"
-            label="Send a new code"
+            label="Resend code"
             busy={resendCode.isPending}
             onPress={() => resendCode.mutate()}
           />

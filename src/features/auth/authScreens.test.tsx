@@ -136,7 +136,7 @@ describe('Email verification', () => {
   test('confirms that a new code was sent', async () => {
     server.arrange('post', '/auth/verification-code');
 
-    await pressButton('Send a new code');
+    await pressButton('Resend code');
 
     expect(screen.getByText('We sent a new code.')).toBeOnTheScreen();
   });
