@@ -10,7 +10,7 @@ from planloom.analysis.schemas import MAX_QUOTE_LENGTH, Citation
 
 CONTEXT_LENGTH = 160
 
-_IGNORED_PATTERN = re.compile(r"[^\w ]+|_+")
+_IGNORED_PATTERN = re.compile(r"[^\w ]")
 
 
 class CitationFinder:
@@ -74,8 +74,9 @@ class _PageIndex:
 
 def _normalize_text(text: str) -> str:
     """Return the letters and digits of each word of text, with one space after each word."""
-    if text.isascii():
-        return _IGNORED_PATTERN.sub("", " ".join(text.lower().split()))
     # Some characters decompose to a space and a mark, which would split a word.
-    words = (unicodedata.normalize("NFKD", word).replace(" ", "") for word in text.split())
-    return _IGNORED_PATTERN.sub("", " ".join(words).casefold())
+    words = [
+        word if word.isascii() else unicodedata.normalize("NFKD", word).replace(" ", "")
+        for word in text.split()
+    ]
+    return _IGNORED_PATTERN.sub("", " ".join(words).casefold()).replace("_", "")

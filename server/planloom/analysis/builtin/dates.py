@@ -21,6 +21,11 @@ DATE_EXPRESSION = (
 )
 _DATE_TERMS = Terms(DATE_EXPRESSION)
 _NUMERIC_DATE_PATTERN = re.compile(r"(\d\d?)[-/.](\d\d?)[-/.](?:20)?\d\d\b")
+_RANGE_START_TERMS = Terms(
+    r"(?:^|[|:(,] ?|[a-z] )"
+    r"(?:(?P<day>\d\d?)[-–]|(?<!\d )(?P<month><dates.months>)(?: ?[-–] ?| <dates.range> ))$"
+)
+_RANGE_SEARCH_LENGTH = 24
 _YEAR_PATTERN = re.compile(r"20\d\d\b")
 _ENGLISH_PATTERN = re.compile(r" (?:the|and) ")
 
@@ -50,6 +55,7 @@ class DateReader:
                 first_day, last_day = self._parse_date(match[0], text[match.end() :])
             except ValueError:
                 continue
+            first_day = _find_range_start(text[: match.start()], first_day)
             if MIN_DATE <= first_day <= MAX_DATE:
                 mentions.append(DateMention(first_day, last_day, *match.span()))
         return mentions
@@ -114,3 +120,13 @@ def _find_month(text: str) -> int | None:
 def _get_month_range(year: int, first_month: int, last_month: int) -> tuple[date, date]:
     day_count = calendar.monthrange(year, last_month)[1]
     return date(year, first_month, 1), date(year, last_month, day_count)
+
+
+def _find_range_start(preceding_text: str, day: date) -> date:
+    """Return the start of a range such as "3-5 May 2031" or "April to May 2031", or else day."""
+    match = _RANGE_START_TERMS.search(preceding_text[-_RANGE_SEARCH_LENGTH:])
+    if match and match["day"] and 0 < int(match["day"]) < day.day:
+        return day.replace(day=int(match["day"]))
+    if match and match["month"] and (month := _find_month(match["month"])):
+        return date(day.year - (month > day.month), month, 1)
+    return day

@@ -43,7 +43,7 @@ class Subject:
 
 NO_SUBJECT = Subject()
 
-_MAX_UNKNOWN_WORD_COUNT = 2
+_MAX_UNKNOWN_WORD_COUNT = 3
 _TOPIC_TERMS = Terms(
     r"\b(?:" + "|".join(f"(?P<{topic}><headings.{topic}>)" for topic in Topic) + r")\b"
 )
@@ -53,12 +53,15 @@ _LEAD_IN_TERMS = {
 }
 _IGNORED_WORDS = FUNCTION_WORDS | get_words("words.qualifiers")
 _PARENTHESES_PATTERN = re.compile(r"\(.*?(?:\)|$)")
+_SECONDARY_TOPICS = frozenset([Topic.EXCLUDED, Topic.OTHER, Topic.ACTIVITIES])
+_CONJUNCTION_TERMS = Terms(r"[&/,]|\b(?:<sentences.conjunction>|vs)\b")
+_DECORATION = " :.?*#"
 _WORD_PATTERN = re.compile(r"[^\W\d_]{2,}")
 
 
 @lru_cache(maxsize=2048)
 def classify_heading(text: str) -> Subject:
-    topics, unknown_count = _find_topics(_PARENTHESES_PATTERN.sub(" ", text))
+    topics, unknown_count = _find_topics(_PARENTHESES_PATTERN.sub(" ", text).strip(_DECORATION))
     if not topics or unknown_count > _MAX_UNKNOWN_WORD_COUNT:
         return NO_SUBJECT
     return Subject(topics, is_exact=unknown_count == 0)
@@ -85,5 +88,9 @@ def _find_topics(text: str) -> tuple[frozenset[Topic], int]:
         remainder = f"{remainder[: match.start()]} {remainder[match.end() :]}"
     if not topics:
         return frozenset(), 0
+    # "Activities out of scope" is an exclusion, and "Goals and non-goals" is not.
+    is_qualified = topics <= _SECONDARY_TOPICS or not _CONJUNCTION_TERMS.search(remainder)
+    if Topic.EXCLUDED in topics and is_qualified:
+        topics = {Topic.EXCLUDED}
     words = _WORD_PATTERN.findall(remainder)
     return frozenset(topics), sum(word not in _IGNORED_WORDS for word in words)

@@ -12,15 +12,16 @@ from pathlib import Path
 
 LANGUAGE_DIRECTORY = Path(__file__).with_name("languages")
 
-_FOLDING = {
-    **{code: unicodedata.normalize("NFD", chr(code))[0].lower() for code in range(0x41, 0x250)},
-    ord("’"): "'",
-}
+_ACCENTED_PATTERN = re.compile("[à-ɏ]")
 
 
 def fold_text(text: str) -> str:
     """Return text in lowercase without accents. Every character keeps its offset."""
-    return text.lower() if text.isascii() else text.translate(_FOLDING)
+    if text.isascii():
+        return text.lower()
+    # "İ" is the only character whose lowercase form is longer.
+    lowercase = text.replace("İ", "i").replace("’", "'").lower()
+    return _ACCENTED_PATTERN.sub(lambda match: unicodedata.normalize("NFD", match[0])[0], lowercase)
 
 
 def _load_terms() -> dict[str, list[str]]:

@@ -56,7 +56,7 @@ def _get_entry(dictionary: Any, key: str, default: Any) -> Any:
 def _read_widths(resource: Any) -> defaultdict[int, float]:
     scale = abs(float(_get_entry(resource, "/FontMatrix", [0.001])[0]))
     first_code = int(_get_entry(resource, "/FirstChar", 0))
-    widths = (float(width.get_object()) * scale for width in _get_entry(resource, "/Widths", []))
+    widths = [float(width) * scale for width in _get_entry(resource, "/Widths", [])]
     return defaultdict(lambda: DEFAULT_GLYPH_WIDTH_EM, enumerate(widths, first_code))
 
 
@@ -67,7 +67,7 @@ def _read_composite_widths(resource: Any) -> defaultdict[int, float]:
     entries = (entry.get_object() for entry in _get_entry(resource, "/W", []))
     for first_code, second in zip(entries, entries, strict=False):
         if isinstance(second, list):
-            widths = (float(width.get_object()) / 1000 for width in second)
+            widths = [float(width) / 1000 for width in second]
             widths_em.update(enumerate(widths, int(first_code)))
         else:
             codes = range(max(int(first_code), 0), min(int(second), MAX_GLYPH_CODE) + 1)

@@ -1,6 +1,7 @@
 """Joins runs into lines. Each table cell or column on a baseline is a separate line."""
 
 import re
+from collections import Counter
 from dataclasses import dataclass
 from itertools import pairwise
 
@@ -8,6 +9,7 @@ from planloom.analysis.text.characters import clean_text, repair_ligatures
 from planloom.analysis.text.runs import COLUMN_GAP_EM, SPACE_WIDTH_EM, Run
 
 _MAX_BASELINE_SHIFT_EM = 0.55
+_ALIGNED_COLUMN_GAP_EM = 0.52
 _MIN_WORD_GAP_EM = 0.15
 _MAX_MARKER_GAP_EM = 4.0
 _MARKER_PATTERN = re.compile(
@@ -37,12 +39,13 @@ class Line:
 
 def build_lines(runs: list[Run], page_number: int) -> list[Line]:
     """Return the lines of one page in content stream order."""
+    start_counts = Counter(round(run.left, 1) for run in runs)
     groups: list[list[Run]] = []
     for run in runs:
         if not run.text.strip():
             if groups:
                 groups[-1][-1].text += " "
-        elif groups and _continues_line(groups[-1], run):
+        elif groups and _continues_line(groups[-1], run, start_counts):
             groups[-1].append(run)
         else:
             groups.append([run])
@@ -52,7 +55,7 @@ def build_lines(runs: list[Run], page_number: int) -> list[Line]:
     return [line for line in lines if line.text]
 
 
-def _continues_line(group: list[Run], run: Run) -> bool:
+def _continues_line(group: list[Run], run: Run, start_counts: Counter[float]) -> bool:
     previous = group[-1]
     size = max(previous.size, run.size)
     if abs(run.y - previous.y) > _MAX_BASELINE_SHIFT_EM * size or run.left < previous.left - size:
@@ -60,7 +63,10 @@ def _continues_line(group: list[Run], run: Run) -> bool:
     gap = run.left - previous.right
     if previous.text.endswith(" "):
         gap += SPACE_WIDTH_EM * size / 2
-    if gap <= COLUMN_GAP_EM * size:
+    if gap <= _ALIGNED_COLUMN_GAP_EM * size:
+        return True
+    # A narrow gap separates cells only if other text starts at the same position.
+    if gap <= COLUMN_GAP_EM * size and start_counts[round(run.left, 1)] < 2:
         return True
     return len(group) == 1 and gap <= _MAX_MARKER_GAP_EM * size and _is_marker(previous)
 

@@ -95,6 +95,10 @@ class RunExtractor:
         if not self._operations:
             return
         self._check_deadline()
+        if text.isspace() and self._runs:
+            self._runs[-1].text += " "
+            self._operations = []
+            return
         _, page_matrix, text_matrix, _ = self._operations[0]
         a, b, c, d, e, f = mult(text_matrix, page_matrix)
         scale = math.hypot(a, b)

@@ -1,5 +1,7 @@
 """Extracts what the project hands over."""
 
+from dataclasses import replace
+
 from planloom.analysis.builtin.entries import (
     EntryRules,
     collect_entries,
@@ -34,6 +36,9 @@ _HEADER_TERMS = Terms(r"\b<headings.deliverables>\b")
 _NUMBERED_TERMS = compile_numbered_terms("deliverables")
 _STATED_TERMS = Terms(r"\b<sentences.stated_deliverable>:? ")
 _CUE_TERMS = Terms(r"\b(?:<sentences.stated_deliverable>|<sentences.deliverable>):? ")
+_PASSIVE_TERMS = Terms(
+    r"(?P<subject><sentences.article> [^,]{3,80}?) <sentences.passive_deliverable>\b"
+)
 _ARTIFACT_TERMS = Terms(r"\b<sentences.artifact>s?\b")
 _MAX_NOUN_PHRASE_WORD_COUNT = 8
 _MIN_NAME_WORD_COUNT = 2
@@ -100,7 +105,9 @@ def _read_promises(sentences: list[Sentence]) -> list[Finding]:
         return convert_sentences(stated, splits_phrases=True)
     complements = [
         complement
-        for complement in find_complements(sentences, _CUE_TERMS)
+        for sentence in sentences
+        for complement in find_complements([sentence], _CUE_TERMS)
+        or _find_passive_subjects(sentence)
         if _ARTIFACT_TERMS.search(" ".join(complement.text.split()[:_MAX_NOUN_PHRASE_WORD_COUNT]))
     ]
     return convert_sentences(complements[:_MAX_PROSE_DELIVERABLE_COUNT], splits_phrases=True)
@@ -115,3 +122,9 @@ def _read_outcomes(sections: Sections, goals: list[Finding]) -> list[Finding]:
         for outcome in outcomes
         if outcome.quote not in goal_quotes and _ARTIFACT_TERMS.search(outcome.text)
     ]
+
+
+def _find_passive_subjects(sentence: Sentence) -> list[Sentence]:
+    """Return the subject of a sentence such as "A report will be written"."""
+    match = _PASSIVE_TERMS.match(sentence.text)
+    return [replace(sentence, text=sentence.text[: match.end("subject")])] if match else []

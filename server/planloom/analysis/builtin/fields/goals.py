@@ -18,7 +18,7 @@ from planloom.analysis.builtin.sections import (
     get_topics,
     select_project_level,
 )
-from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.topics import Topic, classify_lead_in
 from planloom.analysis.builtin.vocabulary import Terms
 
 _RULES = EntryRules(
@@ -76,8 +76,19 @@ def _read_prose(section: Node) -> list[Finding]:
         return stated
     if not section.subject.is_exact or not section.subject.topics <= _RULES.topics | {Topic.SCOPE}:
         return []
-    further = [sentence for sentence in sentences[1:] if starts_with_verb(sentence.text)]
-    return convert_sentences(sentences[:1] + further)
+    goals = [
+        goal
+        for sentence in sentences
+        for goal in (
+            [sentence]
+            if starts_with_verb(sentence.text)
+            else find_complements([sentence], _IMPLIED_TERMS)
+        )
+    ]
+    is_introduced = bool(sentences) and Topic.GOALS in classify_lead_in(sentences[0].text).topics
+    if not is_introduced and not (goals and sentences[0].text.endswith(goals[0].text)):
+        goals = sentences[:1] + goals
+    return convert_sentences(goals[:_MAX_PROSE_GOAL_COUNT] or sentences[:1])
 
 
 def _read_stated(sentences: list[Sentence]) -> list[Finding]:

@@ -12,11 +12,11 @@ from planloom.analysis.builtin.entries import (
     create_entry,
     read_entries,
 )
-from planloom.analysis.builtin.fields.findings import Finding, remove_duplicates
+from planloom.analysis.builtin.fields.findings import Finding, find_complements, remove_duplicates
 from planloom.analysis.builtin.layout.headings import split_label
 from planloom.analysis.builtin.layout.outline import Node
 from planloom.analysis.builtin.phrases import get_content_words, polish_phrase, shorten_phrase
-from planloom.analysis.builtin.sections import Sections, compile_numbered_terms
+from planloom.analysis.builtin.sections import Sections, compile_numbered_terms, get_sentences
 from planloom.analysis.builtin.table_rows import find_column, get_headers
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
@@ -41,6 +41,7 @@ _SUFFIX_TERMS = Terms(
     rf" ?[(\[][^()]{{0,20}}?{_TIME}"
     rf"|{_SEPARATOR}+(?:<dates.prepositions>:? )*{_TIME_RANGE}(?= ?[:.(–—-]|$)"
 )
+_ORDINAL_TERMS = Terms(r"\b<sentences.phase> ")
 _PROJECT_DATE_TERMS = Terms(r"<dates.deadline>|<dates.start>")
 _MAX_NAME_WORD_COUNT = 12
 _MIN_PHASE_COUNT = 2
@@ -74,6 +75,9 @@ def _find_schedules(sections: Sections) -> Iterator[list[Entry]]:
     yield _select_series(sections.find_numbered(_NUMBERED_TERMS))
     for section in sections.find_sections(Topic.MILESTONES, Topic.SCHEDULE, is_exact=False):
         yield collect_entries(section, _RULES)
+    for section in sections.find_sections(Topic.MILESTONES, Topic.SCHEDULE, Topic.ACTIVITIES):
+        complements = find_complements(get_sentences(section), _ORDINAL_TERMS)
+        yield [Entry(phase.text, "", phase.node.page, phase.node) for phase in complements]
 
 
 def _select_series(nodes: list[Node]) -> list[Entry]:

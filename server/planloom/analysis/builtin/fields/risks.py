@@ -1,6 +1,10 @@
 """Extracts what threatens the project, without the mitigations."""
 
+import re
+from dataclasses import replace
+
 from planloom.analysis.builtin.entries import (
+    Entry,
     EntryRules,
     collect_entries,
     create_entry,
@@ -37,6 +41,7 @@ _NUMBERED_TERMS = compile_numbered_terms("risks")
 _STATED_TERMS = Terms(r"\b<sentences.stated_risk> ")
 _RISK_TERMS = Terms(r"\b<sentences.risk>\b")
 _MITIGATION_TERMS = Terms(r"\b<sentences.mitigation>\b")
+_ARROW_PATTERN = re.compile(r"(?<=.) ?(?:→|⇒|->|=>)")
 _MIN_NAME_WORD_COUNT = 2
 _MAX_RISKS_PER_PARAGRAPH = 2
 
@@ -72,7 +77,7 @@ def _read_lists(sections: list[Node]) -> list[Finding]:
         numbered = [node for node in section.walk_descendants() if _NUMBERED_TERMS.match(node.text)]
         entries = list(map(create_entry, numbered)) or collect_entries(section, _RULES)
         risks += [
-            convert_entry(entry, _MIN_NAME_WORD_COUNT)
+            convert_entry(_remove_response(entry), _MIN_NAME_WORD_COUNT)
             for entry in entries
             if not _MITIGATION_TERMS.match(entry.name)
         ]
@@ -98,3 +103,8 @@ def _read_stated(sentences: list[Sentence]) -> list[Finding]:
     """Outside a section on risks, a "challenge" is the problem that the project solves."""
     mentions = [sentence for sentence in sentences if _HEADER_TERMS.search(sentence.text)]
     return convert_sentences(find_complements(mentions, _STATED_TERMS), splits_phrases=True)
+
+
+def _remove_response(entry: Entry) -> Entry:
+    """Remove the mitigation from an entry of the form "risk → mitigation"."""
+    return replace(entry, name=_ARROW_PATTERN.split(entry.name)[0])

@@ -8,6 +8,7 @@ from planloom.analysis.builtin.layout.outline import Node, NodeKind
 from planloom.analysis.builtin.phrases import (
     count_words,
     get_content_words,
+    polish_phrase,
     remove_noise,
     shorten_phrase,
 )
@@ -20,7 +21,7 @@ from planloom.analysis.builtin.sections import (
 )
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
-from planloom.analysis.schemas import MAX_SCOPE_LENGTH
+from planloom.analysis.schemas import MAX_ITEM_LENGTH, MAX_SCOPE_LENGTH
 
 MAX_SCOPE_WORD_COUNT = 145
 
@@ -140,11 +141,13 @@ def _complete_sentence(sentence: Sentence) -> str:
     text = remove_noise(shorten_phrase(sentence.text, _MAX_SENTENCE_WORD_COUNT))
     if text.endswith(":"):
         items = [
-            shorten_phrase(item.label or item.text, _MAX_LIST_ITEM_WORD_COUNT).rstrip(".,;: ")
+            polish_phrase(
+                shorten_phrase(item.label or item.text, _MAX_LIST_ITEM_WORD_COUNT), MAX_ITEM_LENGTH
+            )
             for item in sentence.node.children[:_MAX_LIST_ITEM_COUNT]
             if item.kind == NodeKind.LIST_ITEM
         ]
-        return remove_noise(f"{text} {'; '.join(items)}.") if items else ""
+        return f"{text} {'; '.join(map(_lower_first_word, items))}." if items else ""
     is_named = sentence.node.subject.is_exact
     is_whole = sentence.text.endswith((".", "!", ".”", ".)")) or (
         count_words(text) >= _MIN_UNPUNCTUATED_WORD_COUNT and not sentence.node.label
@@ -156,3 +159,10 @@ def _complete_sentence(sentence: Sentence) -> str:
     if is_named:
         text = text[0].upper() + text[1:]
     return text if text.endswith((".", "!", "?", ".”")) else text.rstrip(",;") + "."
+
+
+def _lower_first_word(phrase: str) -> str:
+    """Lower the capital of a sentence, and keep that of an acronym or a title."""
+    words = phrase.split()[:2]
+    is_sentence_case = len(words) == 2 and words[0][1:].islower() and words[1].islower()
+    return phrase[0].lower() + phrase[1:] if is_sentence_case else phrase

@@ -26,7 +26,7 @@ _KIND_PREFIX_TERMS = Terms(
 _KIND_SUFFIX_TERMS = Terms(r"[ (]+<titles.document_kinds>(?: ?\(\w+\))?\)?(?: v?[\d.]+)?$")
 _COVER_TERMS = Terms(
     rf"\b<titles.cover>\b|{DATE_EXPRESSION}|@|https?:|www\.|^[a-z]{{1,4}}[ -]?\d{{1,5}}[a-z]?$"
-    r"|^[a-z]{2,4} ?\d{3,4}\b|^[\d\W]+$"
+    r"|^[a-z]{2,4} ?\d{4}\b|^[\d\W]+$"
 )
 _COVER_LABEL_TERMS = Terms(r"(?:\w+ )?<titles.cover>(?: \w+)?(?:\(s\))? ?:")
 _NAMING_TERMS = Terms(r"\b(?:<sentences.artifact>|<titles.labels>),? <titles.naming> ")

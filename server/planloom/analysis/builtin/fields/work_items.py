@@ -5,7 +5,12 @@ from collections.abc import Iterator
 from planloom.analysis.builtin.entries import Entry, EntryRules, create_entry, read_entries
 from planloom.analysis.builtin.fields.findings import convert_entry, create_finding
 from planloom.analysis.builtin.layout.outline import Node, NodeKind
-from planloom.analysis.builtin.phrases import count_words, polish_phrase, split_sentences
+from planloom.analysis.builtin.phrases import (
+    count_words,
+    polish_phrase,
+    split_sentences,
+    starts_with_verb,
+)
 from planloom.analysis.builtin.sections import Sections
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
@@ -23,13 +28,17 @@ _WORK_TOPICS = frozenset(
         Topic.SCHEDULE,
     ]
 )
+# The entries of these sections are in the summary, and only their details are work items.
+_SUMMARY_TOPICS = frozenset([Topic.DELIVERABLES, Topic.MILESTONES, Topic.SCHEDULE])
 _TABLE_RULES = EntryRules(
     frozenset(), Terms(r"\b(?:<headings.activities>|<columns.deliverables>)\b")
 )
 _PART_TERMS = Terms(r"(?:<numbered.phases>|<numbered.other>|<numbered.deliverables>) ?\d")
+_OPENER_TERMS = Terms(r"\b<lead_ins.verbs> ?:$")
 _REQUIREMENT_TERMS = Terms(r"\b<sentences.requirement>\b")
 _MAX_SENTENCES_PER_PARAGRAPH = 3
 _MIN_WORD_COUNT = 2
+_MAX_NAME_WORD_COUNT = 4
 
 
 def extract_work_items(sections: Sections) -> list[WorkItem]:
@@ -38,7 +47,7 @@ def extract_work_items(sections: Sections) -> list[WorkItem]:
         if not _is_work(node):
             continue
         for text, page, parent_text in _read_node(node):
-            if count_words(text) >= _MIN_WORD_COUNT and text != parent_text:
+            if count_words(text) >= _MIN_WORD_COUNT and text != parent_text and "://" not in text:
                 items.setdefault(
                     (text, parent_text), WorkItem(text=text, page=page, parent_text=parent_text)
                 )
@@ -64,25 +73,35 @@ def _read_node(node: Node) -> Iterator[tuple[str, int, str]]:
     parent_text = _get_parent_text(node)
     if node.table:
         for entry in read_entries(node, _TABLE_RULES):
-            yield convert_entry(entry, 2).text, entry.page, _get_row_name(entry) or parent_text
+            row_name = _get_row_name(entry)
+            if row_name or not _is_summary_entry(node):
+                yield (
+                    convert_entry(entry, _MIN_WORD_COUNT).text,
+                    entry.page,
+                    row_name or parent_text,
+                )
     elif node.kind == NodeKind.PARAGRAPH and not node.label:
         sentences = split_sentences(node.text)[:_MAX_SENTENCES_PER_PARAGRAPH]
-        for sentence in filter(_REQUIREMENT_TERMS.search, sentences):
-            if not sentence.endswith(":"):
+        for sentence in sentences:
+            is_work = starts_with_verb(sentence) or _REQUIREMENT_TERMS.search(sentence)
+            if is_work and not sentence.endswith(":"):
                 yield create_finding(sentence, node.page).text, node.page, parent_text
     else:
         entry = create_entry(node)
         name = create_finding(entry.name, node.page).text
         if count_words(entry.description) > 3:
             yield create_finding(entry.description, node.page).text, node.page, name
-        yield name, node.page, parent_text
+        if not _is_summary_entry(node):
+            yield name, node.page, parent_text
 
 
 def _get_parent_text(node: Node) -> str:
     """Return the nearest name above node. A lead-in such as "This includes:" is not a name."""
     for ancestor in node.walk_ancestors():
-        is_lead_in = ancestor.kind == NodeKind.PARAGRAPH and count_words(ancestor.text) > 4
-        is_generic = ancestor.subject.is_exact and ancestor.kind != NodeKind.HEADING
+        is_lead_in = ancestor.kind == NodeKind.PARAGRAPH and (
+            count_words(ancestor.text) > _MAX_NAME_WORD_COUNT or _OPENER_TERMS.search(ancestor.text)
+        )
+        is_generic = bool(ancestor.subject.topics) and ancestor.kind != NodeKind.HEADING
         if not is_generic and (ancestor.label or not is_lead_in):
             text = (
                 ancestor.text if ancestor.kind == NodeKind.HEADING else create_entry(ancestor).name
@@ -99,3 +118,7 @@ def _get_row_name(entry: Entry) -> str:
         if sum(map(str.isalpha, cell.text)) > 4:
             return polish_phrase(cell.text, MAX_ITEM_LENGTH)
     return ""
+
+
+def _is_summary_entry(node: Node) -> bool:
+    return bool(node.parent and node.parent.subject.exact_topics & _SUMMARY_TOPICS)

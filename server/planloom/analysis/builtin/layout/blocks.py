@@ -21,6 +21,7 @@ _MAX_LOOSE_SPACING_EM = 2.45
 _SIZE_TOLERANCE = 0.12
 _MIN_BODY_SIZE_SHARE = 0.15
 _LONG_LINE_LENGTH = 55
+_MIN_HYPHENATED_LINE_SHARE = 0.025
 _COMPOUND_WORDS = get_words("words.compounds")
 
 
@@ -67,6 +68,7 @@ class BodyStyle:
     font_name: str
     line_spacing_em: float
     right: float
+    is_hyphenated: bool
 
 
 def measure_body_style(pages: list[list[Line]]) -> BodyStyle:
@@ -81,7 +83,10 @@ def measure_body_style(pages: list[list[Line]]) -> BodyStyle:
             spacing = round((line.y - previous.y) / (line.size or 1), 2)
             if line.text[0].islower() and 0.8 < spacing < 3:
                 spacings[spacing] += len(previous.text)
-    rights = sorted(line.right for lines in pages for line in lines)
+    all_lines = [line for lines in pages for line in lines]
+    long_lines = [line for line in all_lines if len(line.text) > _LONG_LINE_LENGTH]
+    rights = sorted(line.right for line in long_lines or all_lines)
+    hyphen_count = sum(line.text.endswith("-") for line in long_lines)
     common_size = max(sizes, key=sizes.__getitem__, default=0.0)
     # Tables in a smaller font can hold more text than the paragraphs do.
     min_count = _MIN_BODY_SIZE_SHARE * sizes.total()
@@ -90,7 +95,8 @@ def measure_body_style(pages: list[list[Line]]) -> BodyStyle:
         size=max(body_sizes, default=common_size),
         font_name=max(font_names, key=font_names.__getitem__, default=""),
         line_spacing_em=max(spacings, key=spacings.__getitem__, default=_DEFAULT_LINE_SPACING_EM),
-        right=rights[int(len(rights) * 0.96)] if rights else 0.0,
+        right=rights[int(len(rights) * 0.9)] if rights else 0.0,
+        is_hyphenated=hyphen_count > _MIN_HYPHENATED_LINE_SHARE * len(long_lines),
     )
 
 
@@ -101,7 +107,7 @@ def build_blocks(pages: list[list[Line]], body: BodyStyle) -> list[Block]:
             marker, text = split_marker(line.text)
             block = blocks[-1] if blocks else None
             if block and _continues_block(block, marker, lines[index : index + 8], body):
-                block.text = join_text(block.text, line.text)
+                block.text = join_text(block.text, line.text, body.is_hyphenated)
                 block.lines.append(line)
                 block.left = min(block.left, line.left)
                 block.right = max(block.right, line.right)
@@ -117,13 +123,14 @@ def split_marker(text: str) -> tuple[str, str]:
     return "•" if match["bullet"] else match["number"].strip(), text[match.end() :].lstrip("• ")
 
 
-def join_text(text: str, continuation: str) -> str:
-    """Join two lines, removing a hyphen that only splits a word."""
+def join_text(text: str, continuation: str, is_hyphenated: bool = False) -> str:
+    """Join two lines. In a document that is_hyphenated, remove a hyphen that only splits a word."""
     if text[-1:] == "-" and text[-2:-1].isalnum():
         stem = text[:-1].rpartition(" ")[2]
         parts = {stem.lower(), continuation.partition(" ")[0].rstrip(".,")}
         is_split_word = (
-            continuation[:1].islower()
+            is_hyphenated
+            and continuation[:1].islower()
             and stem[1:].islower()
             and "-" not in stem
             and parts.isdisjoint(_COMPOUND_WORDS)

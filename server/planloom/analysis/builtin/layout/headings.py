@@ -82,7 +82,7 @@ def detect_heading(block: Block, body: BodyStyle) -> HeadingStyle | None:
     """Return the style of block if it is a heading. A bare section number moves to its marker."""
     text = block.text
     word_count = text.count(" ") + 1
-    if word_count > _MAX_HEADING_WORD_COUNT or not any(map(str.isalpha, text)):
+    if word_count > _MAX_HEADING_WORD_COUNT or text[0] == "(" or not any(map(str.isalpha, text)):
         return None
     is_large = block.first.size >= _LARGE_SIZE_RATIO * body.size
     if block.marker == "•":

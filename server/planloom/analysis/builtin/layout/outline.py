@@ -1,18 +1,18 @@
 """Arranges blocks and tables as a tree of sections, paragraphs and nested lists."""
 
-import re
 from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
 from enum import Enum, auto
 
 from planloom.analysis.builtin.layout.blocks import Block, BodyStyle
+from planloom.analysis.builtin.layout.forms import unfold_form
 from planloom.analysis.builtin.layout.headings import (
     HeadingStyle,
     detect_heading,
     parse_number,
     split_label,
 )
-from planloom.analysis.builtin.layout.tables import Cell, Table
+from planloom.analysis.builtin.layout.tables import Table
 from planloom.analysis.builtin.phrases import count_words, split_sentences
 from planloom.analysis.builtin.topics import (
     NO_SUBJECT,
@@ -21,11 +21,25 @@ from planloom.analysis.builtin.topics import (
     classify_heading,
     classify_lead_in,
 )
+from planloom.analysis.builtin.vocabulary import Terms
 
 _INDENT_TOLERANCE = 4.0
 _MAX_DEPTH = 12
-_FORM_TOPICS = frozenset(Topic) - {Topic.OTHER, Topic.ACTIVITIES, Topic.EXCLUDED}
-_SECTION_NUMBER_PATTERN = re.compile(r"\d{1,2}(?:\.\d{1,2})*\.?|[A-Z]\.|[IVX]+\.")
+_MAX_TITLE_INDEX = 6
+_MIN_CONTAINED_TOPIC_COUNT = 4
+_MAIN_TOPICS = frozenset(
+    [
+        Topic.GOALS,
+        Topic.DELIVERABLES,
+        Topic.RISKS,
+        Topic.SCOPE,
+        Topic.OVERVIEW,
+        Topic.BACKGROUND,
+        Topic.SCHEDULE,
+    ]
+)
+_DOCUMENT_KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
+_MAX_NAME_WORD_COUNT = 4
 
 
 class NodeKind(Enum):
@@ -76,7 +90,24 @@ def build_outline(elements: list[Block | Table], body: BodyStyle) -> Node:
     for index, node in enumerate(builder.root.walk_descendants()):
         node.index = index
         node.subject = _classify_node(node)
+    _unclassify_containers(builder.root)
     return builder.root
+
+
+def _unclassify_containers(node: Node) -> set[Topic]:
+    """Clear the subject of a title such as "Project Plan", which contains every kind of section.
+
+    Return the topics of the headings below node.
+    """
+    topics: set[Topic] = set()
+    for child in node.children:
+        if child.kind == NodeKind.HEADING:
+            topics |= _unclassify_containers(child) | child.subject.exact_topics
+    is_title = node.index < _MAX_TITLE_INDEX and _DOCUMENT_KIND_TERMS.search(node.text)
+    other_topics = (topics & _MAIN_TOPICS) - node.subject.topics
+    if len(other_topics) >= (1 if is_title else _MIN_CONTAINED_TOPIC_COUNT):
+        node.subject = NO_SUBJECT
+    return topics
 
 
 class _OutlineBuilder:
@@ -96,33 +127,16 @@ class _OutlineBuilder:
             self._add_text(block)
 
     def add_table(self, table: Table) -> None:
-        if _has_section_columns(table):
-            table = _transpose_table(table)
-            self._add_form(table)
-            return
-        if _is_form(table):
-            self._add_form(table)
-            return
-        page = next(block.first.page for cell in table.rows[0] for block in cell.blocks)
-        _attach_node(Node(NodeKind.TABLE, "", page, table=table), self._get_section())
-        self._open_items = []
-
-    def _add_form(self, table: Table) -> None:
-        """Add a table that only lays out headings and their content."""
-        for row in table.rows:
-            cells = [cell for cell in row if cell.blocks]
-            if len(cells) > 1 and _SECTION_NUMBER_PATTERN.fullmatch(cells[0].text):
-                cells[1].blocks[0].marker = cells[0].text
-                cells = cells[1:]
-            elif len(cells) > 1 and len(cells[0].blocks) <= 2 and len(cells[0].text) < 60:
-                first = cells[0].blocks[0]
-                label = Block(cells[0].text, first.marker, first.lines, first.left, first.right)
-                self._add_heading(label, HeadingStyle.for_form_label(self._body))
-                cells = cells[1:]
-            for cell in cells:
-                self._open_items = []
-                for block in cell.blocks:
-                    self.add_block(block)
+        for part in unfold_form(table):
+            self._open_items = []
+            if isinstance(part, Table):
+                page = next(block.first.page for cell in part.rows[0] for block in cell.blocks)
+                _attach_node(Node(NodeKind.TABLE, "", page, table=part), self._get_section())
+                continue
+            if part.label:
+                self._add_heading(part.label, HeadingStyle.for_form_label(self._body))
+            for block in part.blocks:
+                self.add_block(block)
 
     def _get_section(self) -> Node:
         return self._headings[-1][1] if self._headings else self.root
@@ -143,10 +157,17 @@ class _OutlineBuilder:
         return bool(self._open_items) and self._open_items[-1][1].text.endswith(":")
 
     def _find_sibling_style(self, block: Block) -> HeadingStyle | None:
-        """Return a heading style for a labelled item whose predecessor was only a label."""
-        for style, node in self._headings[-1:]:
-            if block.bold_prefix and node.block and _is_next_item(block, node.block):
-                return replace(style, number=parse_number(block.marker)[1])
+        """Return a style for a block that is a heading only by resembling the last heading."""
+        if not self._headings or not (heading := self._headings[-1][1].block):
+            return None
+        style = self._headings[-1][0]
+        if block.bold_prefix and _is_next_item(block, heading):
+            return replace(style, number=parse_number(block.marker)[1])
+        is_plain = not style.is_bold and style.size == block.first.size <= self._body.size
+        is_name = count_words(block.text) <= _MAX_NAME_WORD_COUNT and not block.marker
+        has_content = bool(self._headings[-1][1].children)
+        if is_plain and is_name and has_content and style.has_colon and block.text.endswith(":"):
+            return style
         return None
 
     def _add_heading(self, block: Block, style: HeadingStyle) -> None:
@@ -202,7 +223,9 @@ def _classify_node(node: Node) -> Subject:
         subject = classify_heading(node.label)
         if subject.is_exact or node.kind == NodeKind.HEADING:
             return subject
-    elif node.kind == NodeKind.HEADING or (node.children and count_words(node.text) <= 4):
+    elif node.kind == NodeKind.HEADING or (
+        node.children and count_words(node.text) <= _MAX_NAME_WORD_COUNT
+    ):
         subject = classify_heading(node.text.rstrip(":"))
         if subject.topics or not node.text.endswith(":"):
             return subject
@@ -214,39 +237,3 @@ def _classify_node(node: Node) -> Subject:
 def _attach_node(node: Node, parent: Node) -> None:
     node.parent = parent
     parent.children.append(node)
-
-
-def _is_form(table: Table) -> bool:
-    if len(table.rows) == 1:
-        return True
-    if len(table.rows[0]) > 2:
-        return False
-    if all(_SECTION_NUMBER_PATTERN.fullmatch(row[0].text) for row in table.rows):
-        return True
-    topics = {
-        topic for row in table.rows for topic in classify_heading(row[0].text[:60]).exact_topics
-    }
-    has_prose = any(len(row[1].text) > 60 for row in table.rows)
-    is_labelled = all(row[0].blocks and len(row[0].text) < 60 for row in table.rows)
-    has_header = all(cell.blocks and cell.blocks[0].is_bold for cell in table.rows[0])
-    min_topic_count = 1 if is_labelled and not has_header else 2
-    return has_prose and len(topics & _FORM_TOPICS) >= min_topic_count
-
-
-def _has_section_columns(table: Table) -> bool:
-    """Return whether each column is a section, as in a table of "In scope" and "Out of scope"."""
-    if not 2 <= len(table.rows[0]) <= 3 or len(table.rows) < 2:
-        return False
-    subjects = [classify_heading(cell.text[:60]) for cell in table.rows[0]]
-    return all(subject.is_exact for subject in subjects) and (
-        len(table.rows) == 2 or any(Topic.EXCLUDED in subject.topics for subject in subjects)
-    )
-
-
-def _transpose_table(table: Table) -> Table:
-    return Table(
-        [
-            [header, Cell([block for cell in cells for block in cell.blocks])]
-            for header, *cells in zip(*table.rows, strict=True)
-        ]
-    )
