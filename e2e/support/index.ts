@@ -4,4 +4,5 @@ export { expect, test } from './fixtures';
 export { longPressAndDrag, pinch, startLongPress } from './gestures';
 export { readMail, readMailedCode } from './mail';
 export { screenshotTest } from './screenshotFixtures';
+export { addMembers, createFriendship } from './teams';
 export { createUniqueEmail, createUser, signInSeededUser, type TestUser } from './users';

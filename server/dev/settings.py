@@ -19,4 +19,5 @@ DEFAULT_ENVIRONMENT = {
 def load_dev_settings() -> Settings:
     for name, value in DEFAULT_ENVIRONMENT.items():
         os.environ.setdefault(name, value)
+    os.environ.setdefault("PUBLIC_URL", f"http://localhost:{os.environ['PORT']}")
     return Settings()

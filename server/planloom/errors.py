@@ -32,6 +32,14 @@ class ErrorCode(StrEnum):
     # Projects
     PROJECT_ARCHIVED = auto()
 
+    # Friends, members and invites
+    EMAIL_NOT_VERIFIED = auto()
+    INVALID_INVITE = auto()
+    MEMBER_LIMIT_EXCEEDED = auto()
+    NOT_FRIEND = auto()
+    NOT_MEMBER = auto()
+    OWNER_CANNOT_LEAVE = auto()
+
     # Tasks. The comments list the keys of details.
     ASSIGNEE_NOT_MEMBER = auto()
     DEPENDENCY_CYCLE = auto()  # taskId, title: the dependency that already waits on the task

@@ -8,7 +8,9 @@ import planloom.storage_cleanup  # noqa: F401
 from planloom.accounts.routes import router as accounts_router
 from planloom.auth.routes import router as auth_router
 from planloom.documents.routes import router as documents_router
+from planloom.friends.routes import router as friends_router
 from planloom.health.routes import router as health_router
+from planloom.members.routes import router as members_router
 from planloom.projects.creation import router as project_creation_router
 from planloom.projects.routes import router as projects_router
 from planloom.projects.summary import router as project_summary_router
@@ -20,7 +22,9 @@ ROUTERS = [
     auth_router,
     board_router,
     documents_router,
+    friends_router,
     health_router,
+    members_router,
     project_creation_router,
     project_summary_router,
     projects_router,

@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
@@ -14,6 +14,7 @@ class Settings(BaseSettings):
     redis_url: str
     redis_key_prefix: str = "planloom"
     storage_directory: Path
+    public_url: HttpUrl
     proxy_count: int = 0
 
     mail_server: str
@@ -27,3 +28,7 @@ class Settings(BaseSettings):
     @property
     def sqlalchemy_url(self) -> URL:
         return make_url(self.database_url).set(drivername="postgresql+psycopg")
+
+    def get_public_url(self, path: str) -> str:
+        """Return the address at which a browser reaches path, which starts with a slash."""
+        return str(self.public_url).rstrip("/") + path

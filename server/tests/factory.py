@@ -10,6 +10,7 @@ from planloom.auth.models import UserSession
 from planloom.auth.sessions import SESSION_LIFETIME
 from planloom.auth.tokens import generate_token, hash_token
 from planloom.clock import get_now
+from planloom.friends.models import Friendship, FriendshipStatus
 from planloom.projects.models import Member, MemberRole, Project
 from planloom.tasks.models import Task, TaskDependency
 from tests.api_client import ApiClient
@@ -47,6 +48,11 @@ class Factory:
 
     def create_client(self, display_name="Sam Rivera", **fields):
         return self.sign_in(self.create_user(display_name, **fields))
+
+    def create_friendship(self, requester, addressee, status=FriendshipStatus.ACCEPTED):
+        return self.save(
+            Friendship(requester_id=requester.id, addressee_id=addressee.id, status=status)
+        )
 
     def create_project(self, owner, members=(), name="Riverside Bike Share", **fields):
         defaults = {

@@ -41,6 +41,14 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   // Projects
   project_archived: 'This project is archived. Restore it to make changes.',
 
+  // Friends, members and invites
+  email_not_verified: 'Verify your email to find friends.',
+  invalid_invite: 'This invite is wrong or has expired. Check the code, or ask for a new one.',
+  member_limit_exceeded: 'A project can have up to 100 members.',
+  not_friend: 'Only accepted friends can join a project.',
+  not_member: 'This person is no longer in the project.',
+  owner_cannot_leave: 'Make someone else the owner before you leave.',
+
   // Tasks
   assignee_not_member: 'This person is no longer in the project. Choose someone else.',
   dependency_cycle: 'This would create a loop',

@@ -2,6 +2,7 @@
 
 from sqlalchemy import select
 
+from dev.seed.friends import seed_friends
 from dev.seed.projects import seed_projects
 from dev.seed.users import seed_users
 from planloom.accounts.models import User
@@ -13,5 +14,6 @@ def seed_database() -> None:
     if get_session().scalar(select(User.id).limit(1)):
         return
     users = seed_users()
+    seed_friends(users)
     seed_projects(users)
     commit_transaction()

@@ -11,6 +11,7 @@ DISPLAY_NAMES = {
     "priya": "Priya Nair",
     "tom": "Tom Lindqvist",
     "sofia": "Sofia Marchetti",
+    "jonas": "Jonas Weber",
 }
 
 

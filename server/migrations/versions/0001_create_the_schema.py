@@ -26,6 +26,54 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "friendships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("addressee_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                name="friendshipstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("requester_id <> addressee_id", name=op.f("ck_friendships_is_not_self")),
+        sa.ForeignKeyConstraint(
+            ["addressee_id"],
+            ["users.id"],
+            name=op.f("fk_friendships_addressee_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"],
+            ["users.id"],
+            name=op.f("fk_friendships_requester_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_friendships")),
+    )
+    op.create_index(
+        op.f("ix_friendships_addressee_id"), "friendships", ["addressee_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_friendships_requester_id"), "friendships", ["requester_id"], unique=False
+    )
+    op.create_index(
+        "uq_friendships_pair",
+        "friendships",
+        [
+            sa.literal_column("least(requester_id, addressee_id)"),
+            sa.literal_column("greatest(requester_id, addressee_id)"),
+        ],
+        unique=True,
+    )
+    op.create_table(
         "mailed_codes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -108,6 +156,15 @@ def upgrade() -> None:
             "type",
             sa.Enum(
                 "project_created",
+                "project_renamed",
+                "project_schedule_changed",
+                "project_archived",
+                "project_restored",
+                "member_added",
+                "member_joined",
+                "member_left",
+                "member_removed",
+                "member_made_owner",
                 "project_summary_updated",
                 "task_created",
                 "task_updated",
@@ -463,4 +520,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
     op.drop_table("mailed_codes")
+    op.drop_index("uq_friendships_pair", table_name="friendships")
+    op.drop_index(op.f("ix_friendships_requester_id"), table_name="friendships")
+    op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
+    op.drop_table("friendships")
     op.drop_table("users")

@@ -1,6 +1,7 @@
 from planloom.accounts.schemas import Account, AccountUpdate
 from planloom.auth.current_user import get_current_user
 from planloom.http.router import Router
+from planloom.members.profiles import publish_name_change
 from planloom.realtime.events import publish_user_change
 from planloom.realtime.schemas import UserTopic
 
@@ -15,7 +16,9 @@ def get_account() -> Account:
 @router.add_route("PATCH", "/account")
 def update_account(body: AccountUpdate) -> Account:
     user = get_current_user()
-    user.display_name = body.display_name or user.display_name
+    if body.display_name and body.display_name != user.display_name:
+        user.display_name = body.display_name
+        publish_name_change(user)
     user.time_zone = body.time_zone or user.time_zone
     publish_user_change([user.id], UserTopic.ACCOUNT)
     return Account.model_validate(user)

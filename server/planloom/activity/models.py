@@ -13,6 +13,17 @@ class ActivityType(StrEnum):
     """The first word is the kind of target_id. The comments list each payload's keys."""
 
     PROJECT_CREATED = auto()  # name
+    PROJECT_RENAMED = auto()  # name, previousName
+    PROJECT_SCHEDULE_CHANGED = auto()  # name, fields
+    PROJECT_ARCHIVED = auto()  # name
+    PROJECT_RESTORED = auto()  # name
+
+    # target_id is the member's user id, and the payload is empty.
+    MEMBER_ADDED = auto()
+    MEMBER_JOINED = auto()
+    MEMBER_LEFT = auto()
+    MEMBER_REMOVED = auto()
+    MEMBER_MADE_OWNER = auto()
     PROJECT_SUMMARY_UPDATED = auto()  # name
 
     TASK_CREATED = auto()  # title, assigneeId

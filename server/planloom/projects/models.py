@@ -10,6 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from planloom.accounts.models import User
 from planloom.database import Base, CreatedAt, PrimaryKey, UpdatedAt
 
+MAX_MEMBER_COUNT = 100
 MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5]
 
 
@@ -38,6 +39,10 @@ class Project(Base):
     members: Mapped[list["Member"]] = relationship(
         order_by="Member.created_at", cascade="all, delete-orphan", passive_deletes=True
     )
+
+    @property
+    def member_ids(self) -> list[UUID]:
+        return [member.user_id for member in self.members]
 
 
 class MemberRole(StrEnum):

@@ -1,0 +1,116 @@
+"""Adds, edits and removes members. The caller holds the project's lock."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import update
+
+from planloom.accounts.models import User
+from planloom.activity.models import ActivityType
+from planloom.activity.recording import record_activity
+from planloom.database import get_session
+from planloom.errors import ApiError, ErrorCode
+from planloom.friends.models import FriendshipStatus
+from planloom.friends.service import list_contact_ids
+from planloom.members.schemas import MemberProfile, TeamUpdate
+from planloom.projects.models import MAX_MEMBER_COUNT, Member, MemberRole, Project
+from planloom.realtime.events import publish_project_change, publish_user_change
+from planloom.realtime.rooms import replace_project_room
+from planloom.realtime.schemas import ProjectTopic, UserTopic
+from planloom.tasks.models import Task, TaskStatus
+
+
+def change_team(project: Project, actor: User, change: TeamUpdate) -> None:
+    """Apply change. Removing or updating a user who is not a member does nothing."""
+    previous_ids = set(project.member_ids)
+    removed_ids = previous_ids.intersection(change.removed_user_ids)
+    requested_ids = dict.fromkeys(profile.user_id for profile in change.added)
+    added_ids = [user_id for user_id in requested_ids if user_id not in previous_ids]
+
+    _remove_members(project, actor, removed_ids)
+    _add_members(project, actor, added_ids)
+    _set_profiles(project, [*change.added, *change.updated])
+    unassigned_task_ids = _unassign_open_tasks(project, removed_ids)
+
+    if added_ids or removed_ids:
+        replace_project_room(project)
+        publish_user_change(project.member_ids, UserTopic.PROJECTS)
+        publish_user_change(
+            removed_ids, UserTopic.PROJECTS, UserTopic.WORK, revoked_project_ids=[project.id]
+        )
+    # New rows have not loaded their users.
+    get_session().flush()
+    get_session().expire(project, ["members"])
+    publish_project_change(
+        project, ProjectTopic.PROJECT, ProjectTopic.PLAN, task_ids=unassigned_task_ids
+    )
+
+
+def remove_member(project: Project, actor: User, user_id: UUID) -> None:
+    """Remove user_id from the project. If that is the actor, the activity says that they left."""
+    change_team(project, actor, TeamUpdate(removed_user_ids=[user_id]))
+
+
+def transfer_ownership(project: Project, actor: User, new_owner_id: UUID) -> None:
+    """Make a member the owner. The previous owner stays as a member."""
+    members = {member.user_id: member for member in project.members}
+    if new_owner_id not in members:
+        message = f"userId: user {new_owner_id} is not a member of project {project.id}"
+        raise ApiError(ErrorCode.NOT_MEMBER, message)
+    if new_owner_id == project.owner_id:
+        return
+    members[project.owner_id].role = MemberRole.MEMBER
+    # The unique index on the owner's role is checked after each row.
+    get_session().flush()
+    members[new_owner_id].role = MemberRole.OWNER
+    project.owner_id = new_owner_id
+    record_activity(project, actor, ActivityType.MEMBER_MADE_OWNER, new_owner_id, {})
+    publish_user_change(project.member_ids, UserTopic.PROJECTS)
+    publish_project_change(project, ProjectTopic.PROJECT, ProjectTopic.PLAN)
+
+
+def _remove_members(project: Project, actor: User, user_ids: Collection[UUID]) -> None:
+    if project.owner_id in user_ids:
+        message = f"The owner of project {project.id} must transfer it before leaving"
+        raise ApiError(ErrorCode.OWNER_CANNOT_LEAVE, message)
+    project.members = [member for member in project.members if member.user_id not in user_ids]
+    for user_id in user_ids:
+        has_left = user_id == actor.id
+        activity_type = ActivityType.MEMBER_LEFT if has_left else ActivityType.MEMBER_REMOVED
+        record_activity(project, actor, activity_type, user_id, {})
+
+
+def _add_members(project: Project, actor: User, user_ids: Sequence[UUID]) -> None:
+    if not user_ids:
+        return
+    if len(project.members) + len(user_ids) > MAX_MEMBER_COUNT:
+        message = f"Project {project.id} would exceed the limit of {MAX_MEMBER_COUNT} members"
+        raise ApiError(ErrorCode.MEMBER_LIMIT_EXCEEDED, message, {"maxCount": MAX_MEMBER_COUNT})
+    friend_ids = list_contact_ids(project.owner_id, FriendshipStatus.ACCEPTED)
+    for user_id in user_ids:
+        if user_id not in friend_ids:
+            message = f"User {user_id} is not an accepted friend of the project's owner"
+            raise ApiError(ErrorCode.NOT_FRIEND, message, {"userId": str(user_id)})
+        project.members.append(Member(user_id=user_id))
+        has_joined = user_id == actor.id
+        activity_type = ActivityType.MEMBER_JOINED if has_joined else ActivityType.MEMBER_ADDED
+        record_activity(project, actor, activity_type, user_id, {})
+
+
+def _set_profiles(project: Project, profiles: Sequence[MemberProfile]) -> None:
+    members = {member.user_id: member for member in project.members}
+    for profile in profiles:
+        if member := members.get(profile.user_id):
+            member.job_title = profile.job_title
+            member.skills = profile.skills
+
+
+def _unassign_open_tasks(project: Project, user_ids: Collection[UUID]) -> Sequence[UUID]:
+    statement = (
+        update(Task)
+        .where(Task.project_id == project.id, Task.status != TaskStatus.DONE)
+        .where(Task.assignee_id.in_(user_ids))
+        .values(assignee_id=None, assignment_reason="")
+        .returning(Task.id)
+    )
+    return get_session().scalars(statement).all()
