@@ -12,6 +12,7 @@ from planloom.planning.drafting.verbs import split_head_keys
 from planloom.planning.drafting.words import split_keys
 
 VERB_SCORE = 13.0
+WEAK_VERB_SCORE = 5.0
 HEAD_SCORE = 10.0
 MIN_MODIFIER_SCORE = 6.0
 OUTSIDE_HEAD_SCORE = 2.0
@@ -20,6 +21,7 @@ WEAK_NOUN_FACTOR = 0.4
 MAX_COMPOUND_LENGTH = 3
 MAX_SCORED_WORD_COUNT = 14
 FEATURE_KIND_NAME = "feature"
+PRODUCT_KIND_NAME = "application"
 
 
 @dataclass(frozen=True)
@@ -33,9 +35,11 @@ def classify_phrase(phrase: Phrase, brief: Brief) -> Classification | None:
     kinds, language = load_kinds(), brief.language
     scores: dict[str, float] = defaultdict(float)
     head_kind_names = set()
-    verb_kind_name = language.kinds_by_verb.get(phrase.verb.rstrip(","))
+    verb = phrase.verb.rstrip(",")
+    verb_kind_name = language.kinds_by_verb.get(verb)
     if verb_kind_name and kinds[verb_kind_name].domain in brief.domains:
-        scores[verb_kind_name] = VERB_SCORE
+        is_weak = verb in language.kinds[verb_kind_name].weak_verbs
+        scores[verb_kind_name] = WEAK_VERB_SCORE if is_weak else VERB_SCORE
     for noun, score in score_nouns(phrase, language):
         for name in language.kinds_by_noun[noun]:
             is_weak = noun in language.kinds[name].weak_nouns
@@ -52,9 +56,11 @@ def classify_phrase(phrase: Phrase, brief: Brief) -> Classification | None:
 
 def is_plausible(kind: Kind, phrase: Phrase, brief: Brief, score: float, is_weak: bool) -> bool:
     """Return whether a noun of kind, which has score in phrase, is evidence for kind."""
-    if phrase.form is Form.CAPABILITY:
-        return kind.is_feature and kind.name != "application"
     is_head = score >= HEAD_SCORE
+    if kind.name == PRODUCT_KIND_NAME and (not is_head or phrase.form is Form.CAPABILITY):
+        return False
+    if phrase.form is Form.CAPABILITY:
+        return kind.is_feature
     if kind.domain not in brief.domains:
         return is_head and not is_weak and not (phrase.verb and kind.domain is Domain.PHYSICAL)
     is_unusual = (

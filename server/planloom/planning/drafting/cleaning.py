@@ -10,10 +10,11 @@ EDGE_CHARACTERS = " .,;:!?¡¿*•·–—-_#|"
 MAX_ACRONYM_LENGTH = 4
 
 NUMBERING_PATTERN = re.compile(
-    r"^(?:[^\w\"“«'(]+|\(?(?:\d{1,2}(?:\.\d+)*[.)]|\d\.\d[.\d]*|\w\))\s)+"
+    r"^(?:[^\w\"“«'($€£]+|\(?(?:\d{1,2}(?:\.\d+)*[.)]|\d\.\d[.\d]*|\w\))\s)+"
 )
 BRACKETS_PATTERN = re.compile(r"\s*(?:\([^()]*\)?|\[[^\[\]]*\]|https?://\S+)")
 SENTENCE_END_PATTERN = re.compile(r"(?<=[\w)%”]{2})(?<!\bvs)(?<!\b[DMS][rst])[.!?]\s+(?=[A-ZÀ-Ý])")
+NAME_CONTINUATION_PATTERN = re.compile(r" [A-Z][a-z]+ [a-z]{4}")
 NAME_END_PATTERN = re.compile(r"\s*[:;]\s+|\s+[-–—|]+\s+|—")
 CAPITALIZED_WORD_PATTERN = re.compile(
     r"[“\"«][^”\"»]*[”\"»]|(?<![A-Z]/)\b[A-ZÀ-Ý][a-zà-ÿ]*\b(?![.+#&]\S)"
@@ -64,11 +65,14 @@ def normalize_case(text: str, brief: Brief) -> str:
 
 
 def is_common_word(match: re.Match[str], language: Language) -> bool:
-    """Return whether match is a known noun that does not continue a name, as in "Acme Cloud"."""
+    """Return whether match is a known noun outside a name, as in "Acme Cloud"."""
     grammar, key = language.grammar, get_key(match[0])
     is_known = key in language.kinds_by_noun or key in grammar.compound_heads
     previous_word = match.string[: match.start()].split()[-1]
-    return (is_known or key in grammar.action_nouns) and previous_word.islower()
+    is_in_name = not previous_word.islower() or NAME_CONTINUATION_PATTERN.match(
+        match.string, match.end()
+    )
+    return (is_known or key in grammar.action_nouns) and not is_in_name
 
 
 def is_in_opening(match: re.Match[str]) -> bool:

@@ -7,6 +7,8 @@ from planloom.planning.drafting.words import join_keys
 from planloom.planning.drafts import ExistingTask
 
 MIN_TITLE_SIMILARITY = 0.7
+MIN_PLAN_SIZE_RATIO = 0.5
+MIN_PLAN_DELIVERABLE_COUNT = 2
 
 
 def select_uncovered_tasks(
@@ -20,28 +22,35 @@ def select_uncovered_tasks(
     covered_keys = {
         get_text_key(text) for existing in existing_tasks for text in existing.deliverables
     }
-    linked_tasks = [task for task in tasks if task.deliverables]
-    unlinked_count = len(tasks) - len(linked_tasks)
-    has_plan = bool(covered_keys) or 2 * len(existing_tasks) >= unlinked_count + len(linked_tasks)
-    candidates = [
-        task
-        for task in (linked_tasks if has_plan else tasks)
-        if not task.deliverables
-        or not covered_keys.issuperset(map(get_text_key, task.deliverables))
-    ]
-    unlinked_titles = [existing.title for existing in existing_tasks if not existing.deliverables]
+    has_plan = len(existing_tasks) >= MIN_PLAN_SIZE_RATIO * len(tasks)
+
+    def is_covered(task: Task) -> bool:
+        if task.deliverables:
+            return covered_keys.issuperset(map(get_text_key, task.deliverables))
+        return has_plan or len(covered_keys) >= MIN_PLAN_DELIVERABLE_COUNT
+
+    return remove_namesakes([task for task in tasks if not is_covered(task)], existing_tasks, brief)
+
+
+def remove_namesakes(
+    tasks: list[Task], existing_tasks: list[ExistingTask], brief: Brief
+) -> list[Task]:
+    """Remove the tasks whose title an existing task has, or nearly has if it is not linked."""
+    extract_terms = brief.language.extract_terms
     title_keys = {get_text_key(existing.title) for existing in existing_tasks}
-    title_terms = [brief.language.extract_terms(title) for title in unlinked_titles]
+    title_terms = [
+        extract_terms(existing.title) for existing in existing_tasks if not existing.deliverables
+    ]
     index = TermIndex(title_terms)
 
-    def has_similar_title(task: Task) -> bool:
-        terms = brief.language.extract_terms(task.title)
+    def has_namesake(task: Task) -> bool:
         return get_text_key(task.title) in title_keys or any(
             measure_similarity(terms, title_terms[match]) >= MIN_TITLE_SIMILARITY
+            for terms in (extract_terms(task.title), task.terms)
             for match in index.score_matches(terms)
         )
 
-    return [task for task in candidates if not has_similar_title(task)]
+    return [task for task in tasks if not has_namesake(task)]
 
 
 def get_text_key(text: str) -> str:

@@ -79,6 +79,7 @@ class Grammar(DataModel):
     boundaries: list[Pattern]
     incomplete_ending: Pattern
     rewrites: Rewrites
+    verb_opener: Pattern
     capability: Pattern
     capability_rewrites: Rewrites
     statement_rewrites: Rewrites
@@ -92,6 +93,7 @@ class KindText(DataModel):
     nouns: KeywordSet = frozenset()
     weak_nouns: KeywordSet = frozenset()
     verbs: WordSet = frozenset()
+    weak_verbs: WordSet = frozenset()
     risks: KeywordSet = frozenset()
     title_verb: str
     step_verb: str
@@ -145,7 +147,9 @@ class Language(DataModel):
 
     @cached_property
     def kinds_by_verb(self) -> dict[str, str]:
-        return {verb: name for name, text in self.kinds.items() for verb in text.verbs}
+        return {
+            verb: name for name, text in self.kinds.items() for verb in text.verbs | text.weak_verbs
+        }
 
     @cached_property
     def verbs(self) -> frozenset[str]:

@@ -11,6 +11,7 @@ from planloom.planning.drafting.verbs import (
     find_participle_verb,
     has_finite_verb,
     parse_imperative,
+    parse_opened_clause,
     parse_passive,
 )
 
@@ -24,6 +25,9 @@ class Form(Enum):
     NOUN = auto()  # "User guide"
     STATEMENT = auto()  # "Pages must load in two seconds"
     PROSE = auto()  # Any other sentence or fragment
+
+
+INSTRUCTION_FORMS = frozenset({Form.IMPERATIVE, Form.CAPABILITY})
 
 
 @dataclass(frozen=True)
@@ -45,7 +49,7 @@ def parse_phrase(text: str, brief: Brief) -> Phrase:
     name, explanation = split_name(text[:MAX_PARSED_LENGTH], language)
     original_clause = normalize_case(name or text, brief)
     clause = apply_rewrites(original_clause, grammar.rewrites).strip() or original_clause
-    imperative = parse_imperative(clause, language)
+    imperative = parse_opened_clause(clause, language) or parse_imperative(clause, language)
     if Domain.SOFTWARE in brief.domains and (action := find_action(clause, imperative, language)):
         verb, _, complement = language.wording.capability.format(action=action).partition(" ")
         return Phrase(Form.CAPABILITY, verb, complement, explanation)

@@ -6,7 +6,7 @@ from dataclasses import replace
 
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import Stage
-from planloom.planning.drafting.phrases import Form, split_list
+from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, Form, split_list
 from planloom.planning.drafting.tasks import Origin, Task, create_task, write_task_title
 
 MAX_ESTIMATE_DAYS = 10
@@ -22,19 +22,23 @@ DAYS_PER_SECTION_RATIO = 0.1
 QUANTITY_PATTERN = re.compile(r"^(?!19\d\d|20\d\d)(?:\d+[-–])?(\d{2,6}) [^\W\d]")
 
 
-def add_listed_subtasks(task: Task, brief: Brief) -> None:
-    """Give a task without subtasks those that its text lists: "app with maps and payments"."""
+def list_own_subtasks(task: Task, brief: Brief) -> list[Task]:
+    """Return the parts that the text of task gives, as in "app with maps and payments"."""
     language = brief.language
     _, *rest = language.grammar.list_opener.split(task.phrase.complement, maxsplit=1)
     text = "".join(rest) or task.phrase.explanation
     entries = split_list(text, language)[:MAX_SPLIT_COUNT]
     is_list = len(entries) == 2 or (len(entries) > 2 and "," in text)
-    if task.subtasks or not is_list:
-        return
-    if all(len(entry.split()) <= MAX_DETAIL_WORD_COUNT for entry in entries):
+    if is_list and all(len(entry.split()) <= MAX_DETAIL_WORD_COUNT for entry in entries):
         subtasks = [create_task(entry, Origin.PART, brief, task.page) for entry in entries]
-        if all(subtask.phrase.form not in (Form.PROSE, Form.STATEMENT) for subtask in subtasks):
-            task.subtasks = subtasks
+        forms = {subtask.phrase.form for subtask in subtasks}
+        if forms <= {Form.NOUN, Form.RESULT} or forms <= INSTRUCTION_FORMS:
+            return [subtask for subtask in subtasks if subtask.terms]
+    if task.phrase.explanation:
+        explanation = create_task(task.phrase.explanation, Origin.PART, brief, task.page)
+        if explanation.phrase.form in INSTRUCTION_FORMS:
+            return [explanation]
+    return []
 
 
 def measure_days(task: Task) -> int:
@@ -55,7 +59,7 @@ def estimate_days(task: Task) -> int:
 
 def split_large_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
     for task in tasks:
-        add_listed_subtasks(task, brief)
+        task.subtasks = task.subtasks or list_own_subtasks(task, brief)
     return [part for task in tasks for part in split_task(task, brief)]
 
 

@@ -9,7 +9,7 @@ from planloom.planning.drafting.tasks import Origin, Task, create_task
 from planloom.planning.drafting.words import join_keys
 
 MAX_SCOPE_TASK_COUNT = 20
-MAX_ENTRY_WORD_COUNT = 7
+MAX_ENTRY_WORD_COUNT = 8
 MIN_BUNDLE_ENTRY_COUNT = 3
 MAX_BUNDLE_ENTRY_COUNT = 8
 
@@ -94,7 +94,7 @@ def merge_duplicates(tasks: list[Task], brief: Brief) -> list[Task]:
     """Return one task for each distinct phrase, with the deliverables of its duplicates."""
     function_words = brief.language.grammar.function_words
     distinct_tasks = []
-    tasks_by_key = defaultdict(list)
+    tasks_by_key: dict[str, list[Task]] = defaultdict(list)
     for task in tasks:
         words = [word for word in task.phrase.text.split() if word not in function_words]
         namesakes = tasks_by_key[join_keys(" ".join(words)) or task.source_text]

@@ -55,13 +55,15 @@ def write_stated_step(subtask: Task, task: Task, brief: Brief) -> str:
     if phrase.form is Form.STATEMENT:
         step = capitalize_first(remove_label(subtask.source_text, language))
     else:
-        has_own_verb = subtask.is_named_by_head and not task.kind.is_document
-        verb = (
-            choose_verb(subtask, brief)
-            if has_own_verb
-            else language.kinds[task.kind.name].step_verb
-        )
-        step = write_instruction(phrase, verb, brief)
+        step = write_instruction(phrase, choose_step_verb(subtask, task, brief), brief)
         if phrase.explanation:
             step = f"{step}: {phrase.explanation}"
     return shorten_text(step, language, TARGET_STEP_LENGTH)
+
+
+def choose_step_verb(subtask: Task, task: Task, brief: Brief) -> str:
+    """Return the verb of the subtask's own kind only where task is a loose group of work."""
+    is_recognized = subtask.is_named_by_head and subtask.kind.domain in brief.domains
+    if is_recognized and not task.is_classified:
+        return choose_verb(subtask, brief)
+    return brief.language.kinds[task.kind.name].step_verb

@@ -14,6 +14,7 @@ from planloom.planning.drafting.words import join_keys
 MAX_NOUN_WORD_COUNT = 9
 MAX_RESULT_WORD_COUNT = 16
 MIN_REWORDING_SIMILARITY = 0.5
+MIN_RESTATEMENT_SIMILARITY = 0.85
 MIN_MENTION_RATIO = 0.66
 MAX_NESTING_DEPTH = 2
 
@@ -24,7 +25,6 @@ class WorkItemGroups:
 
     items_by_parent: dict[str, list[WorkItem]]
     deleted_terms: list[frozenset[str]]
-    are_deletions_known: bool
     brief: Brief
 
     def take_items(self, parent_text: str, depth: int = 0) -> tuple[list[Task], list[str]]:
@@ -38,7 +38,8 @@ class WorkItemGroups:
                 notes.append(item.text)
                 continue
             if depth < MAX_NESTING_DEPTH:
-                subtask.subtasks, subtask.notes = self.take_items(item.text, depth + 1)
+                children, subtask.notes = self.take_items(item.text, depth + 1)
+                subtask.subtasks = [child for child in children if not restates(child, subtask)]
             subtasks.append(subtask)
         return subtasks, notes
 
@@ -63,7 +64,7 @@ def group_work_items(
     for text in deleted_texts:
         items_by_parent.pop(text, None)
     deleted_terms = [extract_name_terms(text, brief) for text in deleted_texts]
-    return WorkItemGroups(dict(items_by_parent), deleted_terms, bool(analyzed_deliverables), brief)
+    return WorkItemGroups(dict(items_by_parent), deleted_terms, brief)
 
 
 def find_deleted_deliverables(analyzed_texts: list[str], brief: Brief) -> list[str]:
@@ -86,6 +87,10 @@ def extract_name_terms(text: str, brief: Brief) -> frozenset[str]:
     language = brief.language
     name, _ = split_name(text, language)
     return language.extract_terms(language.grammar.list_opener.split(name, maxsplit=1)[0])
+
+
+def restates(item: Task, task: Task) -> bool:
+    return measure_similarity(item.terms, task.terms) >= MIN_RESTATEMENT_SIMILARITY
 
 
 def is_actionable(subtask: Task, brief: Brief) -> bool:

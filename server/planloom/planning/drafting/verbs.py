@@ -1,6 +1,6 @@
 """Recognizes the verbs of a clause from word lists and endings, and finds their infinitives."""
 
-from planloom.planning.drafting.language import Language
+from planloom.planning.drafting.language import Language, apply_rewrites
 from planloom.planning.drafting.words import get_key, split_keys
 
 MAX_COMPOUND_LENGTH = 2
@@ -23,6 +23,16 @@ def find_participle_verb(word: str, language: Language) -> str:
     return grammar.irregular_forms.get(word) or find_infinitive(
         word, grammar.participle_endings, language
     )
+
+
+def parse_opened_clause(clause: str, language: Language) -> tuple[str, str] | None:
+    """Parse "the system shall X", in which X starts with a verb whether or not a list has it."""
+    match = language.grammar.verb_opener.match(clause)
+    if match is None:
+        return None
+    action = apply_rewrites(clause[match.end() :], language.grammar.rewrites)
+    verb, _, rest = action.partition(" ")
+    return (verb, rest) if rest else None
 
 
 def parse_imperative(clause: str, language: Language) -> tuple[str, str] | None:

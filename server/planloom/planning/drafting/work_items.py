@@ -5,19 +5,17 @@ from planloom.planning.drafting.catalog import Stage
 from planloom.planning.drafting.cleaning import remove_label
 from planloom.planning.drafting.matching import TermIndex, measure_containment, measure_similarity
 from planloom.planning.drafting.phases import StatedPhase
-from planloom.planning.drafting.phrases import Form
-from planloom.planning.drafting.subtasks import WorkItemGroups, extract_name_terms
+from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, Form
+from planloom.planning.drafting.subtasks import WorkItemGroups, extract_name_terms, restates
 from planloom.planning.drafting.tasks import Origin, Task, create_task
 from planloom.planning.drafting.words import join_keys, list_keywords
 
 MIN_PARENT_SIMILARITY = 0.7
-MIN_RESTATEMENT_RATIO = 0.8
 MIN_DESCRIPTION_SCORE = 1.25
 MIN_NAMED_TERM_RATIO = 0.6
 SAME_KIND_SCORE = 1.0
 MAX_NEW_TASK_COUNT = 40
 MIN_EXHAUSTIVE_TASK_COUNT = 12
-INSTRUCTION_FORMS = (Form.IMPERATIVE, Form.CAPABILITY)
 PRODUCT_KIND_NAMES = ("application", "mobile")
 
 
@@ -54,9 +52,7 @@ class WorkItemRouter:
         for text in parent_texts:
             if is_general_heading(text, self._brief):
                 self._route_general_items(groups.take_items(text)[0])
-        for text in parent_texts:
-            if groups.are_deletions_known and text in groups.items_by_parent:
-                self._route_instruction_heading(text, groups)
+        self._route_numbered_headings(parent_texts, groups)
         return self._new_tasks
 
     def _route_phase_items(self, phase: StatedPhase, items: list[Task], notes: list[str]) -> None:
@@ -86,14 +82,18 @@ class WorkItemRouter:
             elif is_instruction and len(self._tasks) < MIN_EXHAUSTIVE_TASK_COUNT:
                 self._add_new_task(item)
 
-    def _route_instruction_heading(self, text: str, groups: WorkItemGroups) -> None:
-        """Make a task of a numbered heading that is an instruction: "Task 2: Patch the servers"."""
-        if self._brief.language.grammar.label.match(text):
-            page = groups.items_by_parent[text][0].page
-            task = create_task(text, Origin.SCOPE, self._brief, page)
-            if task.phrase.form in INSTRUCTION_FORMS:
-                task.subtasks, task.notes = groups.take_items(text)
-                self._add_new_task(task)
+    def _route_numbered_headings(self, parent_texts: list[str], groups: WorkItemGroups) -> None:
+        """Make a task of each heading that is an instruction, as "Task 2: Patch the servers" is."""
+        headings = list(filter(self._brief.language.grammar.label.match, parent_texts))
+        # When the summary lists one of these headings, the owner deleted those that it lacks.
+        if any(map(self._find_named_task, headings)):
+            return
+        for text in headings:
+            if items := groups.items_by_parent.get(text):
+                task = create_task(text, Origin.SCOPE, self._brief, items[0].page)
+                if task.phrase.form in INSTRUCTION_FORMS:
+                    task.subtasks, task.notes = groups.take_items(text)
+                    self._add_new_task(task)
 
     def _add_new_task(self, item: Task) -> None:
         """Add item as a task, or as a step of an earlier new task that it refines."""
@@ -128,23 +128,18 @@ class WorkItemRouter:
         """Return the task that item repeats, as each entry of a list of deliverables does."""
         if item.source_text in self._tasks_by_text:
             return self._tasks_by_text[item.source_text]
-        for task in self._list_candidates(item.terms):
-            if measure_similarity(item.terms, task.terms) >= MIN_RESTATEMENT_RATIO:
-                return task
-        return None
+        return next((t for t in self._list_candidates(item.terms) if restates(item, t)), None)
 
     def _find_described_task(self, item: Task) -> Task | None:
+        default_kind_name = self._brief.project_type.default_kind
         scores = {}
         for index, score in sorted(self._index.score_matches(item.terms).items()):
             task = self._tasks[index]
             is_named = measure_containment(task.terms, item.terms) >= MIN_NAMED_TERM_RATIO
             stage = item.kind.stage if item.is_classified else Stage.BUILD
-            if stage is task.kind.stage or (is_named and not item.is_named_by_head):
-                scores[task] = (
-                    score
-                    + is_named
-                    + SAME_KIND_SCORE * (task.kind is item.kind and item.is_classified)
-                )
+            if stage is task.kind.stage or (is_named and not item.is_classified):
+                is_same_kind = task.kind is item.kind and task.kind.name != default_kind_name
+                scores[task] = score + is_named + SAME_KIND_SCORE * is_same_kind
         best = max(scores, key=scores.__getitem__, default=None)
         return best if best and scores[best] >= MIN_DESCRIPTION_SCORE else None
 

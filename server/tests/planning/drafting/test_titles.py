@@ -1,0 +1,64 @@
+import pytest
+
+
+def get_title(draft_plan, text, title="Booking web app"):
+    (draft,) = [d for d in draft_plan(title, deliverables=[text]) if d.deliverables]
+    return draft.title
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Administrator Guide", "Write the administrator guide"),
+        ("ADMINISTRATOR GUIDE", "Write the administrator guide"),
+        ("GraphQL API", "Build the GraphQL API"),
+        ("Deliverable 3: Android app", "Build the Android app"),
+        ("2.1 Test plan", "Write the test plan"),
+        ("Card payments", "Implement card payments"),
+        ("Sales dashboard: revenue by week for each shop", "Build the sales dashboard"),
+        ("Migrating the old bookings", "Migrate the old bookings"),
+        ("Booking system", "Build the booking system"),
+        ("Installation of the kiosks", "Install the kiosks"),
+        ("Redesigned checkout page", "Redesign the checkout page"),
+        ("Staging server configured", "Configure the staging server"),
+        ("A short report will be written by the end", "Write a short report by the end"),
+        ("The system shall send a receipt.", "Send a receipt"),
+        ("The app must allow guests to cancel a stay", "Let guests cancel a stay"),
+        ("The vendor will train the front desk", "Train the front desk"),
+        ("As a guest, I want to change my dates", "Let users change their dates"),
+        ("Pages must load in two seconds", "Ensure pages load in two seconds"),
+        ("Geocode every address", "Geocode every address"),
+        ("It should feel calm", "Deliver “It should feel calm”"),
+    ],
+)
+def test_title_is_a_natural_instruction(draft_plan, text, expected):
+    assert get_title(draft_plan, text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        (
+            "A closing report for the board that compares the costs with the original estimate",
+            "Write a closing report for the board",
+        ),
+        (
+            "Import the guest records from the old system in order to keep their booking history",
+            "Import the guest records from the old system",
+        ),
+    ],
+)
+def test_long_title_ends_at_a_phrase_boundary(draft_plan, text, expected):
+    assert get_title(draft_plan, text) == expected
+
+
+def test_equal_titles_are_told_apart_by_their_explanations(draft_by_title):
+    drafts = draft_by_title(deliverables=["Report: spring season", "Report: autumn season"])
+
+    assert {"Write the report: spring season", "Write the report: autumn season"} <= set(drafts)
+
+
+def test_proper_noun_of_the_scope_keeps_its_capital(draft_by_title):
+    drafts = draft_by_title(scope="We send bookings to Ledgerly.", deliverables=["Ledgerly Plugin"])
+
+    assert "Build the Ledgerly plugin" in drafts

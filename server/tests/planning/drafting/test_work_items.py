@@ -1,0 +1,121 @@
+KIOSK_ITEMS = [
+    ("Lobby kiosk app", "Print a room key"),
+    ("Lobby kiosk app", "Show a map of the floors"),
+]
+
+
+def list_steps(draft):
+    return [step.text for step in draft.tech_steps]
+
+
+def join_plan_text(drafts):
+    return " ".join(" ".join([d.title, d.description, *list_steps(d)]) for d in drafts).lower()
+
+
+def test_work_items_become_steps_of_their_deliverable(draft_by_title):
+    drafts = draft_by_title(
+        deliverables=["Booking API", "User guide"],
+        work_items=[("Booking API", "The system shall reject overlapping stays.")],
+    )
+
+    assert "Reject overlapping stays" in list_steps(drafts["Build the booking API"])
+
+
+def test_requirement_under_a_general_heading_goes_to_the_task_that_it_names(draft_by_title):
+    drafts = draft_by_title(
+        deliverables=["Invoice export", "Room calendar"],
+        work_items=[("Requirements", "Show cleaning days in the room calendar")],
+    )
+
+    steps = list_steps(drafts["Implement the room calendar"])
+    assert "Show cleaning days in the room calendar" in steps
+
+
+def test_prose_is_quoted_in_the_description_instead_of_becoming_a_step(draft_by_title):
+    sentence = "It has been a long wish of the front desk."
+
+    drafts = draft_by_title(deliverables=["Booking API"], work_items=[("Booking API", sentence)])
+
+    draft = drafts["Build the booking API"]
+    assert sentence in draft.description
+    assert "wish" not in " ".join(list_steps(draft))
+
+
+def test_list_in_a_deliverable_becomes_steps(draft_by_title):
+    drafts = draft_by_title(deliverables=["Final report: budget, occupancy rate and staffing"])
+
+    assert "Cover the occupancy rate" in list_steps(drafts["Write the final report"])
+
+
+def test_large_deliverable_is_split_along_its_work_items(draft_plan):
+    texts = ["Export the invoices", "Send a receipt", "Show free rooms", "Block a room"]
+
+    drafts = draft_plan(deliverables=["Web app"], work_items=[("Web app", t) for t in texts])
+
+    parts = [draft for draft in drafts if draft.title in texts]
+    assert [(part.deliverables, part.source_page) for part in parts] == [(["Web app"], 3)] * 4
+
+
+def test_more_work_items_give_a_larger_estimate(draft_by_title):
+    items = [("Booking API", text) for text in ("Cancel a stay", "Move a stay", "List the rooms")]
+
+    plain = draft_by_title(deliverables=["Booking API"])["Build the booking API"]
+    detailed = draft_by_title(deliverables=["Booking API"], work_items=items)[plain.title]
+
+    assert detailed.estimate_days > plain.estimate_days
+
+
+def test_activity_of_the_scope_that_no_deliverable_covers_becomes_a_task(draft_by_title):
+    drafts = draft_by_title(
+        deliverables=["User guide"], work_items=[("Scope", "Train the porters")]
+    )
+
+    assert "Train the porters" in drafts
+
+
+def test_items_of_a_phase_become_tasks_of_that_phase(draft_by_title):
+    drafts = draft_by_title(
+        phases=["Week 1", "Week 2"], work_items=[("Week 2", "Import the rates")]
+    )
+
+    assert drafts["Import the rates"].phase == "Week 2"
+
+
+def test_excluded_activity_is_not_planned(draft_plan):
+    drafts = draft_plan(work_items=[("Out of scope", "Train the porters")])
+
+    assert "porters" not in join_plan_text(drafts)
+
+
+def test_work_items_of_a_deleted_deliverable_do_not_return(draft_plan):
+    drafts = draft_plan(deliverables=["Web app"], work_items=KIOSK_ITEMS)
+
+    assert "room key" not in join_plan_text(drafts)
+
+
+def test_deleted_entry_of_a_feature_list_does_not_return(draft_plan):
+    features = ["Show free rooms", "Send a receipt", "Block a room for repairs"]
+
+    drafts = draft_plan(deliverables=features[:2], work_items=[("Features", f) for f in features])
+
+    assert "repairs" not in join_plan_text(drafts)
+
+
+def test_requirement_that_mentions_a_deleted_deliverable_does_not_return(draft_plan):
+    drafts = draft_plan(
+        deliverables=["Web app"],
+        analyzed_deliverables=["Web app", "Lobby kiosk app"],
+        work_items=[("Requirements", "Lock the lobby kiosk at night")],
+    )
+
+    assert "kiosk" not in join_plan_text(drafts)
+
+
+def test_reworded_deliverable_keeps_its_work_items(draft_plan):
+    drafts = draft_plan(
+        deliverables=["Hotel lobby kiosk app"],
+        analyzed_deliverables=["Lobby kiosk app"],
+        work_items=KIOSK_ITEMS,
+    )
+
+    assert "room key" in join_plan_text(drafts)
