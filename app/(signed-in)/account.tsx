@@ -1,19 +1,16 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../src/api/queries';
 import { AppearancePicker } from '../../src/features/appearance/AppearancePicker';
-import { signOut } from '../../src/features/auth/session';
 import { VerifyEmailPrompt } from '../../src/features/auth/VerifyEmailPrompt';
 import { OfflineBanner } from '../../src/features/connectivity/OfflineBanner';
 import { QueryContent } from '../../src/features/connectivity/QueryContent';
+import { SignOutItem } from '../../src/features/moves/SignOutItem';
 import { goBack } from '../../src/features/shell/navigation';
-import { useServices } from '../../src/services/services';
 import { spacing } from '../../src/theme';
 import {
   AppBar,
   AppText,
-  GroupedItem,
   GroupedList,
   Screen,
   ScrollBody,
@@ -24,7 +21,6 @@ import {
 } from '../../src/ui';
 
 export default function AccountRoute() {
-  const services = useServices();
   const accountQuery = useAccount();
   return (
     <Screen>
@@ -56,7 +52,7 @@ export default function AccountRoute() {
         <SectionHeader label="Appearance" />
         <AppearancePicker />
         <GroupedList style={styles.section}>
-          <GroupedItem icon={LogOut} title="Sign out" onPress={() => signOut(services)} />
+          <SignOutItem />
         </GroupedList>
       </ScrollBody>
     </Screen>

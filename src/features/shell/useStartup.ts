@@ -9,6 +9,7 @@ import { restoreAppearance } from '../appearance/appearanceStore';
 import { restoreSession } from '../auth/session';
 import { useSessionStore } from '../auth/sessionStore';
 import { startFailedSaveReports } from '../connectivity/failedSaves';
+import { startMoveSync } from '../moves/moveSync';
 
 async function restoreState(services: Services): Promise<void> {
   await restoreAppearance();
@@ -23,6 +24,7 @@ export function useStartup(): boolean {
     configureApi(services);
     const stopConnectivityMonitor = startConnectivityMonitor(services.networkMonitor);
     const stopFailedSaveReports = startFailedSaveReports();
+    const stopMoveSync = startMoveSync();
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       // `inactive` is a brief overlay, such as Control Center, during which events still arrive.
       if (state !== 'inactive') focusManager.setFocused(state === 'active');
@@ -31,6 +33,7 @@ export function useStartup(): boolean {
     return () => {
       stopConnectivityMonitor();
       stopFailedSaveReports();
+      stopMoveSync();
       appStateSubscription.remove();
     };
   }, [services]);

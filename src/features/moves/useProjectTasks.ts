@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+
+import { useBoard } from '../../api/queries';
+import { overlayMoves } from './moveOverlay';
+import { useMoveQueue } from './moveQueue';
+
+/**
+ * Every task card of a project with the queued moves applied, in no particular order. An unchanged
+ * card keeps its identity. The result is a valid `query` for `QueryContent`.
+ */
+export function useProjectTasks(projectId: string) {
+  const { data: board, error, refetch } = useBoard(projectId);
+  const moves = useMoveQueue((queue) => queue.moves);
+  const cachedTasks = board?.tasks;
+  const data = useMemo(() => cachedTasks && overlayMoves(cachedTasks, moves), [cachedTasks, moves]);
+  return { data, error, refetch };
+}
