@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { applyProjectChange } from '../../api/changes';
 import { api } from '../../api/client';
@@ -29,4 +29,8 @@ export async function applyTaskChange(
 export async function updateTask(taskId: string, body: Schemas['TaskUpdate']): Promise<void> {
   const change = await api.patch('/tasks/{task_id}', { path: { task_id: taskId }, body });
   await applyTaskChange(change, taskId);
+}
+
+export function useUpdateTask(taskId: string) {
+  return useMutation({ mutationFn: (body: Schemas['TaskUpdate']) => updateTask(taskId, body) });
 }

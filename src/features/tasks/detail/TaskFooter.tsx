@@ -1,0 +1,47 @@
+import type { Schemas } from '../../../api/types';
+import { PressableButton, StickyFooter } from '../../../ui';
+import { useUserId } from '../../auth/sessionStore';
+import { requireOnline } from '../../connectivity/requireOnline';
+import { useMoveTask } from '../../moves/useMoveTask';
+import { useUpdateTask } from '../taskQueries';
+import { canTakeTask, isTaskLocked } from '../taskRules';
+import type { TaskView } from './taskView';
+
+type TaskStatus = Schemas['TaskStatus'];
+
+const NEXT_MOVES: Record<TaskStatus, { label: string; status: TaskStatus }> = {
+  todo: { label: 'Start task', status: 'in_progress' },
+  in_progress: { label: 'Move to Review', status: 'review' },
+  review: { label: 'Mark as done', status: 'done' },
+  done: { label: 'Reopen', status: 'in_progress' },
+};
+
+export function TaskFooter({ view }: { view: TaskView }) {
+  const { project, task, tasksById, canEdit } = view;
+  const userId = useUserId();
+  const moveTask = useMoveTask(project.id);
+  const update = useUpdateTask(task.id);
+
+  if (canEdit && !isTaskLocked(task, tasksById)) {
+    const { label, status } = NEXT_MOVES[task.status];
+    return (
+      <StickyFooter>
+        <PressableButton
+          label={label}
+          variant={task.status === 'done' ? 'tonal' : 'filled'}
+          onPress={() => moveTask(task.id, status)}
+        />
+      </StickyFooter>
+    );
+  }
+  if (!canTakeTask(task, project)) return null;
+  return (
+    <StickyFooter>
+      <PressableButton
+        label="Take this task"
+        busy={update.isPending}
+        onPress={requireOnline(() => update.mutate({ assigneeId: userId }))}
+      />
+    </StickyFooter>
+  );
+}

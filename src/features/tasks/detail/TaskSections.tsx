@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { DependencyPickerSheet } from '../dependencies/DependencyPickerSheet';
+import { updateTask } from '../taskQueries';
+import { isTaskLocked } from '../taskRules';
+import { BlockedBySection } from './BlockedBySection';
+import { BlockingSection } from './BlockingSection';
+import { MissingDetailNotice } from './MissingDetailNotice';
+import { PropertiesSection } from './PropertiesSection';
+import { RisksSection } from './RisksSection';
+import { StepsSection } from './StepsSection';
+import { TaskHeading } from './TaskHeading';
+import { TaskNotices } from './TaskNotices';
+import type { TaskView } from './taskView';
+
+export function TaskSections({ view }: { view: TaskView }) {
+  const { project, task, detail, tasks, tasksById } = view;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // What a locked task waits on matters more than anything else about it.
+  const isLocked = isTaskLocked(task, tasksById);
+  const blockedBy = <BlockedBySection view={view} onEdit={() => setIsPickerOpen(true)} />;
+
+  return (
+    <>
+      <TaskHeading view={view} />
+      <TaskNotices view={view} />
+      {isLocked && blockedBy}
+      <PropertiesSection view={view} hasHeader={isLocked} />
+      {detail ? (
+        <>
+          <StepsSection view={view} detail={detail} />
+          <RisksSection view={view} detail={detail} />
+        </>
+      ) : (
+        <MissingDetailNotice view={view} />
+      )}
+      {!isLocked && blockedBy}
+      <BlockingSection view={view} />
+      {isPickerOpen && (
+        <DependencyPickerSheet
+          task={task}
+          tasks={tasks}
+          members={project.members}
+          value={task.dependsOn}
+          onSave={(dependsOn) => updateTask(task.id, { dependsOn })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

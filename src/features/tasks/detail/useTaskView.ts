@@ -1,0 +1,37 @@
+import { useBoard, useProject } from '../../../api/queries';
+import { isUnavailableError } from '../../../api/apiError';
+import { useUserId } from '../../auth/sessionStore';
+import { useTaskDetail } from '../taskQueries';
+import { canEditTask, indexTasks } from '../taskRules';
+import type { TaskView } from './taskView';
+
+/** Combines the project, its board and the task's detail into one result for `QueryContent`. */
+export function useTaskView(projectId: string, taskId: string) {
+  const userId = useUserId();
+  const projectQuery = useProject(projectId);
+  const boardQuery = useBoard(projectId);
+  const detailQuery = useTaskDetail(projectId, taskId);
+  const criticalTaskIds = new Set<string>();
+
+  function buildView(): TaskView | undefined {
+    const project = projectQuery.data;
+    const tasks = boardQuery.data?.tasks;
+    if (!project || !tasks) return undefined;
+    const tasksById = indexTasks(tasks);
+    const detail = detailQuery.data;
+    // A task that a teammate has just created can be missing from the cached board.
+    const task = tasksById.get(taskId) ?? detail;
+    if (!task) return undefined;
+    const canEdit = canEditTask(task, project, userId);
+    return { project, task, detail, tasks, tasksById, criticalTaskIds, canEdit };
+  }
+
+  const queries = [projectQuery, boardQuery, detailQuery];
+  const errors = queries.map((query) => query.error);
+  const unavailableError = errors.find(isUnavailableError);
+  return {
+    data: unavailableError ? undefined : buildView(),
+    error: unavailableError ?? errors.find(Boolean) ?? null,
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+  };
+}
