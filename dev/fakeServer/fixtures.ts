@@ -79,6 +79,23 @@ export function buildTaskCard(overrides: Overrides<'TaskCard'> = {}): Schemas['T
   };
 }
 
+export function buildTaskDetail(overrides: Overrides<'TaskDetail'> = {}): Schemas['TaskDetail'] {
+  return {
+    ...buildTaskCard(),
+    projectId: PROJECT_ID,
+    creatorId: USER_ID,
+    description: '',
+    assignmentReason: '',
+    estimateDays: null,
+    sourcePage: null,
+    techSteps: [],
+    risks: [],
+    deliverableIds: [],
+    updatedAt: '2027-03-01T09:00:00Z',
+    ...overrides,
+  };
+}
+
 export function buildProjectChange(
   overrides: Overrides<'ProjectChange'> = {},
 ): Schemas['ProjectChange'] {

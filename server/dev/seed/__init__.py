@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from dev.seed.friends import seed_friends
 from dev.seed.projects import seed_projects
+from dev.seed.tasks import seed_task_origins
 from dev.seed.users import seed_users
 from planloom.accounts.models import User
 from planloom.database import commit_transaction, get_session
@@ -16,4 +17,5 @@ def seed_database() -> None:
     users = seed_users()
     seed_friends(users)
     seed_projects(users)
+    seed_task_origins()
     commit_transaction()
