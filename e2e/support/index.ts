@@ -3,6 +3,8 @@ export { pickFile, type TestFile } from './documents';
 export { expect, test } from './fixtures';
 export { longPressAndDrag, pinch, startLongPress } from './gestures';
 export { readMail, readMailedCode } from './mail';
+export { createProject } from './projects';
 export { screenshotTest } from './screenshotFixtures';
+export { createTask } from './tasks';
 export { addMembers, createFriendship } from './teams';
 export { createUniqueEmail, createUser, signInSeededUser, type TestUser } from './users';

@@ -27,7 +27,7 @@ export function StatusControl({ view }: { view: TaskView }) {
         title="Status"
         options={STATUS_OPTIONS}
         value={task.status}
-        onChange={(status) => moveTask(task.id, status)}
+        onChange={(status) => moveTask(task, status)}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { AppBar, Screen, ScrollBody } from '../../../ui';
 import { QueryContent } from '../../connectivity/QueryContent';
+import { ProjectOfflineBanner } from '../../moves/ProjectOfflineBanner';
 import { goBack } from '../../shell/navigation';
 import { TaskFooter } from './TaskFooter';
 import { TaskMenu } from './TaskMenu';
@@ -27,6 +28,7 @@ export function TaskDetailScreen({ projectId, taskId }: { projectId: string; tas
       <QueryContent query={query} subject="this task" skeleton={<TaskSkeleton />}>
         {(view) => (
           <>
+            <ProjectOfflineBanner projectId={projectId} />
             <ScrollBody
               onRefresh={query.refetch}
               onScroll={({ nativeEvent }) =>

@@ -29,7 +29,7 @@ export function TaskFooter({ view }: { view: TaskView }) {
         <PressableButton
           label={label}
           variant={task.status === 'done' ? 'tonal' : 'filled'}
-          onPress={() => moveTask(task.id, status)}
+          onPress={() => moveTask(task, status)}
         />
       </StickyFooter>
     );

@@ -1,8 +1,8 @@
+import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ActionsSheet, IconButton } from '../../../ui';

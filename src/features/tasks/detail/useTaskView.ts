@@ -1,6 +1,7 @@
-import { useBoard, useProject } from '../../../api/queries';
 import { isUnavailableError } from '../../../api/apiError';
+import { useProject } from '../../../api/queries';
 import { useUserId } from '../../auth/sessionStore';
+import { useProjectTasks } from '../../moves/useProjectTasks';
 import { useTaskDetail } from '../taskQueries';
 import { canEditTask, indexTasks } from '../taskRules';
 import type { TaskView } from './taskView';
@@ -9,13 +10,13 @@ import type { TaskView } from './taskView';
 export function useTaskView(projectId: string, taskId: string) {
   const userId = useUserId();
   const projectQuery = useProject(projectId);
-  const boardQuery = useBoard(projectId);
+  const tasksQuery = useProjectTasks(projectId);
   const detailQuery = useTaskDetail(projectId, taskId);
   const criticalTaskIds = new Set<string>();
 
   function buildView(): TaskView | undefined {
     const project = projectQuery.data;
-    const tasks = boardQuery.data?.tasks;
+    const tasks = tasksQuery.data;
     if (!project || !tasks) return undefined;
     const tasksById = indexTasks(tasks);
     const detail = detailQuery.data;
@@ -26,7 +27,7 @@ export function useTaskView(projectId: string, taskId: string) {
     return { project, task, detail, tasks, tasksById, criticalTaskIds, canEdit };
   }
 
-  const queries = [projectQuery, boardQuery, detailQuery];
+  const queries = [projectQuery, tasksQuery, detailQuery];
   const errors = queries.map((query) => query.error);
   const unavailableError = errors.find(isUnavailableError);
   return {
