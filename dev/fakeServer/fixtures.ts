@@ -108,3 +108,16 @@ export function buildProjectChange(
     ...overrides,
   };
 }
+
+export function buildForecast(
+  overrides: Overrides<'ProjectForecast'> = {},
+): Schemas['ProjectForecast'] {
+  return {
+    progress: 0,
+    finishDate: null,
+    daysToSpare: null,
+    delayingTaskId: null,
+    criticalTaskIds: [],
+    ...overrides,
+  };
+}

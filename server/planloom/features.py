@@ -8,6 +8,7 @@ import planloom.storage_cleanup  # noqa: F401
 from planloom.accounts.routes import router as accounts_router
 from planloom.auth.routes import router as auth_router
 from planloom.documents.routes import router as documents_router
+from planloom.forecast.routes import router as forecast_router
 from planloom.friends.routes import router as friends_router
 from planloom.health.routes import router as health_router
 from planloom.members.routes import router as members_router
@@ -22,6 +23,7 @@ ROUTERS = [
     auth_router,
     board_router,
     documents_router,
+    forecast_router,
     friends_router,
     health_router,
     members_router,

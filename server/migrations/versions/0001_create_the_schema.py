@@ -234,6 +234,24 @@ def upgrade() -> None:
         op.f("ix_deliverables_project_id"), "deliverables", ["project_id"], unique=False
     )
     op.create_table(
+        "forecasts",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("computed_date", sa.Date(), nullable=False),
+        sa.Column("finish_date", sa.Date(), nullable=True),
+        sa.Column("days_to_spare", sa.Integer(), nullable=True),
+        sa.Column("delaying_task_id", sa.Text(), nullable=True),
+        sa.Column("critical_task_ids", sa.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_forecasts_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", "time_zone", name=op.f("pk_forecasts")),
+    )
+    op.create_table(
         "members",
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -506,6 +524,7 @@ def downgrade() -> None:
     op.drop_index("uq_members_one_owner", table_name="members", postgresql_where="role = 'owner'")
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_table("members")
+    op.drop_table("forecasts")
     op.drop_index(op.f("ix_deliverables_project_id"), table_name="deliverables")
     op.drop_table("deliverables")
     op.drop_index(op.f("ix_activity_events_project_id_id"), table_name="activity_events")

@@ -1,0 +1,25 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ForeignKey, Text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from planloom.database import Base
+
+
+class StoredForecast(Base):
+    """The forecast of one revision of a project, as of one day in the viewers' time zone."""
+
+    __tablename__ = "forecasts"
+
+    project_id: Mapped[UUID] = mapped_column(
+        ForeignKey("projects.id", ondelete="CASCADE"), primary_key=True
+    )
+    time_zone: Mapped[str] = mapped_column(primary_key=True)
+    revision: Mapped[int]
+    computed_date: Mapped[date]
+    finish_date: Mapped[date | None]
+    days_to_spare: Mapped[int | None]
+    delaying_task_id: Mapped[str | None]
+    # Up to 10,000 ids, which the project list does not read.
+    critical_task_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), deferred=True)

@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from planloom.auth.current_user import get_current_user
+from planloom.clock import get_today
+from planloom.forecast.progress import count_tasks
+from planloom.forecast.schemas import ProjectForecast
+from planloom.forecast.service import load_forecast
+from planloom.http.router import Router
+from planloom.projects.access import load_project
+
+router = Router()
+
+
+@router.add_route("GET", "/projects/<uuid:project_id>/forecast")
+def get_forecast(project_id: UUID) -> ProjectForecast:
+    """Return the forecast as of today in the caller's time zone."""
+    user = get_current_user()
+    project = load_project(user, project_id)
+    counts = count_tasks([project.id], get_today(user.time_zone))[project.id]
+    forecast = load_forecast(project, user.time_zone)
+    return ProjectForecast(
+        progress=counts.progress,
+        finish_date=forecast.finish_date,
+        days_to_spare=forecast.days_to_spare,
+        delaying_task_id=forecast.delaying_task_id,
+        critical_task_ids=forecast.critical_task_ids,
+    )

@@ -1,0 +1,17 @@
+from datetime import date
+from uuid import UUID
+
+from planloom.schema import Schema
+
+
+class FinishForecast(Schema):
+    finish_date: date | None
+    # Calendar days from finish_date to the deadline; negative when late.
+    days_to_spare: int | None
+
+
+class ProjectForecast(FinishForecast):
+    # The percentage of tasks that are done.
+    progress: int
+    delaying_task_id: UUID | None
+    critical_task_ids: list[UUID]
