@@ -1,0 +1,44 @@
+import { useBoard, useProject } from '../../api/queries';
+import { refreshQueries } from '../../api/queryClient';
+import { getProjectPrefix } from '../../api/queryKeys';
+import { ScrollBody } from '../../ui';
+import { QueryContent } from '../connectivity/QueryContent';
+import { useForecast } from '../forecast/useForecast';
+import { NoTasksView } from '../project/NoTasksView';
+import { CriticalTaskSection } from './CriticalTaskSection';
+import { ForecastCard } from './ForecastCard';
+import { OverdueSection } from './OverdueSection';
+import { OverviewSkeleton } from './OverviewSkeleton';
+import { StatusCounters } from './StatusCounters';
+
+export function OverviewTab({ projectId }: { projectId: string }) {
+  const { data: project } = useProject(projectId);
+  const boardQuery = useBoard(projectId);
+  const forecastQuery = useForecast(projectId);
+  const tasks = boardQuery.data?.tasks;
+  const forecast = forecastQuery.data;
+  const query = {
+    data: project && tasks && forecast && { project, tasks, forecast },
+    error: boardQuery.error ?? forecastQuery.error,
+    refetch: () => refreshQueries(getProjectPrefix(projectId)),
+  };
+
+  return (
+    <QueryContent query={query} subject="this project" skeleton={<OverviewSkeleton />}>
+      {(overview) => (
+        <ScrollBody onRefresh={query.refetch}>
+          {overview.tasks.length === 0 ? (
+            <NoTasksView projectId={projectId} />
+          ) : (
+            <>
+              <ForecastCard {...overview} />
+              <StatusCounters tasks={overview.tasks} />
+              <OverdueSection project={overview.project} tasks={overview.tasks} />
+              <CriticalTaskSection {...overview} />
+            </>
+          )}
+        </ScrollBody>
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,46 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+
+import { useIsOnline } from '../../api/connectivity';
+import { useProject } from '../../api/queries';
+import { AppBar, IconButton } from '../../ui';
+import { requireOnline } from '../connectivity/requireOnline';
+import { useForecast } from '../forecast/useForecast';
+import { goBack } from '../shell/navigation';
+import { TaskFormSheet } from '../tasks/TaskFormSheet';
+
+export function ProjectHeader({ projectId, children }: { projectId: string; children: ReactNode }) {
+  const { data: project } = useProject(projectId);
+  const { data: forecast } = useForecast(projectId);
+  const isOnline = useIsOnline();
+  const [isFormOpen, setIsFormOpen] = useState(false);
+
+  return (
+    <>
+      <AppBar
+        tinted
+        title={project?.name}
+        // The space reserves the line, so that the title stays in place when the progress loads.
+        subtitle={forecast ? `${forecast.progress}% done` : ' '}
+        onBack={goBack}
+        actions={
+          project?.archived === false && (
+            <IconButton
+              icon={Plus}
+              color={isOnline ? 'foregroundMedium' : 'strokeControl'}
+              accessibilityLabel="New task"
+              onPress={requireOnline(() => setIsFormOpen(true))}
+            />
+          )
+        }
+      >
+        {children}
+      </AppBar>
+      <TaskFormSheet
+        visible={isFormOpen}
+        projectId={projectId}
+        onClose={() => setIsFormOpen(false)}
+      />
+    </>
+  );
+}

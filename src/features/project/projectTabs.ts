@@ -1,0 +1,19 @@
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import type { ComponentType } from 'react';
+
+import type { IconComponent } from '../../ui';
+import { OverviewTab } from '../overview/OverviewTab';
+
+interface ProjectTab {
+  /** The route's `tab` parameter. */
+  value: string;
+  label: string;
+  icon: IconComponent;
+  /** Fills the screen below the header, once the project has loaded. */
+  Content: ComponentType<{ projectId: string }>;
+}
+
+/** In the order Overview, Kanban, Gantt, Sprint, Calendar, Activity, Settings. */
+export const PROJECT_TABS: readonly [ProjectTab, ...ProjectTab[]] = [
+  { value: 'overview', label: 'Overview', icon: LayoutDashboard, Content: OverviewTab },
+];
