@@ -29,6 +29,12 @@ class ErrorCode(StrEnum):
     ANALYSIS_FINISHED = auto()
     DELIVERABLE_IN_USE = auto()  # name
 
+    # Plans and reschedules
+    DEPENDENCY_LIMIT_EXCEEDED = auto()
+    PLAN_CHANGED = auto()
+    RESCHEDULE_OUTDATED = auto()
+    SCHEDULE_TOO_LONG = auto()
+
     # Projects
     PROJECT_ARCHIVED = auto()
 

@@ -12,9 +12,11 @@ from planloom.forecast.routes import router as forecast_router
 from planloom.friends.routes import router as friends_router
 from planloom.health.routes import router as health_router
 from planloom.members.routes import router as members_router
+from planloom.plans.routes import router as plans_router
 from planloom.projects.creation import router as project_creation_router
 from planloom.projects.routes import router as projects_router
 from planloom.projects.summary import router as project_summary_router
+from planloom.rescheduling.routes import router as rescheduling_router
 from planloom.tasks.board_routes import router as board_router
 from planloom.tasks.routes import router as tasks_router
 
@@ -27,9 +29,11 @@ ROUTERS = [
     friends_router,
     health_router,
     members_router,
+    plans_router,
     project_creation_router,
     project_summary_router,
     projects_router,
+    rescheduling_router,
     tasks_router,
 ]
 ROUTES = [route for router in ROUTERS for route in router.routes]

@@ -38,6 +38,12 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   analysis_finished: 'The summary is already ready.',
   deliverable_in_use: 'A deliverable with submitted work can’t be removed from the summary.',
 
+  // Plans and reschedules
+  dependency_limit_exceeded: 'A task can wait on up to 100 other tasks.',
+  plan_changed: 'The plan has changed. Check it and try again.',
+  reschedule_outdated: 'The tasks have changed. Check the new dates and try again.',
+  schedule_too_long: 'This schedule would run past the year 2100.',
+
   // Projects
   project_archived: 'This project is archived. Restore it to make changes.',
 

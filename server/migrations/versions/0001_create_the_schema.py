@@ -166,6 +166,9 @@ def upgrade() -> None:
                 "member_removed",
                 "member_made_owner",
                 "project_summary_updated",
+                "project_plan_accepted",
+                "project_rescheduled",
+                "project_reschedule_undone",
                 "task_created",
                 "task_updated",
                 "task_assigned",
@@ -202,6 +205,21 @@ def upgrade() -> None:
         "activity_events",
         ["project_id", "id"],
         unique=False,
+    )
+    op.create_table(
+        "applied_reschedules",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("reschedule_id", sa.Uuid(), nullable=False),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_applied_reschedules_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", name=op.f("pk_applied_reschedules")),
     )
     op.create_table(
         "deliverables",
@@ -278,6 +296,46 @@ def upgrade() -> None:
         ["project_id"],
         unique=True,
         postgresql_where="role = 'owner'",
+    )
+    op.create_table(
+        "plan_previews",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("generation_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "generating",
+                "ready",
+                "failed",
+                "accepted",
+                name="planstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("tasks", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("deleted_task_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("input_digests", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_plan_previews_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", name=op.f("pk_plan_previews")),
+    )
+    op.create_index(
+        op.f("ix_plan_previews_status"),
+        "plan_previews",
+        ["status"],
+        unique=False,
+        postgresql_where="status = 'generating'",
     )
     op.create_table(
         "socket_connections",
@@ -521,12 +579,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(
+        op.f("ix_plan_previews_status"),
+        table_name="plan_previews",
+        postgresql_where="status = 'generating'",
+    )
+    op.drop_table("plan_previews")
     op.drop_index("uq_members_one_owner", table_name="members", postgresql_where="role = 'owner'")
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_table("members")
     op.drop_table("forecasts")
     op.drop_index(op.f("ix_deliverables_project_id"), table_name="deliverables")
     op.drop_table("deliverables")
+    op.drop_table("applied_reschedules")
     op.drop_index(op.f("ix_activity_events_project_id_id"), table_name="activity_events")
     op.drop_index(op.f("ix_activity_events_actor_id"), table_name="activity_events")
     op.drop_table("activity_events")

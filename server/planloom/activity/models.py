@@ -26,6 +26,11 @@ class ActivityType(StrEnum):
     MEMBER_MADE_OWNER = auto()
     PROJECT_SUMMARY_UPDATED = auto()  # name
 
+    # name, taskCount, taskCountsByAssigneeId: the number of tasks that each user was newly given
+    PROJECT_PLAN_ACCEPTED = auto()
+    PROJECT_RESCHEDULED = auto()
+    PROJECT_RESCHEDULE_UNDONE = auto()
+
     TASK_CREATED = auto()  # title, assigneeId
     TASK_UPDATED = auto()  # title, fields
     TASK_ASSIGNED = auto()  # title, assigneeId

@@ -1,0 +1,134 @@
+"""Loads what a plan depends on: the summary, the team and the project's existing tasks."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+
+from sqlalchemy import Text, cast, func, select
+
+from planloom.accounts.models import User
+from planloom.analysis.schemas import MAX_ITEM_COUNT, ProjectSummary, SummaryItem, WorkItem
+from planloom.clock import get_today
+from planloom.database import get_session
+from planloom.deliverables.models import Deliverable, TaskDeliverable
+from planloom.documents.models import SourceDocument
+from planloom.planning.drafts import DraftRequest, ExistingTask
+from planloom.planning.schemas import Booking, PlanContext, TeamMember
+from planloom.plans.digests import compute_digest
+from planloom.plans.schemas import PlanInput
+from planloom.projects.models import Project
+from planloom.tasks.models import Task, TaskStatus
+
+
+@dataclass(frozen=True)
+class PlanInputs:
+    summary: ProjectSummary
+    deliverable_names: dict[str, str]
+    """By Deliverable id, in the project's order."""
+    existing_tasks: list[ExistingTask]
+    context: PlanContext
+    """Its deliverables are ids, so that a renamed deliverable keeps its tasks."""
+
+    def compute_digests(self) -> dict[str, str]:
+        # A new title changes no task, and a preview is always compared with the current deadline.
+        ignored_fields = {"title", "title_citation", "deadline", "deadline_citation"}
+        return {
+            PlanInput.SUMMARY: compute_digest(self.summary.model_dump(exclude=ignored_fields)),
+            PlanInput.TEAM: compute_digest(
+                [(member.id, member.job_title, member.skills) for member in self.context.team]
+            ),
+            PlanInput.TASKS: compute_digest([task.id for task in self.existing_tasks]),
+        }
+
+
+def load_plan_inputs(project: Project, chosen_start_date: date | None) -> PlanInputs:
+    """The plan starts on chosen_start_date or the project's start, and never before today."""
+    session = get_session()
+    today = get_today(session.get_one(User, project.owner_id).time_zone)
+    deliverables = session.execute(
+        select(Deliverable.id, Deliverable.name)
+        .where(Deliverable.project_id == project.id)
+        .order_by(Deliverable.position)
+    )
+    names = {str(row.id): row.name for row in deliverables}
+    linked_ids = select(cast(TaskDeliverable.deliverable_id, Text)).where(
+        TaskDeliverable.task_id == Task.id
+    )
+    tasks = session.execute(
+        select(Task.id, Task.title, func.array(linked_ids.scalar_subquery()).label("linked_ids"))
+        .where(Task.project_id == project.id)
+        .order_by(Task.id)
+    ).all()
+    existing_tasks = [
+        ExistingTask(
+            id=str(task.id),
+            title=task.title,
+            deliverables=[name for key in task.linked_ids if (name := names.get(key))],
+        )
+        for task in tasks
+    ]
+    context = PlanContext(
+        team=list_team_members(project),
+        start_date=max(today, chosen_start_date or project.start_date),
+        deadline=project.deadline,
+        working_weekdays=project.working_weekdays,
+        deliverables=list(names),
+        covered_deliverables=list({key for task in tasks for key in task.linked_ids}),
+        bookings=_load_bookings(project),
+    )
+    return PlanInputs(_build_summary(project, list(names.values())), names, existing_tasks, context)
+
+
+def load_draft_request(project: Project, inputs: PlanInputs) -> DraftRequest:
+    document_summary = get_session().scalar(
+        select(SourceDocument.summary).where(SourceDocument.project_id == project.id)
+    )
+    analyzed_items = document_summary["deliverables"] if document_summary else []
+    return DraftRequest(
+        summary=inputs.summary,
+        work_items=[WorkItem.model_validate(item) for item in project.work_items],
+        analyzed_deliverables=[item["text"] for item in analyzed_items],
+        existing_tasks=inputs.existing_tasks,
+    )
+
+
+def list_team_members(project: Project) -> list[TeamMember]:
+    # The scheduler breaks ties by order, and members that were added together have no other.
+    members = sorted(project.members, key=lambda member: (member.created_at, member.user_id))
+    return [
+        TeamMember(
+            id=str(member.user_id),
+            display_name=member.display_name,
+            skills=member.skills,
+            job_title=member.job_title,
+        )
+        for member in members
+    ]
+
+
+def _build_summary(project: Project, deliverable_names: Sequence[str]) -> ProjectSummary:
+    """The project's name, deadline and Deliverable rows take precedence over the stored summary."""
+    summary = ProjectSummary.model_validate(project.summary)
+    items_by_text = {item.text: item for item in summary.deliverables}
+    deliverables = [
+        items_by_text.get(name) or SummaryItem(text=name)
+        for name in deliverable_names[:MAX_ITEM_COUNT]
+    ]
+    return summary.model_copy(
+        update={"title": project.name, "deadline": project.deadline, "deliverables": deliverables}
+    )
+
+
+def _load_bookings(project: Project) -> list[Booking]:
+    start_date = func.coalesce(Task.start_date, Task.due_date)
+    statement = select(
+        cast(Task.assignee_id, Text).label("member_id"),
+        start_date.label("start_date"),
+        func.coalesce(Task.due_date, Task.start_date).label("due_date"),
+    ).where(
+        Task.project_id == project.id,
+        Task.status != TaskStatus.DONE,
+        Task.assignee_id.is_not(None),
+        start_date.is_not(None),
+    )
+    return [Booking.model_validate(row) for row in get_session().execute(statement)]

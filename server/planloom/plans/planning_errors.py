@@ -1,0 +1,23 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from planloom.errors import ApiError, ErrorCode
+from planloom.planning.errors import PlanningError, PlanningErrorCode
+
+_ERROR_CODES = {
+    PlanningErrorCode.DEPENDENCY_CYCLE: ErrorCode.DEPENDENCY_CYCLE,
+    PlanningErrorCode.DUPLICATE_TASK: ErrorCode.ID_CONFLICT,
+    PlanningErrorCode.UNKNOWN_TASK: ErrorCode.DEPENDENCY_NOT_FOUND,
+    PlanningErrorCode.UNKNOWN_MEMBER: ErrorCode.ASSIGNEE_NOT_MEMBER,
+    PlanningErrorCode.TOO_MANY_DEPENDENCIES: ErrorCode.DEPENDENCY_LIMIT_EXCEEDED,
+    PlanningErrorCode.SCHEDULE_TOO_LONG: ErrorCode.SCHEDULE_TOO_LONG,
+}
+
+
+@contextmanager
+def convert_planning_errors() -> Iterator[None]:
+    """Raise the ApiError that corresponds to a PlanningError."""
+    try:
+        yield
+    except PlanningError as error:
+        raise ApiError(_ERROR_CODES[error.code], str(error)) from error

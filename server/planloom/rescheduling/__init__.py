@@ -1,0 +1,1 @@
+"""Previews, applies and undoes new dates for the unfinished tasks of a project."""
