@@ -53,6 +53,7 @@ class Kind(DataModel):
     skills: NameList
     follows: NameList = ()
     follows_related: NameList = ()
+    overrides: NameList = ()
     follows_stages: bool = False
     is_feature: bool = False
     is_document: bool = False

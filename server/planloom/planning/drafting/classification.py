@@ -9,7 +9,7 @@ from planloom.planning.drafting.catalog import Domain, Kind, Stage, load_kinds
 from planloom.planning.drafting.language import Language
 from planloom.planning.drafting.phrases import Form, Phrase
 from planloom.planning.drafting.verbs import split_head_keys
-from planloom.planning.drafting.words import split_keys
+from planloom.planning.drafting.words import get_key, split_keys
 
 VERB_SCORE = 13.0
 WEAK_VERB_SCORE = 5.0
@@ -51,7 +51,8 @@ def classify_phrase(phrase: Phrase, brief: Brief) -> Classification | None:
         is_capability = phrase.form is Form.CAPABILITY
         return Classification(kinds[FEATURE_KIND_NAME], False) if is_capability else None
     best_name = max(scores, key=scores.__getitem__)
-    return Classification(kinds[best_name], best_name in head_kind_names)
+    final_name = next((name for name in scores if best_name in kinds[name].overrides), best_name)
+    return Classification(kinds[final_name], best_name in head_kind_names)
 
 
 def is_plausible(kind: Kind, phrase: Phrase, brief: Brief, score: float, is_weak: bool) -> bool:
@@ -66,7 +67,7 @@ def is_plausible(kind: Kind, phrase: Phrase, brief: Brief, score: float, is_weak
     is_unusual = (
         brief.project_type.default_kind == FEATURE_KIND_NAME and kind.domain is not Domain.SOFTWARE
     )
-    if is_unusual and kind.stage is Stage.BUILD:
+    if is_unusual and (kind.stage is Stage.BUILD or (is_weak and phrase.verb)):
         # In a software project, "export the photos" is a feature and not photography.
         is_made = not phrase.verb or phrase.verb in brief.language.grammar.making_verbs
         return is_head and is_made and not is_weak
@@ -86,7 +87,10 @@ def find_head_key(text: str, language: Language) -> str:
 def find_head_index(head_keys: list[str], language: Language) -> int:
     indexes = range(len(head_keys))
     candidates = reversed(indexes) if language.grammar.head_is_last else indexes
-    return next((i for i in candidates if head_keys[i] not in language.non_head_keys), 0)
+    non_heads = language.non_head_keys
+    return next(
+        (i for i in candidates if not (head_keys[i] in non_heads or head_keys[i].isdigit())), 0
+    )
 
 
 def score_nouns(phrase: Phrase, language: Language) -> Iterator[tuple[str, float]]:
@@ -100,6 +104,11 @@ def score_nouns(phrase: Phrase, language: Language) -> Iterator[tuple[str, float
         else OUTSIDE_HEAD_SCORE
         for index in range(len(keys))
     ]
+    # A verb and its object can be listed together, as "train model" is.
+    if phrase.verb and head_keys:
+        action = f"{get_key(phrase.verb)} {head_keys[head_index]}"
+        if action in language.kinds_by_noun:
+            yield action, VERB_SCORE + COMPOUND_BONUS
     for start in range(len(keys)):
         for end in range(start + 1, min(start + MAX_COMPOUND_LENGTH, len(keys)) + 1):
             noun = " ".join(keys[start:end])

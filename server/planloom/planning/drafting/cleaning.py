@@ -58,6 +58,8 @@ def normalize_case(text: str, brief: Brief) -> str:
         is_letter = len(word) == 1 and (match.start() > 0 or word.lower() not in function_words)
         if word in brief.proper_nouns or is_letter or not word.isalpha():
             return word
+        if is_heading and is_final_name(match, brief.language):
+            return word
         is_common = is_heading or is_in_opening(match) or is_common_word(match, brief.language)
         return word.lower() if is_common else word
 
@@ -67,12 +69,21 @@ def normalize_case(text: str, brief: Brief) -> str:
 def is_common_word(match: re.Match[str], language: Language) -> bool:
     """Return whether match is a known noun outside a name, as in "Acme Cloud"."""
     grammar, key = language.grammar, get_key(match[0])
-    is_known = key in language.kinds_by_noun or key in grammar.compound_heads
+    is_known = key in language.kinds_by_noun or key in language.compound_heads
     previous_word = match.string[: match.start()].split()[-1]
     is_in_name = not previous_word.islower() or NAME_CONTINUATION_PATTERN.match(
         match.string, match.end()
     )
     return (is_known or key in grammar.action_nouns) and not is_in_name
+
+
+def is_final_name(match: re.Match[str], language: Language) -> bool:
+    """Return whether match is an unknown word that ends a phrase such as "Move to Leeds"."""
+    key = get_key(match[0])
+    is_unknown = key not in language.kinds_by_noun and key not in language.ignored_keys
+    words = match.string.split()
+    is_last = len(words) == 3 and words[-1] == match[0]
+    return is_last and is_unknown and words[1] in language.grammar.name_prepositions
 
 
 def is_in_opening(match: re.Match[str]) -> bool:

@@ -39,6 +39,11 @@ WordMap = Annotated[dict[str, str], BeforeValidator(split_pairs)]
 KeywordSet = Annotated[frozenset[str], BeforeValidator(split_keywords)]
 
 
+class Compounds(DataModel):
+    modifiers: WordSet
+    heads: KeywordSet
+
+
 class Grammar(DataModel):
     """data/en/grammar.toml documents the fields."""
 
@@ -47,9 +52,11 @@ class Grammar(DataModel):
     determiners: WordSet
     vague_words: KeywordSet
     proper_nouns: WordSet
+    name_prepositions: WordSet
     verbs: WordSet
-    ambiguous_verbs: WordSet
-    compound_heads: KeywordSet
+    compounds: list[Compounds]
+    adjectives: WordSet
+    noun_gerunds: WordSet
     user_verbs: WordSet
     making_verbs: WordSet
     irregular_forms: WordMap
@@ -77,6 +84,7 @@ class Grammar(DataModel):
     list_separator: Pattern
     head_end: Pattern
     boundaries: list[Pattern]
+    weak_boundaries: list[Pattern]
     incomplete_ending: Pattern
     rewrites: Rewrites
     verb_opener: Pattern
@@ -152,9 +160,17 @@ class Language(DataModel):
         }
 
     @cached_property
+    def heads_by_modifier(self) -> dict[str, frozenset[str]]:
+        return {word: group.heads for group in self.grammar.compounds for word in group.modifiers}
+
+    @cached_property
+    def compound_heads(self) -> frozenset[str]:
+        return frozenset(head for group in self.grammar.compounds for head in group.heads)
+
+    @cached_property
     def verbs(self) -> frozenset[str]:
         grammar = self.grammar
-        return grammar.verbs.union(grammar.ambiguous_verbs, grammar.user_verbs, self.kinds_by_verb)
+        return grammar.verbs.union(self.heads_by_modifier, grammar.user_verbs, self.kinds_by_verb)
 
     @cached_property
     def ignored_keys(self) -> frozenset[str]:

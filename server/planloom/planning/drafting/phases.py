@@ -43,7 +43,7 @@ def read_phase(phase: Phase, brief: Brief) -> StatedPhase:
     name, _ = split_name(phase.name, language)
     keys = split_keys(name)
     stages = [language.stages_by_key[key] for key in keys if key in language.stages_by_key]
-    is_general = all(
+    is_general = (len(keys) == 1 and not task.is_classified) or all(
         key in language.stages_by_key or key in language.ignored_keys or key.isdigit()
         for key in keys
     )

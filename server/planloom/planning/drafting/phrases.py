@@ -54,7 +54,9 @@ def parse_phrase(text: str, brief: Brief) -> Phrase:
         verb, _, complement = language.wording.capability.format(action=action).partition(" ")
         return Phrase(Form.CAPABILITY, verb, complement, explanation)
     if imperative:
-        return Phrase(Form.IMPERATIVE, *imperative, explanation)
+        is_capability = language.wording.capability.startswith(f"{imperative[0]} ")
+        is_feature = is_capability and Domain.SOFTWARE in brief.domains
+        return Phrase(Form.CAPABILITY if is_feature else Form.IMPERATIVE, *imperative, explanation)
     if grammar.prose.search(clause):
         return Phrase(Form.PROSE, "", original_clause, explanation)
     if passive := parse_passive(clause, language):

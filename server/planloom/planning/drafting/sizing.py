@@ -5,7 +5,8 @@ import re
 from dataclasses import replace
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import Stage
+from planloom.planning.drafting.catalog import Stage, load_kinds
+from planloom.planning.drafting.classification import FEATURE_KIND_NAME, PRODUCT_KIND_NAME
 from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, Form, split_list
 from planloom.planning.drafting.tasks import Origin, Task, create_task, write_task_title
 
@@ -13,7 +14,8 @@ MAX_ESTIMATE_DAYS = 10
 MAX_PART_DAYS = 4
 MAX_SUBTASKS_PER_TASK = 6
 MIN_SPLIT_COUNT = 3
-MAX_SPLIT_COUNT = 20
+MAX_SPLIT_COUNT = 36
+MAX_DETAIL_COUNT = 12
 MAX_DETAIL_WORD_COUNT = 8
 DAYS_PER_SUBTASK_RATIO = 0.2
 DAYS_PER_SECTION_RATIO = 0.1
@@ -27,7 +29,7 @@ def list_own_subtasks(task: Task, brief: Brief) -> list[Task]:
     language = brief.language
     _, *rest = language.grammar.list_opener.split(task.phrase.complement, maxsplit=1)
     text = "".join(rest) or task.phrase.explanation
-    entries = split_list(text, language)[:MAX_SPLIT_COUNT]
+    entries = split_list(text, language)[:MAX_DETAIL_COUNT]
     is_list = len(entries) == 2 or (len(entries) > 2 and "," in text)
     if is_list and all(len(entry.split()) <= MAX_DETAIL_WORD_COUNT for entry in entries):
         subtasks = [create_task(entry, Origin.PART, brief, task.page) for entry in entries]
@@ -88,6 +90,8 @@ def split_by_subtask(task: Task) -> list[Task]:
         part.whole = task
         if not part.is_classified and task.kind.stage is Stage.BUILD and not task.kind.is_feature:
             part.kind = task.kind
+        elif part.kind.name == PRODUCT_KIND_NAME:
+            part.kind = load_kinds()[FEATURE_KIND_NAME]
     # The features of a product still need the product's own skeleton.
     needs_whole = task.kind.is_feature or conditions
     return [replace(task, subtasks=conditions), *parts] if needs_whole else parts

@@ -11,7 +11,7 @@ from planloom.planning.drafting.words import join_keys
 MAX_SCOPE_TASK_COUNT = 20
 MAX_ENTRY_WORD_COUNT = 8
 MIN_BUNDLE_ENTRY_COUNT = 3
-MAX_BUNDLE_ENTRY_COUNT = 8
+MAX_BUNDLE_ENTRY_COUNT = 10
 
 
 def create_deliverable_tasks(brief: Brief) -> list[Task]:
@@ -28,20 +28,21 @@ def create_deliverable_tasks(brief: Brief) -> list[Task]:
 def split_bundle(text: str, brief: Brief) -> list[Task]:
     """Return a task for each entry when text lists different kinds of work, else no task."""
     name, _ = split_name(text, brief.language)
-    entries = name.split(", ")
+    *entries, last_entries = name.split(", ")
+    if not entries or brief.language.grammar.list_opener.search(entries[0]):
+        return []
+    entries += split_list(f" {last_entries}", brief.language)
     if not MIN_BUNDLE_ENTRY_COUNT <= len(entries) <= MAX_BUNDLE_ENTRY_COUNT:
         return []
-    if brief.language.grammar.list_opener.search(entries[0]):
-        return []
-    entries[-1:] = split_list(f" {entries[-1]}", brief.language)
     if any(len(entry.split()) > MAX_ENTRY_WORD_COUNT for entry in entries):
         return []
     tasks = [create_task(entry, Origin.PART, brief) for entry in entries]
     if any(task.phrase.form not in (Form.NOUN, Form.RESULT) for task in tasks):
         return []
-    kind_names = [task.kind.name for task in tasks if task.is_classified]
-    is_bundle = tasks[0].is_classified and len(set(kind_names)) > 1
-    return tasks if is_bundle and 2 * len(kind_names) > len(tasks) else []
+    recognized_count = sum(task.is_classified or bool(task.phrase.verb) for task in tasks)
+    is_varied = len({task.kind.name for task in tasks if task.is_classified}) > 1
+    is_bundle = tasks[0].is_classified and is_varied and 2 * recognized_count > len(tasks)
+    return tasks if is_bundle else []
 
 
 def create_outline_tasks(brief: Brief) -> list[Task]:
@@ -64,6 +65,9 @@ def create_scope_tasks(brief: Brief) -> list[Task]:
     tasks = []
     for sentence in sentences[:MAX_SCOPE_TASK_COUNT]:
         if not sentence.strip() or grammar.exclusion.search(sentence):
+            continue
+        if bundled_tasks := split_bundle(sentence, brief):
+            tasks += bundled_tasks
             continue
         opening, *rest = grammar.list_opener.split(sentence, maxsplit=1)
         entry_tasks = create_entry_tasks("".join(rest), page, brief)

@@ -6,7 +6,7 @@ from enum import Enum, auto
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import Domain, Kind, load_kinds
 from planloom.planning.drafting.classification import classify_phrase, find_head_key
-from planloom.planning.drafting.phrases import Phrase, parse_phrase
+from planloom.planning.drafting.phrases import Form, Phrase, parse_phrase
 from planloom.planning.drafting.titles import write_title
 
 GENERAL_KIND_NAME = "general"
@@ -50,6 +50,8 @@ def create_task(text: str, origin: Origin, brief: Brief, page: int | None = None
     phrase = parse_phrase(text, brief)
     classification = classify_phrase(phrase, brief)
     default_kind = load_kinds()[brief.project_type.default_kind]
+    if not default_kind.is_feature and phrase.form is not Form.IMPERATIVE:
+        default_kind = load_kinds()[GENERAL_KIND_NAME]
     return Task(
         origin=origin,
         source_text=text,

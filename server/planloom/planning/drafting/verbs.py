@@ -40,11 +40,11 @@ def parse_imperative(clause: str, language: Language) -> tuple[str, str] | None:
     grammar = language.grammar
     first_word, _, rest = clause.partition(" ")
     word = first_word.rstrip(",")
-    if not rest or word in grammar.function_words:
+    if not rest or word in grammar.function_words or word in grammar.noun_gerunds:
         return None
     if word in language.verbs:
-        is_noun = is_noun_before(rest, language, is_ambiguous=word in grammar.ambiguous_verbs)
-        return None if is_noun else (first_word, rest)
+        heads = language.heads_by_modifier.get(word, frozenset())
+        return None if is_noun_before(rest, heads, language) else (first_word, rest)
     if verb := find_infinitive(word, grammar.gerund_endings, language):
         return parse_gerund(verb + first_word.removeprefix(word), rest, language)
     return (word, rest) if grammar.unlisted_verb.match(clause) else None
@@ -63,27 +63,33 @@ def parse_gerund(verb: str, rest: str, language: Language) -> tuple[str, str] | 
             if infinitive and index < len(words) - 1:
                 words[index] = infinitive + word.removeprefix(stem)
     converted = " ".join(words)
-    if len(words) == 1 or is_noun_before(converted, language, is_ambiguous=True):
+    if len(words) == 1 or is_noun_before(converted, language.compound_heads, language):
         return None
     return verb, converted
 
 
-def is_noun_before(rest: str, language: Language, is_ambiguous: bool) -> bool:
-    """Return whether the word before rest, which can be a verb, is a noun."""
+def is_noun_before(rest: str, heads: frozenset[str], language: Language) -> bool:
+    """Return whether the word before rest, which can be a verb or modify heads, is a noun."""
     grammar = language.grammar
     if grammar.noun_continuation.match(rest):
         return True
     next_word, _, remainder = rest.partition(" ")
-    if not is_ambiguous or next_word in grammar.determiners or next_word[0].isdigit():
+    opens_object = next_word in grammar.determiners or next_word in grammar.adjectives
+    if not heads or opens_object or next_word[0].isdigit():
         return False
     if grammar.list_separator.fullmatch(f" {next_word} "):
         second_word, _, second_rest = remainder.partition(" ")
         return second_word not in language.verbs or not second_rest
     head_keys = split_head_keys(f"_ {rest}", language)
-    if not head_keys or grammar.statement.match(rest):
+    if not head_keys or grammar.statement.match(rest) or ends_with_participle(rest, language):
         return True
-    is_compound = len(head_keys) <= MAX_COMPOUND_LENGTH and head_keys[-1] in grammar.compound_heads
-    return is_compound or get_key(next_word) in grammar.compound_heads
+    is_compound = len(head_keys) <= MAX_COMPOUND_LENGTH and head_keys[-1] in heads
+    return is_compound or get_key(next_word) in heads
+
+
+def ends_with_participle(text: str, language: Language) -> bool:
+    """Return whether text ends as "model access configured" does."""
+    return bool(find_participle_verb(text.rpartition(" ")[2], language))
 
 
 def parse_passive(clause: str, language: Language) -> tuple[str, str] | None:

@@ -27,6 +27,8 @@ def get_key(word: str) -> str:
         return folded
     if folded.endswith("ies"):
         return folded[:-3] + "y"
+    if folded.endswith("xes"):
+        return folded[:-2]
     singular = folded if folded.endswith("ss") else folded.removesuffix("s")
     return singular.removesuffix("e") if len(singular) > 4 else singular
 
@@ -38,7 +40,7 @@ def get_stem(key: str) -> str:
 
 
 def split_keys(text: str) -> list[str]:
-    return [get_key(word) for word in WORD_PATTERN.findall(text)]
+    return list(map(get_key, WORD_PATTERN.findall(text)))
 
 
 def join_keys(text: str) -> str:

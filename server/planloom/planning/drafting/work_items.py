@@ -59,8 +59,10 @@ class WorkItemRouter:
         phase.task.notes += notes
         for item in items:
             if task := self._find_restated_task(item):
-                if task.phase_index is None:
-                    task.phase_index = phase.task.phase_index
+                bundle = [other for other in self._tasks if item.source_text in other.deliverables]
+                for other in bundle or [task]:
+                    if other.phase_index is None:
+                        other.phase_index = phase.task.phase_index
             elif phase.is_general and (item.phrase.verb or item.is_named_by_head):
                 item.phase_index = phase.task.phase_index
                 self._add_new_task(item)
@@ -103,7 +105,6 @@ class WorkItemRouter:
                 task.subtasks += [item] if item.terms != task.terms else item.subtasks
                 return
         if len(self._new_tasks) < MAX_NEW_TASK_COUNT:
-            item.origin = Origin.SCOPE
             self._new_tasks.append(item)
 
     def _list_candidates(self, terms: frozenset[str]) -> list[Task]:
