@@ -67,7 +67,9 @@ def rank_project_types(
         for name, text in language.wording.types.items()
     }
     threshold = max(MIN_TYPE_SCORE, max(scores.values()) * MIN_SECONDARY_SCORE_RATIO)
-    names = [name for name in sorted(scores, key=lambda n: -scores[n]) if scores[name] >= threshold]
+    names = [
+        name for name in sorted(scores, key=lambda name: -scores[name]) if scores[name] >= threshold
+    ]
     return [load_project_types()[name] for name in names or [GENERAL_TYPE_NAME]]
 
 

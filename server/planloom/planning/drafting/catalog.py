@@ -11,6 +11,12 @@ from pydantic import BaseModel, BeforeValidator, ConfigDict
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
+# The kinds that the code refers to by name.
+PLAN_KIND_NAME = "plan"
+GENERAL_KIND_NAME = "general"
+FEATURE_KIND_NAME = "feature"
+PRODUCT_KIND_NAME = "application"
+
 
 class Stage(IntEnum):
     """The position of a kind of work in the life cycle of a project."""
@@ -73,10 +79,11 @@ def read_data_file(relative_path: str) -> dict[str, Any]:
 
 
 def read_stage_files(directory: str) -> Iterator[tuple[Stage, str, dict[str, Any]]]:
-    """Yield the stage, name and fields of each kind in directory, which has a file per stage."""
+    """Yield the stage, name and fields of each kind in directory. File names start with a stage."""
     for stage in Stage:
-        for name, table in read_data_file(f"{directory}/{stage.name.lower()}.toml").items():
-            yield stage, name, table
+        for path in sorted((DATA_DIRECTORY / directory).glob(f"{stage.name.lower()}*.toml")):
+            for name, table in read_data_file(f"{directory}/{path.name}").items():
+                yield stage, name, table
 
 
 @cache

@@ -5,7 +5,14 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import Domain, Kind, Stage, load_kinds
+from planloom.planning.drafting.catalog import (
+    FEATURE_KIND_NAME,
+    PRODUCT_KIND_NAME,
+    Domain,
+    Kind,
+    Stage,
+    load_kinds,
+)
 from planloom.planning.drafting.language import Language
 from planloom.planning.drafting.phrases import Form, Phrase
 from planloom.planning.drafting.verbs import split_head_keys
@@ -20,8 +27,6 @@ COMPOUND_BONUS = 0.5
 WEAK_NOUN_FACTOR = 0.4
 MAX_COMPOUND_LENGTH = 3
 MAX_SCORED_WORD_COUNT = 14
-FEATURE_KIND_NAME = "feature"
-PRODUCT_KIND_NAME = "application"
 
 
 @dataclass(frozen=True)

@@ -1,8 +1,9 @@
 """Orders tasks and links each one to the work that must finish before it can start."""
 
 from collections import defaultdict
+from dataclasses import dataclass, field
 
-from planloom.planning.drafting.catalog import Stage
+from planloom.planning.drafting.catalog import PLAN_KIND_NAME, PRODUCT_KIND_NAME, Domain, Stage
 from planloom.planning.drafting.matching import TermIndex
 from planloom.planning.drafting.tasks import Origin, Task
 from planloom.planning.drafts import MAX_DEPENDENCY_COUNT
@@ -16,32 +17,62 @@ def sort_tasks(tasks: list[Task]) -> list[Task]:
     return sorted(tasks, key=lambda task: (task.phase_index, task.kind.rank))
 
 
-def find_dependencies(tasks: list[Task]) -> list[list[int]]:
-    """Return the indexes of the direct prerequisites of each of the sorted tasks.
+@dataclass
+class EarlierTasks:
+    """The tasks before one task, as bit masks in which bit i stands for the task at index i."""
 
-    Sets of tasks are bit masks, in which bit i stands for tasks[i].
-    """
+    by_kind: dict[str, int] = field(default_factory=lambda: defaultdict(int))
+    by_stage: list[int] = field(default_factory=lambda: [0] * len(Stage))
+    from_phase_names: int = 0
+    software_builds: int = 0
+    in_earlier_phases: int = 0
+
+    def add_task(self, task: Task, index: int) -> None:
+        bit = 1 << index
+        self.by_kind[task.kind.name] |= bit
+        self.by_stage[task.kind.stage] |= bit
+        self.from_phase_names |= bit if task.origin is Origin.PHASE else 0
+        self.software_builds |= bit if is_software_build(task) else 0
+
+
+def find_dependencies(tasks: list[Task]) -> list[list[int]]:
+    """Return the indexes of the direct prerequisites of each of the sorted tasks."""
     term_index = TermIndex(task.terms for task in tasks)
-    masks_by_kind: dict[str, int] = defaultdict(int)
-    masks_by_stage = [0] * len(Stage)
-    phase_task_mask = 0
+    earlier = EarlierTasks()
     prerequisite_masks = []
     for index, task in enumerate(tasks):
-        kind = task.kind
-        mask = sum(masks_by_kind[name] for name in kind.follows)
-        if kind.follows_stages:
-            mask |= sum(masks_by_stage[: kind.stage])
+        if index and task.phase_index != tasks[index - 1].phase_index:
+            earlier.in_earlier_phases = (1 << index) - 1
+        mask = find_kind_mask(task, earlier) | find_phase_mask(task, earlier)
         for other_index, score in term_index.score_matches(task.terms).items():
             if other_index < index and is_related_prerequisite(task, tasks[other_index], score):
                 mask |= 1 << other_index
-        if task.origin is Origin.PHASE:
-            mask |= masks_by_kind[kind.name] & phase_task_mask
-            phase_task_mask |= 1 << index
-        mask = mask or find_fallback_mask(task, masks_by_stage, masks_by_kind["plan"])
-        prerequisite_masks.append(mask)
-        masks_by_kind[kind.name] |= 1 << index
-        masks_by_stage[kind.stage] |= 1 << index
+        prerequisite_masks.append(mask or find_fallback_mask(task, earlier))
+        earlier.add_task(task, index)
     return remove_redundant_edges(prerequisite_masks)
+
+
+def is_software_build(task: Task) -> bool:
+    return task.kind.domain is Domain.SOFTWARE and task.kind.stage is Stage.BUILD
+
+
+def find_kind_mask(task: Task, earlier: EarlierTasks) -> int:
+    kind = task.kind
+    stage_mask = sum(earlier.by_stage[: kind.stage]) if kind.follows_stages else 0
+    return stage_mask | sum(earlier.by_kind[name] for name in kind.follows)
+
+
+def find_phase_mask(task: Task, earlier: EarlierTasks) -> int:
+    """Return the prerequisites that the order of the summary's phases implies."""
+    is_milestone = task.origin is Origin.PHASE
+    if not is_software_build(task):
+        return earlier.from_phase_names if is_milestone else 0
+    # Software builds on the product of an earlier phase, but unrelated features stay parallel.
+    is_product = task.kind.name == PRODUCT_KIND_NAME
+    mask = earlier.software_builds if is_product else earlier.by_kind[PRODUCT_KIND_NAME]
+    if is_milestone:
+        mask |= earlier.by_kind[task.kind.name] & earlier.from_phase_names
+    return mask & earlier.in_earlier_phases
 
 
 def is_related_prerequisite(task: Task, other: Task, score: float) -> bool:
@@ -51,11 +82,13 @@ def is_related_prerequisite(task: Task, other: Task, score: float) -> bool:
     return other.phase_index != task.phase_index and score >= MIN_CONTINUATION_SCORE
 
 
-def find_fallback_mask(task: Task, masks_by_stage: list[int], plan_mask: int) -> int:
+def find_fallback_mask(task: Task, earlier: EarlierTasks) -> int:
     """Return the prerequisites of a task whose kind names none that the plan contains."""
+    plan_mask = earlier.by_kind[PLAN_KIND_NAME]
+    first_plan_mask = plan_mask & -plan_mask
     if task.kind.stage >= Stage.VERIFY:
-        return masks_by_stage[Stage.BUILD] or plan_mask
-    return plan_mask & -plan_mask
+        return earlier.by_stage[Stage.BUILD] or first_plan_mask
+    return first_plan_mask
 
 
 def remove_redundant_edges(prerequisite_masks: list[int]) -> list[list[int]]:

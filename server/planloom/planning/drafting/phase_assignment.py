@@ -4,10 +4,10 @@ from collections import defaultdict
 from dataclasses import replace
 
 from planloom.planning.drafting.brief import GENERAL_TYPE_NAME, Brief
-from planloom.planning.drafting.catalog import Stage, load_kinds
+from planloom.planning.drafting.catalog import GENERAL_KIND_NAME, Stage, load_kinds
 from planloom.planning.drafting.phases import StatedPhase
 from planloom.planning.drafting.supporting import create_type_tasks
-from planloom.planning.drafting.tasks import GENERAL_KIND_NAME, Origin, Task
+from planloom.planning.drafting.tasks import Origin, Task
 
 MAX_QUOTED_NAME_LENGTH = 80
 
@@ -89,7 +89,7 @@ def fill_empty_phases(tasks: list[Task], phases: list[StatedPhase], brief: Brief
     for index, phase in enumerate(phases):
         if index in used_indexes:
             continue
-        spare_task = next((t for t in spare_tasks if t.kind.stage is phase.stage), None)
+        spare_task = next((task for task in spare_tasks if task.kind.stage is phase.stage), None)
         if spare_task and phase.stage is not Stage.BUILD:
             spare_tasks.remove(spare_task)
             new_tasks.append(replace(spare_task, phase_index=index))

@@ -3,6 +3,7 @@
 from collections import defaultdict
 
 from planloom.planning.drafting.brief import Brief
+from planloom.planning.drafting.catalog import PLAN_KIND_NAME
 from planloom.planning.drafting.matching import TermIndex
 from planloom.planning.drafting.tasks import Task
 from planloom.planning.drafting.words import list_keywords
@@ -20,16 +21,16 @@ def attach_risks(tasks: list[Task], brief: Brief) -> None:
     indexes_by_kind = defaultdict(list)
     for index, task in enumerate(tasks):
         indexes_by_kind[task.kind.name].append(index)
-    plan_indexes = indexes_by_kind["plan"][:1] or [0]
+    plan_indexes = indexes_by_kind[PLAN_KIND_NAME][:1] or [0]
     for text in dict.fromkeys(risk.text for risk in brief.summary.risks):
         scores = term_index.score_matches(brief.language.extract_terms(text))
         keywords = set(list_keywords(text))
         for name, indexes in indexes_by_kind.items():
             kind_text = brief.language.kinds[name]
-            if name != "plan" and (hit_count := len(keywords & kind_text.risks)):
+            if name != PLAN_KIND_NAME and (hit_count := len(keywords & kind_text.risks)):
                 for index in indexes:
                     scores[index] += KIND_SCORE * hit_count
-        is_project_wide = not keywords.isdisjoint(brief.language.kinds["plan"].risks)
+        is_project_wide = not keywords.isdisjoint(brief.language.kinds[PLAN_KIND_NAME].risks)
         min_score = MIN_PROJECT_WIDE_SCORE if is_project_wide else MIN_RISK_SCORE
         for index in select_best_indexes(scores, min_score) or plan_indexes:
             tasks[index].risks.append(text)

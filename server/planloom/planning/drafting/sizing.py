@@ -5,9 +5,14 @@ import re
 from dataclasses import replace
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import Stage, load_kinds
-from planloom.planning.drafting.classification import FEATURE_KIND_NAME, PRODUCT_KIND_NAME
-from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, Form, split_list
+from planloom.planning.drafting.catalog import (
+    FEATURE_KIND_NAME,
+    PRODUCT_KIND_NAME,
+    Stage,
+    load_kinds,
+)
+from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, Form
+from planloom.planning.drafting.sources import create_entry_tasks
 from planloom.planning.drafting.tasks import Origin, Task, create_task, write_task_title
 
 MAX_ESTIMATE_DAYS = 10
@@ -15,8 +20,6 @@ MAX_PART_DAYS = 4
 MAX_SUBTASKS_PER_TASK = 6
 MIN_SPLIT_COUNT = 3
 MAX_SPLIT_COUNT = 36
-MAX_DETAIL_COUNT = 12
-MAX_DETAIL_WORD_COUNT = 8
 DAYS_PER_SUBTASK_RATIO = 0.2
 DAYS_PER_SECTION_RATIO = 0.1
 
@@ -29,18 +32,15 @@ def list_own_subtasks(task: Task, brief: Brief) -> list[Task]:
     language = brief.language
     _, *rest = language.grammar.list_opener.split(task.phrase.complement, maxsplit=1)
     text = "".join(rest) or task.phrase.explanation
-    entries = split_list(text, language)[:MAX_DETAIL_COUNT]
-    is_list = len(entries) == 2 or (len(entries) > 2 and "," in text)
-    if is_list and all(len(entry.split()) <= MAX_DETAIL_WORD_COUNT for entry in entries):
-        subtasks = [create_task(entry, Origin.PART, brief, task.page) for entry in entries]
-        forms = {subtask.phrase.form for subtask in subtasks}
-        if forms <= {Form.NOUN, Form.RESULT} or forms <= INSTRUCTION_FORMS:
-            return [subtask for subtask in subtasks if subtask.terms]
+    entries = create_entry_tasks(text, task.page, brief)
+    forms = {entry.phrase.form for entry in entries}
+    if forms and forms <= INSTRUCTION_FORMS:
+        return entries
     if task.phrase.explanation:
         explanation = create_task(task.phrase.explanation, Origin.PART, brief, task.page)
         if explanation.phrase.form in INSTRUCTION_FORMS:
             return [explanation]
-    return []
+    return entries if forms <= {Form.NOUN, Form.RESULT} else []
 
 
 def measure_days(task: Task) -> int:

@@ -9,6 +9,7 @@ from planloom.planning.drafting.tasks import Origin, Task, create_task
 from planloom.planning.drafting.words import join_keys
 
 MAX_SCOPE_TASK_COUNT = 20
+MAX_ENTRY_COUNT = 12
 MAX_ENTRY_WORD_COUNT = 8
 MIN_BUNDLE_ENTRY_COUNT = 3
 MAX_BUNDLE_ENTRY_COUNT = 10
@@ -74,17 +75,18 @@ def create_scope_tasks(brief: Brief) -> list[Task]:
         task = create_task(opening if entry_tasks else sentence, Origin.SCOPE, brief, page)
         if task.terms and is_stated_work(task):
             tasks.append(task)
-        tasks += entry_tasks
+        tasks += [entry for entry in entry_tasks if entry.phrase.form is not Form.PROSE]
     return tasks[:MAX_SCOPE_TASK_COUNT]
 
 
 def create_entry_tasks(text: str, page: int | None, brief: Brief) -> list[Task]:
     """Return a task for each entry when text is a list of short entries, else no task."""
-    entries = split_list(text, brief.language)[:MAX_SCOPE_TASK_COUNT]
-    if len(entries) < 2 or any(len(entry.split()) > MAX_ENTRY_WORD_COUNT for entry in entries):
+    entries = split_list(text, brief.language)[:MAX_ENTRY_COUNT]
+    is_list = len(entries) == 2 or (len(entries) > 2 and "," in text)
+    if not is_list or any(len(entry.split()) > MAX_ENTRY_WORD_COUNT for entry in entries):
         return []
-    tasks = [create_task(entry, Origin.SCOPE, brief, page) for entry in entries]
-    return [task for task in tasks if task.terms and task.phrase.form is not Form.PROSE]
+    tasks = [create_task(entry, Origin.PART, brief, page) for entry in entries]
+    return [task for task in tasks if task.terms]
 
 
 def is_stated_work(task: Task) -> bool:
@@ -102,7 +104,7 @@ def merge_duplicates(tasks: list[Task], brief: Brief) -> list[Task]:
     for task in tasks:
         words = [word for word in task.phrase.text.split() if word not in function_words]
         namesakes = tasks_by_key[join_keys(" ".join(words)) or task.source_text]
-        first = next((other for other in namesakes if not differ_in_explanation(task, other)), None)
+        first = next((other for other in namesakes if not has_other_explanation(task, other)), None)
         if first is None:
             namesakes.append(task)
             distinct_tasks.append(task)
@@ -111,5 +113,5 @@ def merge_duplicates(tasks: list[Task], brief: Brief) -> list[Task]:
     return distinct_tasks
 
 
-def differ_in_explanation(first: Task, second: Task) -> bool:
+def has_other_explanation(first: Task, second: Task) -> bool:
     return len({first.phrase.explanation, second.phrase.explanation} - {""}) > 1

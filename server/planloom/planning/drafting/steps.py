@@ -1,6 +1,7 @@
 """Writes a task's steps: the brief's own words first, completed with the steps of its kind."""
 
 from planloom.planning.drafting.brief import Brief
+from planloom.planning.drafting.catalog import PLAN_KIND_NAME
 from planloom.planning.drafting.cleaning import remove_label
 from planloom.planning.drafting.language import apply_rewrites
 from planloom.planning.drafting.phrases import Form
@@ -22,7 +23,7 @@ def write_steps(task: Task, brief: Brief) -> list[str]:
     first_step, *middle_steps, last_step = write_kind_steps(task, brief)
     if len(stated_steps) >= MIN_SUFFICIENT_STEP_COUNT:
         middle_steps = []
-    if task.risks and task.kind.name == "plan":
+    if task.risks and task.kind.name == PLAN_KIND_NAME:
         middle_steps.append(brief.language.wording.risk_step)
     opening_steps = [first_step] if len(stated_steps) < MAX_SUBTASKS_PER_TASK else []
     steps = [*opening_steps, *stated_steps, *middle_steps][: MAX_STEP_COUNT - 1]
@@ -64,6 +65,6 @@ def write_stated_step(subtask: Task, task: Task, brief: Brief) -> str:
 def choose_step_verb(subtask: Task, task: Task, brief: Brief) -> str:
     """Return the verb of the subtask's own kind only where task is a loose group of work."""
     is_recognized = subtask.is_named_by_head and subtask.kind.domain in brief.domains
-    if is_recognized and not task.is_classified:
+    if is_recognized and not task.is_classified and not task.kind.is_feature:
         return choose_verb(subtask, brief)
     return brief.language.kinds[task.kind.name].step_verb

@@ -39,7 +39,9 @@ class WorkItemGroups:
                 continue
             if depth < MAX_NESTING_DEPTH:
                 children, subtask.notes = self.take_items(item.text, depth + 1)
-                subtask.subtasks = [child for child in children if not restates(child, subtask)]
+                subtask.subtasks = [
+                    child for child in children if not is_restatement(child, subtask)
+                ]
             subtasks.append(subtask)
         return subtasks, notes
 
@@ -89,7 +91,7 @@ def extract_name_terms(text: str, brief: Brief) -> frozenset[str]:
     return language.extract_terms(language.grammar.list_opener.split(name, maxsplit=1)[0])
 
 
-def restates(item: Task, task: Task) -> bool:
+def is_restatement(item: Task, task: Task) -> bool:
     return measure_similarity(item.terms, task.terms) >= MIN_RESTATEMENT_SIMILARITY
 
 

@@ -4,12 +4,10 @@ from dataclasses import dataclass, field
 from enum import Enum, auto
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import Domain, Kind, load_kinds
+from planloom.planning.drafting.catalog import GENERAL_KIND_NAME, Domain, Kind, load_kinds
 from planloom.planning.drafting.classification import classify_phrase, find_head_key
 from planloom.planning.drafting.phrases import Form, Phrase, parse_phrase
 from planloom.planning.drafting.titles import write_title
-
-GENERAL_KIND_NAME = "general"
 
 
 class Origin(Enum):

@@ -44,6 +44,8 @@ def parse_imperative(clause: str, language: Language) -> tuple[str, str] | None:
         return None
     if word in language.verbs:
         heads = language.heads_by_modifier.get(word, frozenset())
+        if heads and word != first_word and rest.split()[0].rstrip(",") not in language.verbs:
+            return None  # A list of nouns: "budget, staffing and risks".
         return None if is_noun_before(rest, heads, language) else (first_word, rest)
     if verb := find_infinitive(word, grammar.gerund_endings, language):
         return parse_gerund(verb + first_word.removeprefix(word), rest, language)

@@ -1,12 +1,12 @@
 """Attaches the document's work items to the tasks that they describe, or makes tasks of them."""
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import Stage
+from planloom.planning.drafting.catalog import PRODUCT_KIND_NAME, Stage
 from planloom.planning.drafting.cleaning import remove_label
 from planloom.planning.drafting.matching import TermIndex, measure_containment, measure_similarity
 from planloom.planning.drafting.phases import StatedPhase
 from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, Form
-from planloom.planning.drafting.subtasks import WorkItemGroups, extract_name_terms, restates
+from planloom.planning.drafting.subtasks import WorkItemGroups, extract_name_terms, is_restatement
 from planloom.planning.drafting.tasks import Origin, Task, create_task
 from planloom.planning.drafting.words import join_keys, list_keywords
 
@@ -16,7 +16,7 @@ MIN_NAMED_TERM_RATIO = 0.6
 SAME_KIND_SCORE = 1.0
 MAX_NEW_TASK_COUNT = 40
 MIN_EXHAUSTIVE_TASK_COUNT = 12
-PRODUCT_KIND_NAMES = ("application", "mobile")
+PRODUCT_KIND_NAMES = (PRODUCT_KIND_NAME, "mobile")
 
 
 class WorkItemRouter:
@@ -39,7 +39,9 @@ class WorkItemRouter:
     def route_items(self, groups: WorkItemGroups) -> list[Task]:
         """Fill the subtasks and notes of the tasks. Return the items that are new tasks."""
         parent_texts = [
-            text for text in groups.items_by_parent if not groups.mentions_deleted_deliverable(text)
+            text
+            for text in groups.items_by_parent
+            if text in self._tasks_by_text or not groups.mentions_deleted_deliverable(text)
         ]
         for text in parent_texts:
             if task := self._find_named_task(text):
@@ -73,7 +75,7 @@ class WorkItemRouter:
         other_items = [item for item in items if not self._find_restated_task(item)]
         # When the summary was made from this list, the owner deleted the entries that it lacks.
         is_summarized = 2 * len(other_items) <= len(items)
-        product = next((t for t in self._tasks if t.kind.name in PRODUCT_KIND_NAMES), None)
+        product = next((task for task in self._tasks if task.kind.name in PRODUCT_KIND_NAMES), None)
         for item in [] if is_summarized else other_items:
             is_instruction = item.phrase.form in INSTRUCTION_FORMS
             is_feature = item.kind.is_feature and item.kind.name not in PRODUCT_KIND_NAMES
@@ -114,7 +116,8 @@ class WorkItemRouter:
         if parent_text in self._tasks_by_text:
             return self._tasks_by_text[parent_text]
         terms = extract_name_terms(parent_text, self._brief)
-        similarities = {t: measure_similarity(terms, t.terms) for t in self._list_candidates(terms)}
+        candidates = self._list_candidates(terms)
+        similarities = {task: measure_similarity(terms, task.terms) for task in candidates}
         best = max(similarities, key=similarities.__getitem__, default=None)
         return best if best and similarities[best] >= MIN_PARENT_SIMILARITY else None
 
@@ -129,7 +132,8 @@ class WorkItemRouter:
         """Return the task that item repeats, as each entry of a list of deliverables does."""
         if item.source_text in self._tasks_by_text:
             return self._tasks_by_text[item.source_text]
-        return next((t for t in self._list_candidates(item.terms) if restates(item, t)), None)
+        candidates = self._list_candidates(item.terms)
+        return next((task for task in candidates if is_restatement(item, task)), None)
 
     def _find_described_task(self, item: Task) -> Task | None:
         default_kind_name = self._brief.project_type.default_kind

@@ -124,3 +124,11 @@ def test_risk_goes_only_to_the_task_that_it_threatens(draft_plan, risk, expected
     drafts = draft_plan(deliverables=DELIVERABLES, risks=[risk])
 
     assert [draft.title for draft in drafts if draft.risks] == [expected]
+
+
+def test_later_increment_follows_the_product_of_an_earlier_phase(draft_by_title):
+    names = ["MVP", "Waiting list"]
+
+    drafts = draft_by_title(deliverables=names, phases=names)
+
+    assert "Build the MVP" in find_ancestor_titles(drafts, "Implement the waiting list")

@@ -30,6 +30,8 @@ def get_title(draft_plan, text, title="Booking web app"):
         ("The vendor will train the front desk", "Train the front desk"),
         ("As a guest, I want to change my dates", "Let users change their dates"),
         ("Pages must load in two seconds", "Ensure pages load in two seconds"),
+        ("The calendar must refresh hourly", "Ensure the calendar refreshes hourly"),
+        ("The system shall not store cards", "Ensure the system does not store cards"),
         ("Geocode every address", "Geocode every address"),
         ("It should feel calm", "Deliver “It should feel calm”"),
     ],

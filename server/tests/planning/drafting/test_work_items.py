@@ -119,3 +119,13 @@ def test_reworded_deliverable_keeps_its_work_items(draft_plan):
     )
 
     assert "room key" in join_plan_text(drafts)
+
+
+def test_deleting_a_deliverable_keeps_the_work_items_of_a_similar_one(draft_plan):
+    drafts = draft_plan(
+        deliverables=["Lobby kiosk app"],
+        analyzed_deliverables=["Lobby kiosk", "Lobby kiosk app"],
+        work_items=KIOSK_ITEMS,
+    )
+
+    assert "room key" in join_plan_text(drafts)
