@@ -1,0 +1,57 @@
+import { hasErrorCode } from '../../api/apiError';
+import { getErrorMessage } from '../../api/errorMessages';
+import type { Schemas } from '../../api/types';
+import type { PickedFile } from '../../services/files';
+
+export const PDF_MIME_TYPE = 'application/pdf';
+const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
+const UNREADABLE_TITLE = 'Couldn’t read this document';
+const UNUSABLE_TITLE = 'Couldn’t use this file';
+
+export interface Failure {
+  title: string;
+  message: string;
+  /** The file was refused before any analysis, so the main action picks another one. */
+  needsAnotherFile?: boolean;
+}
+
+type DocumentError = NonNullable<Schemas['DocumentDetail']['error']>;
+
+const OVERSIZED_MESSAGE = 'This file is over 20 MB. Compress it, or export only the pages you need.';
+
+const DOCUMENT_ERROR_MESSAGES: Record<DocumentError, string> = {
+  no_text:
+    'It looks like a scan, so there is no text to read. Export a PDF from the original and try again.',
+  password_required: 'It needs a password. Save a copy without one.',
+  damaged: 'The file is damaged or incomplete.',
+  not_pdf: 'This file isn’t a PDF.',
+  too_many_pages: 'This document has more than 60 pages. Export only the pages you need.',
+  file_too_large: OVERSIZED_MESSAGE,
+  timeout: 'Reading it took too long. Try again, or export fewer pages.',
+  engine_failed: 'Something went wrong while reading it.',
+  summary_quota_exceeded: 'You’ve used all your free PDF summaries.',
+};
+
+const OVERSIZED_FAILURE: Failure = {
+  title: UNUSABLE_TITLE,
+  message: OVERSIZED_MESSAGE,
+  needsAnotherFile: true,
+};
+
+/** Returns why `file` is not worth uploading. A file of unknown type or size is left to the server. */
+export function checkFile({ name, mimeType, sizeBytes }: PickedFile): Failure | null {
+  const mayBePdf = /\.pdf$/i.test(name) || /pdf|octet-stream/i.test(mimeType) || !mimeType;
+  if (!mayBePdf) return { title: UNUSABLE_TITLE, message: 'Choose a PDF file.', needsAnotherFile: true };
+  return (sizeBytes ?? 0) > MAX_FILE_SIZE_BYTES ? OVERSIZED_FAILURE : null;
+}
+
+export function describeUploadFailure(error: unknown): Failure {
+  if (hasErrorCode(error, 'payload_too_large')) return OVERSIZED_FAILURE;
+  return { title: 'Upload failed', message: getErrorMessage(error) };
+}
+
+/** Describes a document that has no summary and no running analysis. */
+export function describeDocumentFailure({ error }: Schemas['DocumentOverview']): Failure {
+  if (error) return { title: UNREADABLE_TITLE, message: DOCUMENT_ERROR_MESSAGES[error] };
+  return { title: 'The analysis didn’t start', message: 'Your file is uploaded. Try again.' };
+}
