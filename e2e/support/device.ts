@@ -17,7 +17,8 @@ function applyPhoneAppearance(): void {
     document.fonts.add(new FontFace('Segoe UI', `local(Inter-${style})`, { weight }));
   }
   const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync('* { outline: none }');
+  // A phone's multiline input grows with its text.
+  styleSheet.replaceSync('* { outline: none } textarea { field-sizing: content }');
   document.adoptedStyleSheets = [styleSheet];
 }
 

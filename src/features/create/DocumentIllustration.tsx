@@ -36,7 +36,14 @@ export function DocumentIllustration({ kind }: { kind: IllustrationKind }) {
     <View aria-hidden style={styles.illustration}>
       <Svg width={200} height={172}>
         <G transform="rotate(-8 80 90)">
-          <Rect {...page} x={18} y={14} height={146} fill={colors.layer1} stroke={colors.strokeDivider} />
+          <Rect
+            {...page}
+            x={18}
+            y={14}
+            height={146}
+            fill={colors.layer1}
+            stroke={colors.strokeDivider}
+          />
         </G>
         <Rect {...page} x={39} y={2} fill={colors.layer2} stroke={colors.strokeEmphasis} />
         {kind === 'scan' ? (

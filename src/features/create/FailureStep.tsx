@@ -46,7 +46,9 @@ export function FailureStep({
           }
         />
         {!!remainingCount && (
-          <InlineAlert message={`This didn’t use a PDF summary. You have ${remainingCount} left.`} />
+          <InlineAlert
+            message={`This didn’t use a PDF summary. You have ${remainingCount} left.`}
+          />
         )}
       </ScrollBody>
       <StickyFooter hasDivider={false}>

@@ -57,7 +57,7 @@ export function NewProjectScreen({ documentId, draftId }: NewProjectScreenProps)
       () => runWithinQuota('pdf', pickAndUploadFile),
       OFFLINE_CREATION_MESSAGE,
     ),
-    onStartBlank: () => runWithinQuota('blank', openBlankSummary, openBlankSummary),
+    onStartBlank: () => runWithinQuota('blank', openBlankSummary),
   };
 
   if (upload?.failure) {

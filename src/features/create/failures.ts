@@ -17,7 +17,8 @@ export interface Failure {
 
 type DocumentError = NonNullable<Schemas['DocumentDetail']['error']>;
 
-const OVERSIZED_MESSAGE = 'This file is over 20 MB. Compress it, or export only the pages you need.';
+const OVERSIZED_MESSAGE =
+  'This file is over 20 MB. Compress it, or export only the pages you need.';
 
 const DOCUMENT_ERROR_MESSAGES: Record<DocumentError, string> = {
   no_text:
@@ -41,7 +42,8 @@ const OVERSIZED_FAILURE: Failure = {
 /** Returns why `file` is not worth uploading. A file of unknown type or size is left to the server. */
 export function checkFile({ name, mimeType, sizeBytes }: PickedFile): Failure | null {
   const mayBePdf = /\.pdf$/i.test(name) || /pdf|octet-stream/i.test(mimeType) || !mimeType;
-  if (!mayBePdf) return { title: UNUSABLE_TITLE, message: 'Choose a PDF file.', needsAnotherFile: true };
+  if (!mayBePdf)
+    return { title: UNUSABLE_TITLE, message: 'Choose a PDF file.', needsAnotherFile: true };
   return (sizeBytes ?? 0) > MAX_FILE_SIZE_BYTES ? OVERSIZED_FAILURE : null;
 }
 

@@ -1,7 +1,7 @@
 import { hasErrorCode } from '../../api/apiError';
 import type { Schemas } from '../../api/types';
 
-export type Quota = 'projects' | 'summaries';
+type Quota = 'projects' | 'summaries';
 export type StartMode = 'pdf' | 'blank';
 
 /** Returns null on Premium, which has no limit. */

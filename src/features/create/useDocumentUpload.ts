@@ -43,7 +43,12 @@ export function useDocumentUpload() {
     showUpload(0);
     try {
       const fields = { id: documentId };
-      await uploadFile(fileTransfer, '/documents', { file, fields, signal, onProgress: showUpload });
+      await uploadFile(fileTransfer, '/documents', {
+        file,
+        fields,
+        signal,
+        onProgress: showUpload,
+      });
       cacheDocument(await analyzeDocument(documentId, signal));
       request.current = null;
       router.setParams({ documentId });
@@ -52,7 +57,7 @@ export function useDocumentUpload() {
       if (signal.aborted) return;
       triggerHaptic('operationFailed');
       showUpload(0, describeUploadFailure(error));
-      handleQuotaError(error, () => void sendFile(documentId, file));
+      handleQuotaError(error);
     }
   }
 

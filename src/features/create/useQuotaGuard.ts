@@ -9,17 +9,17 @@ export function useQuotaGuard() {
   const { openPaywall } = usePaywall();
   return {
     /** Runs `action`, or opens the paywall if `mode` needs a quota that is used up. */
-    runWithinQuota(mode: StartMode, action: () => void, onSubscribed?: () => void): void {
+    runWithinQuota(mode: StartMode, action: () => void): void {
       const quota = findExhaustedQuota(account, mode);
-      if (quota) openPaywall(quota, onSubscribed);
+      if (quota) openPaywall(quota);
       else action();
     },
     /** Opens the paywall if `error` is the server's refusal for a quota. */
-    handleQuotaError(error: unknown, onSubscribed: () => void): void {
+    handleQuotaError(error: unknown): void {
       const quota = findRefusedQuota(error);
       if (!quota) return;
       void refreshQueries(getUserKey('account'));
-      openPaywall(quota, onSubscribed);
+      openPaywall(quota);
     },
   };
 }

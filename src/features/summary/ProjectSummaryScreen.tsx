@@ -21,7 +21,13 @@ import { useUserId } from '../auth/sessionStore';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
 import { goBack } from '../shell/navigation';
-import { createDraft, hasSameContent, listFilledKeys, type SummaryDraft, toSummary } from './summaryDraft';
+import {
+  createDraft,
+  hasSameContent,
+  listFilledKeys,
+  type SummaryDraft,
+  toSummary,
+} from './summaryDraft';
 import { SummaryEditor } from './SummaryEditor';
 import { submitDraft, useSummaryEditorStore } from './summaryEditorStore';
 import { SummarySkeleton } from './SummarySkeleton';
