@@ -11,6 +11,7 @@ from planloom.documents.routes import router as documents_router
 from planloom.forecast.routes import router as forecast_router
 from planloom.friends.routes import router as friends_router
 from planloom.health.routes import router as health_router
+from planloom.invites.routes import router as invites_router
 from planloom.members.routes import router as members_router
 from planloom.plans.routes import router as plans_router
 from planloom.projects.creation import router as project_creation_router
@@ -28,6 +29,7 @@ ROUTERS = [
     forecast_router,
     friends_router,
     health_router,
+    invites_router,
     members_router,
     plans_router,
     project_creation_router,

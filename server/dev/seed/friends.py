@@ -1,4 +1,4 @@
-"""The sample team's friendships, and a request that waits for Maya's answer."""
+"""The sample team's friendships, with one pending request to Maya and one from her."""
 
 from planloom.accounts.models import User
 from planloom.database import get_session
@@ -10,7 +10,9 @@ FRIENDSHIPS = [
     ("maya", "tom", FriendshipStatus.ACCEPTED),
     ("maya", "sofia", FriendshipStatus.ACCEPTED),
     ("daniel", "tom", FriendshipStatus.ACCEPTED),
-    ("jonas", "maya", FriendshipStatus.PENDING),
+    ("jonas", "maya", FriendshipStatus.ACCEPTED),
+    ("amara", "maya", FriendshipStatus.PENDING),
+    ("maya", "ken", FriendshipStatus.PENDING),
 ]
 
 

@@ -12,6 +12,8 @@ DISPLAY_NAMES = {
     "tom": "Tom Lindqvist",
     "sofia": "Sofia Marchetti",
     "jonas": "Jonas Weber",
+    "amara": "Amara Diallo",
+    "ken": "Ken Ito",
 }
 
 

@@ -270,6 +270,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("project_id", "time_zone", name=op.f("pk_forecasts")),
     )
     op.create_table(
+        "invites",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_invites_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("project_id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code", name=op.f("uq_invites_code")),
+    )
+    op.create_table(
         "members",
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -588,6 +599,7 @@ def downgrade() -> None:
     op.drop_index("uq_members_one_owner", table_name="members", postgresql_where="role = 'owner'")
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_table("members")
+    op.drop_table("invites")
     op.drop_table("forecasts")
     op.drop_index(op.f("ix_deliverables_project_id"), table_name="deliverables")
     op.drop_table("deliverables")

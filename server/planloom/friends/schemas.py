@@ -9,6 +9,7 @@ class Contact(UserProfile):
     """The other user of a friendship or a request. An unverified email is null."""
 
     email: str | None
+    shared_project_count: int
     requested_at: datetime
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, delete, or_, select
+from sqlalchemy import ColumnElement, case, delete, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from planloom.accounts.models import User
@@ -11,6 +11,7 @@ from planloom.database import get_session
 from planloom.errors import InvalidFieldError, NotFoundError
 from planloom.friends.models import PAIR_KEY, Friendship, FriendshipStatus
 from planloom.friends.schemas import Contact, FriendList
+from planloom.projects.models import Member
 from planloom.realtime.events import publish_user_change
 from planloom.realtime.schemas import UserTopic
 
@@ -20,18 +21,23 @@ def find_verified_user(email: str) -> User | None:
 
 
 def load_friend_list(user: User) -> FriendList:
+    project_ids = select(Member.project_id).where(Member.user_id == user.id).correlate(None)
+    shared_project_count = select(func.count()).where(
+        Member.user_id == User.id, Member.project_id.in_(project_ids)
+    )
     statement = (
-        select(Friendship, User)
+        select(Friendship, User, shared_project_count.scalar_subquery())
         .join(User, User.id == _select_other_id(user.id))
         .where(_involves(user.id), Friendship.status != FriendshipStatus.DECLINED)
         .order_by(User.display_name, User.id)
     )
     friend_list = FriendList(friends=[], incoming=[], outgoing=[])
-    for friendship, other in get_session().execute(statement):
+    for friendship, other, project_count in get_session().execute(statement):
         contact = Contact(
             id=other.id,
             display_name=other.display_name,
             email=other.email if other.email_verified else None,
+            shared_project_count=project_count,
             requested_at=friendship.created_at,
         )
         if friendship.status is FriendshipStatus.ACCEPTED:

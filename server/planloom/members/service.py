@@ -12,6 +12,7 @@ from planloom.database import get_session
 from planloom.errors import ApiError, ErrorCode
 from planloom.friends.models import FriendshipStatus
 from planloom.friends.service import list_contact_ids
+from planloom.invites.links import revoke_invite
 from planloom.members.schemas import MemberProfile, TeamUpdate
 from planloom.projects.models import MAX_MEMBER_COUNT, Member, MemberRole, Project
 from planloom.realtime.events import publish_project_change, publish_user_change
@@ -32,12 +33,13 @@ def change_team(project: Project, actor: User, change: TeamUpdate) -> None:
     _set_profiles(project, [*change.added, *change.updated])
     unassigned_task_ids = _unassign_open_tasks(project, removed_ids)
 
+    if removed_ids - {actor.id}:
+        # Otherwise a removed member could join again with the link that they were sent.
+        revoke_invite(project)
     if added_ids or removed_ids:
         replace_project_room(project)
-        publish_user_change(project.member_ids, UserTopic.PROJECTS)
-        publish_user_change(
-            removed_ids, UserTopic.PROJECTS, UserTopic.WORK, revoked_project_ids=[project.id]
-        )
+        publish_user_change(project.member_ids, UserTopic.PROJECTS, UserTopic.FRIENDS)
+        publish_user_change(removed_ids, UserTopic.FRIENDS, revoked_project_ids=[project.id])
     # New rows have not loaded their users.
     get_session().flush()
     get_session().expire(project, ["members"])
@@ -64,6 +66,8 @@ def transfer_ownership(project: Project, actor: User, new_owner_id: UUID) -> Non
     get_session().flush()
     members[new_owner_id].role = MemberRole.OWNER
     project.owner_id = new_owner_id
+    # An invite makes its user a friend of the owner, which the new owner has not offered.
+    revoke_invite(project)
     record_activity(project, actor, ActivityType.MEMBER_MADE_OWNER, new_owner_id, {})
     publish_user_change(project.member_ids, UserTopic.PROJECTS)
     publish_project_change(project, ProjectTopic.PROJECT, ProjectTopic.PLAN)

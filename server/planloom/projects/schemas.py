@@ -1,9 +1,12 @@
 from datetime import date, datetime
+from typing import Annotated
 from uuid import UUID
 
-from planloom.analysis.schemas import ProjectSummary
+from pydantic import AfterValidator, Field
+
+from planloom.analysis.schemas import MAX_TITLE_LENGTH, ProjectSummary
 from planloom.projects.models import MemberRole
-from planloom.schema import Schema
+from planloom.schema import CalendarDate, InputSchema, Schema
 
 
 class ProjectMember(Schema):
@@ -26,3 +29,23 @@ class ProjectDetail(Schema):
     revision: int
     members: list[ProjectMember]
     created_at: datetime
+
+
+WorkingWeekdays = Annotated[
+    list[Annotated[int, Field(ge=1, le=7)]],
+    Field(min_length=1, max_length=7),
+    AfterValidator(lambda weekdays: sorted(set(weekdays))),
+]
+
+
+class ProjectUpdate(InputSchema):
+    """An omitted field keeps its value. Null clears deadline and is ignored for the others."""
+
+    name: str | None = Field(default=None, min_length=1, max_length=MAX_TITLE_LENGTH)
+    start_date: CalendarDate | None = None
+    deadline: CalendarDate | None = None
+    working_weekdays: WorkingWeekdays | None = None
+
+
+class ArchivedUpdate(InputSchema):
+    archived: bool

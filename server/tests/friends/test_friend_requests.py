@@ -136,6 +136,14 @@ def test_unverified_email_of_a_friend_is_hidden(factory, owner):
     assert owner.get("/friends").json["friends"][0]["email"] is None
 
 
+def test_friend_has_the_count_of_shared_projects(factory, owner, member, project):
+    factory.create_friendship(owner.user, member.user)
+    factory.create_project(owner.user)
+    factory.create_project(member.user)
+
+    assert owner.get("/friends").json["friends"][0]["sharedProjectCount"] == 1
+
+
 def test_query_count_does_not_depend_on_the_friend_count(engine, factory, owner):
     factory.create_friendship(owner.user, factory.create_user())
     expected_count = count_queries(engine, lambda: owner.get("/friends"))
