@@ -69,7 +69,7 @@ class Sections:
 
 
 def compile_numbered_terms(key: str) -> Terms:
-    return Terms(rf"(?P<word><numbered.{key}>)(?P<number>{NUMBER_EXPRESSION})(?: ?[:.(–—-]| |$)")
+    return Terms(rf"(?P<word><numbered.{key}>)(?P<number>{NUMBER_EXPRESSION})(?: ?[:.,(–—-]| |$)")
 
 
 def get_topics(node: Node) -> frozenset[Topic]:

@@ -44,6 +44,7 @@ class Subject:
 NO_SUBJECT = Subject()
 
 _MAX_UNKNOWN_WORD_COUNT = 3
+_MAX_UNKNOWN_LEAD_IN_WORD_COUNT = 8
 _TOPIC_TERMS = Terms(
     r"\b(?:" + "|".join(f"(?P<{topic}><headings.{topic}>)" for topic in Topic) + r")\b"
 )
@@ -76,6 +77,8 @@ def classify_lead_in(sentence: str) -> Subject:
         for topic, terms in _LEAD_IN_TERMS.items():
             if terms.search(sentence):
                 return Subject(frozenset([topic]))
+    if unknown_count > _MAX_UNKNOWN_LEAD_IN_WORD_COUNT:
+        return NO_SUBJECT
     return Subject(topics, is_exact=bool(topics) and unknown_count == 0)
 
 

@@ -32,6 +32,7 @@ _RULES = EntryRules(frozenset([Topic.DELIVERABLES, Topic.OUTCOMES]), _COLUMN_TER
 _FEATURE_RULES = EntryRules(
     frozenset([Topic.FEATURES, Topic.SCOPE, Topic.DELIVERABLES]), _COLUMN_TERMS
 )
+_SCHEDULE_TOPICS = frozenset([Topic.MILESTONES, Topic.SCHEDULE])
 _HEADER_TERMS = Terms(r"\b<headings.deliverables>\b")
 _NUMBERED_TERMS = compile_numbered_terms("deliverables")
 _STATED_TERMS = Terms(r"\b<sentences.stated_deliverable>:? ")
@@ -48,9 +49,12 @@ _MAX_PROSE_DELIVERABLE_COUNT = 4
 def extract_deliverables(sections: Sections, goals: list[Finding]) -> list[Finding]:
     """Read the stated deliverables, or else the features or the scope that stand in for them."""
     stated = select_project_level(sections.find_sections(Topic.DELIVERABLES))
+    unscheduled = [node for node in stated if node.subject.topics.isdisjoint(_SCHEDULE_TOPICS)]
     deliverables = (
-        _read_lists(stated, _RULES)
-        or _read_numbered(sections)
+        _read_numbered([node for section in stated for node in section.walk_descendants()])
+        or _read_lists(unscheduled, _RULES)
+        or _read_lists(stated, _RULES)
+        or _read_numbered(sections.nodes)
         or _read_columns(sections)
         or _read_lists(sections.find_sections(Topic.DELIVERABLES, is_exact=False), _RULES)
         or _read_prose(stated)
@@ -59,7 +63,7 @@ def extract_deliverables(sections: Sections, goals: list[Finding]) -> list[Findi
         or _read_lists(sections.find_sections(Topic.FEATURES, is_exact=False), _FEATURE_RULES)
         or _read_outcomes(sections, goals)
         or _read_lists(sections.find_sections(Topic.SCOPE, is_exact=False), _FEATURE_RULES)
-        or _read_lists(sections.find_sections(Topic.OVERVIEW), _FEATURE_RULES)
+        or _read_overview(sections)
         or _read_promises(sections.opening_sentences)
     )
     return remove_duplicates(deliverables)
@@ -73,11 +77,9 @@ def _read_lists(sections: list[Node], rules: EntryRules) -> list[Finding]:
     ]
 
 
-def _read_numbered(sections: Sections) -> list[Finding]:
-    nodes = sections.find_numbered(_NUMBERED_TERMS)
-    if len(nodes) < 2:
-        return []
-    return [convert_entry(create_entry(node), _MIN_NAME_WORD_COUNT) for node in nodes]
+def _read_numbered(nodes: list[Node]) -> list[Finding]:
+    entries = [create_entry(node) for node in nodes if _NUMBERED_TERMS.match(node.text[:40])]
+    return [convert_entry(entry, _MIN_NAME_WORD_COUNT) for entry in entries if len(entries) > 1]
 
 
 def _read_columns(sections: Sections) -> list[Finding]:
@@ -128,3 +130,15 @@ def _find_passive_subjects(sentence: Sentence) -> list[Sentence]:
     """Return the subject of a sentence such as "A report will be written"."""
     match = _PASSIVE_TERMS.match(sentence.text)
     return [replace(sentence, text=sentence.text[: match.end("subject")])] if match else []
+
+
+def _read_overview(sections: Sections) -> list[Finding]:
+    """Return the parts of the project that the first description with a list of them names."""
+    for section in sections.find_sections(Topic.OVERVIEW):
+        entries = collect_entries(section, _FEATURE_RULES)
+        parts = [entry for entry in entries if entry.node.block and entry.node.block.marker]
+        if len(parts) > 1 and all(
+            entry.node.subject.topics <= _FEATURE_RULES.topics for entry in parts
+        ):
+            return [convert_entry(entry, _MIN_NAME_WORD_COUNT) for entry in parts]
+    return []

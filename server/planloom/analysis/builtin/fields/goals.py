@@ -18,7 +18,7 @@ from planloom.analysis.builtin.sections import (
     get_topics,
     select_project_level,
 )
-from planloom.analysis.builtin.topics import Topic, classify_lead_in
+from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
 _RULES = EntryRules(
@@ -76,19 +76,13 @@ def _read_prose(section: Node) -> list[Finding]:
         return stated
     if not section.subject.is_exact or not section.subject.topics <= _RULES.topics | {Topic.SCOPE}:
         return []
-    goals = [
-        goal
-        for sentence in sentences
-        for goal in (
-            [sentence]
-            if starts_with_verb(sentence.text)
-            else find_complements([sentence], _IMPLIED_TERMS)
-        )
-    ]
-    is_introduced = bool(sentences) and Topic.GOALS in classify_lead_in(sentences[0].text).topics
-    if not is_introduced and not (goals and sentences[0].text.endswith(goals[0].text)):
-        goals = sentences[:1] + goals
+    goals = [goal for sentence in sentences for goal in _find_intentions(sentence)]
     return convert_sentences(goals[:_MAX_PROSE_GOAL_COUNT] or sentences[:1])
+
+
+def _find_intentions(sentence: Sentence) -> list[Sentence]:
+    is_imperative = starts_with_verb(sentence.text) and ", we " not in sentence.text
+    return [sentence] if is_imperative else find_complements([sentence], _IMPLIED_TERMS)
 
 
 def _read_stated(sentences: list[Sentence]) -> list[Finding]:

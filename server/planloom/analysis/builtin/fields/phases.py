@@ -14,9 +14,14 @@ from planloom.analysis.builtin.entries import (
 )
 from planloom.analysis.builtin.fields.findings import Finding, find_complements, remove_duplicates
 from planloom.analysis.builtin.layout.headings import split_label
-from planloom.analysis.builtin.layout.outline import Node
+from planloom.analysis.builtin.layout.outline import Node, NodeKind
 from planloom.analysis.builtin.phrases import get_content_words, polish_phrase, shorten_phrase
-from planloom.analysis.builtin.sections import Sections, compile_numbered_terms, get_sentences
+from planloom.analysis.builtin.sections import (
+    Sections,
+    compile_numbered_terms,
+    get_sentences,
+    select_project_level,
+)
 from planloom.analysis.builtin.table_rows import find_column, get_headers
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
@@ -42,9 +47,14 @@ _SUFFIX_TERMS = Terms(
     rf"|{_SEPARATOR}+(?:<dates.prepositions>:? )*{_TIME_RANGE}(?= ?[:.(–—-]|$)"
 )
 _ORDINAL_TERMS = Terms(r"\b<sentences.phase> ")
+_PERIOD_TERMS = compile_numbered_terms("periods")
+_SCHEDULE_TERMS = Terms(
+    rf"{_TIME}|\b<numbered.phases>{NUMBER_EXPRESSION}|^\d\d?(?: ?[-–] ?\d\d?)? \|"
+)
 _PROJECT_DATE_TERMS = Terms(r"<dates.deadline>|<dates.start>")
 _MAX_NAME_WORD_COUNT = 12
 _MIN_PHASE_COUNT = 2
+_MAX_DETAIL_LENGTH = 80
 
 
 def extract_phases(sections: Sections, dates: DateReader) -> list[Finding]:
@@ -62,30 +72,72 @@ def extract_phases(sections: Sections, dates: DateReader) -> list[Finding]:
 
 def _find_schedules(sections: Sections) -> Iterator[list[Entry]]:
     """Yield the candidate lists of phases, the most reliable first."""
-    for topic in (Topic.MILESTONES, Topic.SCHEDULE):
-        for section in sections.find_sections(topic):
-            numbered = [
-                node for node in section.walk_descendants() if _NUMBERED_TERMS.match(node.text)
-            ]
-            yield _select_series(numbered)
-            yield collect_entries(section, _RULES)
+    schedules = sections.find_sections(Topic.SCHEDULE)
+    for section in select_project_level(sections.find_sections(Topic.MILESTONES)):
+        yield from _read_section(section)
+    for section in schedules:
+        yield from filter(_is_scheduled, _read_section(section))
     for table in sections.tables:
         if find_column(get_headers(table)[:2], _COLUMN_TERMS):
             yield read_entries(table, _RULES)
-    yield _select_series(sections.find_numbered(_NUMBERED_TERMS))
-    for section in sections.find_sections(Topic.MILESTONES, Topic.SCHEDULE, is_exact=False):
+    yield _select_series(sections.nodes, _NUMBERED_TERMS)
+    for section in schedules:
+        yield [
+            entry for entry in collect_entries(section, _RULES) if entry.row or _is_listed(entry)
+        ]
+    for section in sections.find_sections(Topic.MILESTONES, is_exact=False):
         yield collect_entries(section, _RULES)
+    for section in sections.find_sections(Topic.SCHEDULE, is_exact=False):
+        yield from filter(_is_scheduled, _read_section(section))
+    yield _select_series(sections.nodes, _PERIOD_TERMS)
     for section in sections.find_sections(Topic.MILESTONES, Topic.SCHEDULE, Topic.ACTIVITIES):
         complements = find_complements(get_sentences(section), _ORDINAL_TERMS)
         yield [Entry(phase.text, "", phase.node.page, phase.node) for phase in complements]
+    for section in sections.find_sections(Topic.ACTIVITIES, Topic.SCOPE):
+        yield from filter(_is_scheduled, [collect_entries(section, _RULES)])
 
 
-def _select_series(nodes: list[Node]) -> list[Entry]:
+def _read_section(section: Node) -> Iterator[list[Entry]]:
+    nodes = list(section.walk_descendants())
+    yield _select_series(nodes, _NUMBERED_TERMS)
+    # A section can show its schedule both as a list and as a table.
+    entries = collect_entries(section, _RULES)
+    rows = [entry for entry in entries if entry.row]
+    yield rows if len(rows) >= _MIN_PHASE_COUNT else entries
+    yield _select_series(nodes, _PERIOD_TERMS)
+
+
+def _is_listed(entry: Entry) -> bool:
+    """Return False for the subsections of a plan, such as "3.2 Reporting"."""
+    block = entry.node.block
+    return entry.node.kind != NodeKind.HEADING or bool(block and "." not in block.marker[:-1])
+
+
+def _is_scheduled(entries: list[Entry]) -> bool:
+    """Return whether most entries have a date, a period or the number of a phase."""
+    count = sum(any(map(_SCHEDULE_TERMS.search, _get_context(entry))) for entry in entries)
+    return count > len(entries) / 2
+
+
+def _get_context(entry: Entry) -> list[str]:
+    """Return the texts that can state when entry takes place."""
+    if entry.row:
+        return [" | ".join(cell.text for cell in entry.row.cells)]
+    details = [
+        child.text for child in entry.node.children[:2] if len(child.text) < _MAX_DETAIL_LENGTH
+    ]
+    return [entry.node.text, *details]
+
+
+def _select_series(nodes: list[Node], terms: Terms) -> list[Entry]:
     """Return the first node of each number, in the first series such as "Phase 1", "Phase 2"."""
     series: dict[str, dict[str, Node]] = {}
     for node in nodes:
-        if match := _NUMBERED_TERMS.match(node.text):
-            series.setdefault(match["word"], {}).setdefault(match["number"].strip(), node)
+        match = terms.match(node.text[:40])
+        # In "Sprint 1 was short", the number starts a sentence and not a name.
+        if match and not (match[0].endswith(" ") and node.text[match.end() :][:1].islower()):
+            word = match["word"].removesuffix("s")
+            series.setdefault(word, {}).setdefault(match["number"].strip(), node)
     for members in series.values():
         if len(members) >= _MIN_PHASE_COUNT:
             return [create_entry(node) for node in members.values()]
@@ -94,14 +146,10 @@ def _select_series(nodes: list[Node]) -> list[Entry]:
 
 def _convert_entry(entry: Entry, dates: DateReader) -> Finding:
     text = f"{entry.name}: {entry.description}" if entry.description else entry.name
-    name = _remove_times(text) or _find_name_below(entry) or entry.name.partition(" (")[0]
+    name = _remove_times(text) or _name_period(entry)
     finding = Finding(polish_phrase(name, MAX_PHASE_NAME_LENGTH), text, entry.page)
 
-    if entry.row:
-        sources = [" | ".join(cell.text for cell in entry.row.cells)]
-    else:
-        sources = [text, *(child.text for child in entry.node.children[:2] if len(child.text) < 80)]
-    mentions = next(filter(None, map(dates.find_dates, sources)), [])
+    mentions = next(filter(None, map(dates.find_dates, _get_context(entry))), [])
     if not mentions:
         return finding
     first_day, last_day = mentions[0].first_day, mentions[:2][-1].last_day
@@ -122,7 +170,12 @@ def _remove_times(text: str) -> str:
     return shorten_phrase(label or body, _MAX_NAME_WORD_COUNT) if get_content_words(text) else ""
 
 
-def _find_name_below(entry: Entry) -> str:
-    """Name an entry such as "Week 3" after its only line of content."""
-    children = entry.node.children
-    return _remove_times(children[0].text) if len(children) == 1 and not entry.row else ""
+def _name_period(entry: Entry) -> str:
+    """Name an entry such as "Week 3" after the work below it."""
+    period = entry.name.partition(" (")[0].rstrip(": ")
+    nodes = [] if entry.row else entry.node.walk_descendants()
+    work = [_remove_times(node.text) for node in nodes if node.text and not node.subject.is_exact]
+    work = [text for text in work if text]
+    if len(work) == 1 or (work and entry.node.children[0].kind == NodeKind.HEADING):
+        return work[0]
+    return f"{period}: {work[0]}" if work else period

@@ -2,16 +2,17 @@
 
 import re
 from collections.abc import Iterator
+from dataclasses import replace
 from itertools import pairwise
 
 from planloom.analysis.builtin.dates import DATE_EXPRESSION
 from planloom.analysis.builtin.fields.findings import Finding
+from planloom.analysis.builtin.fields.project_name import find_project_name
 from planloom.analysis.builtin.layout.blocks import Block, BodyStyle
 from planloom.analysis.builtin.phrases import (
     count_words,
     get_content_words,
     polish_phrase,
-    shorten_phrase,
 )
 from planloom.analysis.builtin.sections import Sections, Sentence
 from planloom.analysis.builtin.topics import classify_heading
@@ -29,19 +30,19 @@ _COVER_TERMS = Terms(
     r"|^[a-z]{2,4} ?\d{4}\b|^[\d\W]+$"
 )
 _COVER_LABEL_TERMS = Terms(r"(?:\w+ )?<titles.cover>(?: \w+)?(?:\(s\))? ?:")
-_NAMING_TERMS = Terms(r"\b(?:<sentences.artifact>|<titles.labels>),? <titles.naming> ")
-_DEFINITION_TERMS = Terms(r" <titles.definition> ")
-_PRONOUN_TERMS = Terms(r"<sentences.continuation>|there|here")
-_PROPER_NAME_PATTERN = re.compile(
-    r'[“"]?(?P<name>[A-Z][\w.’-]*(?: (?:and |of |& )?[A-Z(][\w.’)-]*)*)[”"]?'
-)
 _VERSION_PATTERN = re.compile(r" \(?v ?\d+(?:\.\d+)*\)?$", re.IGNORECASE)
+_KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
+_APPOSITIVE_TERMS = Terms(r"(?:, | [-–—] )<sentences.article> ")
+_TRAILING_PHRASE_TERMS = Terms(r",| (?=<titles.prepositions> )")
+_CREATION_TERMS = Terms(r"<titles.creation> <sentences.article> ")
 _PRODUCT_TERMS = Terms(r"\b<titles.products>\b")
 _SEPARATOR_PATTERN = re.compile(r" ?: | [–—|·-] |—")
 _MAX_CANDIDATE_COUNT = 14
 _MAX_CANDIDATE_WORD_COUNT = 28
 _LABEL_SEARCH_PAGE_COUNT = 4
-_FALLBACK_WORD_COUNT = 8
+_FALLBACK_TITLE_LENGTH = 70
+_MAX_NAME_WORD_COUNT = 8
+_MIN_STANDALONE_WORD_COUNT = 5
 _NAME_SEARCH_SENTENCE_COUNT = 20
 
 
@@ -59,20 +60,20 @@ def extract_title(
     first_blocks = [block for block in blocks if block.first.page == blocks[0].first.page]
     body_text = fold_text(" ".join(document_text.split()))
     candidates = [
-        (_score_candidate(block, index, name, body_text), -index, name)
+        (_score_candidate(first_blocks, index, name, body_text), -index, name)
         for index, block in enumerate(first_blocks[:_MAX_CANDIDATE_COUNT])
         if _is_candidate(block, index, body) and (name := _remove_document_kind(block.text))
     ]
     if candidates:
         _, index, name = max(candidates)
         return Finding(_fit_title(name), first_blocks[-index].text, first_blocks[0].first.page)
-    if named := _find_named_subject(sections.opening_sentences[:_NAME_SEARCH_SENTENCE_COUNT]):
-        return named
-    fallbacks = [(goal.text, goal.page) for goal in goals[:1]] + [
-        (sentence.text, sentence.node.page) for sentence in sections.opening_sentences[:1]
-    ]
-    for text, page in fallbacks:
-        return Finding(_fit_title(shorten_phrase(text, _FALLBACK_WORD_COUNT)), text, page)
+    sentences = sections.opening_sentences[:_NAME_SEARCH_SENTENCE_COUNT]
+    if named := find_project_name(sentences):
+        return replace(named, text=_fit_title(named.text))
+    for goal in goals[:1]:
+        verb = _CREATION_TERMS.match(goal.text)
+        subject = goal.text[verb.end() if verb else 0 :]
+        return replace(goal, text=_fit_title(subject, _FALLBACK_TITLE_LENGTH))
     return None
 
 
@@ -84,7 +85,9 @@ def _find_labelled_names(blocks: list[Block]) -> Iterator[tuple[str, int]]:
         # A bare "Title" on a later page is a person's, in a signature block.
         if match and (block.first.page == 1 or " " in match[0].strip(" :")):
             text = block.text[match.end() :] or following.text
-            is_label = text.endswith(":") or classify_heading(text).is_exact
+            is_label = (
+                text.endswith(":") or classify_heading(text).is_exact or _COVER_TERMS.match(text)
+            )
             if not is_label and count_words(text) <= _MAX_CANDIDATE_WORD_COUNT:
                 yield text, block.first.page
 
@@ -98,20 +101,6 @@ def _is_candidate(block: Block, index: int, body: BodyStyle) -> bool:
         and not (is_prose or block.marker)
         and count_words(block.text) <= _MAX_CANDIDATE_WORD_COUNT
     )
-
-
-def _find_named_subject(sentences: list[Sentence]) -> Finding | None:
-    """Return the name in a sentence such as "Tidewatch is an app" or "an app called Tidewatch"."""
-    for sentence in sentences:
-        text = sentence.text
-        name = None
-        if match := _NAMING_TERMS.search(text):
-            name = _PROPER_NAME_PATTERN.match(text, match.end())
-        elif match := _DEFINITION_TERMS.search(text):
-            name = _PROPER_NAME_PATTERN.fullmatch(text, 0, match.start())
-        if name and not _PRONOUN_TERMS.fullmatch(name["name"]):
-            return Finding(_fit_title(name["name"]), text, sentence.node.page)
-    return None
 
 
 def _remove_document_kind(text: str) -> str:
@@ -134,22 +123,32 @@ def _is_descriptive(text: str) -> bool:
     return bool(_PRODUCT_TERMS.search(text))
 
 
-def _score_candidate(block: Block, index: int, name: str, body_text: str) -> float:
-    """Favor large, early text that the rest of the document refers to."""
+def _score_candidate(blocks: list[Block], index: int, name: str, body_text: str) -> float:
+    """Favor large, early text that follows the kind of document and that recurs."""
+    block = blocks[index]
     folded_name = fold_text(name.partition(":")[0])
     words = get_content_words(name)
     repeated_count = sum(body_text.count(word) > 1 for word in words)
     score = block.first.size * (1.1 if block.is_bold else 1) * (1 - 0.025 * index)
     score *= 0.6 + 0.4 * repeated_count / len(words)
+    if _KIND_TERMS.search(block.text) or (index and _KIND_TERMS.fullmatch(blocks[index - 1].text)):
+        score *= 1.15
     if body_text.count(folded_name) > 2:
         score *= 1.15
-    if _is_descriptive(name) and count_words(name) <= _FALLBACK_WORD_COUNT:
+    if _is_descriptive(name) and count_words(name) <= _MAX_NAME_WORD_COUNT:
         score *= 1.15
     return score
 
 
-def _fit_title(text: str) -> str:
-    name = text.partition(": ")[0]
-    if len(text) > MAX_TITLE_LENGTH and count_words(name) >= 5:
-        text = name
+def _fit_title(text: str, max_length: int = MAX_TITLE_LENGTH) -> str:
+    """Shorten text to max_length by dropping its subtitle or its last phrases."""
+    if len(text) > max_length:
+        name = text.partition(": ")[0]
+        appositive = _APPOSITIVE_TERMS.search(text[:max_length])
+        ends = [match.start() for match in _TRAILING_PHRASE_TERMS.finditer(text[: max_length + 12])]
+        ends = [end for end in ends if max_length / 2 < end <= max_length]
+        if name != text and count_words(name) >= _MIN_STANDALONE_WORD_COUNT:
+            return _fit_title(name, max_length)
+        if appositive or ends:
+            text = text[: appositive.start() if appositive else ends[-1]]
     return polish_phrase(text, MAX_TITLE_LENGTH)

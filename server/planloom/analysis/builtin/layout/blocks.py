@@ -132,7 +132,7 @@ def join_text(text: str, continuation: str, is_hyphenated: bool = False) -> str:
             is_hyphenated
             and continuation[:1].islower()
             and stem[1:].islower()
-            and "-" not in stem
+            and "-" not in stem + continuation.partition(" ")[0]
             and parts.isdisjoint(_COMPOUND_WORDS)
         )
         return (text[:-1] if is_split_word else text) + continuation
@@ -159,13 +159,15 @@ def _continues_block(block: Block, marker: str, next_lines: list[Line], body: Bo
         return False
     if _starts_row(block, next_lines):
         return False
+    body_spacing_em = max(body.line_spacing_em, _DEFAULT_LINE_SPACING_EM)
     if _is_mid_sentence(previous, line):
-        return True
+        is_tight = spacing_em <= body_spacing_em * _SPACING_TOLERANCE
+        return is_tight or len(block.lines) > 1 or _is_wrapped(block, next_lines, body)
     is_unfinished = not previous.text.endswith(_SENTENCE_ENDINGS)
     tolerance = _SPACING_TOLERANCE if is_unfinished else _SENTENCE_SPACING_TOLERANCE
     is_long = is_unfinished and len(previous.text) > _LONG_LINE_LENGTH and not block.is_bold
     return (
-        spacing_em <= max(body.line_spacing_em, _DEFAULT_LINE_SPACING_EM) * tolerance
+        spacing_em <= body_spacing_em * tolerance
         and not (_has_label(line) or (_changes_weight(previous, line) and not is_long))
         and _is_aligned(block, line)
         and _is_wrapped(block, next_lines, body)

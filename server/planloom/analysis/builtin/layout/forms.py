@@ -7,10 +7,12 @@ from dataclasses import dataclass, replace
 from planloom.analysis.builtin.layout.blocks import Block
 from planloom.analysis.builtin.layout.tables import Cell, Row, Table
 from planloom.analysis.builtin.topics import Topic, classify_heading
+from planloom.analysis.builtin.vocabulary import Terms
 
 _MAX_LABEL_LENGTH = 60
 _MAX_COLUMN_COUNT = 3
 _FORM_TOPICS = frozenset(Topic) - {Topic.OTHER, Topic.ACTIVITIES, Topic.EXCLUDED}
+_PERIOD_TERMS = Terms(r"(?:<numbered.phases>|<numbered.periods>) ?\d+")
 _SECTION_NUMBER_PATTERN = re.compile(r"\d{1,2}(?:\.\d{1,2})*\.?|[A-Z]\.|[IVX]+\.")
 
 
@@ -66,7 +68,12 @@ def _has_section_rows(rows: list[Row]) -> bool:
     if len(rows) == 1:
         return True
     if len(rows[0]) > 2:
-        return False
+        # A form with subheadings in its second column leaves cells of both columns empty.
+        topics = {topic for row in rows for topic in _get_topics(row[0])} & _FORM_TOPICS
+        is_sparse = all(len(row) == 3 for row in rows) and not all(cell.blocks for cell in rows[0])
+        return is_sparse and len(topics) >= 2
+    if all(_PERIOD_TERMS.fullmatch(label.text) and len(value.blocks) > 1 for label, value in rows):
+        return True
     if all(_SECTION_NUMBER_PATTERN.fullmatch(label.text) for label, _ in rows):
         return True
     topics = {topic for label, _ in rows for topic in _get_topics(label)} & _FORM_TOPICS

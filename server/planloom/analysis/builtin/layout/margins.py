@@ -7,7 +7,7 @@ from planloom.analysis.pdf import PdfDocument
 from planloom.analysis.text.characters import BULLET
 from planloom.analysis.text.lines import Line
 
-_MARGIN_BASELINE_COUNT = 3
+_MARGIN_BASELINE_COUNT = 6
 _MIN_REPEATED_PAGE_RATIO = 0.4
 _MIN_MARGIN_GAP_EM = 1.3
 _MAX_PAGE_NUMBER_OFFSET = 8

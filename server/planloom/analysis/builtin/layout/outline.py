@@ -25,6 +25,7 @@ from planloom.analysis.builtin.vocabulary import Terms
 
 _INDENT_TOLERANCE = 4.0
 _MAX_DEPTH = 12
+_MAX_LEAD_IN_WORD_COUNT = 30
 _MAX_TITLE_INDEX = 6
 _MIN_CONTAINED_TOPIC_COUNT = 4
 _MAIN_TOPICS = frozenset(
@@ -144,7 +145,7 @@ class _OutlineBuilder:
     def _is_inside_list(self, block: Block, style: HeadingStyle) -> bool:
         """Return whether a block that looks like a heading is the next item of an open list."""
         is_plain = not style.is_bold and not style.is_uppercase and style.size <= self._body.size
-        if is_plain and not block.marker and self._is_after_lead_in():
+        if is_plain and "." not in block.marker[:-1] and self._is_after_lead_in():
             return True
         return any(
             node.kind == NodeKind.LIST_ITEM
@@ -174,6 +175,8 @@ class _OutlineBuilder:
         del self._headings[style.find_depth([other for other, _ in self._headings]) :]
         del self._headings[_MAX_DEPTH:]
         node = _create_node(NodeKind.HEADING, block)
+        if self._headings and _is_peer_section(node, style, *self._headings[-1]):
+            self._headings.pop()
         _attach_node(node, self._get_section())
         self._headings.append((style, node))
         self._open_items = []
@@ -187,6 +190,17 @@ class _OutlineBuilder:
         node = _create_node(NodeKind.LIST_ITEM if is_item else NodeKind.PARAGRAPH, block)
         _attach_node(node, parent)
         self._open_items.append((block, node))
+
+
+def _is_peer_section(
+    node: Node, style: HeadingStyle, other_style: HeadingStyle, other: Node
+) -> bool:
+    """Return whether node is the "1 Introduction" after an "Abstract" in the same font."""
+    if not style.number or other_style.number:
+        return False
+    is_alike = (style.size, style.is_bold) == (other_style.size, other_style.is_bold)
+    is_summary = Topic.OVERVIEW in classify_heading(other.text).topics
+    return is_alike and is_summary and classify_heading(node.text).is_exact
 
 
 def _is_next_item(block: Block, previous: Block) -> bool:
@@ -230,7 +244,9 @@ def _classify_node(node: Node) -> Subject:
         if subject.topics or not node.text.endswith(":"):
             return subject
     if node.children and (node.kind == NodeKind.PARAGRAPH or node.text.endswith(":")):
-        return classify_lead_in(split_sentences(node.text)[-1])
+        sentence = split_sentences(node.text)[-1]
+        if count_words(sentence) <= _MAX_LEAD_IN_WORD_COUNT:
+            return classify_lead_in(sentence)
     return NO_SUBJECT
 
 

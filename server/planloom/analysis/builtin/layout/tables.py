@@ -62,7 +62,7 @@ def _group_rows(blocks: list[Block]) -> list[Row]:
     rows: list[Row] = []
     for block in blocks:
         row = rows[-1] if rows else []
-        if row and _starts_cell(row, block):
+        if row and _starts_cell(row, block) and not _starts_page_column(rows, block):
             if len(row) == 1:
                 _extend_first_cell(rows, block)
             row.append(Cell([block]))
@@ -79,6 +79,14 @@ def _starts_cell(row: Row, block: Block) -> bool:
         return False
     bottom = max(cell.blocks[-1].last.y for cell in row)
     return block.first.y <= bottom + 0.8 * previous.size
+
+
+def _starts_page_column(rows: list[Row], block: Block) -> bool:
+    """Return whether block is above the table's previous row, which no cell of this row can be."""
+    if len(rows) < 2 or len(rows[-2]) < 2:
+        return False
+    top = rows[-2][-1].blocks[0].first
+    return top.page == block.first.page and block.first.y < top.y - top.size
 
 
 def _extend_first_cell(rows: list[Row], neighbor: Block) -> None:
