@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 
 from planloom.analysis.builtin.layout.headings import split_label
-from planloom.analysis.builtin.layout.outline import Node, NodeKind
+from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import count_words, is_category, starts_with_verb
 from planloom.analysis.builtin.table_rows import TableRow, read_rows
 from planloom.analysis.builtin.topics import Topic
@@ -16,10 +16,13 @@ NUMBER_EXPRESSION = (
 
 _NUMBER_PREFIX_TERMS = Terms(
     r"(?:(?:<numbered.goals>|<numbered.deliverables>|<numbered.risks>|<numbered.other>)"
-    rf"{NUMBER_EXPRESSION}|[a-z]{{1,4}}[-_.]?\d{{1,3}}(?:\.\d+)*(?= ?[:.)–—-] ))[ :.)–—-]*"
+    rf"{NUMBER_EXPRESSION}|[a-z]{{1,4}}[-_.]?\d{{1,3}}(?:(?:\.\d+)+|(?= ?[:.)–—-] )))[ :.)–—-]*"
 )
 _PERIOD_TERMS = Terms(rf"(?:<numbered.phases>|<numbered.periods>){NUMBER_EXPRESSION}|.* phase:?$")
 _REFERENCE_TERMS = Terms(r"\b<sentences.reference>\b")
+_ATTRIBUTE_TERMS = Terms(r"<sentences.attribute>")
+# A section with subsections on these topics is a chapter, whose subheadings are not entries.
+_CHAPTER_TOPICS = frozenset([Topic.BACKGROUND, Topic.PURPOSE, Topic.SCOPE])
 _CAPTION_PATTERN = re.compile(r"(?:fig(?:ure|ura)?|table|tabla|tableau)\.? ?\d", re.IGNORECASE)
 _MAX_GROUP_NAME_WORD_COUNT = 4
 _MAX_LINE_ENTRY_WORD_COUNT = 25
@@ -81,14 +84,20 @@ def collect_entries(section: Node, rules: EntryRules) -> list[Entry]:
             continue
         elif _is_group(child, rules):
             listed += collect_entries(child, rules)
-        elif child.kind == NodeKind.LIST_ITEM:
+        elif child.kind == NodeKind.LIST_ITEM or (
+            child.kind == NodeKind.PARAGRAPH and _has_attributes(child)
+        ):
             listed.append(create_entry(child))
         elif child.kind == NodeKind.HEADING:
             subheadings.append(create_entry(child))
         elif child.label or _is_line_entry(child):
             labelled.append(create_entry(child))
     has_own_list = any(child.kind == NodeKind.LIST_ITEM for child in section.children)
-    is_series = len(subheadings) > 1 and not (has_own_list and len(listed) > 1)
+    is_chapter = any(
+        child.kind == NodeKind.HEADING and child.subject.exact_topics & _CHAPTER_TOPICS
+        for child in section.children
+    )
+    is_series = len(subheadings) > 1 and not (is_chapter or (has_own_list and len(listed) > 1))
     entries = listed + subheadings if is_series else listed
     if len(labelled) > max(len(entries), 1):
         entries = labelled + entries
@@ -128,8 +137,13 @@ def _is_group(node: Node, rules: EntryRules) -> bool:
         return not _NUMBER_PREFIX_TERMS.match(node.text) and not node.label
     if node.kind == NodeKind.PARAGRAPH and node.text.endswith(":") and not node.children:
         return True
+    is_only_child = node.parent is not None and len(node.parent.children) == 1
+    if node.kind == NodeKind.HEADING and is_only_child and len(node.children) > 1:
+        return True
     has_list = any(child.kind != NodeKind.PARAGRAPH for child in node.children)
     if not has_list or _NUMBER_PREFIX_TERMS.match(node.text):
+        return False
+    if rules.has_categories and _has_attributes(node):
         return False
     if _PERIOD_TERMS.match(node.text):
         return rules.groups_by_period
@@ -140,15 +154,9 @@ def _is_group(node: Node, rules: EntryRules) -> bool:
     if node.subject.topics & rules.topics and not node.label:
         return True
     is_short = count_words(node.text) <= _MAX_GROUP_NAME_WORD_COUNT
-    has_attributes = any(Topic.OTHER in child.subject.exact_topics for child in node.children)
     if rules.has_categories and node.kind == NodeKind.LIST_ITEM:
-        return is_category(node.text) and not has_attributes
-    return (
-        rules.prefers_details
-        and is_short
-        and not has_attributes
-        and not starts_with_verb(node.text)
-    )
+        return is_category(node.text)
+    return rules.prefers_details and is_short and not starts_with_verb(node.text)
 
 
 def _has_sibling_group(node: Node) -> bool:
@@ -179,3 +187,8 @@ def _is_unstyled_heading(node: Node) -> bool:
         and section is not None
         and section.children[0].kind == NodeKind.LIST_ITEM
     )
+
+
+def _has_attributes(node: Node) -> bool:
+    """Return whether labels such as "Impact:" and "Mitigation:" are listed below node."""
+    return any(_ATTRIBUTE_TERMS.fullmatch(child.label) for child in node.children)

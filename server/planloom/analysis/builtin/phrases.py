@@ -11,7 +11,7 @@ _CLAUSE_TERMS = Terms(r"; | [–—] |—|: |,? (?=<sentences.clause>\b)")
 _ADJUNCT_TERMS = Terms(r" \(|,? (?=<sentences.adjunct>\b)")
 _ATTRIBUTE_TERMS = Terms(r"(?<=[\w)])[ ,;|(–—→-]+<sentences.attribute> ?:")
 _VERBS = get_words("words.verbs")
-_INFINITIVE_TERMS = Terms(r"<sentences.infinitive>")
+_INFINITIVE_TERMS = Terms(r"<sentences.infinitive>\b")
 _SHORT_WORDS = get_words("words.short")
 _FOUR_LETTER_WORD_PATTERN = re.compile(r"[^aeiou](?:[aeiou].|[lrht][aeiou]).")
 _DANGLING_WORDS = FUNCTION_WORDS | get_words("words.list_openers")
@@ -138,8 +138,8 @@ def _recase_word(word: str) -> str:
 
 def starts_with_verb(text: str) -> bool:
     """Return whether text starts like a goal: with "to" or with an infinitive."""
-    word = fold_text(text.partition(" ")[0])
-    return word == "to" or word in _VERBS or bool(_INFINITIVE_TERMS.fullmatch(word))
+    word = fold_text(text.partition(" ")[0]).rstrip(",")
+    return word == "to" or word in _VERBS or bool(_INFINITIVE_TERMS.match(text[:60]))
 
 
 def is_category(text: str) -> bool:
@@ -153,7 +153,10 @@ def split_enumeration(text: str, splits_phrases: bool) -> list[str]:
     With splits_phrases, commas and conjunctions between noun phrases also separate members.
     """
     if len(parts := _split_text(text, _INLINE_NUMBER_TERMS)) > 2:
-        return parts[1:]
+        has_own_statement = (
+            starts_with_verb(parts[0]) and count_words(parts[0]) > _MIN_CLAUSE_WORD_COUNT
+        )
+        return parts if has_own_statement else parts[1:]
     if len(parts := _split_text(text, _SEMICOLON_TERMS)) > (1 if splits_phrases else 2):
         return parts
     if splits_phrases and _are_parallel(parts := _split_text(text, _CONJUNCTION_TERMS), text):

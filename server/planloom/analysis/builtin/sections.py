@@ -1,11 +1,12 @@
 """Finds the sections, paragraphs and sentences that each field is read from."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from functools import cached_property
+from typing import TypeVar
 
 from planloom.analysis.builtin.entries import NUMBER_EXPRESSION
-from planloom.analysis.builtin.layout.outline import Node, NodeKind
+from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import count_words, split_sentences
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
@@ -15,8 +16,13 @@ _PART_TERMS = Terms(
     rf"(?:<numbered.phases>|<numbered.periods>|<numbered.other>){NUMBER_EXPRESSION}"
 )
 _MIN_SENTENCE_WORD_COUNT = 5
+_MAX_SECTION_DISTANCE = 3
 _MAX_OPENING_SENTENCE_COUNT = 70
+INTRODUCTORY_TOPICS = frozenset([Topic.OVERVIEW, Topic.BACKGROUND, Topic.PURPOSE])
 _UNRELATED_TOPICS = frozenset([Topic.EXCLUDED, Topic.OTHER])
+
+
+T = TypeVar("T")
 
 
 @dataclass(frozen=True, slots=True)
@@ -97,7 +103,7 @@ def _split_prose(node: Node, is_section: bool = False) -> list[Sentence]:
     if node.kind != NodeKind.PARAGRAPH and not (is_section and node.label):
         if count_words(node.text) < 3 * _MIN_SENTENCE_WORD_COUNT or node.block is None:
             return []
-        if node.block.marker == "•":
+        if node.block.marker == "•" and get_topics(node).isdisjoint(INTRODUCTORY_TOPICS):
             return []
     min_word_count = 2 if is_section else _MIN_SENTENCE_WORD_COUNT
     return [
@@ -131,3 +137,26 @@ def select_project_level(sections: list[Node]) -> list[Node]:
 
 def _get_name(node: Node) -> str:
     return node.label or node.text
+
+
+def read_first_group(sections: list[Node], read_section: Callable[[Node], list[T]]) -> list[T]:
+    """Read the first section that has items, and the sections that directly follow it.
+
+    A document that returns to a topic later restates its items in other words.
+    """
+    items: list[T] = []
+    previous = None
+    for section in sections:
+        if len(items) > 1 and previous and not _is_next_section(section, previous):
+            break
+        if section_items := read_section(section):
+            items += section_items
+            previous = section
+    return items
+
+
+def _is_next_section(section: Node, previous: Node) -> bool:
+    if section.parent is None or section.parent is not previous.parent:
+        return _get_name(section) == _get_name(previous)
+    siblings = section.parent.children
+    return siblings.index(section) - siblings.index(previous) <= _MAX_SECTION_DISTANCE

@@ -2,10 +2,11 @@
 
 import re
 from dataclasses import dataclass
+from itertools import takewhile
 
 from planloom.analysis.builtin.dates import DATE_EXPRESSION
 from planloom.analysis.builtin.layout.blocks import Block
-from planloom.analysis.builtin.layout.outline import Node
+from planloom.analysis.builtin.layout.nodes import Node
 from planloom.analysis.builtin.layout.tables import Cell, Row
 from planloom.analysis.builtin.phrases import count_words
 from planloom.analysis.builtin.vocabulary import Terms
@@ -95,11 +96,10 @@ def _is_item(cell: Cell) -> bool:
 
 
 def _split_cell(cell: Cell) -> list[Block]:
-    first = cell.blocks[0]
-    if first.marker and len(cell.blocks) > 1 and all(block.marker for block in cell.blocks):
+    """Return each bullet of a cell that is a list, or else the cell's text before any bullet."""
+    first, *others = cell.blocks
+    if first.marker and others and all(block.marker for block in others):
         return [block for block in cell.blocks if block.text]
-    lines = [
-        line for block in cell.blocks if not block.marker or block is first for line in block.lines
-    ]
-    text = Cell([block for block in cell.blocks if not block.marker or block is first]).text
-    return [Block(text, first.marker, lines, cell.left, cell.right)]
+    blocks = [first, *takewhile(lambda block: not block.marker, others)]
+    lines = [line for block in blocks for line in block.lines]
+    return [Block(Cell(blocks).text, first.marker, lines, cell.left, cell.right)]

@@ -18,6 +18,7 @@ class Topic(StrEnum):
     GOALS = auto()
     PURPOSE = auto()
     DELIVERABLES = auto()
+    OUTPUTS = auto()
     FEATURES = auto()
     RISKS = auto()
     CHALLENGES = auto()

@@ -11,9 +11,10 @@ _TRANSLATION: dict[int, str | None] = {
     **{ord(ligature): unicodedata.normalize("NFKC", ligature) for ligature in _LIGATURES},
     **dict.fromkeys(map(ord, "\x00\u200b\u200c\u200d\u200e\u200f\u2060\ufeff\ufe0f\u202c\u202d")),
     **dict.fromkeys(map(ord, "\u00ad\u2010\u2011"), "-"),
-    # Office writes the "ti" and "tt" ligatures of Calibri with these code points.
+    # Office writes the ligatures and the dash of Calibri with these code points.
     ord("Ɵ"): "ti",
     ord("Ʃ"): "tt",
+    ord("\u0374"): "–",
 }
 # Symbol fonts map their bullets to the private use area, and ReportLab maps them to DEL.
 _BULLET_PATTERN = re.compile("[\ue000-\uf8ff\x7f\x95●○◦▪▫■□◆◇❖➢➤►▶▸‣⁃∙⦁✓✔☐☑❑➔➜✦★]")

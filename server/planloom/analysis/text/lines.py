@@ -13,7 +13,7 @@ _ALIGNED_COLUMN_GAP_EM = 0.52
 _MIN_WORD_GAP_EM = 0.15
 _MAX_MARKER_GAP_EM = 4.0
 _MARKER_PATTERN = re.compile(
-    r"[^\w\s#$€£]|o|\(?(?:\d{1,2}|[a-zA-Z]|[ivxIVX]{1,4})[.)]|\d(?:\.\d+)+\.?"
+    r"[^\w\s#$€£]|o|\(?(?:\d{1,2}|[a-zA-Z]|[ivxIVX]{1,5})[.)]|\d(?:\.\d+)+\.?"
 )
 
 

@@ -15,12 +15,13 @@ from planloom.analysis.builtin.fields.findings import (
     find_complements,
     remove_duplicates,
 )
-from planloom.analysis.builtin.layout.outline import Node
+from planloom.analysis.builtin.layout.nodes import Node
 from planloom.analysis.builtin.sections import (
     Sections,
     Sentence,
     compile_numbered_terms,
     get_sentences,
+    read_first_group,
     select_project_level,
 )
 from planloom.analysis.builtin.table_rows import find_column, get_headers
@@ -28,12 +29,12 @@ from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
 _COLUMN_TERMS = Terms(r"\b<columns.deliverables>\b")
-_RULES = EntryRules(frozenset([Topic.DELIVERABLES, Topic.OUTCOMES]), _COLUMN_TERMS)
+_RULES = EntryRules(frozenset([Topic.DELIVERABLES, Topic.OUTPUTS, Topic.OUTCOMES]), _COLUMN_TERMS)
 _FEATURE_RULES = EntryRules(
     frozenset([Topic.FEATURES, Topic.SCOPE, Topic.DELIVERABLES]), _COLUMN_TERMS
 )
 _SCHEDULE_TOPICS = frozenset([Topic.MILESTONES, Topic.SCHEDULE])
-_HEADER_TERMS = Terms(r"\b<headings.deliverables>\b")
+_HEADER_TERMS = Terms(r"\b(?:<headings.deliverables>|<headings.outputs>)\b")
 _NUMBERED_TERMS = compile_numbered_terms("deliverables")
 _STATED_TERMS = Terms(r"\b<sentences.stated_deliverable>:? ")
 _CUE_TERMS = Terms(r"\b(?:<sentences.stated_deliverable>|<sentences.deliverable>):? ")
@@ -49,15 +50,17 @@ _MAX_PROSE_DELIVERABLE_COUNT = 4
 def extract_deliverables(sections: Sections, goals: list[Finding]) -> list[Finding]:
     """Read the stated deliverables, or else the features or the scope that stand in for them."""
     stated = select_project_level(sections.find_sections(Topic.DELIVERABLES))
+    outputs = sections.find_sections(Topic.OUTPUTS)
     unscheduled = [node for node in stated if node.subject.topics.isdisjoint(_SCHEDULE_TOPICS)]
     deliverables = (
         _read_numbered([node for section in stated for node in section.walk_descendants()])
         or _read_lists(unscheduled, _RULES)
         or _read_lists(stated, _RULES)
+        or _read_lists(select_project_level(outputs), _RULES)
         or _read_numbered(sections.nodes)
         or _read_columns(sections)
         or _read_lists(sections.find_sections(Topic.DELIVERABLES, is_exact=False), _RULES)
-        or _read_prose(stated)
+        or _read_prose(stated or outputs)
         or _read_lists(sections.find_sections(Topic.FEATURES), _FEATURE_RULES)
         or _read_lists(sections.find_sections(Topic.SCOPE), _FEATURE_RULES)
         or _read_lists(sections.find_sections(Topic.FEATURES, is_exact=False), _FEATURE_RULES)
@@ -70,11 +73,8 @@ def extract_deliverables(sections: Sections, goals: list[Finding]) -> list[Findi
 
 
 def _read_lists(sections: list[Node], rules: EntryRules) -> list[Finding]:
-    return [
-        convert_entry(entry, _MIN_NAME_WORD_COUNT)
-        for section in sections
-        for entry in collect_entries(section, rules)
-    ]
+    entries = read_first_group(sections, lambda section: collect_entries(section, rules))
+    return [convert_entry(entry, _MIN_NAME_WORD_COUNT) for entry in entries]
 
 
 def _read_numbered(nodes: list[Node]) -> list[Finding]:

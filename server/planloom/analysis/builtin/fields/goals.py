@@ -8,14 +8,16 @@ from planloom.analysis.builtin.fields.findings import (
     find_complements,
     remove_duplicates,
 )
-from planloom.analysis.builtin.layout.outline import Node, NodeKind
+from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import starts_with_verb
 from planloom.analysis.builtin.sections import (
+    INTRODUCTORY_TOPICS,
     Sections,
     Sentence,
     compile_numbered_terms,
     get_sentences,
     get_topics,
+    read_first_group,
     select_project_level,
 )
 from planloom.analysis.builtin.topics import Topic
@@ -53,7 +55,7 @@ def extract_goals(sections: Sections) -> list[Finding]:
 
 
 def _read_sections(sections: list[Node]) -> list[Finding]:
-    return [goal for section in sections for goal in _read_section(section)]
+    return read_first_group(sections, _read_section)
 
 
 def _read_section(section: Node) -> list[Finding]:
@@ -90,6 +92,9 @@ def _read_stated(sentences: list[Sentence]) -> list[Finding]:
 
 
 def _read_implied(sentences: list[Sentence]) -> list[Finding]:
-    """Return the first purpose or plan that the overview states, or else that any section does."""
+    """Return the first intention that the overview states, or else that the introduction does."""
     overview = [sentence for sentence in sentences if get_topics(sentence.node) & _OVERVIEW_TOPICS]
-    return convert_sentences(find_complements(overview + sentences, _IMPLIED_TERMS)[:1])
+    others = [
+        sentence for sentence in sentences if get_topics(sentence.node) <= INTRODUCTORY_TOPICS
+    ]
+    return convert_sentences(find_complements(overview + others, _IMPLIED_TERMS)[:1])

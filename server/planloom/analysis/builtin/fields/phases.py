@@ -1,5 +1,6 @@
 """Extracts the project's phases or milestones with their dates."""
 
+from collections import Counter
 from collections.abc import Iterator
 from dataclasses import replace
 
@@ -14,7 +15,7 @@ from planloom.analysis.builtin.entries import (
 )
 from planloom.analysis.builtin.fields.findings import Finding, find_complements, remove_duplicates
 from planloom.analysis.builtin.layout.headings import split_label
-from planloom.analysis.builtin.layout.outline import Node, NodeKind
+from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import get_content_words, polish_phrase, shorten_phrase
 from planloom.analysis.builtin.sections import (
     Sections,
@@ -24,7 +25,7 @@ from planloom.analysis.builtin.sections import (
 )
 from planloom.analysis.builtin.table_rows import find_column, get_headers
 from planloom.analysis.builtin.topics import Topic
-from planloom.analysis.builtin.vocabulary import Terms
+from planloom.analysis.builtin.vocabulary import Terms, fold_text, get_words
 from planloom.analysis.schemas import MAX_PHASE_NAME_LENGTH
 
 _COLUMN_TERMS = Terms(r"\b<columns.phases>\b")
@@ -47,6 +48,7 @@ _SUFFIX_TERMS = Terms(
     rf"|{_SEPARATOR}+(?:<dates.prepositions>:? )*{_TIME_RANGE}(?= ?[:.(–—-]|$)"
 )
 _ORDINAL_TERMS = Terms(r"\b<sentences.phase> ")
+_STATE_WORDS = get_words("words.states")
 _PERIOD_TERMS = compile_numbered_terms("periods")
 _SCHEDULE_TERMS = Terms(
     rf"{_TIME}|\b<numbered.phases>{NUMBER_EXPRESSION}|^\d\d?(?: ?[-–] ?\d\d?)? \|"
@@ -60,10 +62,12 @@ _MAX_DETAIL_LENGTH = 80
 def extract_phases(sections: Sections, dates: DateReader) -> list[Finding]:
     """Read one schedule, because a document often states the same one in several forms."""
     for entries in _find_schedules(sections):
+        named = [entry for entry in entries if not _PROJECT_DATE_TERMS.fullmatch(entry.name)]
+        # A label that several entries share, such as a team's name, does not tell them apart.
+        label_counts = Counter(entry.name for entry in named)
         phases = remove_duplicates(
-            _convert_entry(entry, dates)
-            for entry in entries
-            if not _PROJECT_DATE_TERMS.fullmatch(entry.name)
+            _convert_entry(entry, dates, has_shared_label=label_counts[entry.name] > 1)
+            for entry in named
         )
         if len(phases) >= _MIN_PHASE_COUNT:
             return phases
@@ -144,9 +148,11 @@ def _select_series(nodes: list[Node], terms: Terms) -> list[Entry]:
     return []
 
 
-def _convert_entry(entry: Entry, dates: DateReader) -> Finding:
+def _convert_entry(entry: Entry, dates: DateReader, has_shared_label: bool) -> Finding:
     text = f"{entry.name}: {entry.description}" if entry.description else entry.name
-    name = _remove_times(text) or _name_period(entry)
+    name = _remove_times(entry.description or text if has_shared_label else text) or _name_period(
+        entry
+    )
     finding = Finding(polish_phrase(name, MAX_PHASE_NAME_LENGTH), text, entry.page)
 
     mentions = next(filter(None, map(dates.find_dates, _get_context(entry))), [])
@@ -160,7 +166,9 @@ def _convert_entry(entry: Entry, dates: DateReader) -> Finding:
 
 def _remove_times(text: str) -> str:
     """Return the name in text, without its number, its dates and its description."""
-    if match := _PREFIX_TERMS.match(text):
+    match = _PREFIX_TERMS.match(text)
+    # "Phase 2 completion" has no name besides its number.
+    if match and fold_text(text[match.end() :]) not in _STATE_WORDS:
         text = text[match.end() :]
     if text.startswith("("):
         text = text[1:].replace(")", "", 1)

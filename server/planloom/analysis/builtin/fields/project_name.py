@@ -6,7 +6,10 @@ from planloom.analysis.builtin.fields.findings import Finding
 from planloom.analysis.builtin.sections import Sentence
 from planloom.analysis.builtin.vocabulary import Terms
 
-_NAMING_TERMS = Terms(r"\b(?:<sentences.artifact>|<titles.labels>),? <titles.naming> ")
+_NAMING_TERMS = Terms(
+    r"\b(?:<sentences.artifact>|<titles.labels>),? <titles.naming> "
+    r"|^<titles.possessive> <sentences.artifact>,? "
+)
 _DEFINITION_TERMS = Terms(r" <titles.definition> ")
 _PRONOUN_TERMS = Terms(r"<sentences.continuation>|there|here")
 _PRODUCT_TERMS = Terms(r"(?:\S+ ){2,}(?:<titles.products>|<titles.labels>)(?: \(\w+\))?")
@@ -39,6 +42,7 @@ def _find_product_name(text: str) -> str:
     for match in _PROPER_NAME_PATTERN.finditer(text):
         article = _ARTICLE_TERMS.match(match["name"])
         name = match["name"][article.end() if article else 0 :]
-        if _PRODUCT_TERMS.fullmatch(name):
+        # A phrase that opens its sentence without an article is usually an organization.
+        if (article or match.start()) and _PRODUCT_TERMS.fullmatch(name):
             return name
     return ""

@@ -17,7 +17,7 @@ from planloom.analysis.builtin.fields.findings import (
     find_complements,
     remove_duplicates,
 )
-from planloom.analysis.builtin.layout.outline import Node
+from planloom.analysis.builtin.layout.nodes import Node
 from planloom.analysis.builtin.sections import (
     Sections,
     Sentence,

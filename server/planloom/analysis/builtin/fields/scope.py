@@ -4,7 +4,7 @@ from collections import Counter
 from dataclasses import dataclass
 
 from planloom.analysis.builtin.fields.findings import Finding
-from planloom.analysis.builtin.layout.outline import Node, NodeKind
+from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import (
     count_words,
     get_content_words,

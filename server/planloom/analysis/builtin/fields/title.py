@@ -3,26 +3,26 @@
 import re
 from collections.abc import Iterator
 from dataclasses import replace
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 from planloom.analysis.builtin.dates import DATE_EXPRESSION
 from planloom.analysis.builtin.fields.findings import Finding
 from planloom.analysis.builtin.fields.project_name import find_project_name
 from planloom.analysis.builtin.layout.blocks import Block, BodyStyle
+from planloom.analysis.builtin.layout.nodes import NodeKind
 from planloom.analysis.builtin.phrases import (
     count_words,
     get_content_words,
     polish_phrase,
 )
-from planloom.analysis.builtin.sections import Sections, Sentence
-from planloom.analysis.builtin.topics import classify_heading
+from planloom.analysis.builtin.sections import INTRODUCTORY_TOPICS, Sections
+from planloom.analysis.builtin.topics import Topic, classify_heading
 from planloom.analysis.builtin.vocabulary import Terms, fold_text
 from planloom.analysis.schemas import MAX_TITLE_LENGTH
 
 _LABEL_TERMS = Terms(r"(?:<headings.title>|<titles.labels>) ?(?:[:–—-] ?|$)")
 _KIND_PREFIX_TERMS = Terms(
-    r"(?:<titles.document_kinds>(?: ?\(\w+\))?(?: <titles.connectors> |$| (?=v?\d))"
-    r"|(?=\w+ <titles.document_kinds> )<titles.document_kinds> )"
+    r"(?P<kind><titles.document_kinds>)(?: ?\(\w+\))?(?:(?P<connector> <titles.connectors> |$)| )"
 )
 _KIND_SUFFIX_TERMS = Terms(r"[ (]+<titles.document_kinds>(?: ?\(\w+\))?\)?(?: v?[\d.]+)?$")
 _COVER_TERMS = Terms(
@@ -32,9 +32,10 @@ _COVER_TERMS = Terms(
 _COVER_LABEL_TERMS = Terms(r"(?:\w+ )?<titles.cover>(?: \w+)?(?:\(s\))? ?:")
 _VERSION_PATTERN = re.compile(r" \(?v ?\d+(?:\.\d+)*\)?$", re.IGNORECASE)
 _KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
-_APPOSITIVE_TERMS = Terms(r"(?:, | [-–—] )<sentences.article> ")
+_APPOSITIVE_TERMS = Terms(r", <sentences.article> | ?[–—] ")
 _TRAILING_PHRASE_TERMS = Terms(r",| (?=<titles.prepositions> )")
 _CREATION_TERMS = Terms(r"<titles.creation> <sentences.article> ")
+_OPENING_TOPICS = INTRODUCTORY_TOPICS | {Topic.GOALS, Topic.SCOPE}
 _PRODUCT_TERMS = Terms(r"\b<titles.products>\b")
 _SEPARATOR_PATTERN = re.compile(r" ?: | [–—|·-] |—")
 _MAX_CANDIDATE_COUNT = 14
@@ -54,15 +55,17 @@ def extract_title(
     document_text: str,
 ) -> Finding | None:
     """Prefer a labelled name, then the first page's most prominent name, then the first goal."""
-    for text, page in _find_labelled_names(blocks):
+    for text, page in _find_labelled_names(blocks, sections):
         if name := _fit_title(text):
             return Finding(name, text, page)
-    first_blocks = [block for block in blocks if block.first.page == blocks[0].first.page]
+    first_blocks = list(takewhile(lambda block: _is_on_cover(block, blocks[0]), blocks))
     body_text = fold_text(" ".join(document_text.split()))
     candidates = [
         (_score_candidate(first_blocks, index, name, body_text), -index, name)
         for index, block in enumerate(first_blocks[:_MAX_CANDIDATE_COUNT])
-        if _is_candidate(block, index, body) and (name := _remove_document_kind(block.text))
+        if _is_candidate(block, index, body)
+        and (name := _remove_document_kind(block.text))
+        and not _is_personal_name(name, block, first_blocks, document_text)
     ]
     if candidates:
         _, index, name = max(candidates)
@@ -77,7 +80,11 @@ def extract_title(
     return None
 
 
-def _find_labelled_names(blocks: list[Block]) -> Iterator[tuple[str, int]]:
+def _find_labelled_names(blocks: list[Block], sections: Sections) -> Iterator[tuple[str, int]]:
+    for section in sections.find_sections(Topic.TITLE):
+        value = section.children[0] if section.children and not section.label else None
+        if value and value.kind == NodeKind.PARAGRAPH and section.page == 1:
+            yield value.text, value.page
     for block, following in pairwise(blocks):
         if block.first.page > _LABEL_SEARCH_PAGE_COUNT:
             return
@@ -90,6 +97,27 @@ def _find_labelled_names(blocks: list[Block]) -> Iterator[tuple[str, int]]:
             )
             if not is_label and count_words(text) <= _MAX_CANDIDATE_WORD_COUNT:
                 yield text, block.first.page
+
+
+def _is_on_cover(block: Block, first: Block) -> bool:
+    """Return whether block precedes the document's prose and sections, on its first page."""
+    is_prose = count_words(block.text) > 2 * _MAX_CANDIDATE_WORD_COUNT and not block.is_bold
+    topics = classify_heading(block.text).exact_topics if len(block.text) < 40 else frozenset()
+    is_section = not topics.isdisjoint(_OPENING_TOPICS) and not _KIND_TERMS.search(block.text)
+    return block.first.page == first.first.page and not (is_prose or is_section)
+
+
+def _is_personal_name(name: str, block: Block, blocks: list[Block], document_text: str) -> bool:
+    """Return whether name is a few capitalized words that the document never uses otherwise."""
+    words = re.findall(r"[^\W\d_]{3,}", name.partition(" (")[0])
+    is_largest = all(other.first.size < block.first.size for other in blocks if other is not block)
+    return (
+        len(words) > 1
+        and not (is_largest or _KIND_TERMS.search(block.text) or _is_descriptive(name))
+        and all(word.istitle() or word.isupper() for word in words)
+        and not any(f" {word.lower()}" in document_text for word in words)
+        and any(separator in block.text for separator in (",", " - ", " · ", " | "))
+    )
 
 
 def _is_candidate(block: Block, index: int, body: BodyStyle) -> bool:
@@ -109,12 +137,19 @@ def _remove_document_kind(text: str) -> str:
         return ""
     parts: list[str] = []
     for part in _SEPARATOR_PATTERN.split(_VERSION_PATTERN.sub("", text)):
-        if match := _KIND_PREFIX_TERMS.match(part):
+        match = _KIND_PREFIX_TERMS.match(part)
+        # A single word such as "Plan" can also start a name.
+        if match and (" " in match["kind"] or match["connector"] is not None):
             part = part[match.end() :]
         if match := _KIND_SUFFIX_TERMS.search(part):
             part = part[: match.start()]
         is_cover_text = _COVER_TERMS.search(part) and not _is_descriptive(part)
-        if get_content_words(part) and not is_cover_text and not classify_heading(part).is_exact:
+        is_generic = classify_heading(part).is_exact or _KIND_TERMS.fullmatch(part)
+        if (
+            sum(map(str.isalpha, part)) > 1
+            and get_content_words(part)
+            and not (is_cover_text or is_generic)
+        ):
             parts.append(part)
     return ": ".join(parts[:2])
 

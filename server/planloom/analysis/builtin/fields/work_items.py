@@ -4,7 +4,7 @@ from collections.abc import Iterator
 
 from planloom.analysis.builtin.entries import Entry, EntryRules, create_entry, read_entries
 from planloom.analysis.builtin.fields.findings import convert_entry, create_finding
-from planloom.analysis.builtin.layout.outline import Node, NodeKind
+from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import (
     count_words,
     polish_phrase,
@@ -23,6 +23,7 @@ _WORK_TOPICS = frozenset(
         Topic.ACTIVITIES,
         Topic.FEATURES,
         Topic.DELIVERABLES,
+        Topic.OUTPUTS,
         Topic.SCOPE,
         Topic.MILESTONES,
         Topic.SCHEDULE,

@@ -10,7 +10,7 @@ from planloom.analysis.text.lines import Line
 
 _MARKER_PATTERN = re.compile(
     r"(?P<bullet>[•·§Ø»➝→⇒]+ ?|[-–—*+>o◊ü] |-(?=[A-Z]))"
-    r"|(?P<number>\(?(?:\d{1,2}|[a-zA-Z]|[ivx]{1,4}|[IVX]{1,4})(?:\)|\.-?) "
+    r"|(?P<number>\(?(?:\d{1,2}|[a-zA-Z]|[ivx]{1,5}|[IVX]{1,5})(?:\)|\.-?) "
     r"|(?:[A-Z]\.)?\d{1,2}(?:\.\d{1,2})+\.? (?=[^\W\d_a-z])|\d{1,2}[.)](?=[A-Z]))"
 )
 _SENTENCE_ENDINGS = (".", ":", "!", "?", ";", ".”", '."', ".)")

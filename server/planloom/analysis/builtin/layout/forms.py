@@ -60,6 +60,7 @@ def _has_section_columns(rows: list[Row]) -> bool:
     return (
         len(rows) > 1
         and _is_section_header(rows[0])
+        and not any(Topic.OVERVIEW in _get_topics(cell) for cell in rows[0])
         and (len(rows) == 2 or any(Topic.EXCLUDED in _get_topics(cell) for cell in rows[0]))
     )
 

@@ -14,7 +14,7 @@ _MAX_PLAIN_HEADING_WORD_COUNT = 8
 _LARGE_SIZE_RATIO = 1.08
 _SIZE_TOLERANCE = 0.45
 _ANONYMOUS_FONT_PATTERN = re.compile(r"(?:F|TT\w+|T\d+_?|font)?\d*", re.IGNORECASE)
-_BARE_NUMBER_PATTERN = re.compile(r"\d{1,2} (?=[^\W\d_a-z])")
+_BARE_NUMBER_PATTERN = re.compile(r"(?:\d{1,2}|[IVX]{1,4}) (?:[|·–—-] )?(?=[^\W\d_a-z])")
 _LABEL_PATTERN = re.compile(r"(?P<label>[^:.]{2,90}?(?:\.\w[^:.]{0,40}?)*?)(?: ?:| [–—-]|—) (?=\S)")
 
 
@@ -82,7 +82,8 @@ def detect_heading(block: Block, body: BodyStyle) -> HeadingStyle | None:
     """Return the style of block if it is a heading. A bare section number moves to its marker."""
     text = block.text
     word_count = text.count(" ") + 1
-    if word_count > _MAX_HEADING_WORD_COUNT or text[0] == "(" or not any(map(str.isalpha, text)):
+    is_fragment = text[0] == "(" or (text.islower() and block.first.size <= body.size)
+    if word_count > _MAX_HEADING_WORD_COUNT or is_fragment or not any(map(str.isalpha, text)):
         return None
     is_large = block.first.size >= _LARGE_SIZE_RATIO * body.size
     if block.marker == "•":
@@ -95,7 +96,7 @@ def detect_heading(block: Block, body: BodyStyle) -> HeadingStyle | None:
     if not is_heading:
         return None
     if not block.marker and (match := _BARE_NUMBER_PATTERN.match(text)):
-        block.marker, block.text = match[0].strip(), text[match.end() :]
+        block.marker, block.text = match[0].partition(" ")[0], text[match.end() :]
     numeral, number = parse_number(block.marker)
     return HeadingStyle(
         size=block.first.size,

@@ -3,6 +3,7 @@
 import re
 from collections import Counter
 
+from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.pdf import PdfDocument
 from planloom.analysis.text.characters import BULLET
 from planloom.analysis.text.lines import Line
@@ -20,6 +21,8 @@ _PAGE_NUMBER_PATTERN = re.compile(
     r"(?: ?(?:of|de|sur|von|/) ?\d+| ?\| ?p ?a ?g ?e)?[-–| ]*",
     re.IGNORECASE,
 )
+_CONTENTS_TERMS = Terms(r"<titles.contents>:?")
+_UNNUMBERED_LEADER_PATTERN = re.compile(r"\.{10}$")
 _LEADER_PATTERN = re.compile(r"(?:[.…_] ?){5}\s*(?:\d{1,3}|[ivx]+)$")
 
 
@@ -43,7 +46,8 @@ def remove_margin_lines(document: PdfDocument) -> list[list[Line]]:
             or (id(line) in repeated_ids and _is_running_text(line, page.lines, repeated_ids))
         }
         lines = [line for line in page.lines if id(line) not in removed_ids]
-        pages.append(_remove_contents(lines, page_count))
+        lines = _remove_contents(_remove_titled_contents(lines), page_count)
+        pages.append([line for line in lines if not _UNNUMBERED_LEADER_PATTERN.search(line.text)])
     return pages
 
 
@@ -80,6 +84,21 @@ def _is_running_text(line: Line, lines: list[Line], repeated_ids: set[int]) -> b
         for other in lines
     )
     return not (is_large or is_adjacent or line.text.startswith(BULLET))
+
+
+def _remove_titled_contents(lines: list[Line]) -> list[Line]:
+    """Remove a "Contents" heading and the entries that follow it and end in page numbers."""
+    for start, heading in enumerate(lines):
+        if len(heading.text) < 24 and _CONTENTS_TERMS.fullmatch(heading.text):
+            end = start
+            for index in range(start + 1, len(lines)):
+                if index - end > _MAX_CONTENTS_ENTRY_DISTANCE:
+                    break
+                if lines[index].text[-1].isdecimal():
+                    end = index
+            if end - start >= _MIN_CONTENTS_ENTRY_COUNT:
+                return lines[:start] + lines[end + 1 :]
+    return lines
 
 
 def _remove_contents(lines: list[Line], page_count: int) -> list[Line]:

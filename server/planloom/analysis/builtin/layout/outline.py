@@ -1,8 +1,7 @@
 """Arranges blocks and tables as a tree of sections, paragraphs and nested lists."""
 
-from collections.abc import Iterator
-from dataclasses import dataclass, field, replace
-from enum import Enum, auto
+from dataclasses import replace
+from itertools import zip_longest
 
 from planloom.analysis.builtin.layout.blocks import Block, BodyStyle
 from planloom.analysis.builtin.layout.forms import unfold_form
@@ -12,103 +11,31 @@ from planloom.analysis.builtin.layout.headings import (
     parse_number,
     split_label,
 )
+from planloom.analysis.builtin.layout.nodes import Node, NodeKind
+from planloom.analysis.builtin.layout.subjects import assign_subjects
 from planloom.analysis.builtin.layout.tables import Table
-from planloom.analysis.builtin.phrases import count_words, split_sentences
+from planloom.analysis.builtin.phrases import count_words
 from planloom.analysis.builtin.topics import (
-    NO_SUBJECT,
-    Subject,
     Topic,
     classify_heading,
-    classify_lead_in,
 )
-from planloom.analysis.builtin.vocabulary import Terms
 
 _INDENT_TOLERANCE = 4.0
 _MAX_DEPTH = 12
-_MAX_LEAD_IN_WORD_COUNT = 30
-_MAX_TITLE_INDEX = 6
-_MIN_CONTAINED_TOPIC_COUNT = 4
-_MAIN_TOPICS = frozenset(
-    [
-        Topic.GOALS,
-        Topic.DELIVERABLES,
-        Topic.RISKS,
-        Topic.SCOPE,
-        Topic.OVERVIEW,
-        Topic.BACKGROUND,
-        Topic.SCHEDULE,
-    ]
-)
-_DOCUMENT_KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
 _MAX_NAME_WORD_COUNT = 4
-
-
-class NodeKind(Enum):
-    HEADING = auto()
-    PARAGRAPH = auto()
-    LIST_ITEM = auto()
-    TABLE = auto()
-
-
-@dataclass(eq=False, slots=True)
-class Node:
-    """label is the name that a text starts with, in bold or before a colon; body is the rest.
-
-    index is the node's position in document order.
-    """
-
-    kind: NodeKind
-    text: str
-    page: int
-    label: str = ""
-    body: str = ""
-    subject: Subject = NO_SUBJECT
-    block: Block | None = None
-    table: Table | None = None
-    index: int = 0
-    parent: "Node | None" = None
-    children: list["Node"] = field(default_factory=list)
-
-    def walk_descendants(self) -> Iterator["Node"]:
-        for child in self.children:
-            yield child
-            yield from child.walk_descendants()
-
-    def walk_ancestors(self) -> Iterator["Node"]:
-        node = self.parent
-        while node:
-            yield node
-            node = node.parent
 
 
 def build_outline(elements: list[Block | Table], body: BodyStyle) -> Node:
     builder = _OutlineBuilder(body)
-    for element in elements:
+    for element, following in zip_longest(elements, elements[1:]):
         if isinstance(element, Table):
             builder.add_table(element)
         else:
-            builder.add_block(element)
+            builder.add_block(element, following if isinstance(following, Block) else None)
     for index, node in enumerate(builder.root.walk_descendants()):
         node.index = index
-        node.subject = _classify_node(node)
-    _unclassify_containers(builder.root)
+    assign_subjects(builder.root)
     return builder.root
-
-
-def _unclassify_containers(node: Node) -> set[Topic]:
-    """Clear the subject of a title such as "Project Plan", which contains every kind of section.
-
-    Return the topics of the headings below node.
-    """
-    topics: set[Topic] = set()
-    for child in node.children:
-        if child.kind == NodeKind.HEADING:
-            topics |= _unclassify_containers(child) | child.subject.exact_topics
-    is_title = node.index < _MAX_TITLE_INDEX and _DOCUMENT_KIND_TERMS.search(node.text)
-    other_topics = (topics & _MAIN_TOPICS) - node.subject.topics
-    if len(other_topics) >= (1 if is_title else _MIN_CONTAINED_TOPIC_COUNT):
-        node.subject = NO_SUBJECT
-    return topics
 
 
 class _OutlineBuilder:
@@ -118,11 +45,11 @@ class _OutlineBuilder:
         self._headings: list[tuple[HeadingStyle, Node]] = []
         self._open_items: list[tuple[Block, Node]] = []
 
-    def add_block(self, block: Block) -> None:
+    def add_block(self, block: Block, following: Block | None) -> None:
         if not block.text:
             return
         style = detect_heading(block, self._body) or self._find_sibling_style(block)
-        if style and not self._is_inside_list(block, style):
+        if style and not self._is_inside_list(block, style, following):
             self._add_heading(block, style)
         else:
             self._add_text(block)
@@ -136,26 +63,39 @@ class _OutlineBuilder:
                 continue
             if part.label:
                 self._add_heading(part.label, HeadingStyle.for_form_label(self._body))
-            for block in part.blocks:
-                self.add_block(block)
+            for block, following in zip_longest(part.blocks, part.blocks[1:]):
+                self.add_block(block, following)
 
     def _get_section(self) -> Node:
         return self._headings[-1][1] if self._headings else self.root
 
-    def _is_inside_list(self, block: Block, style: HeadingStyle) -> bool:
-        """Return whether a block that looks like a heading is the next item of an open list."""
-        is_plain = not style.is_bold and not style.is_uppercase and style.size <= self._body.size
-        if is_plain and "." not in block.marker[:-1] and self._is_after_lead_in():
-            return True
+    def _is_inside_list(self, block: Block, style: HeadingStyle, following: Block | None) -> bool:
+        """Return whether a block that looks like a heading is an item of a list."""
+        if any(style.follows(heading) for heading, _ in self._headings):
+            return False
+        if not style.is_bold and not style.is_uppercase and style.size <= self._body.size:
+            is_after_lead_in = bool(self._open_items) and self._open_items[-1][1].text.endswith(":")
+            if "." not in block.marker[:-1] and (
+                is_after_lead_in or self._is_among_lines(block, following)
+            ):
+                return True
         return any(
-            node.kind == NodeKind.LIST_ITEM
-            and _is_next_item(block, other)
-            and not any(style.follows(heading) for heading, _ in self._headings)
+            node.kind == NodeKind.LIST_ITEM and _is_next_item(block, other)
             for other, node in self._open_items
         )
 
-    def _is_after_lead_in(self) -> bool:
-        return bool(self._open_items) and self._open_items[-1][1].text.endswith(":")
+    def _is_among_lines(self, block: Block, following: Block | None) -> bool:
+        """Return whether a plain block is followed by its like, and not by a section's content."""
+        if following is None or block.text.endswith(":"):
+            return False
+        if block.marker:
+            return _is_next_item(following, block)
+        return (
+            any(style.is_bold or style.size > self._body.size for style, _ in self._headings[1:])
+            and not following.marker
+            and abs(following.left - block.left) < _INDENT_TOLERANCE
+            and count_words(following.text) <= 2 * _MAX_NAME_WORD_COUNT
+        )
 
     def _find_sibling_style(self, block: Block) -> HeadingStyle | None:
         """Return a style for a block that is a heading only by resembling the last heading."""
@@ -222,6 +162,10 @@ def _is_child(block: Block, parent_block: Block, parent: Node) -> bool:
         return indent > 2 * _INDENT_TOLERANCE and (
             parent.text.endswith(":") or len(block.lines) > 1 or indent < 45
         )
+    # The numbers of a list can be aligned to the right.
+    text_indent = block.first.text_left - parent_block.first.text_left
+    if block.is_numbered and parent_block.is_numbered and abs(text_indent) < 1:
+        return False
     if abs(indent) <= _INDENT_TOLERANCE:
         return parent_block.is_numbered and block.marker == "•"
     return indent > 0
@@ -230,24 +174,6 @@ def _is_child(block: Block, parent_block: Block, parent: Node) -> bool:
 def _create_node(kind: NodeKind, block: Block) -> Node:
     label, body = split_label(block.text, block.bold_prefix)
     return Node(kind, block.text, block.first.page, label, body, block=block)
-
-
-def _classify_node(node: Node) -> Subject:
-    if node.label:
-        subject = classify_heading(node.label)
-        if subject.is_exact or node.kind == NodeKind.HEADING:
-            return subject
-    elif node.kind == NodeKind.HEADING or (
-        node.children and count_words(node.text) <= _MAX_NAME_WORD_COUNT
-    ):
-        subject = classify_heading(node.text.rstrip(":"))
-        if subject.topics or not node.text.endswith(":"):
-            return subject
-    if node.children and (node.kind == NodeKind.PARAGRAPH or node.text.endswith(":")):
-        sentence = split_sentences(node.text)[-1]
-        if count_words(sentence) <= _MAX_LEAD_IN_WORD_COUNT:
-            return classify_lead_in(sentence)
-    return NO_SUBJECT
 
 
 def _attach_node(node: Node, parent: Node) -> None:
