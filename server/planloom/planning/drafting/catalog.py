@@ -59,6 +59,7 @@ class Kind(DataModel):
     skills: NameList
     follows: NameList = ()
     follows_related: NameList = ()
+    covers: NameList = ()
     overrides: NameList = ()
     follows_stages: bool = False
     is_feature: bool = False

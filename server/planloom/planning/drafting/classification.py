@@ -69,13 +69,13 @@ def is_plausible(kind: Kind, phrase: Phrase, brief: Brief, score: float, is_weak
         return kind.is_feature
     if kind.domain not in brief.domains:
         return is_head and not is_weak and not (phrase.verb and kind.domain is Domain.PHYSICAL)
-    is_unusual = (
-        brief.project_type.default_kind == FEATURE_KIND_NAME and kind.domain is not Domain.SOFTWARE
-    )
-    if is_unusual and (kind.stage is Stage.BUILD or (is_weak and phrase.verb)):
+    if brief.project_type.default_kind == FEATURE_KIND_NAME and kind.domain is not Domain.SOFTWARE:
         # In a software project, "export the photos" is a feature and not photography.
         is_made = not phrase.verb or phrase.verb in brief.language.grammar.making_verbs
-        return is_head and is_made and not is_weak
+        if kind.stage is Stage.BUILD:
+            return is_head and is_made and not is_weak
+        if is_weak and not is_made:
+            return False
     if is_head:
         return True
     # A modifier says what the work is about, and seldom that it comes first or last.

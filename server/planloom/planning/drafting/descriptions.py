@@ -50,7 +50,6 @@ def describe_origin(task: Task, brief: Brief) -> str:
     return templates[task.origin].format(
         text=trim_text(task.source_text),
         deliverable=trim_text(task.deliverables[0]) if task.deliverables else "",
-        project=brief.summary.title,
     )
 
 

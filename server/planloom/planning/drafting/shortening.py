@@ -46,7 +46,7 @@ def find_cuts(
     text: str, boundary: re.Pattern[str], language: Language, max_length: int
 ) -> list[int]:
     """Return the offsets of boundary at which text can end."""
-    # In "return and scenario modules", the head that both words share is still to come.
+    # In "billing and stock modules", the head that both words share is still to come.
     needs_head = language.grammar.head_is_last and boundary in language.grammar.weak_boundaries
     return [
         match.start()

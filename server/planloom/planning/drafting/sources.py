@@ -11,6 +11,7 @@ from planloom.planning.drafting.words import join_keys
 MAX_SCOPE_TASK_COUNT = 20
 MAX_ENTRY_COUNT = 12
 MAX_ENTRY_WORD_COUNT = 8
+MAX_FIRST_ENTRY_EXCESS = 3
 MIN_BUNDLE_ENTRY_COUNT = 3
 MAX_BUNDLE_ENTRY_COUNT = 10
 
@@ -30,7 +31,7 @@ def split_bundle(text: str, brief: Brief) -> list[Task]:
     """Return a task for each entry when text lists different kinds of work, else no task."""
     name, _ = split_name(text, brief.language)
     *entries, last_entries = name.split(", ")
-    if not entries or brief.language.grammar.list_opener.search(entries[0]):
+    if not entries or brief.language.grammar.list_opener.search(", ".join(entries[:2]) + " "):
         return []
     entries += split_list(f" {last_entries}", brief.language)
     if not MIN_BUNDLE_ENTRY_COUNT <= len(entries) <= MAX_BUNDLE_ENTRY_COUNT:
@@ -83,7 +84,11 @@ def create_entry_tasks(text: str, page: int | None, brief: Brief) -> list[Task]:
     """Return a task for each entry when text is a list of short entries, else no task."""
     entries = split_list(text, brief.language)[:MAX_ENTRY_COUNT]
     is_list = len(entries) == 2 or (len(entries) > 2 and "," in text)
-    if not is_list or any(len(entry.split()) > MAX_ENTRY_WORD_COUNT for entry in entries):
+    word_counts = [len(entry.split()) for entry in entries]
+    if not is_list or max(word_counts) > MAX_ENTRY_WORD_COUNT:
+        return []
+    # In "a file that joins sales, stock and prices", the list starts inside the first entry.
+    if word_counts[0] > word_counts[1] + MAX_FIRST_ENTRY_EXCESS:
         return []
     tasks = [create_task(entry, Origin.PART, brief, page) for entry in entries]
     return [task for task in tasks if task.terms]

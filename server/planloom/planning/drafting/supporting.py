@@ -1,11 +1,14 @@
 """Adds the work that a type of project needs and that the brief does not mention."""
 
+from dataclasses import replace
+
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import load_kinds
 from planloom.planning.drafting.phrases import Form, Phrase
 from planloom.planning.drafting.tasks import Origin, Task
 
 MIN_DETAILED_TASK_COUNT = 3
+MAX_COVERED_COUNT = 5
 
 
 def create_supporting_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
@@ -26,10 +29,22 @@ def create_supporting_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
         triggers = brief.project_type.essential_kinds.get(kind_name)
         return triggers is not None and (not triggers or not all_names.isdisjoint(triggers))
 
+    outline = create_type_tasks(brief.project_type.name, brief)
+    supporting_tasks = [task for task in outline if is_needed(task.kind.name)]
+    for task in supporting_tasks:
+        task.subtasks = list_covered_results(task, tasks)
+    return supporting_tasks
+
+
+def list_covered_results(task: Task, tasks: list[Task]) -> list[Task]:
+    """Return the results that task tests or designs, if they are few and all have short names."""
+    covered_tasks = [other for other in tasks if other.kind.name in task.kind.covers]
+    are_named = all(other.phrase.form in (Form.NOUN, Form.RESULT) for other in covered_tasks)
+    if not are_named or len(covered_tasks) > MAX_COVERED_COUNT:
+        return []
     return [
-        task
-        for task in create_type_tasks(brief.project_type.name, brief)
-        if is_needed(task.kind.name)
+        replace(other, phrase=Phrase(Form.NOUN, "", other.phrase.complement))
+        for other in covered_tasks
     ]
 
 

@@ -90,7 +90,7 @@ def is_noun_before(rest: str, heads: frozenset[str], language: Language) -> bool
 
 
 def ends_with_participle(text: str, language: Language) -> bool:
-    """Return whether text ends as "model access configured" does."""
+    """Return whether text ends as "test server installed" does."""
     return bool(find_participle_verb(text.rpartition(" ")[2], language))
 
 

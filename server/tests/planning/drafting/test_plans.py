@@ -132,3 +132,10 @@ def test_later_increment_follows_the_product_of_an_earlier_phase(draft_by_title)
     drafts = draft_by_title(deliverables=names, phases=names)
 
     assert "Build the MVP" in find_ancestor_titles(drafts, "Implement the waiting list")
+
+
+def test_supporting_test_task_names_what_it_tests(draft_by_title):
+    drafts = draft_by_title(deliverables=DELIVERABLES)
+
+    steps = [step.text for step in drafts["Test the main workflows end to end"].tech_steps]
+    assert {"Test the booking API", "Test card payments"} <= set(steps)
