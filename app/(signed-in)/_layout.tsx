@@ -2,12 +2,14 @@ import { Stack } from 'expo-router';
 
 import { ReturnPathTracker } from '../../src/features/auth/ReturnPathTracker';
 import { useTimeZoneReport } from '../../src/features/auth/timeZone';
+import { usePendingInvite } from '../../src/features/invites/pendingInvite';
 
 // Keeps Projects under a screen that a link or a notification opens.
 export const unstable_settings = { anchor: 'index' };
 
 export default function SignedInLayout() {
   useTimeZoneReport();
+  usePendingInvite();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />

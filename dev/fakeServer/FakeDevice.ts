@@ -12,6 +12,7 @@ export class FakeDevice {
   /** What the file picker returns. Null cancels it. */
   pickedFile: PickedFile | null = null;
   sharedFileNames: string[] = [];
+  sharedTexts: string[] = [];
   /** The callbacks of the open socket. It reports nothing until a test calls one. */
   socket: RealtimeOptions | null = null;
   private hasNetwork = true;
@@ -37,6 +38,7 @@ export class FakeDevice {
     this.storedToken = null;
     this.pickedFile = null;
     this.sharedFileNames = [];
+    this.sharedTexts = [];
     this.socket = null;
     this.hasNetwork = true;
   }
@@ -69,6 +71,7 @@ export class FakeDevice {
         writeToken: async (token) => void (this.storedToken = token),
         deleteToken: async () => void (this.storedToken = null),
       },
+      textSharer: { shareText: async (text) => void this.sharedTexts.push(text) },
       filePicker: { pickFile: async () => this.pickedFile },
       fileTransfer: {
         // An upload reaches its POST handler with the body `{ file, ...fields }`, half sent.

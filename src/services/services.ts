@@ -4,6 +4,7 @@ import { createContext, use } from 'react';
 import type { FilePicker, FileTransfer } from './files';
 import type { NetworkMonitor } from './networkMonitor';
 import type { RealtimeTransport } from './realtimeTransport';
+import type { TextSharer } from './textSharer';
 import type { TokenStore } from './tokenStore';
 
 /** Everything outside the app's own code. An entry point passes its set to `createApp`. */
@@ -14,6 +15,7 @@ export interface Services {
   realtimeTransport: RealtimeTransport;
   networkMonitor: NetworkMonitor;
   tokenStore: TokenStore;
+  textSharer: TextSharer;
   filePicker: FilePicker;
   fileTransfer: FileTransfer;
 }

@@ -5,6 +5,7 @@ import { deviceNetworkMonitor } from './deviceNetworkMonitor';
 import { documentFilePicker } from './documentFilePicker';
 import { secureTokenStore } from './secureTokenStore';
 import { socketIoTransport } from './socketIoTransport';
+import { systemTextSharer } from './systemTextSharer';
 
 /** The services that need no vendor account, shared by the production and dev entries. */
 export const deviceServices = {
@@ -12,6 +13,7 @@ export const deviceServices = {
   realtimeTransport: socketIoTransport,
   networkMonitor: deviceNetworkMonitor,
   tokenStore: secureTokenStore,
+  textSharer: systemTextSharer,
   filePicker: documentFilePicker,
   fileTransfer: deviceFileTransfer,
 };

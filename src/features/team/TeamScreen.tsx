@@ -1,0 +1,80 @@
+import Eye from 'lucide-react-native/icons/eye';
+
+import { useProject } from '../../api/queries';
+import type { Schemas } from '../../api/types';
+import {
+  AppBar,
+  GroupedList,
+  InlineAlert,
+  Screen,
+  ScrollBody,
+  SectionHeader,
+  Skeleton,
+  SkeletonRows,
+} from '../../ui';
+import { useUserId } from '../auth/sessionStore';
+import { OfflineBanner } from '../connectivity/OfflineBanner';
+import { QueryContent } from '../connectivity/QueryContent';
+import { goBack } from '../shell/navigation';
+import { MemberRow } from './MemberRow';
+import { TeamEditor } from './TeamEditor';
+import { sortMembers } from './teamRows';
+
+interface TeamScreenProps {
+  projectId: string;
+  /** The screen is step 3 of creating the project. */
+  isCreateFlow: boolean;
+}
+
+export function TeamScreen({ projectId, isCreateFlow }: TeamScreenProps) {
+  const userId = useUserId();
+  const projectQuery = useProject(projectId);
+  return (
+    <Screen>
+      {isCreateFlow ? (
+        <AppBar title="Set up your team" step={{ current: 3, total: 4 }} onBack={goBack} />
+      ) : (
+        <AppBar title="Team" subtitle={projectQuery.data?.name} onBack={goBack} />
+      )}
+      <OfflineBanner updatedAt={projectQuery.dataUpdatedAt} />
+      <QueryContent
+        query={projectQuery}
+        subject="this project"
+        skeleton={
+          <ScrollBody>
+            <Skeleton>
+              <SkeletonRows />
+            </Skeleton>
+          </ScrollBody>
+        }
+      >
+        {(project) =>
+          project.ownerId === userId && !project.archived ? (
+            <TeamEditor project={project} isCreateFlow={isCreateFlow} />
+          ) : (
+            <ReadOnlyTeam project={project} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function ReadOnlyTeam({ project }: { project: Schemas['ProjectDetail'] }) {
+  return (
+    <ScrollBody>
+      <InlineAlert
+        icon={Eye}
+        message={
+          project.archived ? 'This project is archived.' : 'Only the owner can change the team.'
+        }
+      />
+      <SectionHeader label="On this project" count={project.members.length} />
+      <GroupedList>
+        {sortMembers(project.members).map((member) => (
+          <MemberRow key={member.userId} member={member} />
+        ))}
+      </GroupedList>
+    </ScrollBody>
+  );
+}
