@@ -121,3 +121,18 @@ export function buildForecast(
     ...overrides,
   };
 }
+
+export function buildContact(overrides: Overrides<'Contact'> = {}): Schemas['Contact'] {
+  return {
+    id: 'user-tom',
+    displayName: 'Tom Lindqvist',
+    email: 'tom@example.com',
+    sharedProjectCount: 0,
+    requestedAt: '2027-03-01T09:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildFriendList(overrides: Overrides<'FriendList'> = {}): Schemas['FriendList'] {
+  return { friends: [], incoming: [], outgoing: [], ...overrides };
+}
