@@ -15,6 +15,7 @@ import {
 import { useUserId } from '../auth/sessionStore';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
+import { CREATION_STEP_COUNT } from '../create/NewProjectBar';
 import { goBack } from '../shell/navigation';
 import { MemberRow } from './MemberRow';
 import { TeamEditor } from './TeamEditor';
@@ -32,7 +33,11 @@ export function TeamScreen({ projectId, isCreateFlow }: TeamScreenProps) {
   return (
     <Screen>
       {isCreateFlow ? (
-        <AppBar title="Set up your team" step={{ current: 3, total: 4 }} onBack={goBack} />
+        <AppBar
+          title="Set up your team"
+          step={{ current: 3, total: CREATION_STEP_COUNT }}
+          onBack={goBack}
+        />
       ) : (
         <AppBar title="Team" subtitle={projectQuery.data?.name} onBack={goBack} />
       )}
