@@ -133,27 +133,28 @@ def _is_other_subject(node: Node, rules: EntryRules) -> bool:
 
 def _is_group(node: Node, rules: EntryRules) -> bool:
     """Return whether node only introduces or categorizes the entries below it."""
-    if node.kind == NodeKind.HEADING and node.subject.exact_topics & rules.topics:
-        return not _NUMBER_PREFIX_TERMS.match(node.text) and not node.label
-    if node.kind == NodeKind.PARAGRAPH and node.text.endswith(":") and not node.children:
-        return True
-    is_only_child = node.parent is not None and len(node.parent.children) == 1
-    if node.kind == NodeKind.HEADING and is_only_child and len(node.children) > 1:
-        return True
-    has_list = any(child.kind != NodeKind.PARAGRAPH for child in node.children)
-    if not has_list or _NUMBER_PREFIX_TERMS.match(node.text):
+    if _NUMBER_PREFIX_TERMS.match(node.text) or (rules.has_categories and _has_attributes(node)):
         return False
-    if rules.has_categories and _has_attributes(node):
-        return False
+    if node.kind == NodeKind.HEADING:
+        if node.subject.exact_topics & rules.topics:
+            return not node.label
+        if node.parent and len(node.parent.children) == 1 and len(node.children) > 1:
+            return True
+    if any(child.kind != NodeKind.PARAGRAPH for child in node.children):
+        return _introduces_list(node, rules)
+    return node.kind == NodeKind.PARAGRAPH and node.text.endswith(":") and not node.children
+
+
+def _introduces_list(node: Node, rules: EntryRules) -> bool:
+    """Return False if node is itself an entry, with its details in the list below it."""
     if _PERIOD_TERMS.match(node.text):
         return rules.groups_by_period
-    if node.kind == NodeKind.PARAGRAPH:
-        is_name = node.label or count_words(node.text) <= _MAX_GROUP_NAME_WORD_COUNT
-        if not is_name or not _has_sibling_group(node):
-            return True
+    is_short = count_words(node.text) <= _MAX_GROUP_NAME_WORD_COUNT
+    is_name = bool(node.label or is_short) and _has_sibling_group(node)
+    if node.kind == NodeKind.PARAGRAPH and not is_name:
+        return True
     if node.subject.topics & rules.topics and not node.label:
         return True
-    is_short = count_words(node.text) <= _MAX_GROUP_NAME_WORD_COUNT
     if rules.has_categories and node.kind == NodeKind.LIST_ITEM:
         return is_category(node.text)
     return rules.prefers_details and is_short and not starts_with_verb(node.text)

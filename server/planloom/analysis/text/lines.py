@@ -10,8 +10,10 @@ from planloom.analysis.text.runs import COLUMN_GAP_EM, SPACE_WIDTH_EM, Run
 
 _MAX_BASELINE_SHIFT_EM = 0.55
 _ALIGNED_COLUMN_GAP_EM = 0.52
+_MAX_JUSTIFIED_GAP_EM = 1.6
 _MIN_WORD_GAP_EM = 0.15
 _MAX_MARKER_GAP_EM = 4.0
+_WORD_PATTERN = re.compile(r"\w")
 _MARKER_PATTERN = re.compile(
     r"[^\w\s#$€£]|o|\(?(?:\d{1,2}|[a-zA-Z]|[ivxIVX]{1,5})[.)]|\d(?:\.\d+)+\.?"
 )
@@ -39,11 +41,11 @@ class Line:
 
 def build_lines(runs: list[Run], page_number: int) -> list[Line]:
     """Return the lines of one page in content stream order."""
-    start_counts = Counter(round(run.left, 1) for run in runs)
+    start_counts = Counter([int(run.left * 10) for run in runs])
     groups: list[list[Run]] = []
     for run in runs:
         if not run.text.strip():
-            if groups:
+            if groups and run.text:
                 groups[-1][-1].text += " "
         elif groups and _continues_line(groups[-1], run, start_counts):
             groups[-1].append(run)
@@ -55,7 +57,7 @@ def build_lines(runs: list[Run], page_number: int) -> list[Line]:
     return [line for line in lines if line.text]
 
 
-def _continues_line(group: list[Run], run: Run, start_counts: Counter[float]) -> bool:
+def _continues_line(group: list[Run], run: Run, start_counts: Counter[int]) -> bool:
     previous = group[-1]
     size = max(previous.size, run.size)
     if abs(run.y - previous.y) > _MAX_BASELINE_SHIFT_EM * size or run.left < previous.left - size:
@@ -66,7 +68,9 @@ def _continues_line(group: list[Run], run: Run, start_counts: Counter[float]) ->
     if gap <= _ALIGNED_COLUMN_GAP_EM * size:
         return True
     # A narrow gap separates cells only if other text starts at the same position.
-    if gap <= COLUMN_GAP_EM * size and start_counts[round(run.left, 1)] < 2:
+    is_lowercase = run.text.lstrip()[0].islower()
+    max_gap_em, min_start_count = (_MAX_JUSTIFIED_GAP_EM, 3) if is_lowercase else (COLUMN_GAP_EM, 2)
+    if gap <= max_gap_em * size and start_counts[int(run.left * 10)] < min_start_count:
         return True
     return len(group) == 1 and gap <= _MAX_MARKER_GAP_EM * size and _is_marker(previous)
 
@@ -78,35 +82,35 @@ def _is_marker(run: Run) -> bool:
 def _build_line(runs: list[Run], page_number: int) -> Line:
     first = runs[0]
     content = runs[1:] if len(runs) > 1 and _is_marker(first) else runs
-    longest = max(content, key=lambda run: len(run.text))
-    regular_index = next(
-        (
-            index
-            for index, run in enumerate(content)
-            if not run.font.is_bold and any(map(str.isalnum, run.text))
-        ),
-        None,
-    )
-    indent = (len(first.text) - len(first.text.lstrip())) * SPACE_WIDTH_EM * first.size
+    longest = content[0]
+    bold_count = 0
+    is_bold = is_italic = True
+    for run in content:
+        if len(run.text) > len(longest.text):
+            longest = run
+        # Punctuation in a regular font does not end a bold label.
+        is_bold = is_bold and (run.font.is_bold or not _WORD_PATTERN.search(run.text))
+        is_italic = is_italic and run.font.is_italic
+        bold_count += is_bold
+    left = first.left + (len(first.text) - len(first.text.lstrip())) * SPACE_WIDTH_EM * first.size
     return Line(
         text=_join_runs(runs),
         page=page_number,
-        left=first.left + indent,
-        text_left=max(content[0].left, first.left + indent),
-        right=max(run.right for run in runs),
+        left=left,
+        text_left=left if content is runs else content[0].left,
+        right=runs[-1].right,
         y=longest.y,
         size=round(longest.size, 1),
         font_name=longest.font.name,
-        is_bold=regular_index is None and longest.font.is_bold,
-        is_italic=all(run.font.is_italic for run in content),
-        bold_prefix=_join_runs(content[:regular_index]) if regular_index else "",
+        is_bold=is_bold and longest.font.is_bold,
+        is_italic=is_italic,
+        bold_prefix=_join_runs(content[:bold_count]) if bold_count and not is_bold else "",
     )
 
 
 def _join_runs(runs: list[Run]) -> str:
-    parts = [runs[0].text]
+    text = runs[0].text
     for previous, run in pairwise(runs):
-        if run.left - previous.right > _MIN_WORD_GAP_EM * run.size:
-            parts.append(" ")
-        parts.append(run.text)
-    return clean_text("".join(parts))
+        is_separate = run.left - previous.right > _MIN_WORD_GAP_EM * run.size
+        text += f" {run.text}" if is_separate else run.text
+    return clean_text(text)

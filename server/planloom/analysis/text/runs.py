@@ -45,6 +45,10 @@ class _Spacing(NamedTuple):
     word: float = 0.0
 
 
+# The operand, the transformation matrix, the text matrix and the spacing.
+_Operation = tuple[Any, list[float], list[float], _Spacing]
+
+
 class RunExtractor:
     """Extracts the runs of one document's pages until deadline, a time.monotonic() value.
 
@@ -56,7 +60,7 @@ class RunExtractor:
         self._deadline = deadline
         self._fonts: dict[int, tuple[Any, Font]] = {}
         self._runs: list[Run] = []
-        self._operations: list[tuple[Any, list[float], list[float], _Spacing]] = []
+        self._operations: list[_Operation] = []
         self._spacing = _Spacing()
         self._saved_spacings: list[_Spacing] = []
 
@@ -92,28 +96,29 @@ class RunExtractor:
             )
 
     def _add_text(self, text: str, _cm: Any, _tm: Any, resource: Any, font_size: float) -> None:
-        if not self._operations:
+        operations = self._operations
+        if not operations:
             return
+        self._operations = []
         self._check_deadline()
         if text.isspace() and self._runs:
             self._runs[-1].text += " "
-            self._operations = []
             return
-        _, page_matrix, text_matrix, _ = self._operations[0]
-        a, b, c, d, e, f = mult(text_matrix, page_matrix)
+        a, b, c, d, e, f = mult(operations[0][2], operations[0][1])
         scale = math.hypot(a, b)
         # Diagonal text is a watermark or a chart label.
-        if text and scale and font_size and min(abs(a), abs(b)) <= _MAX_SKEW * scale:
-            cosine, sine = round(a / scale), round(b / scale)
-            x, y = e * cosine + f * sine, e * sine - f * cosine
-            size = abs(font_size) * math.hypot(c, d)
-            font = self._get_font(resource)
-            spans = self._measure_spans(font, abs(font_size))
-            self._runs += [
+        if not (text and scale and font_size) or abs(a * b) > _MAX_SKEW * scale * scale:
+            return
+        cosine, sine = round(a / scale), round(b / scale)
+        x, y = e * cosine + f * sine, e * sine - f * cosine
+        size = abs(font_size) * math.hypot(c, d)
+        font = self._get_font(resource)
+        spans = _measure_spans(operations, font, abs(font_size))
+        parts = _split_text(text, spans) if len(spans) > 1 else [text]
+        for part, span in zip(parts, spans, strict=False):
+            self._runs.append(
                 Run(part, x + span.start * scale, x + span.end * scale, y, size, font)
-                for part, span in _split_text(text, spans)
-            ]
-        self._operations = []
+            )
 
     def _get_font(self, resource: Any) -> Font:
         if id(resource) not in self._fonts:
@@ -121,41 +126,40 @@ class RunExtractor:
             self._fonts[id(resource)] = (resource, read_font(resource))
         return self._fonts[id(resource)][1]
 
-    def _measure_spans(self, font: Font, font_size: float) -> list[_Span]:
-        a, b, _, _, origin_x, origin_y = previous_matrix = self._operations[0][2]
-        squared_scale = a * a + b * b
-        get_width = font.widths_em.__getitem__
-        max_gap = COLUMN_GAP_EM * font_size
-        spans: list[_Span] = []
-        offset = 0.0
-        for operand, _, matrix, spacing in self._operations:
-            if matrix != previous_matrix:
-                offset = ((matrix[4] - origin_x) * a + (matrix[5] - origin_y) * b) / squared_scale
-                previous_matrix = matrix
-            for element in operand if isinstance(operand, list) else (operand,):
-                if isinstance(element, bytes):
-                    if not spans or abs(offset - spans[-1].end) > max_gap:
-                        spans.append(_Span(offset, offset))
-                    glyphs = font.decode_glyphs(element)
-                    offset += sum(map(get_width, glyphs)) * font_size
-                    offset += spacing.character * len(glyphs)
-                    if spacing.word and not font.is_composite:
-                        offset += spacing.word * element.count(b" ")
-                    spans[-1].end = offset - spacing.character
-                    spans[-1].glyph_count += len(glyphs)
-                elif isinstance(element, int | float):
-                    offset -= element * font_size / 1000
-        return spans
+
+def _measure_spans(operations: list[_Operation], font: Font, font_size: float) -> list[_Span]:
+    a, b, _, _, origin_x, origin_y = previous_matrix = operations[0][2]
+    squared_scale = a * a + b * b
+    get_width = font.widths_em.__getitem__
+    max_gap = COLUMN_GAP_EM * font_size
+    spans: list[_Span] = []
+    offset = 0.0
+    for operand, _, matrix, spacing in operations:
+        if matrix != previous_matrix:
+            offset = ((matrix[4] - origin_x) * a + (matrix[5] - origin_y) * b) / squared_scale
+            previous_matrix = matrix
+        for element in operand if isinstance(operand, list) else (operand,):
+            if isinstance(element, bytes):
+                if not spans or abs(offset - spans[-1].end) > max_gap:
+                    spans.append(_Span(offset, offset))
+                glyphs = font.decode_glyphs(element)
+                offset += sum(map(get_width, glyphs)) * font_size
+                offset += spacing.character * len(glyphs)
+                if spacing.word and not font.is_composite:
+                    offset += spacing.word * element.count(b" ")
+                spans[-1].end = offset - spacing.character
+                spans[-1].glyph_count += len(glyphs)
+            elif isinstance(element, int | float):
+                offset -= element * font_size / 1000
+    return spans
 
 
-def _split_text(text: str, spans: list[_Span]) -> list[tuple[str, _Span]]:
+def _split_text(text: str, spans: list[_Span]) -> list[str]:
     """Divide text among spans, at the word gaps that agree best with their glyph counts."""
-    if len(spans) <= 1:
-        return [(text, span) for span in spans]
     # TeX shows no space glyphs, so the spaces in its text are pypdf's additions.
     glyph_count = sum(span.glyph_count for span in spans)
     has_space_glyphs = glyph_count > len("".join(text.split()))
-    parts: list[tuple[str, _Span]] = []
+    parts = []
     for span in spans[:-1]:
         errors = [
             (
@@ -164,11 +168,10 @@ def _split_text(text: str, spans: list[_Span]) -> list[tuple[str, _Span]]:
             )
             for gap in _WORD_GAP_PATTERN.finditer(text, 0, 2 * span.glyph_count + 8)
         ]
-        if errors:
-            end = min(errors)[1]
-            parts.append((text[:end], span))
-            text = text[end:]
-    return [*parts, (text, spans[-1])]
+        end = min(errors)[1] if errors else 0
+        parts.append(text[:end])
+        text = text[end:]
+    return [*parts, text]
 
 
 def _count_glyphs(text: str, has_space_glyphs: bool) -> int:

@@ -2,6 +2,7 @@
 
 import re
 from collections import Counter
+from statistics import median
 
 from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.pdf import PdfDocument
@@ -10,6 +11,7 @@ from planloom.analysis.text.lines import Line
 
 _MARGIN_BASELINE_COUNT = 6
 _MIN_REPEATED_PAGE_RATIO = 0.4
+_MAX_RUNNING_SIZE_RATIO = 1.25
 _MIN_MARGIN_GAP_EM = 1.3
 _MAX_PAGE_NUMBER_OFFSET = 8
 _MIN_CONTENTS_ENTRY_COUNT = 4
@@ -22,32 +24,28 @@ _PAGE_NUMBER_PATTERN = re.compile(
     re.IGNORECASE,
 )
 _CONTENTS_TERMS = Terms(r"<titles.contents>:?")
-_UNNUMBERED_LEADER_PATTERN = re.compile(r"\.{10}$")
+_LEADER = "." * 10
 _LEADER_PATTERN = re.compile(r"(?:[.…_] ?){5}\s*(?:\d{1,3}|[ivx]+)$")
 
 
 def remove_margin_lines(document: PdfDocument) -> list[list[Line]]:
     """Return each page's lines without running headers, page numbers and contents entries."""
     page_count = document.page_count
-    margins = [_find_margin_lines(page.lines) for page in document.pages]
-    counts = Counter(
-        key for lines in margins for key in {_get_key(line, page_count) for line in lines}
-    )
+    margins = [
+        [(line, _get_key(line, page_count)) for line in _find_margin_lines(page.lines)]
+        for page in document.pages
+    ]
+    counts = Counter(key for margin in margins for key in {key for _, key in margin})
     min_count = max(2, _MIN_REPEATED_PAGE_RATIO * page_count)
     pages = []
-    for page, margin_lines in zip(document.pages, margins, strict=True):
-        repeated_ids = {
-            id(line) for line in margin_lines if counts[_get_key(line, page_count)] >= min_count
-        }
-        removed_ids = {
-            id(line)
-            for line in margin_lines
-            if _is_page_number(line, margin_lines)
-            or (id(line) in repeated_ids and _is_running_text(line, page.lines, repeated_ids))
-        }
+    for page, margin in zip(document.pages, margins, strict=True):
+        margin_lines = [line for line, _ in margin]
+        repeated = [line for line, key in margin if counts[key] >= min_count]
+        removed_ids = {id(line) for line in _find_running_text(repeated, page.lines)}
+        removed_ids.update(id(line) for line in margin_lines if _is_page_number(line, margin_lines))
         lines = [line for line in page.lines if id(line) not in removed_ids]
         lines = _remove_contents(_remove_titled_contents(lines), page_count)
-        pages.append([line for line in lines if not _UNNUMBERED_LEADER_PATTERN.search(line.text)])
+        pages.append([line for line in lines if not line.text.endswith(_LEADER)])
     return pages
 
 
@@ -73,17 +71,22 @@ def _is_page_number(line: Line, margin_lines: list[Line]) -> bool:
     return all(y < line.y - 2 for y in others) or all(y > line.y + 2 for y in others)
 
 
-def _is_running_text(line: Line, lines: list[Line], repeated_ids: set[int]) -> bool:
-    """Return False for content that differs between pages only by a number, such as the heading
-    of a slide or the row of a table."""
-    is_large = line.size > 1.25 * sorted(other.size for other in lines)[len(lines) // 2]
-    is_adjacent = any(
-        abs(other.y - line.y) < _MIN_MARGIN_GAP_EM * line.size
-        and not other.shares_baseline(line)
-        and id(other) not in repeated_ids
-        for other in lines
-    )
-    return not (is_large or is_adjacent or line.text.startswith(BULLET))
+def _find_running_text(repeated: list[Line], lines: list[Line]) -> list[Line]:
+    """Leave out the content that differs between pages only by a number, such as the heading of a
+    slide or the row of a table."""
+    if not repeated:
+        return []
+    max_size = _MAX_RUNNING_SIZE_RATIO * median(line.size for line in lines)
+    baselines = {line.y for line in lines} - {line.y for line in repeated}
+    return [
+        line
+        for line in repeated
+        if line.size <= max_size
+        and not line.text.startswith(BULLET)
+        and not any(
+            0.5 * line.size < abs(y - line.y) < _MIN_MARGIN_GAP_EM * line.size for y in baselines
+        )
+    ]
 
 
 def _remove_titled_contents(lines: list[Line]) -> list[Line]:
