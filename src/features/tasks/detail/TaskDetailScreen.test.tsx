@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
+  buildForecast,
   buildMember,
   buildProject,
   buildProjectChange,
@@ -20,10 +21,12 @@ import {
 import { getBoardQueryOptions } from '../../../api/boardCache';
 import { getProjectQueryOptions } from '../../../api/queries';
 import { queryClient } from '../../../api/queryClient';
+import { addDays, getToday } from '../../../lib/calendarDate';
 import { TaskDetailScreen } from './TaskDetailScreen';
 
 const TASK_PATH = '/tasks/{task_id}';
 const STEP_PATH = '/tasks/{task_id}/steps/{step_id}';
+const FORECAST_PATH = '/projects/{project_id}/forecast';
 const TASK_ID = buildTaskCard().id;
 const members = [
   buildMember(),
@@ -37,6 +40,7 @@ function arrangeTask(taskFields = {}, projectFields = {}) {
   const task = buildTaskDetail(taskFields);
   server.arrange('get', '/projects/{project_id}', buildProject({ members, ...projectFields }));
   server.arrange('get', '/projects/{project_id}/board', { revision: 1, tasks: [task, dependency] });
+  server.arrange('get', FORECAST_PATH, buildForecast({ criticalTaskIds: [TASK_ID] }));
   server.arrange('get', TASK_PATH, task);
   server.arrange('patch', TASK_PATH, buildProjectChange());
 }
@@ -69,6 +73,13 @@ test.each([
   await pressButton(label);
 
   expect(listUpdates()).toMatchObject([{ status: expectedStatus }]);
+});
+
+test('the heading marks a late task on the critical path', async () => {
+  await renderTask({ dueDate: addDays(getToday(), -2) });
+
+  expect(screen.getByText('2 days late')).toBeOnTheScreen();
+  expect(screen.getByText('Critical path')).toBeOnTheScreen();
 });
 
 test('a locked task names its blocker and offers no move', async () => {

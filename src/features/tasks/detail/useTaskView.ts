@@ -1,6 +1,7 @@
 import { isUnavailableError } from '../../../api/apiError';
 import { useProject } from '../../../api/queries';
 import { useUserId } from '../../auth/sessionStore';
+import { useCriticalTaskIds } from '../../forecast/useForecast';
 import { useProjectTasks } from '../../moves/useProjectTasks';
 import { useTaskDetail } from '../taskQueries';
 import { canEditTask, indexTasks } from '../taskRules';
@@ -12,7 +13,7 @@ export function useTaskView(projectId: string, taskId: string) {
   const projectQuery = useProject(projectId);
   const tasksQuery = useProjectTasks(projectId);
   const detailQuery = useTaskDetail(projectId, taskId);
-  const criticalTaskIds = new Set<string>();
+  const criticalTaskIds = useCriticalTaskIds(projectId);
 
   function buildView(): TaskView | undefined {
     const project = projectQuery.data;

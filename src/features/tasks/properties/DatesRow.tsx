@@ -1,12 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 
 import type { Schemas } from '../../../api/types';
-import {
-  type CalendarDate,
-  formatDate,
-  formatDateRange,
-  formatDueDate,
-} from '../../../lib/calendarDate';
+import { type CalendarDate, formatDate, formatDateRange } from '../../../lib/calendarDate';
 import { useToday } from '../../../lib/useToday';
 import { DateRangeSheet } from '../../../ui';
 import { isTaskOverdue } from '../taskRules';
@@ -29,15 +24,13 @@ export function DatesRow({ task, onChange }: DatesRowProps) {
   const today = useToday();
   const start = task.startDate ?? task.dueDate;
   const end = task.dueDate ?? task.startDate;
-  const dates = describeDates(task, today);
-  const delay = task.dueDate && isTaskOverdue(task, today) && formatDueDate(task.dueDate, today);
 
   return (
     <PropertyRow
       icon={Calendar}
       title="Dates"
-      value={delay ? `${dates} · ${delay}` : dates}
-      valueColor={delay ? 'statusOverdue' : undefined}
+      value={describeDates(task, today)}
+      valueColor={isTaskOverdue(task, today) ? 'statusOverdue' : undefined}
       renderSheet={
         onChange &&
         ((sheetProps) => (
