@@ -60,11 +60,15 @@ test('a locked task of a teammate', async ({ page, openApp, captureScreen }) => 
 
 test('a task whose dependency was reopened', async ({ page, openApp, captureScreen }) => {
   const owner = await createUser({ displayName: 'Alexandria Montgomery-Featherstonehaugh' });
-  const projectId = await createProject(owner);
+  const text = 'Weak mobile signal under the bridges may delay unlocks';
+  const projectId = await createProject(owner, {
+    risks: [{ text, page: 9, quote: text, contextBefore: null, contextAfter: null }],
+  });
   const dependencyId = await createTask(owner, projectId, { title: 'Set up CI and staging' });
   const taskId = await createTask(owner, projectId, {
     title: 'Agree the accessibility requirements for all twelve stations with the city council',
     assigneeId: owner.id,
+    risks: [text],
     startDate: '2025-12-22',
     dueDate: '2026-01-09',
   });
@@ -74,6 +78,10 @@ test('a task whose dependency was reopened', async ({ page, openApp, captureScre
   await openApp(owner, `/projects/${projectId}/tasks/${taskId}`);
   await expect(page.getByText('No steps yet')).toBeVisible();
   await captureScreen('reopened-overdue');
+
+  await tapButton(page, /^Estimate/);
+  await captureScreen('estimate');
+  await tapButton(page, 'Close');
 
   await tapButton(page, 'Add a step');
   await tapButton(page, 'Save');

@@ -3,8 +3,10 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState } from 'react';
 
 import { fieldLimits } from '../../../api/generated/fieldLimits';
+import type { Schemas } from '../../../api/types';
 import { GroupedItem, GroupedList, PageChip, SectionHeader } from '../../../ui';
 import { requireOnline } from '../../connectivity/requireOnline';
+import { SourceQuoteSheet } from '../../summary/SourceQuoteSheet';
 import { updateTask } from '../taskQueries';
 import type { DetailSectionProps } from './taskView';
 import { TextItemSheet } from './TextItemSheet';
@@ -15,6 +17,7 @@ export function RisksSection({ view: { project, canEdit }, detail }: DetailSecti
   const risks = [...new Set(detail.risks)];
   // An empty string is a risk being added.
   const [editedRisk, setEditedRisk] = useState<string>();
+  const [quotedRisk, setQuotedRisk] = useState<Schemas['SummaryItem']>();
   const editRisk = requireOnline((risk: string) => setEditedRisk(risk));
   const addAction = {
     label: 'Add',
@@ -41,7 +44,7 @@ export function RisksSection({ view: { project, canEdit }, detail }: DetailSecti
       <GroupedList>
         {risks.length === 0 && <GroupedItem variant="muted" title="No risks noted" />}
         {risks.map((risk) => {
-          const source = project.summary.risks.find(({ text }) => text === risk);
+          const citation = project.summary.risks.find(({ text }) => text === risk);
           return (
             <GroupedItem
               key={risk}
@@ -49,12 +52,24 @@ export function RisksSection({ view: { project, canEdit }, detail }: DetailSecti
               iconColor="statusWarning"
               title={risk}
               titleLineCount={0}
-              control={source?.page && <PageChip page={source.page} />}
+              control={
+                citation?.page && (
+                  <PageChip page={citation.page} onPress={() => setQuotedRisk(citation)} />
+                )
+              }
               onPress={canEdit ? () => editRisk(risk) : undefined}
             />
           );
         })}
       </GroupedList>
+      {quotedRisk && (
+        <SourceQuoteSheet
+          citation={quotedRisk}
+          source={null}
+          usedFor={{ text: quotedRisk.text, label: 'Risk', icon: ShieldAlert }}
+          onClose={() => setQuotedRisk(undefined)}
+        />
+      )}
       {editedRisk !== undefined && (
         <TextItemSheet
           itemName="risk"

@@ -141,6 +141,15 @@ test('a failed tick rolls back and offers Retry', async () => {
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
+test('a risk from the brief opens its quote', async () => {
+  const risks = [{ text: 'High water', page: 9, quote: 'The river floods in spring' }];
+  await renderTask({ risks: ['High water'] }, { summary: { ...buildProject().summary, risks } });
+
+  await pressButton('Source, page 9');
+
+  expect(screen.getByText('The river floods in spring')).toBeOnTheScreen();
+});
+
 test('removing a risk keeps the one that a teammate added meanwhile', async () => {
   await renderTask({ risks: ['High water'] });
   await pressButton('High water');
