@@ -106,7 +106,7 @@ test('a task of an archived project', async ({ page, openApp, captureScreen }) =
   await page.getByRole('textbox', { name: 'Title' }).fill('Print the fare cards');
   await captureScreen('new-task');
 
-  await owner.api.PATCH('/projects/{project_id}', {
+  await owner.api.PUT('/projects/{project_id}/archived', {
     params: { path: { project_id: projectId } },
     body: { archived: true },
   });
