@@ -3,6 +3,7 @@ export { pickFile, type TestFile } from './documents';
 export { expect, test } from './fixtures';
 export { longPressAndDrag, pinch, startLongPress } from './gestures';
 export { readMail, readMailedCode } from './mail';
+export { createUnplannedProject } from './plans';
 export { createProject } from './projects';
 export { screenshotTest } from './screenshotFixtures';
 export { createTask } from './tasks';

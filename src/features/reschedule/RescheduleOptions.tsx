@@ -1,0 +1,62 @@
+import Undo from 'lucide-react-native/icons/undo-2';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+
+import type { Schemas } from '../../api/types';
+import { formatDateTime } from '../../lib/time';
+import { ConfirmSheet, GroupedItem, GroupedList, SwitchItem } from '../../ui';
+import { requireOnline } from '../connectivity/requireOnline';
+
+interface RescheduleOptionsProps {
+  rebalance: boolean;
+  undoable: Schemas['UndoableReschedule'] | null;
+  isUndoing: boolean;
+  onChangeRebalance: (rebalance: boolean) => void;
+  onUndo: (rescheduleId: string) => void;
+}
+
+export function RescheduleOptions({
+  rebalance,
+  undoable,
+  isUndoing,
+  onChangeRebalance,
+  onUndo,
+}: RescheduleOptionsProps) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <GroupedList>
+        <SwitchItem
+          icon={Users}
+          title="Rebalance the team"
+          subtitle="Tasks that haven’t started can change hands."
+          checked={rebalance}
+          onChange={onChangeRebalance}
+        />
+        {undoable && (
+          <GroupedItem
+            variant="link"
+            icon={Undo}
+            title="Undo the last reschedule"
+            value={formatDateTime(undoable.appliedAt)}
+            disabled={isUndoing}
+            onPress={requireOnline(() => setIsConfirming(true))}
+          />
+        )}
+      </GroupedList>
+      {undoable && (
+        <ConfirmSheet
+          visible={isConfirming}
+          title="Undo the last reschedule?"
+          message="Tasks go back to their earlier dates and assignees. Any that were finished or changed since stay as they are."
+          confirmLabel="Undo"
+          onConfirm={() => {
+            setIsConfirming(false);
+            onUndo(undoable.rescheduleId);
+          }}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import { FlashList } from '@shopify/flash-list';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState } from 'react';
+
+import { useProject } from '../../api/queries';
+import type { Schemas } from '../../api/types';
+import { formatCount } from '../../lib/format';
+import {
+  AppBar,
+  GroupedCell,
+  GroupedItem,
+  GroupedList,
+  PressableButton,
+  Screen,
+  ScrollBody,
+  SectionHeader,
+  Skeleton,
+  SkeletonRows,
+  StickyFooter,
+  useContentPadding,
+} from '../../ui';
+import { OfflineBanner } from '../connectivity/OfflineBanner';
+import { QueryContent } from '../connectivity/QueryContent';
+import { requireOnline } from '../connectivity/requireOnline';
+import { goBack } from '../shell/navigation';
+import { FinishDatesCard } from './FinishDatesCard';
+import { RescheduledTaskRow } from './RescheduledTaskRow';
+import { RescheduleOptions } from './RescheduleOptions';
+import { useRescheduleActions, useReschedulePreview } from './useReschedule';
+
+export function RescheduleScreen({ projectId }: { projectId: string }) {
+  const [rebalance, setRebalance] = useState(false);
+  const { data: project } = useProject(projectId);
+  const query = useReschedulePreview(projectId, rebalance);
+  const { applyReschedule, isApplying, undoReschedule, isUndoing } =
+    useRescheduleActions(projectId);
+  const contentPadding = useContentPadding();
+  const members = project?.members ?? [];
+
+  function renderPreview(preview: Schemas['ReschedulePreview']) {
+    const { changes } = preview;
+    return (
+      <>
+        <FlashList
+          data={changes}
+          keyExtractor={(change) => change.id}
+          renderItem={({ item, index }) => (
+            <GroupedCell isFirst={index === 0} isLast={index === changes.length - 1}>
+              <RescheduledTaskRow change={item} members={members} />
+            </GroupedCell>
+          )}
+          ListHeaderComponent={
+            <>
+              <FinishDatesCard preview={preview} />
+              <RescheduleOptions
+                rebalance={rebalance}
+                undoable={preview.undoable}
+                isUndoing={isUndoing}
+                onChangeRebalance={requireOnline((value: boolean) => setRebalance(value))}
+                onUndo={undoReschedule}
+              />
+              <SectionHeader
+                label="Changes"
+                count={`${changes.length} of ${formatCount(preview.unfinishedTaskCount, 'unfinished task')}`}
+              />
+            </>
+          }
+          ListEmptyComponent={
+            <GroupedList>
+              <GroupedItem
+                icon={CalendarCheck}
+                iconColor="statusDone"
+                title="Nothing to move"
+                subtitle={
+                  preview.unfinishedTaskCount > 0
+                    ? 'Every task already fits its dependencies and its assignee’s time.'
+                    : 'This project has no unfinished tasks.'
+                }
+              />
+            </GroupedList>
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={contentPadding}
+        />
+        {changes.length > 0 && (
+          <StickyFooter>
+            <PressableButton
+              label={`Reschedule ${formatCount(changes.length, 'task')}`}
+              busy={isApplying || query.isPlaceholderData}
+              onPress={() => applyReschedule(preview, rebalance)}
+            />
+          </StickyFooter>
+        )}
+      </>
+    );
+  }
+
+  const skeleton = (
+    <ScrollBody>
+      <Skeleton>
+        <SkeletonRows />
+      </Skeleton>
+    </ScrollBody>
+  );
+
+  return (
+    <Screen>
+      <AppBar title="Reschedule" subtitle={project?.name} onBack={goBack} />
+      <OfflineBanner updatedAt={query.dataUpdatedAt} />
+      <QueryContent query={query} subject="the new dates" skeleton={skeleton}>
+        {renderPreview}
+      </QueryContent>
+    </Screen>
+  );
+}
