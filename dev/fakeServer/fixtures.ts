@@ -136,3 +136,36 @@ export function buildContact(overrides: Overrides<'Contact'> = {}): Schemas['Con
 export function buildFriendList(overrides: Overrides<'FriendList'> = {}): Schemas['FriendList'] {
   return { friends: [], incoming: [], outgoing: [], ...overrides };
 }
+
+export function buildProjectListItem(
+  overrides: Overrides<'ProjectListItem'> = {},
+): Schemas['ProjectListItem'] {
+  return {
+    id: PROJECT_ID,
+    name: 'Riverside Bike Share',
+    role: 'owner',
+    archived: false,
+    revision: 1,
+    progress: 0,
+    taskCount: 0,
+    doneTaskCount: 0,
+    overdueTaskCount: 0,
+    finishDate: null,
+    daysToSpare: null,
+    memberCount: 1,
+    firstMembers: [{ id: USER_ID, displayName: 'Maya Okafor' }],
+    ...overrides,
+  };
+}
+
+export function buildWorkTask(overrides: Overrides<'WorkTask'> = {}): Schemas['WorkTask'] {
+  return {
+    id: 'task-station-map',
+    projectId: PROJECT_ID,
+    title: 'Build station map',
+    status: 'todo',
+    dueDate: null,
+    blockers: [],
+    ...overrides,
+  };
+}

@@ -13,6 +13,7 @@ from planloom.friends.routes import router as friends_router
 from planloom.health.routes import router as health_router
 from planloom.invites.routes import router as invites_router
 from planloom.members.routes import router as members_router
+from planloom.overview.routes import router as overview_router
 from planloom.plans.routes import router as plans_router
 from planloom.projects.creation import router as project_creation_router
 from planloom.projects.routes import router as projects_router
@@ -31,6 +32,7 @@ ROUTERS = [
     health_router,
     invites_router,
     members_router,
+    overview_router,
     plans_router,
     project_creation_router,
     project_summary_router,

@@ -4,13 +4,10 @@ from uuid import UUID
 from planloom.schema import Schema
 
 
-class FinishForecast(Schema):
+class ProjectForecast(Schema):
     finish_date: date | None
     # Calendar days from finish_date to the deadline; negative when late.
     days_to_spare: int | None
-
-
-class ProjectForecast(FinishForecast):
     # The percentage of tasks that are done.
     progress: int
     delaying_task_id: UUID | None

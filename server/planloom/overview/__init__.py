@@ -1,0 +1,1 @@
+"""The lists that span projects: Projects and My work."""
