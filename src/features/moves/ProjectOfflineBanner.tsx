@@ -10,11 +10,16 @@ interface ProjectOfflineBannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** The banner's second line, for one project or, without `projectId`, for all. */
+export function useQueuedMovesMessage(projectId?: string): string | undefined {
+  const moveCount = useQueuedMoveCount(projectId);
+  if (moveCount === 0) return undefined;
+  return `${formatCount(moveCount, 'move')} will sync when you reconnect.`;
+}
+
 /** The offline banner of a project's screens, with the number of its queued moves. */
 export function ProjectOfflineBanner({ projectId, style }: ProjectOfflineBannerProps) {
   const { dataUpdatedAt } = useBoard(projectId);
-  const moveCount = useQueuedMoveCount(projectId);
-  const message =
-    moveCount > 0 ? `${formatCount(moveCount, 'move')} will sync when you reconnect.` : undefined;
+  const message = useQueuedMovesMessage(projectId);
   return <OfflineBanner updatedAt={dataUpdatedAt} message={message} style={style} />;
 }

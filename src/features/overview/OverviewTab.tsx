@@ -1,9 +1,10 @@
-import { useBoard, useProject } from '../../api/queries';
+import { useProject } from '../../api/queries';
 import { refreshQueries } from '../../api/queryClient';
 import { getProjectPrefix } from '../../api/queryKeys';
 import { ScrollBody } from '../../ui';
 import { QueryContent } from '../connectivity/QueryContent';
 import { useForecast } from '../forecast/useForecast';
+import { useProjectTasks } from '../moves/useProjectTasks';
 import { NoTasksView } from '../project/NoTasksView';
 import { CriticalTaskSection } from './CriticalTaskSection';
 import { ForecastCard } from './ForecastCard';
@@ -13,13 +14,11 @@ import { StatusCounters } from './StatusCounters';
 
 export function OverviewTab({ projectId }: { projectId: string }) {
   const { data: project } = useProject(projectId);
-  const boardQuery = useBoard(projectId);
-  const forecastQuery = useForecast(projectId);
-  const tasks = boardQuery.data?.tasks;
-  const forecast = forecastQuery.data;
+  const { data: tasks, error: tasksError } = useProjectTasks(projectId);
+  const { data: forecast, error: forecastError } = useForecast(projectId);
   const query = {
     data: project && tasks && forecast && { project, tasks, forecast },
-    error: boardQuery.error ?? forecastQuery.error,
+    error: tasksError ?? forecastError,
     refetch: () => refreshQueries(getProjectPrefix(projectId)),
   };
 

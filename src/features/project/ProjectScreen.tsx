@@ -4,8 +4,8 @@ import { memo } from 'react';
 import { isUnavailableError } from '../../api/apiError';
 import { useProject } from '../../api/queries';
 import { AppBar, Screen, ViewTabs } from '../../ui';
-import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
+import { ProjectOfflineBanner } from '../moves/ProjectOfflineBanner';
 import { OverviewSkeleton } from '../overview/OverviewSkeleton';
 import { goBack } from '../shell/navigation';
 import { TabPanel } from '../shell/TabPanel';
@@ -48,7 +48,7 @@ export function ProjectScreen({ projectId, tab }: ProjectScreenProps) {
           />
         </ProjectHeader>
       )}
-      <OfflineBanner updatedAt={query.dataUpdatedAt} />
+      <ProjectOfflineBanner projectId={projectId} />
       <QueryContent query={query} subject="this project" skeleton={<OverviewSkeleton />}>
         {(project) => (
           <>
