@@ -57,6 +57,10 @@ beforeEach(() => {
   jest.useFakeTimers();
   configureApi(services);
   server.arrange('get', '/health', { status: 'ok' });
+  // Home is beneath every signed-in route.
+  server.arrange('get', '/projects', { projects: [] });
+  server.arrange('get', '/my-work', { projects: [], tasks: [] });
+  server.arrange('get', '/documents', { documents: [] });
 });
 
 afterEach(async () => {

@@ -1,0 +1,65 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { getBoardQueryOptions, getCachedBoard } from '../../api/boardCache';
+import { getProjectQueryOptions } from '../../api/queries';
+import { queryClient } from '../../api/queryClient';
+import type { Schemas } from '../../api/types';
+import { getForecastQueryOptions } from '../forecast/useForecast';
+import { myWorkQueryOptions } from '../myWork/useMyWork';
+
+type ProjectListItem = Schemas['ProjectListItem'];
+
+export const MAX_PREFETCHED_PROJECT_COUNT = 10;
+export const MAX_PREFETCHED_TASK_COUNT = 3_000;
+/** Leaves the connection to the requests of the first screen. */
+export const PREFETCH_DELAY_MS = 1000;
+
+/** Chooses active projects within both limits, starting with those of the earliest `workTasks`. */
+export function selectProjectsToPrefetch(
+  projects: readonly ProjectListItem[],
+  workTasks: readonly Pick<Schemas['WorkTask'], 'projectId'>[],
+): ProjectListItem[] {
+  const projectsById = new Map(projects.map((project) => [project.id, project]));
+  const orderedIds = new Set([...workTasks.map((task) => task.projectId), ...projectsById.keys()]);
+  const selectedProjects: ProjectListItem[] = [];
+  let remainingTaskCount = MAX_PREFETCHED_TASK_COUNT;
+  for (const id of orderedIds) {
+    const project = projectsById.get(id);
+    if (!project || project.archived || project.taskCount > remainingTaskCount) continue;
+    selectedProjects.push(project);
+    remainingTaskCount -= project.taskCount;
+  }
+  return selectedProjects.slice(0, MAX_PREFETCHED_PROJECT_COUNT);
+}
+
+async function prefetchProject({ id, revision }: ProjectListItem): Promise<void> {
+  const projectOptions = getProjectQueryOptions(id);
+  const cachedCopies = [queryClient.getQueryData(projectOptions.queryKey), getCachedBoard(id)];
+  if (cachedCopies.every((copy) => copy && copy.revision >= revision)) return;
+  await Promise.all([
+    queryClient.prefetchQuery(projectOptions),
+    queryClient.prefetchQuery(getBoardQueryOptions(id)),
+    queryClient.prefetchQuery(getForecastQueryOptions(id)),
+  ]);
+}
+
+/** Caches projects one at a time, so that they and their tasks open offline. */
+export function useProjectPrefetch(projects: readonly ProjectListItem[] | undefined): void {
+  const workTasks = useQuery(myWorkQueryOptions).data?.tasks;
+
+  useEffect(() => {
+    if (!projects || !workTasks) return;
+    let isCanceled = false;
+    const timer = setTimeout(async () => {
+      for (const project of selectProjectsToPrefetch(projects, workTasks)) {
+        if (isCanceled) return;
+        await prefetchProject(project);
+      }
+    }, PREFETCH_DELAY_MS);
+    return () => {
+      isCanceled = true;
+      clearTimeout(timer);
+    };
+  }, [projects, workTasks]);
+}

@@ -1,0 +1,94 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  buildTaskCard,
+  buildWorkTask,
+  pressButton,
+  PROJECT_ID,
+  refuseWith,
+  renderScreen,
+  server,
+} from '../../../tests/render';
+import { getBoardQueryOptions } from '../../api/boardCache';
+import { useConnectivityStore } from '../../api/connectivity';
+import { queryClient } from '../../api/queryClient';
+import type { Schemas } from '../../api/types';
+import { addDays, getToday } from '../../lib/calendarDate';
+import { enqueueMove } from '../moves/moveQueue';
+import { MyWorkTab } from './MyWorkTab';
+
+function renderWork(tasks: Schemas['WorkTask'][]) {
+  const projects = [{ id: PROJECT_ID, name: 'Riverside Bike Share' }];
+  server.arrange('get', '/my-work', { projects, tasks });
+  return renderScreen(<MyWorkTab />);
+}
+
+function moveOffline({ id, title }: { id: string; title: string }, status: Schemas['TaskStatus']) {
+  act(() => {
+    useConnectivityStore.setState({ hasNetwork: false });
+    enqueueMove({ projectId: PROJECT_ID, taskId: id, taskTitle: title, status, position: null });
+  });
+}
+
+test('a row gives the project and the lateness, and empty groups are hidden', async () => {
+  await renderWork([buildWorkTask({ dueDate: addDays(getToday(), -2) })]);
+
+  expect(screen.getByText('1 open task in 1 project')).toBeOnTheScreen();
+  expect(screen.getByText('Riverside Bike Share')).toBeOnTheScreen();
+  expect(screen.getByText('2 days late')).toBeOnTheScreen();
+  expect(screen.queryByText('Upcoming')).not.toBeOnTheScreen();
+});
+
+test('a waiting row names the blocking task and its assignee', async () => {
+  const assignee = { id: 'sofia', displayName: 'Sofia Marchetti' };
+  await renderWork([buildWorkTask({ blockers: [{ id: 'pilot', title: 'Launch', assignee }] })]);
+
+  expect(screen.getByText('Waiting on others')).toBeOnTheScreen();
+  expect(screen.getByText('Sofia · Launch')).toBeOnTheScreen();
+});
+
+test('a row opens its task', async () => {
+  await renderWork([buildWorkTask()]);
+
+  await pressButton(/Build station map/);
+
+  expect(screen).toHavePathname(`/projects/${PROJECT_ID}/tasks/task-station-map`);
+});
+
+test('a task finished offline leaves the list', async () => {
+  await renderWork([buildWorkTask()]);
+
+  moveOffline(buildWorkTask(), 'done');
+
+  expect(screen.getByText('Nothing on your list')).toBeOnTheScreen();
+});
+
+test('a task reopened offline returns to the list', async () => {
+  const card = buildTaskCard({ status: 'done' });
+  await renderWork([]);
+  queryClient.setQueryData(getBoardQueryOptions(PROJECT_ID).queryKey, {
+    revision: 1,
+    tasks: [card],
+  });
+
+  moveOffline(card, 'in_progress');
+
+  expect(screen.getByRole('button', { name: /Build station map, In progress/ })).toBeOnTheScreen();
+});
+
+test('only the visible rows of a long list are mounted', async () => {
+  await renderWork(Array.from({ length: 2000 }, (_, index) => buildWorkTask({ id: `${index}` })));
+
+  expect(screen.getAllByText('Build station map').length).toBeLessThan(40);
+});
+
+test('a failed load offers Retry', async () => {
+  server.arrange('get', '/my-work', refuseWith(500, 'internal_error'));
+  await renderScreen(<MyWorkTab />);
+  expect(screen.getByText('Couldn’t load your tasks')).toBeOnTheScreen();
+  server.arrange('get', '/my-work', { projects: [], tasks: [] });
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Nothing on your list')).toBeOnTheScreen();
+});
