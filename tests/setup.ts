@@ -26,3 +26,14 @@ jest.mock('expo-crypto', () => ({
 }));
 // Test instances have no native handle, and a sheet's scroll view warns without one.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+// Test views measure zero, and a list of zero-height rows mounts them all. FlashList's own
+// jestSetup does the same, but replaces FlashList with an export that version 2.0 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 60 }),
+  };
+});

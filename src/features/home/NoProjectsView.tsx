@@ -1,9 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 
 import { corners } from '../../theme';
 import { AppText, createStyles, Divider, PlaceholderView, PlanIllustration } from '../../ui';
+import { requireOnline } from '../connectivity/requireOnline';
+import { JoinSheet } from '../invites/JoinSheet';
 
 const STEPS = [
   { title: 'Upload your brief', detail: 'Any text PDF, up to 60 pages.' },
@@ -13,6 +15,7 @@ const STEPS = [
 
 export function NoProjectsView({ onCreate }: { onCreate: () => void }) {
   const styles = useStyles();
+  const [isJoining, setIsJoining] = useState(false);
   return (
     <>
       <PlaceholderView
@@ -20,7 +23,12 @@ export function NoProjectsView({ onCreate }: { onCreate: () => void }) {
         title="No projects yet"
         message="Upload a brief and get a scheduled, assigned plan. Or start blank."
         action={{ label: 'Create project', icon: Plus, onPress: onCreate }}
+        secondaryAction={{
+          label: 'Join with a code',
+          onPress: requireOnline(() => setIsJoining(true)),
+        }}
       />
+      {isJoining && <JoinSheet onClose={() => setIsJoining(false)} />}
       <View style={styles.steps}>
         {STEPS.map(({ title, detail }, index) => (
           <Fragment key={title}>

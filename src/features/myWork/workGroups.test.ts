@@ -3,7 +3,11 @@ import type { Schemas } from '../../api/types';
 import { groupWorkTasks, overlayWorkMoves, WORK_GROUPS } from './workGroups';
 
 const TODAY = '2027-03-17';
-const ownBlocker = { id: 'own', title: 'Map docks', assignee: { id: USER_ID, displayName: 'Maya' } };
+const ownBlocker = {
+  id: 'own',
+  title: 'Map docks',
+  assignee: { id: USER_ID, displayName: 'Maya' },
+};
 const tomsBlocker = { id: 'toms', title: 'Set up CI', assignee: { id: 'tom', displayName: 'Tom' } };
 
 function findGroup(overrides: Partial<Schemas['WorkTask']>) {
