@@ -2,6 +2,7 @@
 
 from sqlalchemy import select
 
+from dev.seed.documents import seed_source_document
 from dev.seed.friends import seed_friends
 from dev.seed.projects import seed_projects
 from dev.seed.tasks import seed_task_origins
@@ -18,4 +19,5 @@ def seed_database() -> None:
     seed_friends(users)
     seed_projects(users)
     seed_task_origins()
+    seed_source_document()
     commit_transaction()
