@@ -413,6 +413,11 @@ def upgrade() -> None:
             "summary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
         sa.Column("work_items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "edited_summary",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("attempt_started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

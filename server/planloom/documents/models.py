@@ -43,9 +43,11 @@ class SourceDocument(Base):
     stage: Mapped[AnalysisStage | None]
     # An AnalysisErrorCode, or ErrorCode.SUMMARY_QUOTA_EXCEEDED.
     error: Mapped[str | None]
-    # The JSON forms of ProjectSummary and list[WorkItem].
+    # The JSON forms of ProjectSummary and list[WorkItem], as the analysis produced them.
     summary: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     work_items: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, deferred=True, default=list)
+    # The uploader's edits before a project exists.
+    edited_summary: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     attempt_count: Mapped[int] = mapped_column(default=0)
     # Null while the analysis waits for a worker. It also identifies the running attempt.
     attempt_started_at: Mapped[datetime | None]
@@ -53,5 +55,9 @@ class SourceDocument(Base):
     updated_at: Mapped[UpdatedAt]
 
     @property
+    def current_summary(self) -> dict[str, Any] | None:
+        return self.edited_summary or self.summary
+
+    @property
     def title(self) -> str | None:
-        return self.summary["title"] if self.summary else None
+        return self.current_summary["title"] if self.current_summary else None

@@ -52,7 +52,7 @@ class DocumentOverview(SummarySource):
 
 
 class DocumentDetail(DocumentOverview):
-    summary: ProjectSummary | None
+    summary: ProjectSummary | None = Field(validation_alias="current_summary")
 
 
 class DocumentList(Schema):

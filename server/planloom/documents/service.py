@@ -82,7 +82,7 @@ def cancel_analysis(user: User, document: SourceDocument) -> None:
 def save_summary(user: User, document: SourceDocument, summary: ProjectSummary) -> None:
     if document.status is not DocumentStatus.DONE:
         raise InvalidFieldError("summary", f"expected status done, got {document.status}")
-    document.summary = summary.model_dump(mode="json")
+    document.edited_summary = summary.model_dump(mode="json")
     publish_user_change([user.id], UserTopic.DOCUMENTS)
 
 

@@ -9,11 +9,16 @@ from typing import Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
-from sqlalchemy import exists, select
+from sqlalchemy import case, exists, select, update
 
 from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
-from planloom.analysis.schemas import MAX_ITEM_COUNT, ProjectSummary, SummaryItem
+from planloom.analysis.schemas import (
+    MAX_ITEM_COUNT,
+    MAX_PHASE_NAME_LENGTH,
+    ProjectSummary,
+    SummaryItem,
+)
 from planloom.auth.current_user import get_current_user
 from planloom.database import get_session
 from planloom.deliverables.models import Deliverable, DeliverableStatus
@@ -26,6 +31,14 @@ from planloom.projects.models import Project
 from planloom.realtime.events import publish_project_change
 from planloom.realtime.schemas import ProjectTopic
 from planloom.schema import InputSchema, Schema
+from planloom.tasks.models import Task
+
+_STALE_TOPICS = (
+    ProjectTopic.PROJECT,
+    ProjectTopic.DELIVERABLES,
+    ProjectTopic.PLAN,
+    ProjectTopic.TASK,
+)
 
 router = Router()
 
@@ -39,12 +52,20 @@ class SavedSummary(Schema):
     source: SummarySource | None
 
 
+class PhaseRename(InputSchema):
+    old_name: str = Field(min_length=1, max_length=MAX_PHASE_NAME_LENGTH)
+    new_name: str = Field(min_length=1, max_length=MAX_PHASE_NAME_LENGTH)
+
+
 class SummaryUpdate(InputSchema):
     summary: ProjectSummary
     deliverable_ids: list[UUID] = Field(
         description="The id of each item of summary.deliverables. A new id adds a deliverable."
     )
     removed_deliverable_ids: list[UUID] = Field(default=[], max_length=MAX_ITEM_COUNT)
+    renamed_phases: list[PhaseRename] = Field(
+        default=[], max_length=MAX_ITEM_COUNT, description="Applied to the project's tasks."
+    )
 
     @model_validator(mode="after")
     def check_deliverable_ids(self) -> Self:
@@ -67,15 +88,14 @@ def update_project_summary(project_id: UUID, body: SummaryUpdate) -> SavedSummar
     project = load_project(user, project_id, owner_only=True, for_update=True)
     _remove_deliverables(project, body.removed_deliverable_ids)
     _save_deliverables(project, body)
+    task_ids = _rename_task_phases(project, body.renamed_phases)
     project.name = body.summary.title
     project.deadline = body.summary.deadline
     project.summary = body.summary.model_dump(mode="json")
     record_activity(
         project, user, ActivityType.PROJECT_SUMMARY_UPDATED, project.id, {"name": project.name}
     )
-    publish_project_change(
-        project, ProjectTopic.PROJECT, ProjectTopic.DELIVERABLES, ProjectTopic.TASK
-    )
+    publish_project_change(project, *_STALE_TOPICS, task_ids=task_ids)
     return _load_saved_summary(project)
 
 
@@ -124,19 +144,33 @@ def _remove_deliverables(project: Project, removed_ids: list[UUID]) -> None:
         get_session().delete(row)
 
 
-def _save_deliverables(project: Project, update: SummaryUpdate) -> None:
-    """Rename, add and order the rows. A row that update does not mention stays, after the rest."""
+def _save_deliverables(project: Project, body: SummaryUpdate) -> None:
+    """Rename, add and order the rows. A row that body does not mention stays, after the rest."""
     session = get_session()
-    is_foreign = Deliverable.id.in_(update.deliverable_ids) & (Deliverable.project_id != project.id)
+    is_foreign = Deliverable.id.in_(body.deliverable_ids) & (Deliverable.project_id != project.id)
     if session.scalar(select(exists().where(is_foreign))):
         raise ApiError(ErrorCode.ID_CONFLICT, "deliverableIds has an id from another project")
 
     remaining_rows = {row.id: row for row in _list_deliverables(project)}
     rows = []
-    for row_id, item in zip(update.deliverable_ids, update.summary.deliverables, strict=True):
+    for row_id, item in zip(body.deliverable_ids, body.summary.deliverables, strict=True):
         row = remaining_rows.pop(row_id, None) or Deliverable(id=row_id, project_id=project.id)
         row.name = item.text
         rows.append(row)
     for position, row in enumerate([*rows, *remaining_rows.values()]):
         row.position = position
     session.add_all(rows)
+
+
+def _rename_task_phases(project: Project, renames: list[PhaseRename]) -> Sequence[UUID]:
+    """Return the ids of the changed tasks. One statement lets two phases swap their names."""
+    new_names = {rename.old_name: rename.new_name for rename in renames}
+    if not new_names:
+        return []
+    statement = (
+        update(Task)
+        .where(Task.project_id == project.id, Task.phase.in_(new_names))
+        .values(phase=case(new_names, value=Task.phase))
+        .returning(Task.id)
+    )
+    return get_session().scalars(statement).all()

@@ -1,10 +1,13 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
 from planloom.analysis.pdf import MAX_FILE_SIZE_BYTES
+from planloom.documents.models import SourceDocument
 from tests.api_client import get_error
 from tests.documents.uploads import get_summaries_used, upload_file
+from tests.pdf_builder import BRIEF_TITLE
 
 
 @pytest.mark.parametrize("mime_type", ["application/pdf", "application/octet-stream", "text/plain"])
@@ -99,6 +102,12 @@ def test_edits_to_the_unsaved_summary_are_kept(owner, analyzed_path):
     owner.put(f"{analyzed_path}/summary", {"summary": {"title": "Room booking"}})
 
     assert owner.get(analyzed_path).json["summary"]["title"] == "Room booking"
+
+
+def test_edits_leave_the_analyzed_summary_intact(owner, analyzed_path, session):
+    owner.put(f"{analyzed_path}/summary", {"summary": {"title": "Room booking"}})
+
+    assert session.scalar(select(SourceDocument.summary))["title"] == BRIEF_TITLE
 
 
 def test_summary_cannot_be_supplied_without_an_analysis(owner):

@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from planloom.deliverables.models import Deliverable, DeliverableStatus
+from planloom.tasks.models import Task
 from tests.api_client import get_error, receive_events
 
 
@@ -138,3 +139,15 @@ def test_summary_shows_a_name_and_deadline_changed_elsewhere(factory, owner, pro
     summary = owner.get(path).json["summary"]
 
     assert (summary["title"], summary["deadline"]) == ("Renamed", "2027-05-01")
+
+
+def test_tasks_follow_their_renamed_phase(factory, owner, outsider, project, path, session):
+    for phase in ["Build", "Design", "Pilot"]:
+        factory.create_task(project, phase=phase)
+    factory.create_task(factory.create_project(outsider.user), phase="Build")
+    renames = [{"oldName": "Build", "newName": "Design"}, {"oldName": "Design", "newName": "Plan"}]
+
+    owner.put(path, create_body() | {"renamedPhases": renames})
+
+    phases = session.scalars(select(Task.phase).order_by(Task.position)).all()
+    assert phases == ["Design", "Plan", "Pilot", "Build"]

@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useLayoutEffect, useMemo, useRef } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   type SharedValue,
@@ -10,8 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { MIN_TARGET_SIZE, motion } from '../../theme';
-import { AppText, GroupedCell, Icon, triggerHaptic, useTheme } from '../../ui';
+import { corners, MIN_TARGET_SIZE, motion } from '../../theme';
+import { AppText, createStyles, GroupedCell, Icon, triggerHaptic, useTheme } from '../../ui';
 import { findDropIndex, getShiftDirection } from './dragTarget';
 import { moveItem } from './summaryEditorStore';
 import { SummaryRow, type SummaryViewProps } from './SummaryRow';
@@ -33,6 +33,7 @@ interface PhaseRowProps extends SummaryViewProps {
 
 /** The phases in order. Dragging a handle moves rows on the UI thread, and renders on the drop. */
 export function PhaseList({ keys, ...viewProps }: SummaryViewProps & { keys: string[] }) {
+  const styles = useStyles();
   const drag = useSharedValue<Drag | null>(null);
   const heightsByKey = useSharedValue<Record<string, number>>({});
   const measuredHeights = useRef<Record<string, number>>({});
@@ -45,7 +46,7 @@ export function PhaseList({ keys, ...viewProps }: SummaryViewProps & { keys: str
   }
 
   return (
-    <View>
+    <View style={styles.list}>
       {keys.map((key, index) => (
         <PhaseRow
           key={key}
@@ -64,7 +65,9 @@ export function PhaseList({ keys, ...viewProps }: SummaryViewProps & { keys: str
 
 function PhaseRow({ keys, index, drag, heightsByKey, onMeasure, ...rowProps }: PhaseRowProps) {
   const { store, itemKey, isEditable } = rowProps;
-  const { floatingShadow } = useTheme();
+  const styles = useStyles();
+  const { colors, floatingShadow } = useTheme();
+  const draggedShadow = `0 0 0 1px ${colors.selection}, ${floatingShadow}`;
 
   const gesture = useMemo(() => {
     const dropRow = (toIndex: number) => moveItem(store, itemKey, toIndex);
@@ -94,7 +97,7 @@ function PhaseRow({ keys, index, drag, heightsByKey, onMeasure, ...rowProps }: P
     const current = drag.get();
     if (!current) return { zIndex: 0, boxShadow: 'none', transform: [{ translateY: 0 }] };
     if (current.fromIndex === index) {
-      return { zIndex: 1, boxShadow: floatingShadow, transform: [{ translateY: current.offsetY }] };
+      return { zIndex: 1, boxShadow: draggedShadow, transform: [{ translateY: current.offsetY }] };
     }
     const draggedHeight = heightsByKey.get()[keys[current.fromIndex] ?? ''] ?? MIN_TARGET_SIZE;
     const shift = getShiftDirection(index, current.fromIndex, current.toIndex) * draggedHeight;
@@ -139,7 +142,7 @@ function PhaseRow({ keys, index, drag, heightsByKey, onMeasure, ...rowProps }: P
   return (
     <Animated.View
       onLayout={({ nativeEvent }) => onMeasure(itemKey, nativeEvent.layout.height)}
-      style={dragStyle}
+      style={[styles.row, dragStyle]}
     >
       <GroupedCell isFirst={index === 0} isLast={index === keys.length - 1}>
         <SummaryRow {...rowProps} leading={leading} />
@@ -148,8 +151,11 @@ function PhaseRow({ keys, index, drag, heightsByKey, onMeasure, ...rowProps }: P
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  // Fills the gaps that open between the rows during a drag.
+  list: { ...corners.medium, backgroundColor: colors.layer1 },
+  row: corners.extraSmall,
   handle: { flexDirection: 'row', gap: 8, paddingTop: 12, paddingLeft: 14, paddingRight: 2 },
   grip: { paddingTop: 2 },
   number: { minWidth: 12, fontVariant: ['tabular-nums'] },
-});
+}));

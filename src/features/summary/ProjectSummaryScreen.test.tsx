@@ -124,6 +124,16 @@ test('a full section takes no further item', async () => {
   expect(screen.getByText('A summary can have up to 100 risks.')).toBeOnTheScreen();
 });
 
+test('a renamed phase is reported, so that its tasks follow', async () => {
+  await openSummary();
+
+  await editText('Phase', 'Build', 'Development');
+
+  expect((await saveSummary()).renamedPhases).toEqual([
+    { oldName: 'Build', newName: 'Development' },
+  ]);
+});
+
 test('a screen reader reorders the phases', async () => {
   await openSummary();
 

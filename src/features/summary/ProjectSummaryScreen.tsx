@@ -21,16 +21,11 @@ import { useUserId } from '../auth/sessionStore';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
 import { goBack } from '../shell/navigation';
-import {
-  createDraft,
-  hasSameContent,
-  listFilledKeys,
-  type SummaryDraft,
-  toSummary,
-} from './summaryDraft';
+import { createDraft, hasSameContent } from './summaryDraft';
 import { SummaryEditor } from './SummaryEditor';
 import { submitDraft, useSummaryEditorStore } from './summaryEditorStore';
 import { SummarySkeleton } from './SummarySkeleton';
+import { createSummaryUpdate } from './summaryUpdate';
 
 // The deliverables topic covers both a saved summary and a change to one deliverable.
 const getSummaryKey = (projectId: string) => getProjectKey(projectId, 'deliverables', 'summary');
@@ -90,7 +85,7 @@ function SummaryForm({ project, saved }: SummaryFormProps) {
     mutationFn: async () => {
       const { draft, baseDraft } = store.getState();
       const path = { project_id: project.id };
-      const body = createUpdate(draft, baseDraft);
+      const body = createSummaryUpdate(draft, baseDraft);
       return { draft, result: await api.put('/projects/{project_id}/summary', { path, body }) };
     },
     onSuccess({ draft, result }) {
@@ -127,13 +122,4 @@ function SummaryForm({ project, saved }: SummaryFormProps) {
       />
     </>
   );
-}
-
-function createUpdate(draft: SummaryDraft, baseDraft: SummaryDraft): Schemas['SummaryUpdate'] {
-  const keys = draft.keys.deliverables;
-  return {
-    summary: toSummary(draft),
-    deliverableIds: listFilledKeys(draft, 'deliverables'),
-    removedDeliverableIds: baseDraft.keys.deliverables.filter((key) => !keys.includes(key)),
-  };
 }

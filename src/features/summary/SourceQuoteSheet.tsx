@@ -60,7 +60,7 @@ export function SourceQuoteSheet({
             <AppText color="foregroundHigh" style={styles.highlight}>
               {quote}
             </AppText>
-            {!!contextAfter && `${separator}${contextAfter}…`}
+            {!!contextAfter && `${separator}${contextAfter.replace(/\.?$/, '…')}`}
           </AppText>
         </ContentCard>
       )}
