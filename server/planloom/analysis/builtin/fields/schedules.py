@@ -46,9 +46,11 @@ _MAX_EXPANDED_COUNT = 3
 
 def find_schedules(sections: Sections) -> Iterator[list[Entry]]:
     """Yield the candidate lists of phases, the most reliable first."""
+    milestones = select_project_level(sections.find_sections(Topic.MILESTONES))
+    # Of two lists of milestones, the longer one is the plan and the shorter one its summary.
+    lists = [next(filter(_has_enough_entries, _read_section(node)), []) for node in milestones]
+    yield from sorted(lists, key=lambda entries: (not _is_scheduled(entries), -len(entries)))
     schedules = sections.find_sections(Topic.SCHEDULE)
-    for section in select_project_level(sections.find_sections(Topic.MILESTONES)):
-        yield from _read_section(section)
     for section in schedules:
         yield from filter(_is_scheduled, _read_section(section))
     for table in sections.tables:
@@ -56,9 +58,12 @@ def find_schedules(sections: Sections) -> Iterator[list[Entry]]:
             yield read_entries(table, _RULES)
     yield _select_series(sections.nodes, _NUMBERED_TERMS)
     for section in schedules:
-        yield [
-            entry for entry in collect_entries(section, _RULES) if entry.row or _is_listed(entry)
-        ]
+        yield list(filter(_is_listed, collect_entries(section, _RULES)))
+    yield from _find_implied_schedules(sections)
+
+
+def _find_implied_schedules(sections: Sections) -> Iterator[list[Entry]]:
+    """Yield the candidates that no heading names exactly."""
     for section in sections.find_sections(Topic.MILESTONES, is_exact=False):
         yield collect_entries(section, _RULES)
     for section in sections.find_sections(Topic.SCHEDULE, is_exact=False):
@@ -69,9 +74,13 @@ def find_schedules(sections: Sections) -> Iterator[list[Entry]]:
             yield from filter(_is_scheduled, [read_entries(table, _RULES)])
     for section in sections.find_sections(Topic.MILESTONES, Topic.SCHEDULE, Topic.ACTIVITIES):
         complements = find_complements(get_sentences(section), _ORDINAL_TERMS)
-        yield [Entry(phase.text, "", phase.node.page, phase.node) for phase in complements]
+        yield [Entry(phrase.text, "", phrase.node.page, phrase.node) for phrase in complements]
     for section in sections.find_sections(Topic.ACTIVITIES, Topic.SCOPE):
         yield from filter(_is_scheduled, [collect_entries(section, _RULES)])
+
+
+def _has_enough_entries(entries: list[Entry]) -> bool:
+    return len(entries) >= MIN_PHASE_COUNT
 
 
 def _read_section(section: Node) -> Iterator[list[Entry]]:

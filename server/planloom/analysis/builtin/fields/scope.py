@@ -41,7 +41,8 @@ _MAX_SENTENCE_WORD_COUNT = 60
 _MIN_UNPUNCTUATED_WORD_COUNT = 12
 _MAX_LIST_ITEM_WORD_COUNT = 12
 _MAX_LIST_ITEM_COUNT = 5
-_DESCRIPTION_TERMS = Terms(r"\b(?:<sentences.description>|<sentences.stated_goal>)\b")
+_DESCRIPTION_TERMS = Terms(r"\b<sentences.description>\b")
+_GOAL_TERMS = Terms(r"\b<sentences.stated_goal>\b")
 _CONTINUATION_TERMS = Terms(r"(?!<sentences.description>)<sentences.continuation>\b")
 _EXCLUSION_TERMS = Terms(r"\b<lead_ins.excluded>\b|https?:")
 
@@ -120,12 +121,13 @@ def _score_sentences(sentences: list[Sentence], title_words: frozenset[str]) -> 
         weight = max(
             (_TOPIC_WEIGHTS.get(topic, 0) for topic in topics), default=_UNKNOWN_TOPIC_WEIGHT
         )
-        if not weight or words <= title_words or _EXCLUSION_TERMS.search(text):
+        states_goal = bool(_GOAL_TERMS.search(text))
+        if not (weight or states_goal) or words <= title_words or _EXCLUSION_TERMS.search(text):
             continue
         section_counts[sentence.node.parent] += 1
         score = (
             weight
-            + 1.5 * bool(_DESCRIPTION_TERMS.search(text))
+            + (2.5 if states_goal else 1.5 * bool(_DESCRIPTION_TERMS.search(text)))
             + 1.0 / section_counts[sentence.node.parent]
             + 2.0 / (1 + index / 10)
             + 1.5 * len(words & title_words) / (len(title_words) or 1)

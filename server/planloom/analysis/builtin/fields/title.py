@@ -17,7 +17,7 @@ from planloom.analysis.builtin.phrases import (
 )
 from planloom.analysis.builtin.sections import INTRODUCTORY_TOPICS, Sections
 from planloom.analysis.builtin.topics import Topic, classify_heading
-from planloom.analysis.builtin.vocabulary import Terms, fold_text
+from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.schemas import MAX_TITLE_LENGTH
 
 _LABEL_TERMS = Terms(r"(?:<headings.title>|<titles.labels>) ?(?:[:–—-] ?|$)")
@@ -42,42 +42,52 @@ _MAX_CANDIDATE_COUNT = 14
 _MAX_CANDIDATE_WORD_COUNT = 28
 _LABEL_SEARCH_PAGE_COUNT = 4
 _FALLBACK_TITLE_LENGTH = 70
-_MAX_NAME_WORD_COUNT = 8
 _MIN_STANDALONE_WORD_COUNT = 5
 _NAME_SEARCH_SENTENCE_COUNT = 20
 
 
 def extract_title(
-    blocks: list[Block],
-    body: BodyStyle,
-    sections: Sections,
-    goals: list[Finding],
-    document_text: str,
+    blocks: list[Block], body: BodyStyle, sections: Sections, goals: list[Finding]
 ) -> Finding | None:
-    """Prefer a labelled name, then the first page's most prominent name, then the first goal."""
+    """Prefer a labelled name, then the cover's title, then a name in prose, then the first goal."""
     for text, page in _find_labelled_names(blocks, sections):
         if name := _fit_title(text):
             return Finding(name, text, page)
-    first_blocks = list(takewhile(lambda block: _is_on_cover(block, blocks[0]), blocks))
-    body_text = fold_text(" ".join(document_text.split()))
-    candidates = [
-        (_score_candidate(first_blocks, index, name, body_text), -index, name)
-        for index, block in enumerate(first_blocks[:_MAX_CANDIDATE_COUNT])
-        if _is_candidate(block, index, body)
-        and (name := _remove_document_kind(block.text))
-        and not _is_personal_name(name, block, first_blocks, document_text)
-    ]
-    if candidates:
-        _, index, name = max(candidates)
-        return Finding(_fit_title(name), first_blocks[-index].text, first_blocks[0].first.page)
-    sentences = sections.opening_sentences[:_NAME_SEARCH_SENTENCE_COUNT]
-    if named := find_project_name(sentences):
-        return replace(named, text=_fit_title(named.text))
+    sentences = sections.opening_sentences
+    prose = " ".join([*(sentence.text for sentence in sentences), *(goal.text for goal in goals)])
+    named = find_project_name(sentences[:_NAME_SEARCH_SENTENCE_COUNT])
+    title = _find_cover_title(blocks, body, prose, is_required=named is None) or named
+    if title:
+        return replace(title, text=_fit_title(title.text))
     for goal in goals[:1]:
         verb = _CREATION_TERMS.match(goal.text)
         subject = goal.text[verb.end() if verb else 0 :]
         return replace(goal, text=_fit_title(subject, _FALLBACK_TITLE_LENGTH))
     return None
+
+
+def _find_cover_title(
+    blocks: list[Block], body: BodyStyle, prose: str, is_required: bool
+) -> Finding | None:
+    """Unless is_required, reject a title that shares no word with the document's prose."""
+    cover = list(takewhile(lambda block: _is_on_cover(block, blocks[0]), blocks))
+    cover = cover[:_MAX_CANDIDATE_COUNT]
+    prose_words = get_content_words(prose)
+    candidates = [
+        (_score_candidate(cover, index, name, prose, prose_words), -index, name)
+        for index, block in enumerate(cover)
+        if _is_candidate(block, index, body)
+        and (name := _remove_document_kind(block.text))
+        and not _is_personal_name(name, block, cover, prose)
+    ]
+    if not candidates:
+        return None
+    _, negated_index, name = max(candidates)
+    block = cover[-negated_index]
+    is_unrelated = get_content_words(name).isdisjoint(prose_words)
+    if is_unrelated and not is_required and not _KIND_TERMS.search(block.text):
+        return None
+    return Finding(name, block.text, block.first.page)
 
 
 def _find_labelled_names(blocks: list[Block], sections: Sections) -> Iterator[tuple[str, int]]:
@@ -107,15 +117,15 @@ def _is_on_cover(block: Block, first: Block) -> bool:
     return block.first.page == first.first.page and not (is_prose or is_section)
 
 
-def _is_personal_name(name: str, block: Block, blocks: list[Block], document_text: str) -> bool:
-    """Return whether name is a few capitalized words that the document never uses otherwise."""
+def _is_personal_name(name: str, block: Block, blocks: list[Block], prose: str) -> bool:
+    """Return whether name is a few capitalized words that the prose never uses in lowercase."""
     words = re.findall(r"[^\W\d_]{3,}", name.partition(" (")[0])
     is_largest = all(other.first.size < block.first.size for other in blocks if other is not block)
     return (
         len(words) > 1
         and not (is_largest or _KIND_TERMS.search(block.text) or _is_descriptive(name))
-        and all(word.istitle() or word.isupper() for word in words)
-        and not any(f" {word.lower()}" in document_text for word in words)
+        and all(word[0].isupper() for word in words)
+        and not any(f" {word.lower()} " in prose for word in words)
         and any(separator in block.text for separator in (",", " - ", " · ", " | "))
     )
 
@@ -158,21 +168,22 @@ def _is_descriptive(text: str) -> bool:
     return bool(_PRODUCT_TERMS.search(text))
 
 
-def _score_candidate(blocks: list[Block], index: int, name: str, body_text: str) -> float:
-    """Favor large, early text that follows the kind of document and that recurs."""
-    block = blocks[index]
-    folded_name = fold_text(name.partition(":")[0])
+def _score_candidate(
+    cover: list[Block], index: int, name: str, prose: str, prose_words: frozenset[str]
+) -> float:
+    """Favor large, early text that is next to the kind of document and that recurs in the prose."""
+    block = cover[index]
     words = get_content_words(name)
-    repeated_count = sum(body_text.count(word) > 1 for word in words)
-    score = block.first.size * (1.1 if block.is_bold else 1) * (1 - 0.025 * index)
-    score *= 0.6 + 0.4 * repeated_count / len(words)
-    if _KIND_TERMS.search(block.text) or (index and _KIND_TERMS.fullmatch(blocks[index - 1].text)):
-        score *= 1.15
-    if body_text.count(folded_name) > 2:
-        score *= 1.15
-    if _is_descriptive(name) and count_words(name) <= _MAX_NAME_WORD_COUNT:
-        score *= 1.15
-    return score
+    neighbors = cover[max(index - 1, 0) : index + 2]
+    signs = (
+        block.is_bold,
+        _KIND_TERMS.search(block.text) or any(_KIND_TERMS.fullmatch(other.text) for other in neighbors),
+        name.partition(":")[0].lower() in prose.lower(),
+        _is_descriptive(name),
+    )
+    prominence = block.first.size * (1 - 0.025 * index)
+    recurrence = 0.55 + 0.45 * len(words & prose_words) / len(words)
+    return prominence * recurrence * (1 + 0.12 * sum(map(bool, signs)))
 
 
 def _fit_title(text: str, max_length: int = MAX_TITLE_LENGTH) -> str:
@@ -182,7 +193,12 @@ def _fit_title(text: str, max_length: int = MAX_TITLE_LENGTH) -> str:
         appositive = _APPOSITIVE_TERMS.search(text[:max_length])
         ends = [match.start() for match in _TRAILING_PHRASE_TERMS.finditer(text[: max_length + 12])]
         ends = [end for end in ends if max_length / 2 < end <= max_length]
-        if name != text and count_words(name) >= _MIN_STANDALONE_WORD_COUNT:
+        has_short_subtitle = bool(ends) and count_words(text[len(name) : ends[-1]]) > 2
+        if (
+            name != text
+            and count_words(name) >= _MIN_STANDALONE_WORD_COUNT
+            and not has_short_subtitle
+        ):
             return _fit_title(name, max_length)
         if appositive or ends:
             text = text[: appositive.start() if appositive else ends[-1]]

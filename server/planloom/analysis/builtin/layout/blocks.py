@@ -20,7 +20,9 @@ _SENTENCE_SPACING_TOLERANCE = 1.09
 _MAX_LOOSE_SPACING_EM = 2.45
 _SIZE_TOLERANCE = 0.12
 _MIN_BODY_SIZE_SHARE = 0.15
+_MAX_TITLE_SPACING_EM = 1.8
 _LONG_LINE_LENGTH = 55
+_MIN_FULL_TITLE_WIDTH_RATIO = 0.7
 _MIN_HYPHENATED_LINE_SHARE = 0.025
 _COMPOUND_WORDS = get_words("words.compounds")
 
@@ -164,6 +166,8 @@ def _continues_block(block: Block, marker: str, next_lines: list[Line], body: Bo
         is_tight = spacing_em <= body_spacing_em * _SPACING_TOLERANCE
         return is_tight or len(block.lines) > 1 or _is_wrapped(block, next_lines, body)
     is_unfinished = not previous.text.endswith(_SENTENCE_ENDINGS)
+    if is_unfinished and spacing_em < _MAX_TITLE_SPACING_EM and _continues_title(previous, line, body):
+        return True
     tolerance = _SPACING_TOLERANCE if is_unfinished else _SENTENCE_SPACING_TOLERANCE
     is_long = is_unfinished and len(previous.text) > _LONG_LINE_LENGTH and not block.is_bold
     return (
@@ -185,6 +189,13 @@ def _is_mid_sentence(previous: Line, line: Line) -> bool:
         or previous.text.endswith((",", "-", "&", "/", "("))
         or last_word in FUNCTION_WORDS
     )
+
+
+def _continues_title(previous: Line, line: Line, body: BodyStyle) -> bool:
+    """Return whether previous is a line of a cover title that fills the width of the page."""
+    is_same_style = (previous.size, previous.font_name) == (line.size, line.font_name)
+    is_full = previous.right - previous.left > _MIN_FULL_TITLE_WIDTH_RATIO * body.right
+    return line.page == 1 and line.size > 1.15 * body.size and is_same_style and is_full
 
 
 def _changes_weight(previous: Line, line: Line) -> bool:
