@@ -1,4 +1,7 @@
+import io
+
 import pytest
+from reportlab.pdfgen.canvas import Canvas
 
 from planloom.analysis.errors import AnalysisError, AnalysisErrorCode
 from planloom.analysis.pdf import MAX_FILE_SIZE_BYTES, read_pdf
@@ -80,3 +83,15 @@ def test_table_cells_are_separate_lines(read_content):
     lines = read_content(pdf.build_pdf(table)).pages[0].lines
 
     assert [line.text for line in lines] == ["Risk", "Owner", "Late permits", "Site manager"]
+
+
+def test_cells_drawn_by_one_operator_are_separate_lines(read_content):
+    output = io.BytesIO()
+    canvas = Canvas(output)
+    canvas.drawString(72, 720, "Risks of the project")
+    canvas.addLiteral("BT /F1 10 Tf 72 700 Td [(Late permits) -9000 (Site manager)] TJ ET")
+    canvas.save()
+
+    lines = read_content(output.getvalue()).pages[0].lines
+
+    assert [line.text for line in lines[1:]] == ["Late permits", "Site manager"]

@@ -16,7 +16,8 @@ NUMBER_EXPRESSION = (
 
 _NUMBER_PREFIX_TERMS = Terms(
     r"(?:(?:<numbered.goals>|<numbered.deliverables>|<numbered.risks>|<numbered.other>)"
-    rf"{NUMBER_EXPRESSION}|[a-z]{{1,4}}[-_.]?\d{{1,3}}(?:(?:\.\d+)+|(?= ?[:.)–—-] )))[ :.)–—-]*"
+    rf"{NUMBER_EXPRESSION}|[a-u]{{1,2}}\d\d?(?:\.\d+)+"
+    r"|[a-z]{1,4}[-_.]?\d{1,3}(?:\.\d+)*(?= ?[:.)–—-] ))[ :.)–—-]*"
 )
 _PERIOD_TERMS = Terms(rf"(?:<numbered.phases>|<numbered.periods>){NUMBER_EXPRESSION}|.* phase:?$")
 _REFERENCE_TERMS = Terms(r"\b<sentences.reference>\b")
@@ -44,7 +45,8 @@ class Entry:
 @dataclass(frozen=True)
 class EntryRules:
     """topics are those of the subsections that hold more entries. With prefers_details, a short
-    name above a list is a category and the list holds the entries."""
+    name above a list is a category and the list holds the entries. With has_categories, names such
+    as "Budget" classify entries. With groups_by_period, "Phase 1" is a group and not an entry."""
 
     topics: frozenset[Topic]
     column_terms: Terms

@@ -3,6 +3,7 @@ import io
 from reportlab.pdfgen.canvas import Canvas
 
 from tests.pdf_builder import (
+    build_brief,
     create_heading,
     create_list,
     create_page_break,
@@ -174,3 +175,11 @@ def test_unknown_heading_in_the_body_font_ends_a_section(summarize_elements):
     summary = summarize_elements([create_paragraph(line) for line in lines])
 
     assert get_texts(summary.deliverables) == ["Cycle path", "Picnic area"]
+
+
+def test_title_that_names_a_section_does_not_contain_the_document(analyze_content):
+    sections = {"Goals": ["Attract families", "Cut costs"], "Risks": ["Permits arrive late"]}
+
+    summary = analyze_content(build_brief("Project Plan", sections)).summary
+
+    assert summary.phases == []

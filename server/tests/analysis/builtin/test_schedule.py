@@ -89,3 +89,38 @@ def test_date_is_parsed(text, document_text, expected_day):
 @pytest.mark.parametrize("text", ["31 June 2031", "June 7", "4 July 1976", "version 1.2.3"])
 def test_invalid_or_incomplete_date_is_ignored(text):
     assert DateReader("").find_dates(text) == []
+
+
+def test_week_is_named_after_its_first_work(summarize_elements):
+    items = create_list(
+        ["Week 1", ["Map the trees", "Test the soil"], "Week 2", ["Plant the oaks"]]
+    )
+
+    summary = summarize_elements(create_heading("Timeline"), items)
+
+    assert [phase.name for phase in summary.phases] == ["Week 1: Map the trees", "Plant the oaks"]
+
+
+def test_subsections_of_a_plan_are_not_phases(summarize_elements):
+    summary = summarize_elements(
+        create_heading("3. Project planning"),
+        create_heading("3.1 Task board", level=2),
+        create_paragraph("Every job has a card."),
+        create_heading("3.2 Weekly reporting", level=2),
+        create_paragraph("The warden writes to the council."),
+    )
+
+    assert summary.phases == []
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_range"),
+    [
+        ("3–5 September 2031", (date(2031, 9, 3), date(2031, 9, 5))),
+        ("November to February 2031", (date(2030, 11, 1), date(2031, 2, 28))),
+    ],
+)
+def test_abbreviated_range_is_parsed(text, expected_range):
+    (mention,) = DateReader("").find_dates(text)
+
+    assert (mention.first_day, mention.last_day) == expected_range

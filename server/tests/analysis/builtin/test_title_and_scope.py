@@ -69,3 +69,16 @@ def test_scope_omits_exclusions_and_budget(analyze_content):
     summary = analyze_content(pdf.build_brief("Riverside Park", sections)).summary
 
     assert summary.scope == sections["Overview"]
+
+
+@pytest.mark.parametrize("heading", ["Student Housing Finder", "Team Planner", "Plan & Cook"])
+def test_title_can_contain_the_words_of_a_cover_page(analyze_content, heading):
+    assert analyze_content(pdf.build_brief(heading)).summary.title == heading
+
+
+def test_first_goal_names_a_document_without_a_title(analyze_content):
+    sections = {"Goals": ["Build a ferry timetable for commuters", "Cut waiting times"]}
+
+    summary = analyze_content(pdf.build_brief("Project Charter", sections)).summary
+
+    assert summary.title == "Ferry timetable for commuters"

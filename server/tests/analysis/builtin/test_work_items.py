@@ -41,3 +41,11 @@ def test_people_and_exclusions_are_not_work_items(analyze_content):
     sections = {"Stakeholders": ["The parks office"], "Out of scope": ["Dredge the marina"]}
 
     assert analyze_content(pdf.build_brief(sections=sections)).work_items == []
+
+
+def test_activities_out_of_scope_are_not_work_items(analyze_content):
+    sections = {"Activities": ["Map the trees"], "Activities out of scope": ["Dredge the marina"]}
+
+    analysis = analyze_content(pdf.build_brief(sections=sections))
+
+    assert get_pairs(analysis) == [("Activities", "Map the trees")]

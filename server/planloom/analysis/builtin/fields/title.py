@@ -29,7 +29,9 @@ _COVER_TERMS = Terms(
     rf"\b<titles.cover>\b|{DATE_EXPRESSION}|@|https?:|www\.|^[a-z]{{1,4}}[ -]?\d{{1,5}}[a-z]?$"
     r"|^[a-z]{2,4} ?\d{4}\b|^[\d\W]+$"
 )
-_COVER_LABEL_TERMS = Terms(r"(?:\w+ )?<titles.cover>(?: \w+)?(?:\(s\))? ?:")
+_COVER_LABEL_TERMS = Terms(
+    r"(?:\w+ )?(?:<titles.cover>|<titles.cover_labels>)(?: name| id)?(?:\(s\))? ?:"
+)
 _VERSION_PATTERN = re.compile(r" \(?v ?\d+(?:\.\d+)*\)?$", re.IGNORECASE)
 _KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
 _APPOSITIVE_TERMS = Terms(r", <sentences.article> | ?[–—] ")
@@ -177,7 +179,8 @@ def _score_candidate(
     neighbors = cover[max(index - 1, 0) : index + 2]
     signs = (
         block.is_bold,
-        _KIND_TERMS.search(block.text) or any(_KIND_TERMS.fullmatch(other.text) for other in neighbors),
+        _KIND_TERMS.search(block.text)
+        or any(_KIND_TERMS.fullmatch(other.text) for other in neighbors),
         name.partition(":")[0].lower() in prose.lower(),
         _is_descriptive(name),
     )

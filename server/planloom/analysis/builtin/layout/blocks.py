@@ -166,7 +166,11 @@ def _continues_block(block: Block, marker: str, next_lines: list[Line], body: Bo
         is_tight = spacing_em <= body_spacing_em * _SPACING_TOLERANCE
         return is_tight or len(block.lines) > 1 or _is_wrapped(block, next_lines, body)
     is_unfinished = not previous.text.endswith(_SENTENCE_ENDINGS)
-    if is_unfinished and spacing_em < _MAX_TITLE_SPACING_EM and _continues_title(previous, line, body):
+    if (
+        is_unfinished
+        and spacing_em < _MAX_TITLE_SPACING_EM
+        and _continues_title(previous, line, body)
+    ):
         return True
     tolerance = _SPACING_TOLERANCE if is_unfinished else _SENTENCE_SPACING_TOLERANCE
     is_long = is_unfinished and len(previous.text) > _LONG_LINE_LENGTH and not block.is_bold
