@@ -54,7 +54,7 @@ test('a locked task of a teammate', async ({ page, openApp, captureScreen }) => 
 
   await page.context().setOffline(true);
   await tapButton(page, /^Build the dock API/);
-  await expect(page.getByText(/will load when you reconnect/)).toBeVisible();
+  await expect(page.getByText(/steps and risks will load/)).toBeVisible();
   await captureScreen('offline-card-only');
 });
 
