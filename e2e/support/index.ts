@@ -1,4 +1,5 @@
 export { createApiClient, getApiUrl } from './api';
+export { dragCard, getBoardPath, getCard, moveTask, readColumn } from './board';
 export { pickFile, type TestFile } from './documents';
 export { expect, test } from './fixtures';
 export { longPressAndDrag, pinch, startLongPress } from './gestures';

@@ -1,8 +1,10 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Settings2 from 'lucide-react-native/icons/settings-2';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import type { ComponentType } from 'react';
 
 import type { IconComponent } from '../../ui';
+import { KanbanTab } from '../board/KanbanTab';
 import { OverviewTab } from '../overview/OverviewTab';
 import { SettingsTab } from '../settings/SettingsTab';
 
@@ -18,5 +20,6 @@ interface ProjectTab {
 /** In the order Overview, Kanban, Gantt, Sprint, Calendar, Activity, Settings. */
 export const PROJECT_TABS: readonly [ProjectTab, ...ProjectTab[]] = [
   { value: 'overview', label: 'Overview', icon: LayoutDashboard, Content: OverviewTab },
+  { value: 'kanban', label: 'Kanban', icon: SquareKanban, Content: KanbanTab },
   { value: 'settings', label: 'Settings', icon: Settings2, Content: SettingsTab },
 ];

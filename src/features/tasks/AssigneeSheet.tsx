@@ -6,8 +6,8 @@ const AVATAR_SIZE = 28;
 interface AssigneeSheetProps {
   visible: boolean;
   members: readonly Schemas['ProjectMember'][];
-  /** The assignee's user id, or null for nobody. */
-  value: string | null;
+  /** The assignee's user id, null for nobody, or undefined to mark no option. */
+  value: string | null | undefined;
   onChange: (assigneeId: string | null) => void;
   onClose: () => void;
 }

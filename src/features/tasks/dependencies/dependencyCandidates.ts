@@ -1,19 +1,11 @@
 import type { Schemas } from '../../../api/types';
+import { createSearchMatcher, normalizeSearchText } from '../../../lib/search';
 
 type TaskCard = Schemas['TaskCard'];
 
 export interface DependencyCandidate {
   task: TaskCard;
   searchText: string;
-}
-
-/** Removes case and accents, and replaces the curly quotes that a phone's keyboard types. */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’“”"]/g, "'")
-    .toLowerCase();
 }
 
 /** Lists the current dependencies, then unfinished tasks, then done ones, each by position. */
@@ -38,8 +30,6 @@ export function searchCandidates(
   candidates: readonly DependencyCandidate[],
   query: string,
 ): TaskCard[] {
-  const words = normalizeSearchText(query).split(/\s+/);
-  return candidates
-    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
-    .map(({ task }) => task);
+  const matchesQuery = createSearchMatcher(query);
+  return candidates.filter(({ searchText }) => matchesQuery(searchText)).map(({ task }) => task);
 }

@@ -1,0 +1,107 @@
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '../../api/types';
+import { spacing } from '../../theme';
+import { FilterToggle, IconButton, SearchField, TextLink } from '../../ui';
+import { useUserId } from '../auth/sessionStore';
+import { findAssignee, getFirstName } from '../tasks/assignees';
+import { AssigneeSheet } from '../tasks/AssigneeSheet';
+import type { BoardFilter } from './boardColumns';
+
+interface BoardFilterBarProps {
+  filter: BoardFilter;
+  members: readonly Schemas['ProjectMember'][];
+  onChange: (filter: BoardFilter) => void;
+}
+
+export function BoardFilterBar({ filter, members, onChange }: BoardFilterBarProps) {
+  const userId = useUserId();
+  const [isSearching, setIsSearching] = useState(false);
+  const [isChoosingPerson, setIsChoosingPerson] = useState(false);
+  const { assigneeId, query } = filter;
+  const isOtherPerson = assigneeId !== undefined && assigneeId !== userId;
+  const person = findAssignee(members, assigneeId ?? null);
+  const personLabel = person ? getFirstName(person) : 'Unassigned';
+
+  function selectAssignee(newAssigneeId: BoardFilter['assigneeId']) {
+    onChange({ ...filter, assigneeId: newAssigneeId });
+  }
+
+  function closeSearch() {
+    setIsSearching(false);
+    onChange({ ...filter, query: '' });
+  }
+
+  return (
+    <View>
+      <View style={styles.chipRow}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          <FilterToggle
+            label="Everyone"
+            selected={assigneeId === undefined}
+            onPress={() => selectAssignee(undefined)}
+          />
+          <FilterToggle
+            label="Mine"
+            selected={assigneeId === userId}
+            onPress={() => selectAssignee(userId)}
+          />
+          <FilterToggle
+            label={isOtherPerson ? personLabel : 'Person'}
+            accessibilityLabel={isOtherPerson ? `Person: ${personLabel}` : 'Filter by person'}
+            selected={isOtherPerson}
+            hasMenu
+            onPress={() => setIsChoosingPerson(true)}
+          />
+        </ScrollView>
+        {!isSearching && (
+          <IconButton
+            icon={Search}
+            accessibilityLabel="Search tasks"
+            onPress={() => setIsSearching(true)}
+          />
+        )}
+      </View>
+      {isSearching && (
+        <View style={styles.searchRow}>
+          <View style={styles.searchField}>
+            <SearchField
+              autoFocus
+              placeholder="Search tasks"
+              value={query}
+              onChangeText={(text) => onChange({ ...filter, query: text })}
+            />
+          </View>
+          <TextLink label="Cancel" variant="bodyMedium" onPress={closeSearch} />
+        </View>
+      )}
+      <AssigneeSheet
+        visible={isChoosingPerson}
+        members={members}
+        value={assigneeId}
+        onChange={selectAssignee}
+        onClose={() => setIsChoosingPerson(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chipRow: { flexDirection: 'row', alignItems: 'center', marginTop: 4, paddingRight: 6 },
+  chips: { alignItems: 'center', gap: 8, paddingVertical: 6, paddingLeft: spacing.screenMargin },
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingTop: 4,
+    paddingHorizontal: spacing.screenMargin,
+  },
+  searchField: { flex: 1 },
+});

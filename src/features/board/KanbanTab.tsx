@@ -1,0 +1,90 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useProject } from '../../api/queries';
+import type { Schemas } from '../../api/types';
+import { useToday } from '../../lib/useToday';
+import { PlaceholderView } from '../../ui';
+import { QueryContent } from '../connectivity/QueryContent';
+import { requireOnline } from '../connectivity/requireOnline';
+import { useCriticalTaskIds } from '../forecast/useForecast';
+import { useProjectTasks } from '../moves/useProjectTasks';
+import { NoTasksView } from '../project/NoTasksView';
+import { TaskFormSheet } from '../tasks/TaskFormSheet';
+import { indexTasks } from '../tasks/taskRules';
+import { Board } from './Board';
+import { buildColumns, EMPTY_FILTER } from './boardColumns';
+import { BoardFilterBar } from './BoardFilterBar';
+import { BoardSkeleton } from './BoardSkeleton';
+
+export function KanbanTab({ projectId }: { projectId: string }) {
+  const { data: project } = useProject(projectId);
+  const tasksQuery = useProjectTasks(projectId);
+  const criticalTaskIds = useCriticalTaskIds(projectId);
+
+  function renderTasks(tasks: Schemas['TaskCard'][]) {
+    if (tasks.length === 0) return <NoTasksView projectId={projectId} />;
+    if (!project) return <BoardSkeleton />;
+    return <FilteredBoard project={project} tasks={tasks} criticalTaskIds={criticalTaskIds} />;
+  }
+
+  return (
+    <QueryContent query={tasksQuery} subject="your tasks" skeleton={<BoardSkeleton />}>
+      {renderTasks}
+    </QueryContent>
+  );
+}
+
+interface FilteredBoardProps {
+  project: Schemas['ProjectDetail'];
+  tasks: Schemas['TaskCard'][];
+  criticalTaskIds: ReadonlySet<string>;
+}
+
+function FilteredBoard({ project, tasks, criticalTaskIds }: FilteredBoardProps) {
+  const today = useToday();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [isAddingTask, setIsAddingTask] = useState(false);
+  const appliedFilter = useDeferredValue(filter);
+  const columns = useMemo(() => buildColumns(tasks, appliedFilter), [tasks, appliedFilter]);
+  const hasMatches = Object.values(columns).some((column) => column.length > 0);
+  const { members } = project;
+
+  return (
+    <>
+      <BoardFilterBar filter={filter} members={members} onChange={setFilter} />
+      {hasMatches ? (
+        <Board
+          project={project}
+          columns={columns}
+          filter={appliedFilter}
+          cardContext={{ tasksById: indexTasks(tasks), members, criticalTaskIds, today }}
+          onAddTask={project.archived ? undefined : requireOnline(() => setIsAddingTask(true))}
+        />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.noMatches}>
+          <PlaceholderView
+            icon={SearchX}
+            title="No tasks match"
+            action={{
+              label: 'Clear filters',
+              variant: 'tonal',
+              onPress: () => setFilter(EMPTY_FILTER),
+            }}
+          />
+        </ScrollView>
+      )}
+      <TaskFormSheet
+        visible={isAddingTask}
+        projectId={project.id}
+        // The new task then matches the filter by person.
+        initialValues={{ assigneeId: filter.assigneeId ?? null }}
+        onClose={() => setIsAddingTask(false)}
+      />
+    </>
+  );
+}
+
+// Near the top, where the search keyboard does not cover it.
+const styles = StyleSheet.create({ noMatches: { paddingTop: 24 } });

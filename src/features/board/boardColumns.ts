@@ -1,0 +1,57 @@
+import type { Schemas } from '../../api/types';
+import { createSearchMatcher, normalizeSearchText } from '../../lib/search';
+
+type TaskCard = Schemas['TaskCard'];
+
+export type BoardColumns = Record<Schemas['TaskStatus'], TaskCard[]>;
+
+export interface BoardFilter {
+  /** Undefined shows everyone's tasks, and null the unassigned ones. */
+  assigneeId?: string | null;
+  query: string;
+}
+
+export const EMPTY_FILTER: BoardFilter = { query: '' };
+
+// Normalizing every title again on each keystroke would dominate a search of a large board.
+const searchTextsByTask = new WeakMap<TaskCard, string>();
+
+function getSearchText(task: TaskCard): string {
+  const text = searchTextsByTask.get(task) ?? normalizeSearchText(`${task.title} ${task.phase}`);
+  searchTextsByTask.set(task, text);
+  return text;
+}
+
+function compareTasks(first: TaskCard, second: TaskCard): number {
+  return first.position - second.position || (first.id < second.id ? -1 : 1);
+}
+
+/** Returns the tasks that match `filter`, by status and in board order. */
+export function buildColumns(tasks: readonly TaskCard[], filter: BoardFilter): BoardColumns {
+  const { assigneeId, query } = filter;
+  const matchesQuery = createSearchMatcher(query);
+  const columns: BoardColumns = { todo: [], in_progress: [], review: [], done: [] };
+  for (const task of tasks) {
+    if (assigneeId !== undefined && task.assigneeId !== assigneeId) continue;
+    if (query === '' || matchesQuery(getSearchText(task))) columns[task.status].push(task);
+  }
+  for (const column of Object.values(columns)) column.sort(compareTasks);
+  return columns;
+}
+
+/**
+ * Returns the position that inserts the task `taskId` before `column[index]`, or undefined if it is
+ * already there or the column is empty.
+ */
+export function getInsertionPosition(
+  column: readonly TaskCard[],
+  index: number,
+  taskId: string,
+): number | undefined {
+  const previous = column[index - 1];
+  const next = column[index];
+  if (previous?.id === taskId || next?.id === taskId) return undefined;
+  if (previous && next) return (previous.position + next.position) / 2;
+  if (previous) return previous.position + 1;
+  return next && next.position - 1;
+}
