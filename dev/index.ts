@@ -5,6 +5,9 @@ import { createApp } from '../src/createApp';
 import { deviceServices } from '../src/services/device/deviceServices';
 import { getDevApiUrl } from './apiUrl';
 import { browserServices } from './browser/browserServices';
+import { preventScrollingAfterLongPress } from './browser/longPressScrolling';
+
+if (Platform.OS === 'web') preventScrollingAfterLongPress();
 
 registerRootComponent(
   createApp({

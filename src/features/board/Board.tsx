@@ -75,6 +75,7 @@ export function Board({ project, columns, filter, cardContext, onAddTask }: Boar
     <View style={styles.fill}>
       <GestureDetector gesture={gesture}>
         <View
+          testID="board-pager"
           collapsable={false}
           style={styles.fill}
           onLayout={({ nativeEvent: { layout } }) => {
