@@ -36,6 +36,29 @@ async function makeServerUnreachable(page: Page) {
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
 }
 
+/**
+ * Reloads the app on a device that reports no network, and returns the function that restores it.
+ * Chromium's offline mode would also block the app's files, which a phone has installed.
+ */
+async function restartWithoutNetwork(page: Page) {
+  await makeServerUnreachable(page);
+  await page.addInitScript(() => {
+    Object.defineProperty(navigator, 'onLine', { value: false, configurable: true });
+  });
+  const appUrl = page.url();
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.goto(appUrl);
+
+  return async () => {
+    await page.unrouteAll();
+    await page.evaluate(() => {
+      Object.defineProperty(navigator, 'onLine', { value: true });
+      dispatchEvent(new Event('online'));
+    });
+  };
+}
+
 test('acceptance 9: a move made offline syncs on reconnect and shows on another device', async ({
   page,
   openApp,
@@ -66,21 +89,17 @@ test('a queued move and the cached project survive a restart with no network', a
   const { owner, projectId } = await arrangeTask();
   await openApp(owner, getBoardPath(projectId));
   await waitForStoredBoard(page);
-  // A phone has the app's files installed, so they load without a network.
-  await page.route(`${new URL(page.url()).origin}/**`, async (route) =>
-    route.fulfill({ response: await route.fetch() }),
-  );
   await page.context().setOffline(true);
   await dragCard(page, TITLE, 'In progress');
   await expect(page.getByText('1 move will sync when you reconnect.')).toBeVisible();
 
-  await page.reload();
+  const restoreNetwork = await restartWithoutNetwork(page);
   await expect(page.getByText('1 move will sync when you reconnect.')).toBeVisible();
   await getCard(page, TITLE, 'In progress', 'Waiting to sync').tap();
   await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
   expect(await readColumn(owner, projectId, 'todo')).toEqual([TITLE]);
 
-  await page.context().setOffline(false);
+  await restoreNetwork();
   await expect(page.getByText('Back online. 1 move synced.')).toBeVisible();
   expect(await readColumn(owner, projectId, 'in_progress')).toEqual([TITLE]);
 });

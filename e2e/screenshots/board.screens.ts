@@ -15,7 +15,7 @@ import {
 
 async function getSampleBoardPath(user: TestUser) {
   const { data } = await user.api.GET('/projects');
-  return getBoardPath(data!.find(({ name }) => name === 'Riverside Bike Share')!.id);
+  return getBoardPath(data!.projects.find(({ name }) => name === 'Riverside Bike Share')!.id);
 }
 
 test('columns and dragging', async ({ page, openApp, captureScreen }) => {
