@@ -11,7 +11,7 @@ from flask_openapi import OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from planloom.auth.current_user import configure_login, get_current_user
-from planloom.database import db
+from planloom.database import commit_transaction, db
 from planloom.features import ROUTES
 from planloom.http.error_responses import register_error_handlers, render_validation_error
 from planloom.http.json_provider import JsonProvider
@@ -84,6 +84,9 @@ def _apply_route_options() -> None:
     request.max_content_length = route.max_body_bytes
     if not route.is_public:
         get_current_user()
+    if route.max_body_bytes > MAX_JSON_BODY_BYTES:
+        # A slow upload must hold neither a lock nor a pooled connection.
+        commit_transaction()
 
 
 def _add_common_headers(response: Response) -> Response:

@@ -29,6 +29,11 @@ class ErrorCode(StrEnum):
     ANALYSIS_FINISHED = auto()
     DELIVERABLE_IN_USE = auto()  # name
 
+    # Deliverables and outputs
+    DELIVERABLE_ACCEPTED = auto()
+    DELIVERABLE_LIMIT_EXCEEDED = auto()  # maxCount
+    OUTPUT_LIMIT_EXCEEDED = auto()  # maxCount
+
     # Plans and reschedules
     DEPENDENCY_LIMIT_EXCEEDED = auto()
     PLAN_CHANGED = auto()

@@ -2,17 +2,18 @@
 
 import planloom.activity.models
 import planloom.auth.jobs
-import planloom.deliverables.models
 import planloom.mail.jobs
 import planloom.storage_cleanup  # noqa: F401
 from planloom.accounts.routes import router as accounts_router
 from planloom.auth.routes import router as auth_router
+from planloom.deliverables.routes import router as deliverables_router
 from planloom.documents.routes import router as documents_router
 from planloom.forecast.routes import router as forecast_router
 from planloom.friends.routes import router as friends_router
 from planloom.health.routes import router as health_router
 from planloom.invites.routes import router as invites_router
 from planloom.members.routes import router as members_router
+from planloom.outputs.routes import router as outputs_router
 from planloom.overview.routes import router as overview_router
 from planloom.plans.routes import router as plans_router
 from planloom.projects.creation import router as project_creation_router
@@ -26,12 +27,14 @@ ROUTERS = [
     accounts_router,
     auth_router,
     board_router,
+    deliverables_router,
     documents_router,
     forecast_router,
     friends_router,
     health_router,
     invites_router,
     members_router,
+    outputs_router,
     overview_router,
     plans_router,
     project_creation_router,

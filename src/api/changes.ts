@@ -54,7 +54,7 @@ export function applyProjectChange(change: Schemas['ProjectChange']): void {
   if (!staleTopics.includes('task')) {
     refreshTasks(projectId, new Set([...tasks.map((task) => task.id), ...deletedTaskIds]));
   }
-  for (const topic of ['forecast', 'activity'] as const) {
+  for (const topic of ['forecast', 'activity', 'deliverables'] as const) {
     if (!staleTopics.includes(topic)) refreshThrottled(getProjectKey(projectId, topic));
   }
   refreshThrottled(getUserKey('projects'));

@@ -38,6 +38,11 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   analysis_finished: 'The summary is already ready.',
   deliverable_in_use: 'A deliverable with submitted work can’t be removed from the summary.',
 
+  // Deliverables and outputs
+  deliverable_accepted: 'This deliverable is accepted. The owner must reopen it first.',
+  deliverable_limit_exceeded: 'A project can have up to 100 deliverables.',
+  output_limit_exceeded: 'A task or a deliverable can have up to 50 outputs.',
+
   // Plans and reschedules
   dependency_limit_exceeded: 'A task can wait on up to 100 other tasks.',
   plan_changed: 'The plan has changed. Check it and try again.',

@@ -2,6 +2,7 @@
 
 from sqlalchemy import select
 
+from dev.seed.deliverables import seed_deliverables
 from dev.seed.documents import seed_source_document
 from dev.seed.friends import seed_friends
 from dev.seed.projects import seed_projects
@@ -20,4 +21,5 @@ def seed_database() -> None:
     seed_projects(users)
     seed_task_origins()
     seed_source_document()
+    seed_deliverables(users)
     commit_transaction()

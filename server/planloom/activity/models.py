@@ -36,6 +36,17 @@ class ActivityType(StrEnum):
     TASK_ASSIGNED = auto()  # title, assigneeId
     TASK_MOVED = auto()  # title, fromStatus, toStatus
     TASK_DELETED = auto()  # title
+    TASK_OUTPUT_ADDED = auto()  # title, assigneeId, outputName
+    TASK_OUTPUT_REMOVED = auto()  # title, assigneeId, outputName
+
+    DELIVERABLE_CREATED = auto()  # name
+    DELIVERABLE_RENAMED = auto()  # name, previousName
+    DELIVERABLE_DELETED = auto()  # name
+    DELIVERABLE_SUBMITTED = auto()  # name, submitterId
+    DELIVERABLE_ACCEPTED = auto()  # name, submitterId
+    DELIVERABLE_SENT_BACK = auto()  # name, submitterId, note
+    DELIVERABLE_OUTPUT_ADDED = auto()  # name, outputName
+    DELIVERABLE_OUTPUT_REMOVED = auto()  # name, outputName
 
 
 class ActivityEvent(Base):

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -23,6 +24,12 @@ class Deliverable(Base):
     name: Mapped[str]
     position: Mapped[int]
     status: Mapped[DeliverableStatus] = mapped_column(default=DeliverableStatus.PENDING)
+    status_updated_at: Mapped[datetime | None]
+    submitter_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    # Null unless the latest status change sent it back. Empty if the owner wrote no note.
+    send_back_note: Mapped[str | None]
     created_at: Mapped[CreatedAt]
 
 

@@ -4,7 +4,6 @@ The project's name, its deadline and its Deliverable rows can also be changed el
 take precedence over the stored summary, which supplies their citations.
 """
 
-from collections.abc import Sequence
 from typing import Self
 from uuid import UUID
 
@@ -21,11 +20,13 @@ from planloom.analysis.schemas import (
 )
 from planloom.auth.current_user import get_current_user
 from planloom.database import get_session
+from planloom.deliverables.listing import list_deliverable_rows
 from planloom.deliverables.models import Deliverable, DeliverableStatus
 from planloom.documents.models import SourceDocument
 from planloom.documents.schemas import SummarySource
 from planloom.errors import ApiError, ErrorCode
 from planloom.http.router import Router
+from planloom.outputs.models import Output
 from planloom.projects.access import load_project
 from planloom.projects.models import Project
 from planloom.realtime.events import publish_project_change
@@ -101,7 +102,7 @@ def update_project_summary(project_id: UUID, body: SummaryUpdate) -> SavedSummar
 
 def _load_saved_summary(project: Project) -> SavedSummary:
     summary = ProjectSummary.model_validate(project.summary)
-    deliverables = _list_deliverables(project)[:MAX_ITEM_COUNT]
+    deliverables = list_deliverable_rows(project)[:MAX_ITEM_COUNT]
     items_by_text = {item.text: item for item in summary.deliverables}
     summary.deliverables = [
         items_by_text.get(row.name) or SummaryItem(text=row.name) for row in deliverables
@@ -121,21 +122,18 @@ def _load_saved_summary(project: Project) -> SavedSummary:
     )
 
 
-def _list_deliverables(project: Project) -> Sequence[Deliverable]:
-    statement = select(Deliverable).where(Deliverable.project_id == project.id)
-    return get_session().scalars(statement.order_by(Deliverable.position)).all()
-
-
 def _list_protected_ids(project: Project) -> list[UUID]:
     statement = select(Deliverable.id).where(
-        Deliverable.project_id == project.id, Deliverable.status != DeliverableStatus.PENDING
+        Deliverable.project_id == project.id,
+        (Deliverable.status != DeliverableStatus.PENDING)
+        | exists().where(Output.deliverable_id == Deliverable.id),
     )
     return list(get_session().scalars(statement))
 
 
 def _remove_deliverables(project: Project, removed_ids: list[UUID]) -> None:
     protected_ids = _list_protected_ids(project)
-    for row in _list_deliverables(project):
+    for row in list_deliverable_rows(project):
         if row.id not in removed_ids:
             continue
         if row.id in protected_ids:
@@ -151,7 +149,7 @@ def _save_deliverables(project: Project, body: SummaryUpdate) -> None:
     if session.scalar(select(exists().where(is_foreign))):
         raise ApiError(ErrorCode.ID_CONFLICT, "deliverableIds has an id from another project")
 
-    remaining_rows = {row.id: row for row in _list_deliverables(project)}
+    remaining_rows = {row.id: row for row in list_deliverable_rows(project)}
     rows = []
     for row_id, item in zip(body.deliverable_ids, body.summary.deliverables, strict=True):
         row = remaining_rows.pop(row_id, None) or Deliverable(id=row_id, project_id=project.id)

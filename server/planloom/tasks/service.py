@@ -12,6 +12,8 @@ from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
 from planloom.database import get_session
 from planloom.errors import ApiError, ErrorCode, InvalidFieldError, NotFoundError
+from planloom.outputs.files import delete_output_files
+from planloom.outputs.models import Output
 from planloom.projects.access import is_member
 from planloom.projects.models import Project
 from planloom.realtime.events import publish_project_change
@@ -84,6 +86,7 @@ def remove_task(project: Project, task: Task, actor: User) -> ProjectChange:
     require_owner_or_creator(project, task, actor)
     dependent_ids = list_dependent_ids(task)
     record_activity(project, actor, ActivityType.TASK_DELETED, task.id, {"title": task.title})
+    delete_output_files(Output.task_id == task.id)
     get_session().delete(task)
     return publish_project_change(
         project, ProjectTopic.DELIVERABLES, task_ids=dependent_ids, deleted_task_ids=[task.id]
