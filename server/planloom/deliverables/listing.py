@@ -47,6 +47,6 @@ def _add_tasks(details: dict[UUID, DeliverableDetail]) -> None:
 
 
 def _add_outputs(details: dict[UUID, DeliverableDetail]) -> None:
-    statement = select(Output.deliverable_id, Output).where(Output.deliverable_id.in_(details))
+    statement = select(Deliverable.id, Output).join(Output).where(Deliverable.id.in_(details))
     for deliverable_id, output in get_session().execute(statement.order_by(Output.created_at)):
         details[deliverable_id].outputs.append(OutputDetail.model_validate(output))

@@ -4,6 +4,7 @@ The project's name, its deadline and its Deliverable rows can also be changed el
 take precedence over the stored summary, which supplies their citations.
 """
 
+from collections.abc import Sequence
 from typing import Self
 from uuid import UUID
 

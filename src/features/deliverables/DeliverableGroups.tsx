@@ -6,7 +6,12 @@ import { AppText, GroupedItem, GroupedList, SectionHeader, StatusSymbol } from '
 import { DeliverableProgress } from './DeliverableProgress';
 import type { Deliverable } from './deliverableQueries';
 import { DeliverableSheet } from './DeliverableSheet';
-import { DELIVERABLE_STATUSES, describeDeliverable, describeProgress, filterByStatus } from './deliverableText';
+import {
+  DELIVERABLE_STATUSES,
+  describeDeliverable,
+  describeProgress,
+  filterByStatus,
+} from './deliverableText';
 import { SubmittedCard } from './SubmittedCard';
 
 interface DeliverableGroupsProps {
@@ -65,7 +70,11 @@ export function DeliverableGroups({ project, deliverables }: DeliverableGroupsPr
       {renderGroup('pending')}
       {renderGroup('accepted')}
       {openDeliverable && (
-        <DeliverableSheet project={project} deliverable={openDeliverable} onClose={() => setOpenId(undefined)} />
+        <DeliverableSheet
+          project={project}
+          deliverable={openDeliverable}
+          onClose={() => setOpenId(undefined)}
+        />
       )}
     </>
   );

@@ -15,7 +15,11 @@ import { applyDeliverableChange, type Deliverable } from './deliverableQueries';
 const { minLength, maxLength } = fieldLimits.DeliverableUpdate.name;
 
 const nameSchema = z.object({
-  name: z.string().trim().min(minLength, 'Give the deliverable a name.').max(maxLength, `Keep the name to ${maxLength} characters.`),
+  name: z
+    .string()
+    .trim()
+    .min(minLength, 'Give the deliverable a name.')
+    .max(maxLength, `Keep the name to ${maxLength} characters.`),
 });
 
 interface DeliverableNameSheetProps {
@@ -25,7 +29,11 @@ interface DeliverableNameSheetProps {
   onClose(): void;
 }
 
-export function DeliverableNameSheet({ projectId, deliverable, onClose }: DeliverableNameSheetProps) {
+export function DeliverableNameSheet({
+  projectId,
+  deliverable,
+  onClose,
+}: DeliverableNameSheetProps) {
   const [newId] = useState(createId);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(nameSchema),
@@ -34,8 +42,14 @@ export function DeliverableNameSheet({ projectId, deliverable, onClose }: Delive
   const request = useMutation({
     mutationFn: (name: string) =>
       deliverable
-        ? api.patch('/deliverables/{deliverable_id}', { path: { deliverable_id: deliverable.id }, body: { name } })
-        : api.post('/projects/{project_id}/deliverables', { path: { project_id: projectId }, body: { id: newId, name } }),
+        ? api.patch('/deliverables/{deliverable_id}', {
+            path: { deliverable_id: deliverable.id },
+            body: { name },
+          })
+        : api.post('/projects/{project_id}/deliverables', {
+            path: { project_id: projectId },
+            body: { id: newId, name },
+          }),
     meta: { handlesErrors: true },
     onSuccess: (change) => applyDeliverableChange(change).then(onClose),
   });

@@ -3,7 +3,14 @@ import { useState } from 'react';
 
 import { api } from '../../api/client';
 import { getErrorMessage } from '../../api/errorMessages';
-import { CheckboxIndicator, GroupedItem, GroupedList, InlineAlert, ModalSheet, PressableButton } from '../../ui';
+import {
+  CheckboxIndicator,
+  GroupedItem,
+  GroupedList,
+  InlineAlert,
+  ModalSheet,
+  PressableButton,
+} from '../../ui';
 import { applyDeliverableChange, type Deliverable } from './deliverableQueries';
 
 interface DeliverablePickerSheetProps {
@@ -12,7 +19,11 @@ interface DeliverablePickerSheetProps {
   onClose(): void;
 }
 
-export function DeliverablePickerSheet({ taskId, deliverables, onClose }: DeliverablePickerSheetProps) {
+export function DeliverablePickerSheet({
+  taskId,
+  deliverables,
+  onClose,
+}: DeliverablePickerSheetProps) {
   // Only the user's own choices are kept, so that a teammate's change to another row survives.
   const [choices, setChoices] = useState<Record<string, boolean>>({});
   const isLinked = ({ taskIds }: Deliverable) => taskIds.includes(taskId);

@@ -12,5 +12,7 @@ export function DeliverableProgress({ deliverables }: { deliverables: readonly D
   const segments = SEGMENT_COLORS.flatMap(([status, color]) =>
     filterByStatus(deliverables, status).map(() => ({ color })),
   );
-  return <SegmentedProgress segments={segments} accessibilityLabel={describeProgress(deliverables)} />;
+  return (
+    <SegmentedProgress segments={segments} accessibilityLabel={describeProgress(deliverables)} />
+  );
 }

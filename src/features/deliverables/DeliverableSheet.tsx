@@ -35,7 +35,9 @@ export function DeliverableSheet({ project, deliverable, onClose }: DeliverableS
           </AppText>
         )}
       </View>
-      {!!sendBackNote && <InlineAlert tone="warning" icon={Undo2} title="The owner’s note" message={sendBackNote} />}
+      {!!sendBackNote && (
+        <InlineAlert tone="warning" icon={Undo2} title="The owner’s note" message={sendBackNote} />
+      )}
       <View>
         <OutputsSection
           isFirst

@@ -5,7 +5,7 @@ import { GroupedItem, GroupedList, SectionHeader, StatusSymbol, UserAvatar } fro
 import { useProjectTasks } from '../moves/useProjectTasks';
 import { findAssignee } from '../tasks/assignees';
 import { openTask } from '../tasks/openTask';
-import { isTaskLocked } from '../tasks/taskRules';
+import { indexTasks, isTaskLocked } from '../tasks/taskRules';
 import type { DeliverableProps } from './deliverableQueries';
 
 const PAGE_SIZE = 10;
@@ -16,7 +16,8 @@ interface DeliverableTasksProps extends DeliverableProps {
 }
 
 export function DeliverableTasks({ project, deliverable, onNavigate }: DeliverableTasksProps) {
-  const { tasksById } = useProjectTasks(project.id);
+  const { data: projectTasks = [] } = useProjectTasks(project.id);
+  const tasksById = indexTasks(projectTasks);
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const tasks = deliverable.taskIds.flatMap((taskId) => tasksById.get(taskId) ?? []);
   const doneCount = tasks.filter(({ status }) => status === 'done').length;
@@ -30,10 +31,14 @@ export function DeliverableTasks({ project, deliverable, onNavigate }: Deliverab
           <GroupedItem
             key={task.id}
             title={task.title}
-            leading={<StatusSymbol status={isTaskLocked(task, tasksById) ? 'locked' : task.status} />}
+            leading={
+              <StatusSymbol status={isTaskLocked(task, tasksById) ? 'locked' : task.status} />
+            }
             value={task.dueDate ? formatDate(task.dueDate) : undefined}
             valueColor="foregroundLow"
-            trailing={<UserAvatar user={findAssignee(project.members, task.assigneeId)} size={22} />}
+            trailing={
+              <UserAvatar user={findAssignee(project.members, task.assigneeId)} size={22} />
+            }
             onPress={() => {
               onNavigate();
               openTask(project.id, task.id);
@@ -41,7 +46,11 @@ export function DeliverableTasks({ project, deliverable, onNavigate }: Deliverab
           />
         ))}
         {tasks.length > shownCount && (
-          <GroupedItem variant="link" title="Show more" onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
+          <GroupedItem
+            variant="link"
+            title="Show more"
+            onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+          />
         )}
       </GroupedList>
     </>

@@ -5,7 +5,15 @@ import { useState } from 'react';
 import { useProject } from '../../api/queries';
 import { refreshQueries } from '../../api/queryClient';
 import { getProjectPrefix } from '../../api/queryKeys';
-import { AppBar, IconButton, PlaceholderView, Screen, ScrollBody, Skeleton, SkeletonRows } from '../../ui';
+import {
+  AppBar,
+  IconButton,
+  PlaceholderView,
+  Screen,
+  ScrollBody,
+  Skeleton,
+  SkeletonRows,
+} from '../../ui';
 import { useUserId } from '../auth/sessionStore';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
@@ -35,7 +43,11 @@ export function DeliverablesScreen({ projectId }: { projectId: string }) {
     <PlaceholderView
       icon={Package}
       title="No deliverables yet"
-      message={canAdd ? 'Add what this project must hand over.' : 'What this project must hand over appears here.'}
+      message={
+        canAdd
+          ? 'Add what this project must hand over.'
+          : 'What this project must hand over appears here.'
+      }
       action={canAdd ? { label: 'Add deliverable', icon: Plus, onPress: startAdding } : undefined}
     />
   );
@@ -53,7 +65,11 @@ export function DeliverablesScreen({ projectId }: { projectId: string }) {
         title="Deliverables"
         subtitle={project?.name}
         onBack={goBack}
-        actions={canAdd && <IconButton icon={Plus} accessibilityLabel="New deliverable" onPress={startAdding} />}
+        actions={
+          canAdd && (
+            <IconButton icon={Plus} accessibilityLabel="New deliverable" onPress={startAdding} />
+          )
+        }
       />
       <OfflineBanner updatedAt={listQuery.dataUpdatedAt} />
       {project?.archived && <ArchivedNotice ownerId={project.ownerId} />}
@@ -64,7 +80,9 @@ export function DeliverablesScreen({ projectId }: { projectId: string }) {
           </ScrollBody>
         )}
       </QueryContent>
-      {isAdding && <DeliverableNameSheet projectId={projectId} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <DeliverableNameSheet projectId={projectId} onClose={() => setIsAdding(false)} />
+      )}
     </Screen>
   );
 }

@@ -23,7 +23,13 @@ export function DeliverablesSummaryCard({ projectId }: { projectId: string }) {
   );
 }
 
-function ProgressCard({ projectId, deliverables }: { projectId: string; deliverables: Deliverable[] }) {
+function ProgressCard({
+  projectId,
+  deliverables,
+}: {
+  projectId: string;
+  deliverables: Deliverable[];
+}) {
   const hasDeliverables = deliverables.length > 0;
   const submittedCount = filterByStatus(deliverables, 'submitted').length;
   const title = hasDeliverables ? describeProgress(deliverables) : 'No deliverables yet';
@@ -36,7 +42,11 @@ function ProgressCard({ projectId, deliverables }: { projectId: string; delivera
       style={styles.card}
     >
       <View style={styles.row}>
-        <AppText weight="500" color={hasDeliverables ? 'foregroundHigh' : 'foregroundLow'} style={styles.title}>
+        <AppText
+          weight="500"
+          color={hasDeliverables ? 'foregroundHigh' : 'foregroundLow'}
+          style={styles.title}
+        >
           {title}
           <AppText variant="labelMedium" color="foregroundLow">
             {detail}

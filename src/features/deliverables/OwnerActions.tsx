@@ -15,17 +15,23 @@ export function OwnerActions({ project, deliverable }: DeliverableProps) {
   const [openSheet, setOpenSheet] = useState<'rename' | 'delete'>();
   const closeSheet = () => setOpenSheet(undefined);
   const deletion = useMutation({
-    mutationFn: () => api.delete('/deliverables/{deliverable_id}', { path: { deliverable_id: deliverable.id } }),
+    mutationFn: () =>
+      api.delete('/deliverables/{deliverable_id}', { path: { deliverable_id: deliverable.id } }),
     meta: { handlesErrors: true },
     onSuccess: applyDeliverableChange,
   });
   const outputCount = deliverable.outputs.length;
-  const outputWarning = outputCount > 0 ? ` Its ${formatCount(outputCount, 'output')} will be deleted.` : '';
+  const outputWarning =
+    outputCount > 0 ? ` Its ${formatCount(outputCount, 'output')} will be deleted.` : '';
 
   return (
     <>
       <GroupedList>
-        <GroupedItem icon={Pencil} title="Rename" onPress={requireOnline(() => setOpenSheet('rename'))} />
+        <GroupedItem
+          icon={Pencil}
+          title="Rename"
+          onPress={requireOnline(() => setOpenSheet('rename'))}
+        />
         <GroupedItem
           variant="destructive"
           icon={Trash2}
@@ -34,7 +40,11 @@ export function OwnerActions({ project, deliverable }: DeliverableProps) {
         />
       </GroupedList>
       {openSheet === 'rename' && (
-        <DeliverableNameSheet projectId={project.id} deliverable={deliverable} onClose={closeSheet} />
+        <DeliverableNameSheet
+          projectId={project.id}
+          deliverable={deliverable}
+          onClose={closeSheet}
+        />
       )}
       <ConfirmSheet
         visible={openSheet === 'delete'}

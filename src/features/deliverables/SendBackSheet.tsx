@@ -15,7 +15,10 @@ import { applyDeliverableChange, type Deliverable } from './deliverableQueries';
 const { maxLength } = fieldLimits.DeliverableSendBack.note;
 
 const noteSchema = z.object({
-  note: z.string().trim().max(maxLength, `Keep the note to ${formatNumber(maxLength)} characters.`),
+  note: z
+    .string()
+    .trim()
+    .max(maxLength, `Keep the note to ${formatNumber(maxLength)} characters.`),
 });
 
 interface SendBackSheetProps {
@@ -31,7 +34,10 @@ export function SendBackSheet({ deliverable, actionLabel, onClose }: SendBackShe
   });
   const request = useMutation({
     mutationFn: (body: Schemas['DeliverableSendBack']) =>
-      api.post('/deliverables/{deliverable_id}/send-back', { path: { deliverable_id: deliverable.id }, body }),
+      api.post('/deliverables/{deliverable_id}/send-back', {
+        path: { deliverable_id: deliverable.id },
+        body,
+      }),
     meta: { handlesErrors: true },
     async onSuccess(change) {
       await applyDeliverableChange(change);
@@ -48,7 +54,11 @@ export function SendBackSheet({ deliverable, actionLabel, onClose }: SendBackShe
       isDirty={formState.isDirty}
       onClose={onClose}
       footer={
-        <PressableButton label={actionLabel} busy={request.isPending} onPress={handleSubmit((body) => request.mutate(body))} />
+        <PressableButton
+          label={actionLabel}
+          busy={request.isPending}
+          onPress={handleSubmit((body) => request.mutate(body))}
+        />
       }
     >
       <FormTextField

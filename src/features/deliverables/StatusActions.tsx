@@ -20,12 +20,20 @@ export function StatusActions({ project, deliverable, isPrimary = true }: Status
   const { status, name } = deliverable;
 
   if (!isOwner && status === 'pending') {
-    return <PressableButton label="Submit for review" busy={submission.isPending} onPress={() => submission.mutate()} />;
+    return (
+      <PressableButton
+        label="Submit for review"
+        busy={submission.isPending}
+        onPress={() => submission.mutate()}
+      />
+    );
   }
   if (!isOwner) {
     return (
       <AppText variant="labelLarge" color="foregroundMedium">
-        {status === 'submitted' ? 'Waiting for the owner to accept.' : 'Only the owner can reopen it.'}
+        {status === 'submitted'
+          ? 'Waiting for the owner to accept.'
+          : 'Only the owner can reopen it.'}
       </AppText>
     );
   }
@@ -54,7 +62,11 @@ export function StatusActions({ project, deliverable, isPrimary = true }: Status
         )}
       </ButtonRow>
       {isSendingBack && (
-        <SendBackSheet deliverable={deliverable} actionLabel={sendBackLabel} onClose={() => setIsSendingBack(false)} />
+        <SendBackSheet
+          deliverable={deliverable}
+          actionLabel={sendBackLabel}
+          onClose={() => setIsSendingBack(false)}
+        />
       )}
     </>
   );

@@ -35,7 +35,9 @@ export function SubmittedCard({ project, deliverable, isPrimary, onOpen }: Submi
         {outputs.length > MAX_SHOWN_OUTPUT_COUNT && (
           <TextLink label={`See all ${outputs.length} outputs`} onPress={onOpen} />
         )}
-        {!project.archived && <StatusActions project={project} deliverable={deliverable} isPrimary={isPrimary} />}
+        {!project.archived && (
+          <StatusActions project={project} deliverable={deliverable} isPrimary={isPrimary} />
+        )}
       </View>
     </ContentCard>
   );

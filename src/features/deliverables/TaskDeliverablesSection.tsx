@@ -57,10 +57,18 @@ export function TaskDeliverablesSection({ projectId, taskId, canEdit }: TaskSect
         <UnloadedRow query={query} subject="deliverables" />
       )}
       {project && openDeliverable && (
-        <DeliverableSheet project={project} deliverable={openDeliverable} onClose={() => setOpenId(undefined)} />
+        <DeliverableSheet
+          project={project}
+          deliverable={openDeliverable}
+          onClose={() => setOpenId(undefined)}
+        />
       )}
       {isPickerOpen && (
-        <DeliverablePickerSheet taskId={taskId} deliverables={deliverables} onClose={() => setIsPickerOpen(false)} />
+        <DeliverablePickerSheet
+          taskId={taskId}
+          deliverables={deliverables}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </>
   );

@@ -35,14 +35,23 @@ export function AddOutputSheet({ parent, onClose }: { parent: OutputParent; onCl
       onClose={onClose}
       footer={
         kind === 'link' ? (
-          <PressableButton label="Add link" busy={linkForm.isSaving} onPress={linkForm.submitForm} />
+          <PressableButton
+            label="Add link"
+            busy={linkForm.isSaving}
+            onPress={linkForm.submitForm}
+          />
         ) : (
           <UploadActions upload={upload} />
         )
       }
     >
       {!upload.isUploading && (
-        <SegmentedControl accessibilityLabel="Kind of output" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+        <SegmentedControl
+          accessibilityLabel="Kind of output"
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={setKind}
+        />
       )}
       {kind === 'link' ? (
         <>

@@ -22,7 +22,12 @@ export function OutputChip({ output }: { output: Output }) {
       <Icon icon={output.url ? Link : FileText} size={16} />
       <AppText variant="labelLarge" numberOfLines={1} style={styles.title}>
         {getOutputTitle(output)}
-        {!!output.url && !!output.name && (<AppText variant="labelMedium" color="foregroundLow">{` · ${shortenUrl(output.url)}`}</AppText>)}
+        {!!output.url && !!output.name && (
+          <AppText
+            variant="labelMedium"
+            color="foregroundLow"
+          >{` · ${shortenUrl(output.url)}`}</AppText>
+        )}
       </AppText>
       <OutputActionIcon output={output} isDownloading={isDownloading} />
     </Pressable>

@@ -29,7 +29,13 @@ export function OutputRow({ output, members, onDelete }: OutputRowProps) {
       control={
         onDelete && (
           <View style={styles.deleteButton}>
-            <IconButton icon={Trash2} size={16} color="foregroundLow" accessibilityLabel={`Delete ${title}`} onPress={onDelete} />
+            <IconButton
+              icon={Trash2}
+              size={16}
+              color="foregroundLow"
+              accessibilityLabel={`Delete ${title}`}
+              onPress={onDelete}
+            />
           </View>
         )
       }

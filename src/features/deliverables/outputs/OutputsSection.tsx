@@ -23,16 +23,25 @@ interface OutputsSectionProps {
   isFirst?: boolean;
 }
 
-export function OutputsSection({ project, parent, outputs, canAdd, isReadOnly, isFirst }: OutputsSectionProps) {
+export function OutputsSection({
+  project,
+  parent,
+  outputs,
+  canAdd,
+  isReadOnly,
+  isFirst,
+}: OutputsSectionProps) {
   const userId = useUserId();
   const [isAdding, setIsAdding] = useState(false);
   const [outputToDelete, setOutputToDelete] = useState<Output>();
   const deletion = useMutation({
-    mutationFn: (outputId: string) => api.delete('/outputs/{output_id}', { path: { output_id: outputId } }),
+    mutationFn: (outputId: string) =>
+      api.delete('/outputs/{output_id}', { path: { output_id: outputId } }),
     onSuccess: applyProjectChange,
     onSettled: () => setOutputToDelete(undefined),
   });
-  const canDelete = ({ authorId }: Output) => !isReadOnly && (userId === authorId || userId === project.ownerId);
+  const canDelete = ({ authorId }: Output) =>
+    !isReadOnly && (userId === authorId || userId === project.ownerId);
   const addAction = {
     label: 'Add',
     accessibilityLabel: 'Add an output',
@@ -42,7 +51,12 @@ export function OutputsSection({ project, parent, outputs, canAdd, isReadOnly, i
 
   return (
     <>
-      <SectionHeader label="Outputs" count={outputs.length || undefined} action={canAdd ? addAction : undefined} isFirst={isFirst} />
+      <SectionHeader
+        label="Outputs"
+        count={outputs.length || undefined}
+        action={canAdd ? addAction : undefined}
+        isFirst={isFirst}
+      />
       <GroupedList>
         {outputs.length === 0 && <GroupedItem variant="muted" title="No outputs yet" />}
         {outputs.map((output) => (
@@ -50,7 +64,9 @@ export function OutputsSection({ project, parent, outputs, canAdd, isReadOnly, i
             key={output.id}
             output={output}
             members={project.members}
-            onDelete={canDelete(output) ? requireOnline(() => setOutputToDelete(output)) : undefined}
+            onDelete={
+              canDelete(output) ? requireOnline(() => setOutputToDelete(output)) : undefined
+            }
           />
         ))}
       </GroupedList>

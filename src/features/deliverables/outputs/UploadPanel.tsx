@@ -1,7 +1,16 @@
 import Upload from 'lucide-react-native/icons/upload';
 
 import { formatFileSize } from '../../../lib/format';
-import { AppText, ButtonRow, GroupedItem, GroupedList, IconSquare, InlineAlert, PressableButton, ProgressBar } from '../../../ui';
+import {
+  AppText,
+  ButtonRow,
+  GroupedItem,
+  GroupedList,
+  IconSquare,
+  InlineAlert,
+  PressableButton,
+  ProgressBar,
+} from '../../../ui';
 import { FileCard } from '../../create/FileCard';
 import { MAX_FILE_BYTES, type OutputUploadState } from './useOutputUpload';
 
@@ -26,8 +35,13 @@ export function UploadPanel({ upload }: { upload: OutputUploadState }) {
   );
   return (
     <>
-      <FileCard file={{ fileName: file.name, sizeBytes: file.sizeBytes }} trailing={isUploading && percentage}>
-        {isUploading && <ProgressBar progress={sentFraction} color="selection" accessibilityLabel="Uploading" />}
+      <FileCard
+        file={{ fileName: file.name, sizeBytes: file.sizeBytes }}
+        trailing={isUploading && percentage}
+      >
+        {isUploading && (
+          <ProgressBar progress={sentFraction} color="selection" accessibilityLabel="Uploading" />
+        )}
       </FileCard>
       {errorMessage && <InlineAlert tone="error" title="Upload failed" message={errorMessage} />}
     </>
@@ -40,7 +54,11 @@ export function UploadActions({ upload }: { upload: OutputUploadState }) {
   }
   return (
     <ButtonRow>
-      <PressableButton variant={upload.canRetry ? 'tonal' : 'filled'} label="Choose file" onPress={upload.pickFile} />
+      <PressableButton
+        variant={upload.canRetry ? 'tonal' : 'filled'}
+        label="Choose file"
+        onPress={upload.pickFile}
+      />
       {upload.canRetry && <PressableButton label="Retry" onPress={upload.retryUpload} />}
     </ButtonRow>
   );

@@ -23,7 +23,8 @@ interface OutputUpload {
 export function useTaskOutputs(projectId: string, taskId: string) {
   return useQuery({
     queryKey: getProjectKey(projectId, 'task', taskId, 'outputs'),
-    queryFn: ({ signal }) => api.get('/tasks/{task_id}/outputs', { path: { task_id: taskId }, signal }),
+    queryFn: ({ signal }) =>
+      api.get('/tasks/{task_id}/outputs', { path: { task_id: taskId }, signal }),
   });
 }
 
@@ -33,8 +34,15 @@ export function addLinkOutput({ kind, id }: OutputParent, body: Schemas['LinkCre
     : api.post('/deliverables/{deliverable_id}/link', { path: { deliverable_id: id }, body });
 }
 
-export function addFileOutput(fileTransfer: FileTransfer, { kind, id }: OutputParent, upload: OutputUpload) {
+export function addFileOutput(
+  fileTransfer: FileTransfer,
+  { kind, id }: OutputParent,
+  upload: OutputUpload,
+) {
   return kind === 'task'
     ? uploadFile(fileTransfer, '/tasks/{task_id}/file', { path: { task_id: id }, ...upload })
-    : uploadFile(fileTransfer, '/deliverables/{deliverable_id}/file', { path: { deliverable_id: id }, ...upload });
+    : uploadFile(fileTransfer, '/deliverables/{deliverable_id}/file', {
+        path: { deliverable_id: id },
+        ...upload,
+      });
 }

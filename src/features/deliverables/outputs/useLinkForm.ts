@@ -16,11 +16,21 @@ const limits = fieldLimits.LinkCreation;
 
 // The server decides what counts as a web address.
 const linkSchema = z.object({
-  url: z.string().trim().min(limits.url.minLength, INVALID_URL_MESSAGE).max(limits.url.maxLength, 'This address is too long.'),
-  name: z.string().trim().max(limits.name.maxLength, `Keep the label to ${limits.name.maxLength} characters.`),
+  url: z
+    .string()
+    .trim()
+    .min(limits.url.minLength, INVALID_URL_MESSAGE)
+    .max(limits.url.maxLength, 'This address is too long.'),
+  name: z
+    .string()
+    .trim()
+    .max(limits.name.maxLength, `Keep the label to ${limits.name.maxLength} characters.`),
 });
 
-export function useLinkForm(parent: OutputParent, onAdded: (change: Schemas['ProjectChange']) => void) {
+export function useLinkForm(
+  parent: OutputParent,
+  onAdded: (change: Schemas['ProjectChange']) => void,
+) {
   const [id] = useState(createId);
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(linkSchema),

@@ -11,7 +11,11 @@ import type { Output } from './outputQueries';
 export function useOpenOutput({ id, name, url }: Output) {
   const { fileTransfer } = useServices();
   const download = useMutation({
-    mutationFn: () => shareFile(fileTransfer, '/outputs/{output_id}/file', { path: { output_id: id }, fileName: name }),
+    mutationFn: () =>
+      shareFile(fileTransfer, '/outputs/{output_id}/file', {
+        path: { output_id: id },
+        fileName: name,
+      }),
     meta: { handlesErrors: true },
     onError(error) {
       const action = { label: 'Retry', onPress: openOutput };
@@ -21,7 +25,9 @@ export function useOpenOutput({ id, name, url }: Output) {
 
   function openOutput(): void {
     if (url) {
-      openURL(url).catch(() => showSnackbar({ message: 'Couldn’t open this link.', tone: 'error' }));
+      openURL(url).catch(() =>
+        showSnackbar({ message: 'Couldn’t open this link.', tone: 'error' }),
+      );
     } else if (!download.isPending) {
       download.mutate();
     }

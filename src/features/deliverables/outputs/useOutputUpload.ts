@@ -13,7 +13,10 @@ import { addFileOutput, type OutputParent } from './outputQueries';
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 
 /** Uploads a file as soon as it is picked. Unmounting cancels an unfinished upload. */
-export function useOutputUpload(parent: OutputParent, onAdded: (change: Schemas['ProjectChange']) => void) {
+export function useOutputUpload(
+  parent: OutputParent,
+  onAdded: (change: Schemas['ProjectChange']) => void,
+) {
   const { filePicker, fileTransfer } = useServices();
   const [selection, setSelection] = useState<{ id: string; file: PickedFile }>();
   const [sentFraction, setSentFraction] = useState(0);
@@ -25,19 +28,27 @@ export function useOutputUpload(parent: OutputParent, onAdded: (change: Schemas[
       controller.current = new AbortController();
       setSentFraction(0);
       const { signal } = controller.current;
-      return addFileOutput(fileTransfer, parent, { file, fields: { id }, signal, onProgress: setSentFraction });
+      return addFileOutput(fileTransfer, parent, {
+        file,
+        fields: { id },
+        signal,
+        onProgress: setSentFraction,
+      });
     },
     meta: { handlesErrors: true },
     onSuccess: onAdded,
   });
-  const isTooLarge = isFileTooLarge(selection?.file) || hasErrorCode(request.error, 'payload_too_large');
+  const isTooLarge =
+    isFileTooLarge(selection?.file) || hasErrorCode(request.error, 'payload_too_large');
   const requestMessage = request.isError ? getErrorMessage(request.error) : undefined;
 
   return {
     file: selection?.file,
     sentFraction,
     isUploading: request.isPending,
-    errorMessage: isTooLarge ? `This file is over ${formatFileSize(MAX_FILE_BYTES)}.` : requestMessage,
+    errorMessage: isTooLarge
+      ? `This file is over ${formatFileSize(MAX_FILE_BYTES)}.`
+      : requestMessage,
     canRetry: request.isError && !isTooLarge,
     async pickFile() {
       const file = await filePicker.pickFile();
