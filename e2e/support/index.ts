@@ -1,5 +1,6 @@
 export { createApiClient, getApiUrl } from './api';
 export { dragCard, getBoardPath, getCard, moveTask, readColumn } from './board';
+export { createDeliverable } from './deliverables';
 export { pickFile, type TestFile } from './documents';
 export { expect, test } from './fixtures';
 export { longPressAndDrag, pinch, startLongPress } from './gestures';

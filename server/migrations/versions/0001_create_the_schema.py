@@ -1,0 +1,695 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email_verified", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("projects_created", sa.Integer(), nullable=False),
+        sa.Column("summaries_used", sa.Integer(), nullable=False),
+        sa.Column("premium_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("email = lower(email)", name=op.f("ck_users_email_is_lowercase")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "friendships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("addressee_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                name="friendshipstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("requester_id <> addressee_id", name=op.f("ck_friendships_is_not_self")),
+        sa.ForeignKeyConstraint(
+            ["addressee_id"],
+            ["users.id"],
+            name=op.f("fk_friendships_addressee_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"],
+            ["users.id"],
+            name=op.f("fk_friendships_requester_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_friendships")),
+    )
+    op.create_index(
+        op.f("ix_friendships_addressee_id"), "friendships", ["addressee_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_friendships_requester_id"), "friendships", ["requester_id"], unique=False
+    )
+    op.create_index(
+        "uq_friendships_pair",
+        "friendships",
+        [
+            sa.literal_column("least(requester_id, addressee_id)"),
+            sa.literal_column("greatest(requester_id, addressee_id)"),
+        ],
+        unique=True,
+    )
+    op.create_table(
+        "mailed_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("verify_email", name="codepurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_mailed_codes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_mailed_codes")),
+    )
+    op.create_table(
+        "outgoing_mail",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_outgoing_mail_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mail")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mail_next_attempt_at"), "outgoing_mail", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_outgoing_mail_user_id"), "outgoing_mail", ["user_id"], unique=False)
+    op.create_table(
+        "projects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("summary", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("work_items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("deadline", sa.Date(), nullable=True),
+        sa.Column("working_weekdays", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("membership_revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "cardinality(working_weekdays) > 0", name=op.f("ck_projects_has_working_day")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_projects_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
+    )
+    op.create_index(op.f("ix_projects_owner_id"), "projects", ["owner_id"], unique=False)
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_sessions_token_hash")),
+    )
+    op.create_index(op.f("ix_sessions_expires_at"), "sessions", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+    op.create_table(
+        "activity_events",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "project_created",
+                "project_renamed",
+                "project_schedule_changed",
+                "project_archived",
+                "project_restored",
+                "member_added",
+                "member_joined",
+                "member_left",
+                "member_removed",
+                "member_made_owner",
+                "project_summary_updated",
+                "project_plan_accepted",
+                "project_rescheduled",
+                "project_reschedule_undone",
+                "task_created",
+                "task_updated",
+                "task_assigned",
+                "task_moved",
+                "task_deleted",
+                "task_output_added",
+                "task_output_removed",
+                "deliverable_created",
+                "deliverable_renamed",
+                "deliverable_deleted",
+                "deliverable_submitted",
+                "deliverable_accepted",
+                "deliverable_sent_back",
+                "deliverable_output_added",
+                "deliverable_output_removed",
+                name="activitytype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["users.id"],
+            name=op.f("fk_activity_events_actor_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_activity_events_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_events")),
+    )
+    op.create_index(
+        op.f("ix_activity_events_actor_id"), "activity_events", ["actor_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_activity_events_project_id_id"),
+        "activity_events",
+        ["project_id", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "applied_reschedules",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("reschedule_id", sa.Uuid(), nullable=False),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_applied_reschedules_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", name=op.f("pk_applied_reschedules")),
+    )
+    op.create_table(
+        "deliverables",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "submitted",
+                "accepted",
+                name="deliverablestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("submitter_id", sa.Uuid(), nullable=True),
+        sa.Column("send_back_note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_deliverables_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["submitter_id"],
+            ["users.id"],
+            name=op.f("fk_deliverables_submitter_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliverables")),
+    )
+    op.create_index(
+        op.f("ix_deliverables_project_id"), "deliverables", ["project_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_deliverables_submitter_id"), "deliverables", ["submitter_id"], unique=False
+    )
+    op.create_table(
+        "forecasts",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("computed_date", sa.Date(), nullable=False),
+        sa.Column("finish_date", sa.Date(), nullable=True),
+        sa.Column("days_to_spare", sa.Integer(), nullable=True),
+        sa.Column("delaying_task_id", sa.Text(), nullable=True),
+        sa.Column("critical_task_ids", sa.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_forecasts_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", "time_zone", name=op.f("pk_forecasts")),
+    )
+    op.create_table(
+        "invites",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_invites_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("project_id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code", name=op.f("uq_invites_code")),
+    )
+    op.create_table(
+        "members",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "member", name="memberrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("job_title", sa.Text(), nullable=False),
+        sa.Column("skills", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_members_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("project_id", "user_id", name=op.f("pk_members")),
+    )
+    op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
+    op.create_index(
+        "uq_members_one_owner",
+        "members",
+        ["project_id"],
+        unique=True,
+        postgresql_where="role = 'owner'",
+    )
+    op.create_table(
+        "plan_previews",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("generation_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "generating",
+                "ready",
+                "failed",
+                "accepted",
+                name="planstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("tasks", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("deleted_task_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("input_digests", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_plan_previews_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", name=op.f("pk_plan_previews")),
+    )
+    op.create_index(
+        op.f("ix_plan_previews_status"),
+        "plan_previews",
+        ["status"],
+        unique=False,
+        postgresql_where="status = 'generating'",
+    )
+    op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_socket_connections_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_socket_connections_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False
+    )
+    op.create_table(
+        "source_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("pages", sa.Integer(), nullable=True),
+        sa.Column("pages_without_text", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "uploaded",
+                "analyzing",
+                "done",
+                "failed",
+                name="documentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "reading_pages",
+                "finding_items",
+                "matching_pages",
+                name="analysisstage",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column(
+            "summary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("work_items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "edited_summary",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'done') = (summary IS NOT NULL)",
+            name=op.f("ck_source_documents_done_has_summary"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_source_documents_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["users.id"],
+            name=op.f("fk_source_documents_uploader_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_source_documents")),
+        sa.UniqueConstraint("project_id", name=op.f("uq_source_documents_project_id")),
+    )
+    op.create_index(
+        op.f("ix_source_documents_status"),
+        "source_documents",
+        ["status"],
+        unique=False,
+        postgresql_where="status <> 'done'",
+    )
+    op.create_index(
+        op.f("ix_source_documents_uploader_id"), "source_documents", ["uploader_id"], unique=False
+    )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("assignment_reason", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("phase", sa.Text(), nullable=False),
+        sa.Column("tech_steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "step_count",
+            sa.Integer(),
+            sa.Computed("jsonb_array_length(tech_steps)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "done_step_count",
+            sa.Integer(),
+            sa.Computed(
+                "jsonb_array_length(jsonb_path_query_array(tech_steps, '$[*].done?(@ == true)'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("risks", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("skill_hints", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("source_page", sa.Integer(), nullable=True),
+        sa.Column("estimate_days", sa.Integer(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "todo",
+                "in_progress",
+                "review",
+                "done",
+                name="taskstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("position", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("due_date >= start_date", name=op.f("ck_tasks_dates_are_ordered")),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("fk_tasks_creator_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_tasks_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+        sa.UniqueConstraint("project_id", "id", name=op.f("uq_tasks_project_id_id")),
+    )
+    op.create_index(op.f("ix_tasks_assignee_id"), "tasks", ["assignee_id"], unique=False)
+    op.create_index(op.f("ix_tasks_creator_id"), "tasks", ["creator_id"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_project_id_status_position"),
+        "tasks",
+        ["project_id", "status", "position"],
+        unique=False,
+    )
+    op.create_table(
+        "outputs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("deliverable_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("storage_key", sa.Text(), nullable=True),
+        sa.Column("size_bytes", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(task_id, deliverable_id) = 1", name=op.f("ck_outputs_has_one_parent")
+        ),
+        sa.CheckConstraint(
+            "num_nonnulls(url, storage_key) = 1", name=op.f("ck_outputs_is_link_or_file")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_outputs_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["deliverable_id"],
+            ["deliverables.id"],
+            name=op.f("fk_outputs_deliverable_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_outputs_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_outputs_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outputs")),
+    )
+    op.create_index(op.f("ix_outputs_author_id"), "outputs", ["author_id"], unique=False)
+    op.create_index(op.f("ix_outputs_deliverable_id"), "outputs", ["deliverable_id"], unique=False)
+    op.create_index(op.f("ix_outputs_project_id"), "outputs", ["project_id"], unique=False)
+    op.create_index(op.f("ix_outputs_task_id"), "outputs", ["task_id"], unique=False)
+    op.create_table(
+        "task_deliverables",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("deliverable_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["deliverable_id"],
+            ["deliverables.id"],
+            name=op.f("fk_task_deliverables_deliverable_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_task_deliverables_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("task_id", "deliverable_id", name=op.f("pk_task_deliverables")),
+    )
+    op.create_index(
+        op.f("ix_task_deliverables_deliverable_id"),
+        "task_deliverables",
+        ["deliverable_id"],
+        unique=False,
+    )
+    op.create_table(
+        "task_dependencies",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("depends_on_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "task_id <> depends_on_id", name=op.f("ck_task_dependencies_is_not_self")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id", "depends_on_id"],
+            ["tasks.project_id", "tasks.id"],
+            name=op.f("fk_task_dependencies_project_id_depends_on_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id", "task_id"],
+            ["tasks.project_id", "tasks.id"],
+            name=op.f("fk_task_dependencies_project_id_task_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("task_id", "depends_on_id", name=op.f("pk_task_dependencies")),
+    )
+    op.create_index(
+        op.f("ix_task_dependencies_depends_on_id"),
+        "task_dependencies",
+        ["depends_on_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_task_dependencies_project_id"), "task_dependencies", ["project_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_task_dependencies_project_id"), table_name="task_dependencies")
+    op.drop_index(op.f("ix_task_dependencies_depends_on_id"), table_name="task_dependencies")
+    op.drop_table("task_dependencies")
+    op.drop_index(op.f("ix_task_deliverables_deliverable_id"), table_name="task_deliverables")
+    op.drop_table("task_deliverables")
+    op.drop_index(op.f("ix_outputs_task_id"), table_name="outputs")
+    op.drop_index(op.f("ix_outputs_project_id"), table_name="outputs")
+    op.drop_index(op.f("ix_outputs_deliverable_id"), table_name="outputs")
+    op.drop_index(op.f("ix_outputs_author_id"), table_name="outputs")
+    op.drop_table("outputs")
+    op.drop_index(op.f("ix_tasks_project_id_status_position"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_creator_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
+    op.drop_table("tasks")
+    op.drop_index(op.f("ix_source_documents_uploader_id"), table_name="source_documents")
+    op.drop_index(
+        op.f("ix_source_documents_status"),
+        table_name="source_documents",
+        postgresql_where="status <> 'done'",
+    )
+    op.drop_table("source_documents")
+    op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
+    op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
+    op.drop_index(
+        op.f("ix_plan_previews_status"),
+        table_name="plan_previews",
+        postgresql_where="status = 'generating'",
+    )
+    op.drop_table("plan_previews")
+    op.drop_index("uq_members_one_owner", table_name="members", postgresql_where="role = 'owner'")
+    op.drop_index(op.f("ix_members_user_id"), table_name="members")
+    op.drop_table("members")
+    op.drop_table("invites")
+    op.drop_table("forecasts")
+    op.drop_index(op.f("ix_deliverables_submitter_id"), table_name="deliverables")
+    op.drop_index(op.f("ix_deliverables_project_id"), table_name="deliverables")
+    op.drop_table("deliverables")
+    op.drop_table("applied_reschedules")
+    op.drop_index(op.f("ix_activity_events_project_id_id"), table_name="activity_events")
+    op.drop_index(op.f("ix_activity_events_actor_id"), table_name="activity_events")
+    op.drop_table("activity_events")
+    op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
+    op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
+    op.drop_table("sessions")
+    op.drop_index(op.f("ix_projects_owner_id"), table_name="projects")
+    op.drop_table("projects")
+    op.drop_index(op.f("ix_outgoing_mail_user_id"), table_name="outgoing_mail")
+    op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
+    op.drop_table("outgoing_mail")
+    op.drop_table("mailed_codes")
+    op.drop_index("uq_friendships_pair", table_name="friendships")
+    op.drop_index(op.f("ix_friendships_requester_id"), table_name="friendships")
+    op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
+    op.drop_table("friendships")
+    op.drop_table("users")
