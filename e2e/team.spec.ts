@@ -93,6 +93,20 @@ test('a user joins with a typed code, then leaves', async ({ page, openApp }) =>
   expect(await getMembers(owner, projectId)).toHaveLength(1);
 });
 
+test('the owner renames a project, then deletes it', async ({ page, openApp }) => {
+  const owner = await createUser();
+  await openApp(owner, `/projects/${await createProject(owner)}?tab=settings`);
+
+  await page.getByRole('button', { name: 'Name' }).tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Harbor Bikes');
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await expect(page.getByRole('heading', { name: 'Harbor Bikes' })).toBeVisible();
+  await page.getByRole('button', { name: 'Delete project' }).tap();
+  await page.getByRole('button', { name: 'Delete', exact: true }).tap();
+
+  await expect(page.getByText('No projects yet')).toBeVisible();
+});
+
 test('a removed member’s open project becomes unavailable', async ({
   page,
   openApp,

@@ -37,7 +37,9 @@ class Project(Base):
     updated_at: Mapped[UpdatedAt]
 
     members: Mapped[list["Member"]] = relationship(
-        order_by="Member.created_at", cascade="all, delete-orphan", passive_deletes=True
+        order_by="(Member.created_at, Member.user_id)",
+        cascade="all, delete-orphan",
+        passive_deletes=True,
     )
 
     @property

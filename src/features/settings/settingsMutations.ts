@@ -28,10 +28,7 @@ export function useSetArchived(projectId: string) {
         path: { project_id: projectId },
         body: { archived },
       }),
-    onSuccess(project) {
-      applyProjectDetail(project);
-      showSnackbar({ message: project.archived ? 'Project archived' : 'Project restored' });
-    },
+    onSuccess: applyProjectDetail,
   });
 }
 

@@ -75,7 +75,8 @@ export function TeamFooter({ project, rows, isCreateFlow }: TeamFooterProps) {
           {hasChanges && (
             <PressableButton
               variant="tonal"
-              label="Discard changes"
+              label="Discard"
+              accessibilityLabel="Discard changes"
               disabled={saveTeam.isPending}
               onPress={() => clearTeamDraft(project.id)}
             />
