@@ -36,7 +36,7 @@ def run_generation(project_id: UUID) -> None:
     plan = None
     try:
         drafts = get_services().engines.drafter.draft_tasks(attempt.request)
-        drafts = _replace_keys(drafts, attempt.inputs.deliverable_names)
+        drafts = replace_keys(drafts, attempt.inputs.deliverable_names)
         plan = build_plan(drafts, attempt.inputs.context)
     except (DraftingError, PlanningError, SoftTimeLimitExceeded) as error:
         logger.info("The generation for project %s failed: %r", project_id, error)
@@ -45,9 +45,7 @@ def run_generation(project_id: UUID) -> None:
     attempts.finish_attempt(attempt, plan)
 
 
-def _replace_keys(
-    drafts: Sequence[TaskDraft], deliverable_names: dict[str, str]
-) -> list[TaskDraft]:
+def replace_keys(drafts: Sequence[TaskDraft], deliverable_names: dict[str, str]) -> list[TaskDraft]:
     """Give the drafts ids that no other generation has, and refer to deliverables by id."""
     ids = {draft.id: str(uuid4()) for draft in drafts}
     return [
