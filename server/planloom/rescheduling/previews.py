@@ -10,6 +10,7 @@ from planloom.database import get_session
 from planloom.forecast.state import load_project_state
 from planloom.planning.project_state import ProjectState, ProjectTask
 from planloom.planning.reschedule import TaskChange, reschedule_project
+from planloom.planning.work_calendar import WorkCalendar
 from planloom.plans.digests import compute_digest
 from planloom.plans.inputs import list_team_members
 from planloom.plans.planning_errors import convert_planning_errors
@@ -37,11 +38,12 @@ def build_preview(project: Project, owner: User, *, rebalance: bool) -> Reschedu
         _describe_change(change, tasks[change.task_id], reasons.get(change.task_id, ""))
         for change in sorted(result.changes, key=lambda item: (item.start_date, item.due_date))
     ]
+    calendar = WorkCalendar(state.working_weekdays)
     applied = get_session().get(AppliedReschedule, project.id)
     is_undoable = applied is not None and applied.skipped_count is None
     return ReschedulePreview(
         version=compute_digest([state.tasks, changes]),
-        start_date=state.earliest_work_date,
+        start_date=calendar.get_date(calendar.get_start_index(state.earliest_work_date)),
         previous_finish_date=result.previous_forecast.finish_date,
         finish_date=result.forecast.finish_date,
         days_to_spare=result.forecast.days_to_spare,

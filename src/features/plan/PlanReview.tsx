@@ -1,11 +1,8 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
-import { formatCount } from '../../lib/format';
 import { useToday } from '../../lib/useToday';
-import { ConfirmSheet, DateSheet, hideSnackbar, PressableButton, StickyFooter } from '../../ui';
+import { ConfirmSheet, DateSheet, hideSnackbar } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
 import { CoverageSheet } from './CoverageSheet';
 import { EmptyPlanView } from './EmptyPlanView';
@@ -13,6 +10,7 @@ import { getDeliverableValues, type PlanTaskValues } from './form/planTaskSchema
 import { PlanTaskSheet } from './form/PlanTaskSheet';
 import { PlanAlerts } from './PlanAlerts';
 import { PlanAssigneeSheet } from './PlanAssigneeSheet';
+import { PlanFooter } from './PlanFooter';
 import { useIsEditingPlan } from './planQueries';
 import { PlanSummaryCard } from './PlanSummaryCard';
 import { PlanTaskList } from './PlanTaskList';
@@ -90,22 +88,12 @@ export function PlanReview({ project, plan, onRegenerate }: PlanReviewProps) {
             onAdd={(phase) => addTask({ phase })}
             onAction={runTaskAction}
           />
-          <StickyFooter>
-            <View style={styles.actions}>
-              <PressableButton
-                variant="tonal"
-                label="Regenerate"
-                icon={RotateCw}
-                onPress={requestRegeneration}
-              />
-              <PressableButton
-                label={`Accept ${formatCount(plan.tasks.length, 'task')}`}
-                busy={isAccepting || isEditing}
-                onPress={() => acceptPlan(plan)}
-                style={styles.accept}
-              />
-            </View>
-          </StickyFooter>
+          <PlanFooter
+            taskCount={plan.tasks.length}
+            isBusy={isAccepting || isEditing}
+            onRegenerate={requestRegeneration}
+            onAccept={() => acceptPlan(plan)}
+          />
         </>
       )}
 
@@ -156,8 +144,3 @@ export function PlanReview({ project, plan, onRegenerate }: PlanReviewProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  accept: { flexGrow: 1 },
-});

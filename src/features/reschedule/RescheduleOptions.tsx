@@ -6,9 +6,12 @@ import type { Schemas } from '../../api/types';
 import { formatDateTime } from '../../lib/time';
 import { ConfirmSheet, GroupedItem, GroupedList, SwitchItem } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
+import { describeRebalancing } from './rescheduleText';
 
 interface RescheduleOptionsProps {
   rebalance: boolean;
+  /** Undefined unless the preview shown is a rebalanced one. */
+  reassignedCount?: number;
   undoable: Schemas['UndoableReschedule'] | null;
   isUndoing: boolean;
   onChangeRebalance: (rebalance: boolean) => void;
@@ -17,6 +20,7 @@ interface RescheduleOptionsProps {
 
 export function RescheduleOptions({
   rebalance,
+  reassignedCount,
   undoable,
   isUndoing,
   onChangeRebalance,
@@ -29,7 +33,7 @@ export function RescheduleOptions({
         <SwitchItem
           icon={Users}
           title="Rebalance the team"
-          subtitle="Tasks that haven’t started can change hands."
+          subtitle={describeRebalancing(reassignedCount)}
           checked={rebalance}
           onChange={onChangeRebalance}
         />

@@ -39,6 +39,9 @@ export function RescheduleScreen({ projectId }: { projectId: string }) {
 
   function renderPreview(preview: Schemas['ReschedulePreview']) {
     const { changes } = preview;
+    const reassignments = changes.filter(
+      ({ before, after }) => before.assigneeId !== after.assigneeId,
+    );
     return (
       <>
         <FlashList
@@ -54,6 +57,9 @@ export function RescheduleScreen({ projectId }: { projectId: string }) {
               <FinishDatesCard preview={preview} />
               <RescheduleOptions
                 rebalance={rebalance}
+                reassignedCount={
+                  rebalance && !query.isPlaceholderData ? reassignments.length : undefined
+                }
                 undoable={preview.undoable}
                 isUndoing={isUndoing}
                 onChangeRebalance={requireOnline((value: boolean) => setRebalance(value))}

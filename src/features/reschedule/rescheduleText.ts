@@ -22,3 +22,9 @@ export function describeSkippedTasks(skippedCount: number): string | undefined {
   if (skippedCount === 0) return undefined;
   return `Kept ${formatCount(skippedCount, 'task')} that had changed since.`;
 }
+
+export function describeRebalancing(reassignedCount: number | undefined): string {
+  if (reassignedCount === undefined) return 'Tasks that haven’t started can change hands.';
+  if (reassignedCount === 0) return 'Found no better split, so everyone keeps their tasks.';
+  return `Gives ${formatCount(reassignedCount, 'task')} a new assignee.`;
+}
