@@ -38,7 +38,7 @@ test('a task in progress', async ({ page, openApp, captureScreen }) => {
   await captureScreen('edit');
   await page.getByRole('dialog', { name: 'Edit task' }).getByLabel('Close').tap();
 
-  await page.getByText('Build operator dashboard').scrollIntoViewIfNeeded();
+  await page.getByRole('heading', { name: 'Outputs' }).scrollIntoViewIfNeeded();
   await captureScreen('detail-scrolled');
 
   await tapButton(page, 'Edit what blocks this task');

@@ -51,9 +51,14 @@ export function CandidateRow({
         checked={isChecked}
         title={task.title}
         subtitle={
-          <AppText color={isRejected ? 'foregroundMedium' : undefined}>
-            {details.filter(Boolean).join(' · ')}
-          </AppText>
+          // In the row itself, because the space below it can be off screen.
+          isRejected ? (
+            <AppText weight="600" color="statusOverdue">
+              {LOOP_MESSAGE}
+            </AppText>
+          ) : (
+            details.filter(Boolean).join(' · ')
+          )
         }
         leading={<StatusSymbol status={isLocked ? 'locked' : task.status} />}
         trailing={
@@ -68,14 +73,9 @@ export function CandidateRow({
       {isRejected && (
         <View accessible role="alert" style={styles.explanation}>
           <Icon icon={Repeat} color="statusOverdue" />
-          <View style={styles.explanationText}>
-            <AppText variant="labelLarge" weight="600" color="statusOverdue">
-              {LOOP_MESSAGE}
-            </AppText>
-            <AppText variant="labelMedium" color="foregroundMedium">
-              {`“${task.title}” already waits on this task.`}
-            </AppText>
-          </View>
+          <AppText variant="labelMedium" color="foregroundMedium" style={styles.explanationText}>
+            {`“${task.title}” already waits on this task.`}
+          </AppText>
         </View>
       )}
     </View>
@@ -86,6 +86,7 @@ const useStyles = createStyles((theme) => ({
   rejected: { backgroundColor: getTint(theme, 'statusOverdue') },
   explanation: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: 12,
     paddingHorizontal: spacing.cardPadding,
     paddingBottom: 10,

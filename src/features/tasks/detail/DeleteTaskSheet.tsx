@@ -22,7 +22,7 @@ export function DeleteTaskSheet({ view, onClose }: { view: TaskView; onClose: ()
   });
   const dependentCount = listDependents(task.id, tasks).length;
   const sentences = [
-    `“${task.title}” will be deleted for everyone.`,
+    `“${task.title}” and its outputs will be deleted for everyone.`,
     dependentCount > 0 && `${formatCount(dependentCount, 'task')} will stop waiting on it.`,
     'This can’t be undone.',
   ];

@@ -41,6 +41,8 @@ function arrangeTask(taskFields = {}, projectFields = {}) {
   server.arrange('get', '/projects/{project_id}', buildProject({ members, ...projectFields }));
   server.arrange('get', '/projects/{project_id}/board', { revision: 1, tasks: [task, dependency] });
   server.arrange('get', FORECAST_PATH, buildForecast({ criticalTaskIds: [TASK_ID] }));
+  server.arrange('get', '/projects/{project_id}/deliverables', { deliverables: [] });
+  server.arrange('get', '/tasks/{task_id}/outputs', { outputs: [] });
   server.arrange('get', TASK_PATH, task);
   server.arrange('patch', TASK_PATH, buildProjectChange());
 }

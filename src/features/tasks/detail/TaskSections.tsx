@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { TaskDeliverablesSection } from '../../deliverables/TaskDeliverablesSection';
+import { TaskOutputsSection } from '../../deliverables/TaskOutputsSection';
 import { DependencyPickerSheet } from '../dependencies/DependencyPickerSheet';
 import { updateTask } from '../taskQueries';
 import { isTaskLocked } from '../taskRules';
@@ -14,7 +16,8 @@ import { TaskNotices } from './TaskNotices';
 import type { TaskView } from './taskView';
 
 export function TaskSections({ view }: { view: TaskView }) {
-  const { project, task, detail, tasks, tasksById } = view;
+  const { project, task, detail, tasks, tasksById, canEdit } = view;
+  const sectionProps = { projectId: project.id, taskId: task.id, canEdit };
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // What a locked task waits on matters more than anything else about it.
   const isLocked = isTaskLocked(task, tasksById);
@@ -26,16 +29,12 @@ export function TaskSections({ view }: { view: TaskView }) {
       <TaskNotices view={view} />
       {isLocked && blockedBy}
       <PropertiesSection view={view} hasHeader={isLocked} />
-      {detail ? (
-        <>
-          <StepsSection view={view} detail={detail} />
-          <RisksSection view={view} detail={detail} />
-        </>
-      ) : (
-        <MissingDetailNotice view={view} />
-      )}
+      {detail ? <StepsSection view={view} detail={detail} /> : <MissingDetailNotice view={view} />}
+      <TaskDeliverablesSection {...sectionProps} />
+      {detail && <RisksSection view={view} detail={detail} />}
       {!isLocked && blockedBy}
       <BlockingSection view={view} />
+      <TaskOutputsSection {...sectionProps} />
       {isPickerOpen && (
         <DependencyPickerSheet
           task={task}
