@@ -91,6 +91,8 @@ test('review', async ({ page, openApp, briefPdf, captureScreen }) => {
   await touch.moveTo({ x: target.x, y: target.y + target.height * 0.8 });
   await captureScreen('reordering');
   await touch.release();
+  await getButton(page, /^Phase: /).tap();
+  await captureScreen('editing-phase');
 
   await getButton(page, 'Back').tap();
   await expect(page.getByText('Finish setting up')).toBeVisible();

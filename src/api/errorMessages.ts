@@ -36,7 +36,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
 
   // Documents and summaries
   analysis_finished: 'The summary is already ready.',
-  deliverable_in_use: 'A deliverable with submitted work can’t be removed from the summary.',
+  deliverable_in_use: 'A deliverable with work on it can’t be removed from the summary.',
 
   // Deliverables and outputs
   deliverable_accepted: 'This deliverable is accepted. The owner must reopen it first.',

@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from planloom.deliverables.models import Deliverable, DeliverableStatus
+from planloom.outputs.models import Output
 from planloom.tasks.models import Task
 from tests.api_client import get_error, receive_events
 
@@ -96,6 +97,25 @@ def test_submitted_deliverable_cannot_be_removed(owner, path, add_deliverable):
 
     assert get_error(response) == (409, "deliverable_in_use")
     assert owner.get(path).json["protectedDeliverableIds"] == [str(api.id)]
+
+
+@pytest.fixture
+def output(factory, project, add_deliverable):
+    """A link on a pending deliverable."""
+    parents = {"project_id": project.id, "deliverable_id": add_deliverable("API").id}
+    return factory.save(Output(name="Draft", url="https://example.com/draft", **parents))
+
+
+def test_renamed_deliverable_keeps_its_outputs(owner, path, output, session):
+    owner.put(path, create_body({output.deliverable_id: "Dock API"}))
+
+    assert session.scalars(select(Deliverable.name).join(Output)).all() == ["Dock API"]
+
+
+def test_deliverable_with_an_output_cannot_be_removed(owner, path, output):
+    response = owner.put(path, create_body(removed_ids=[output.deliverable_id]))
+
+    assert get_error(response) == (409, "deliverable_in_use")
 
 
 def test_deliverable_that_the_editor_never_saw_is_kept(owner, path, add_deliverable):

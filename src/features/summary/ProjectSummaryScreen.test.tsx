@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 
-import { buildSummary, buildSummaryItem } from '../../../dev/fakeServer/summaryFixtures';
+import {
+  buildPhase,
+  buildSummary,
+  buildSummaryItem,
+} from '../../../dev/fakeServer/summaryFixtures';
 import {
   advanceTime,
   buildProject,
@@ -162,6 +166,28 @@ test('the deadline can be cleared', async () => {
   await pressButton('Clear');
 
   expect((await saveSummary()).summary.deadline).toBeNull();
+});
+
+test('the dates of a phase can be cleared', async () => {
+  const phase = { ...buildPhase('Build', 0), endDate: '2099-04-30' };
+  arrangeSummary({ summary: buildSummary({ phases: [phase] }) });
+  await openSummary();
+
+  await pressButton('Phase: Build');
+  await pressButton(/^Until Apr 30/);
+  await pressButton('Clear');
+
+  expect((await saveSummary()).summary.phases[0]?.endDate).toBeNull();
+});
+
+test('a long scope is collapsed until Show all', async () => {
+  arrangeSummary({ summary: buildSummary({ scope: 'Long scope. '.repeat(40) }) });
+  await openSummary();
+  expect(screen.getByText(/^Long scope/)).toHaveProp('numberOfLines');
+
+  await pressButton('Show all');
+
+  expect(screen.getByText(/^Long scope/).props.numberOfLines).toBeUndefined();
 });
 
 test('a failed save keeps the edits', async () => {

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Type from 'lucide-react-native/icons/type';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -38,6 +39,9 @@ import {
 } from './summaryDraft';
 import { addItem, DEADLINE_KEY, startEditing, type SummaryEditorStore } from './summaryEditorStore';
 import { SummaryRow, type SummaryViewProps } from './SummaryRow';
+
+const LONG_SCOPE_LENGTH = 320;
+const COLLAPSED_SCOPE_LINE_COUNT = 6;
 
 const ITEM_ICONS: Record<ItemKind, IconComponent> = {
   title: Type,
@@ -83,10 +87,7 @@ export function SummaryEditor({ store, source, readOnlyReason }: SummaryEditorPr
       <GroupedList>
         <SummaryRow {...viewProps} itemKey={TITLE_KEY} />
       </GroupedList>
-      <SectionHeader label="Scope" />
-      <GroupedList>
-        <SummaryRow {...viewProps} itemKey={SCOPE_KEY} />
-      </GroupedList>
+      <ScopeSection {...viewProps} />
       {SECTION_NAMES.map((section) => (
         <SummarySection key={section} {...viewProps} section={section} />
       ))}
@@ -96,6 +97,29 @@ export function SummaryEditor({ store, source, readOnlyReason }: SummaryEditorPr
       </GroupedList>
       <OpenQuote {...viewProps} source={source} />
     </ScrollBody>
+  );
+}
+
+/** A long scope starts collapsed, so that the lists begin on the first screen. */
+function ScopeSection(viewProps: SummaryViewProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible = useStore(
+    viewProps.store,
+    ({ draft, editing }) =>
+      editing?.key !== SCOPE_KEY && getItem(draft, SCOPE_KEY).text.length > LONG_SCOPE_LENGTH,
+  );
+  const toggleAction = {
+    label: isExpanded ? 'Show less' : 'Show all',
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+  const lineCount = isCollapsible && !isExpanded ? COLLAPSED_SCOPE_LINE_COUNT : undefined;
+  return (
+    <>
+      <SectionHeader label="Scope" action={isCollapsible ? toggleAction : undefined} />
+      <GroupedList>
+        <SummaryRow {...viewProps} itemKey={SCOPE_KEY} lineCount={lineCount} />
+      </GroupedList>
+    </>
   );
 }
 

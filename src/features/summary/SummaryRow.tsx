@@ -3,7 +3,6 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formatDate, formatDateRange } from '../../lib/calendarDate';
 import { corners, MIN_TARGET_SIZE, spacing, typography } from '../../theme';
 import {
   AppText,
@@ -15,8 +14,8 @@ import {
   PressableSurface,
   Tag,
 } from '../../ui';
+import { formatPhaseDates, PhaseDates } from './PhaseDates';
 import {
-  type DraftItem,
   getItemError,
   ITEM_LABELS,
   ITEM_NOUNS,
@@ -28,6 +27,7 @@ import {
   deleteItem,
   finishEditing,
   setItemText,
+  setPhaseDates,
   startEditing,
   type SummaryEditorStore,
 } from './summaryEditorStore';
@@ -51,12 +51,8 @@ export interface SummaryViewProps {
 interface SummaryRowProps extends SummaryViewProps {
   itemKey: string;
   leading?: ReactNode;
-}
-
-function formatPhaseDates({ startDate, endDate }: DraftItem): string | undefined {
-  if (startDate && endDate) return formatDateRange(startDate, endDate);
-  if (endDate) return `Until ${formatDate(endDate)}`;
-  return startDate ? `From ${formatDate(startDate)}` : undefined;
+  /** Truncates the text while it is not being edited. */
+  lineCount?: number;
 }
 
 /** One text of the summary. Only the row being edited mounts an input and renders on typing. */
@@ -66,6 +62,7 @@ export const SummaryRow = memo(function SummaryRow({
   isEditable,
   hasSource,
   leading,
+  lineCount,
 }: SummaryRowProps) {
   const styles = useStyles();
   const item = useStore(store, ({ draft }) => draft.items[itemKey]);
@@ -104,6 +101,9 @@ export const SummaryRow = memo(function SummaryRow({
             />
             {pageChip}
           </View>
+          {kind === 'phases' && (
+            <PhaseDates phase={item} onChange={(range) => setPhaseDates(store, itemKey, range)} />
+          )}
         </FormField>
         {isListItem && (
           <IconButton
@@ -128,7 +128,11 @@ export const SummaryRow = memo(function SummaryRow({
         style={[styles.content, !!leading && styles.contentAfterLeading]}
       >
         <FormField error={error}>
-          <AppText color={text ? 'foregroundHigh' : 'foregroundLow'} style={textStyle}>
+          <AppText
+            numberOfLines={lineCount}
+            color={text ? 'foregroundHigh' : 'foregroundLow'}
+            style={textStyle}
+          >
             {text || emptyText}
           </AppText>
         </FormField>

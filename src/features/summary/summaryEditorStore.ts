@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { createId } from '../../api/ids';
 import type { CalendarDate } from '../../lib/calendarDate';
-import { showSnackbar, triggerHaptic } from '../../ui';
+import { type DateRange, showSnackbar, triggerHaptic } from '../../ui';
 import {
   findInvalidKey,
   getItem,
@@ -65,6 +65,15 @@ function updateDraft(store: SummaryEditorStore, update: (draft: SummaryDraft) =>
 
 export function setItemText(store: SummaryEditorStore, key: string, text: string): void {
   updateDraft(store, (draft) => setItem(draft, key, { ...getItem(draft, key), text }));
+}
+
+export function setPhaseDates(
+  store: SummaryEditorStore,
+  key: string,
+  range: DateRange | null,
+): void {
+  const dates = { startDate: range?.start, endDate: range?.end };
+  updateDraft(store, (draft) => setItem(draft, key, { ...getItem(draft, key), ...dates }));
 }
 
 export function setDeadline(store: SummaryEditorStore, deadline: CalendarDate | null): void {
