@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
 
 import {
   addMembers,
@@ -53,8 +54,9 @@ test('failures and Blank', async ({ page, openApp, scannedPdf, captureScreen }) 
   await captureScreen('scan');
 
   const name = 'Statement of work, final version with all appendices (signed).pdf';
-  const oversizedPdf = { ...scannedPdf, name, buffer: Buffer.alloc(21 * 1024 * 1024) };
-  await pickFile(getButton(page, 'Change file'), oversizedPdf);
+  const oversizedPath = test.info().outputPath(name);
+  await writeFile(oversizedPath, Buffer.alloc(21 * 1024 * 1024));
+  await pickFile(getButton(page, 'Change file'), oversizedPath);
   await expect(page.getByText(/over 20 MB/)).toBeVisible();
   await captureScreen('oversized');
 

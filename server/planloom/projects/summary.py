@@ -22,13 +22,11 @@ from planloom.analysis.schemas import (
 from planloom.auth.current_user import get_current_user
 from planloom.database import get_session
 from planloom.deliverables.listing import list_deliverable_rows
-from planloom.deliverables.listing import list_deliverable_rows
 from planloom.deliverables.models import Deliverable, DeliverableStatus
 from planloom.documents.models import SourceDocument
 from planloom.documents.schemas import SummarySource
 from planloom.errors import ApiError, ErrorCode
 from planloom.http.router import Router
-from planloom.outputs.models import Output
 from planloom.outputs.models import Output
 from planloom.projects.access import load_project
 from planloom.projects.models import Project
