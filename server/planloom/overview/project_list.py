@@ -9,7 +9,7 @@ from planloom.accounts.models import User
 from planloom.accounts.schemas import UserProfile
 from planloom.clock import get_today
 from planloom.database import get_session
-from planloom.forecast.jobs import refresh_listed_forecasts
+from planloom.forecast.jobs import refresh_listed_forecasts, serialize_finish
 from planloom.forecast.models import StoredForecast
 from planloom.forecast.progress import TaskCounts, count_tasks
 from planloom.forecast.service import is_forecast_current, load_stored_forecasts, refresh_forecasts
@@ -71,8 +71,12 @@ def _load_forecasts(
     stale_projects.sort(key=lambda project: task_counts[project.id].total)
     running_totals = accumulate(task_counts[project.id].total for project in stale_projects)
     immediate_count = sum(total <= MAX_FORECAST_TASK_COUNT for total in running_totals)
-    if deferred_ids := [str(project.id) for project in stale_projects[immediate_count:]]:
-        refresh_listed_forecasts.enqueue(str(user.id), deferred_ids)
+    deferred_finishes = {
+        str(project.id): serialize_finish(forecasts.get(project.id))
+        for project in stale_projects[immediate_count:]
+    }
+    if deferred_finishes:
+        refresh_listed_forecasts.enqueue(str(user.id), deferred_finishes)
     return forecasts | refresh_forecasts(stale_projects[:immediate_count], user.time_zone)
 
 

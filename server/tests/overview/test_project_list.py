@@ -116,3 +116,14 @@ def test_the_query_count_is_constant(factory, engine, owner, member, project):
         factory.create_task(factory.create_project(owner.user, members=[member.user]))
 
     assert count_queries(engine, lambda: list_projects(owner)) == expected
+
+
+def test_the_job_publishes_nothing_when_the_finish_is_unchanged(owner, large_project, run_jobs):
+    owner.get(f"/projects/{large_project.id}/forecast")
+    owner.patch(f"/projects/{large_project.id}", {"name": "Renamed"})
+    socket = owner.connect_socket()
+    list_projects(owner)
+
+    run_jobs()
+
+    assert receive_events(socket, "user.changed") == []
