@@ -26,6 +26,7 @@ function renderOverview({ project, forecast, tasks = [buildTaskCard()] }: Overvi
   server.arrange('get', '/projects/{project_id}', buildProject({ deadline, ...project }));
   server.arrange('get', '/projects/{project_id}/board', { revision: 1, tasks });
   server.arrange('get', '/projects/{project_id}/forecast', buildForecast(forecast));
+  server.arrange('get', '/projects/{project_id}/deliverables', { deliverables: [] });
   return renderScreen(<OverviewTab projectId={PROJECT_ID} />);
 }
 

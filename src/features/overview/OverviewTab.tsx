@@ -3,6 +3,7 @@ import { refreshQueries } from '../../api/queryClient';
 import { getProjectPrefix } from '../../api/queryKeys';
 import { ScrollBody } from '../../ui';
 import { QueryContent } from '../connectivity/QueryContent';
+import { DeliverablesSummaryCard } from '../deliverables/DeliverablesSummaryCard';
 import { useForecast } from '../forecast/useForecast';
 import { useProjectTasks } from '../moves/useProjectTasks';
 import { NoTasksView } from '../project/NoTasksView';
@@ -36,6 +37,7 @@ export function OverviewTab({ projectId }: { projectId: string }) {
               <CriticalTaskSection {...overview} />
             </>
           )}
+          <DeliverablesSummaryCard projectId={projectId} />
         </ScrollBody>
       )}
     </QueryContent>

@@ -18,6 +18,7 @@ function renderProject(tab?: string) {
 }
 
 beforeEach(() => {
+  server.arrange('get', '/projects/{project_id}/deliverables', { deliverables: [] });
   server.arrange('get', '/projects/{project_id}', buildProject());
   server.arrange('get', '/projects/{project_id}/board', { revision: 1, tasks: [] });
   server.arrange('get', '/projects/{project_id}/forecast', buildForecast({ progress: 30 }));
