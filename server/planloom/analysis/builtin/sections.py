@@ -3,6 +3,7 @@
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import islice
 from typing import TypeVar
 
 from planloom.analysis.builtin.entries import NUMBER_EXPRESSION
@@ -16,8 +17,9 @@ _PART_TERMS = Terms(
     rf"(?:<numbered.phases>|<numbered.periods>|<numbered.other>){NUMBER_EXPRESSION}"
 )
 _MIN_SENTENCE_WORD_COUNT = 5
+_MAX_SECTION_COUNT = 50
 _MAX_SECTION_DISTANCE = 3
-_MAX_OPENING_SENTENCE_COUNT = 70
+_MAX_SENTENCE_COUNT = 70
 INTRODUCTORY_TOPICS = frozenset([Topic.OVERVIEW, Topic.BACKGROUND, Topic.PURPOSE])
 _UNRELATED_TOPICS = frozenset([Topic.EXCLUDED, Topic.OTHER])
 
@@ -52,6 +54,8 @@ class Sections:
                 and not (sections and sections[-1] in node.walk_ancestors())
             ):
                 sections.append(node)
+                if len(sections) == _MAX_SECTION_COUNT:
+                    break
         return sections
 
     def find_numbered(self, terms: Terms) -> list[Node]:
@@ -69,7 +73,7 @@ class Sections:
         for node in self.nodes:
             if not get_topics(node) or not get_topics(node) <= _UNRELATED_TOPICS:
                 sentences += _split_prose(node)
-            if len(sentences) >= _MAX_OPENING_SENTENCE_COUNT:
+            if len(sentences) >= _MAX_SENTENCE_COUNT:
                 break
         return sentences
 
@@ -89,7 +93,7 @@ def get_topics(node: Node) -> frozenset[Topic]:
 
 def get_sentences(section: Node) -> list[Sentence]:
     """Return the prose of section, without that of subsections on other subjects."""
-    return list(_walk_sentences(section, section.subject.topics))
+    return list(islice(_walk_sentences(section, section.subject.topics), _MAX_SENTENCE_COUNT))
 
 
 def _walk_sentences(node: Node, topics: frozenset[Topic]) -> Iterator[Sentence]:

@@ -85,6 +85,14 @@ def test_slide_title_drawn_last_heads_its_bullets(analyze_content):
     assert get_texts(summary.risks) == ["Permits arrive late", "Timber prices rise"]
 
 
+def test_next_section_number_ends_a_section_in_the_body_font(summarize_elements):
+    lines = ["1. Deliverables", "- Cycle path", "- Picnic area", "2. Site access", "- North gate"]
+
+    summary = summarize_elements([create_paragraph(line) for line in lines])
+
+    assert get_texts(summary.deliverables) == ["Cycle path", "Picnic area"]
+
+
 def test_running_header_does_not_interrupt_a_list(summarize_elements):
     summary = summarize_elements(
         create_heading("Deliverables"),

@@ -31,6 +31,7 @@ _RULES = EntryRules(
 _NUMBERED_TERMS = compile_numbered_terms("goals")
 _STATED_TERMS = Terms(r"\b<sentences.stated_goal>(?: |(?<='))")
 _IMPLIED_TERMS = Terms(r"\b<sentences.implied_goal>(?: |(?<='))")
+_MAIN_CLAUSE_TERMS = Terms(r", <sentences.authors> ")
 _OVERVIEW_TOPICS = frozenset([Topic.OVERVIEW, Topic.SCOPE])
 _MIN_NAME_WORD_COUNT = 3
 _MAX_PROSE_GOAL_COUNT = 3
@@ -79,11 +80,15 @@ def _read_prose(section: Node) -> list[Finding]:
     if not section.subject.is_exact or not section.subject.topics <= _RULES.topics | {Topic.SCOPE}:
         return []
     goals = [goal for sentence in sentences for goal in _find_intentions(sentence)]
-    return convert_sentences(goals[:_MAX_PROSE_GOAL_COUNT] or sentences[:1])
+    # A long statement of purpose opens with background.
+    is_statement = Topic.GOALS in section.subject.topics or len(sentences) <= _MAX_PROSE_GOAL_COUNT
+    return convert_sentences(
+        goals[:_MAX_PROSE_GOAL_COUNT] or (sentences[:1] if is_statement else [])
+    )
 
 
 def _find_intentions(sentence: Sentence) -> list[Sentence]:
-    is_imperative = starts_with_verb(sentence.text) and ", we " not in sentence.text
+    is_imperative = starts_with_verb(sentence.text) and not _MAIN_CLAUSE_TERMS.search(sentence.text)
     return [sentence] if is_imperative else find_complements([sentence], _IMPLIED_TERMS)
 
 

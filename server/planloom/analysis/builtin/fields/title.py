@@ -105,7 +105,10 @@ def _find_labelled_names(blocks: list[Block], sections: Sections) -> Iterator[tu
         if match and (block.first.page == 1 or " " in match[0].strip(" :")):
             text = block.text[match.end() :] or following.text
             is_label = (
-                text.endswith(":") or classify_heading(text).is_exact or _COVER_TERMS.match(text)
+                text.endswith(":")
+                or classify_heading(text).is_exact
+                or _COVER_TERMS.match(text)
+                or _COVER_LABEL_TERMS.fullmatch(f"{text}:")
             )
             if not is_label and count_words(text) <= _MAX_CANDIDATE_WORD_COUNT:
                 yield text, block.first.page

@@ -21,6 +21,8 @@ _MAX_LOOSE_SPACING_EM = 2.45
 _SIZE_TOLERANCE = 0.12
 _MIN_BODY_SIZE_SHARE = 0.15
 _MAX_TITLE_SPACING_EM = 1.8
+# Bounds the cost of the rules that read a whole paragraph.
+_MAX_BLOCK_LENGTH = 4000
 _LONG_LINE_LENGTH = 55
 _MIN_FULL_TITLE_WIDTH_RATIO = 0.7
 _MIN_HYPHENATED_LINE_SHARE = 0.025
@@ -145,7 +147,10 @@ def _continues_block(block: Block, marker: str, next_lines: list[Line], body: Bo
     previous, line = block.last, next_lines[0]
     if not block.text:
         return not marker and line.shares_baseline(previous) and line.left - block.right < 40
-    if abs(line.size - previous.size) > _SIZE_TOLERANCE * line.size:
+    if (
+        len(block.text) > _MAX_BLOCK_LENGTH
+        or abs(line.size - previous.size) > _SIZE_TOLERANCE * line.size
+    ):
         return False
     is_dash = line.text[0] in "–—" and not block.first.text.startswith(line.text[0])
     if marker and not (is_dash and _is_wrapped(block, next_lines, body)):

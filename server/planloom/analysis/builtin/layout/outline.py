@@ -79,10 +79,7 @@ class _OutlineBuilder:
                 is_after_lead_in or self._is_among_lines(block, following)
             ):
                 return True
-        return any(
-            node.kind == NodeKind.LIST_ITEM and _is_next_item(block, other)
-            for other, node in self._open_items
-        )
+        return self._continues_list(block)
 
     def _is_among_lines(self, block: Block, following: Block | None) -> bool:
         """Return whether a plain block is followed by its like, and not by a section's content."""
@@ -98,18 +95,25 @@ class _OutlineBuilder:
         )
 
     def _find_sibling_style(self, block: Block) -> HeadingStyle | None:
-        """Return a style for a block that is a heading only by resembling the last heading."""
-        if not self._headings or not (heading := self._headings[-1][1].block):
+        """Return a style for a block that is a heading only by resembling an open heading."""
+        is_name = count_words(block.text) <= _MAX_NAME_WORD_COUNT and not block.text.endswith(".")
+        if not (is_name or block.bold_prefix) or self._continues_list(block):
             return None
-        style = self._headings[-1][0]
-        if block.bold_prefix and _is_next_item(block, heading):
-            return replace(style, number=parse_number(block.marker)[1])
-        is_plain = not style.is_bold and style.size == block.first.size <= self._body.size
-        is_name = count_words(block.text) <= _MAX_NAME_WORD_COUNT and not block.marker
-        has_content = bool(self._headings[-1][1].children)
-        if is_plain and is_name and has_content and style.has_colon and block.text.endswith(":"):
-            return style
+        for style, node in reversed(self._headings):
+            if block.is_numbered and node.block and _is_next_item(block, node.block):
+                return replace(style, number=parse_number(block.marker)[1])
+        for style, node in self._headings[-1:]:
+            is_plain = not style.is_bold and style.size == block.first.size <= self._body.size
+            is_label = is_name and not block.marker and block.text.endswith(":")
+            if is_plain and is_label and style.has_colon and node.children:
+                return style
         return None
+
+    def _continues_list(self, block: Block) -> bool:
+        return block.is_numbered and any(
+            node.kind == NodeKind.LIST_ITEM and _is_next_item(block, other)
+            for other, node in self._open_items
+        )
 
     def _add_heading(self, block: Block, style: HeadingStyle) -> None:
         del self._headings[style.find_depth([other for other, _ in self._headings]) :]
