@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import {
   createDeliverable,
   createProject,
@@ -52,8 +54,8 @@ test('a member’s deliverables', async ({ page, openApp, captureScreen }) => {
   await page.getByText('File', { exact: true }).tap();
   await captureScreen('add-file');
 
-  const { promise: failure, resolve: failUpload } = Promise.withResolvers<void>();
-  await page.route('**/deliverables/*/file', (route) => failure.then(() => route.abort()));
+  const heldUploads: Route[] = [];
+  await page.route('**/deliverables/*/file', (route) => void heldUploads.push(route));
   const file = {
     name: 'api-reference.pdf',
     mimeType: 'application/pdf',
@@ -63,7 +65,7 @@ test('a member’s deliverables', async ({ page, openApp, captureScreen }) => {
   await expect(page.getByRole('button', { name: 'Cancel upload' })).toBeVisible();
   await captureScreen('uploading');
 
-  failUpload();
+  await Promise.all(heldUploads.map((route) => route.abort()));
   await expect(page.getByText('Upload failed')).toBeVisible();
   await captureScreen('upload-failed');
 });

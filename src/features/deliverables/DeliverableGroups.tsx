@@ -7,6 +7,7 @@ import { DeliverableProgress } from './DeliverableProgress';
 import type { Deliverable } from './deliverableQueries';
 import { DeliverableSheet } from './DeliverableSheet';
 import {
+  compareDueDates,
   DELIVERABLE_STATUSES,
   describeDeliverable,
   describeProgress,
@@ -25,7 +26,7 @@ export function DeliverableGroups({ project, deliverables }: DeliverableGroupsPr
   const submitted = filterByStatus(deliverables, 'submitted');
 
   function renderGroup(status: 'pending' | 'accepted') {
-    const group = filterByStatus(deliverables, status);
+    const group = filterByStatus(deliverables, status).sort(compareDueDates);
     const { label, symbol } = DELIVERABLE_STATUSES[status];
     if (group.length === 0) return null;
     return (

@@ -1,6 +1,11 @@
 import { buildDeliverable, buildOutput } from '../../../dev/fakeServer/deliverableFixtures';
 import { buildMember } from '../../../dev/fakeServer/fixtures';
-import { describeDeliverable, describeOutput, getOutputTitle } from './deliverableText';
+import {
+  compareDueDates,
+  describeDeliverable,
+  describeOutput,
+  getOutputTitle,
+} from './deliverableText';
 
 const members = ['Maya Okafor', 'Tom Lindqvist', 'Priya Nair'].map((displayName) =>
   buildMember({ userId: displayName, displayName }),
@@ -27,4 +32,14 @@ test('a labelled link shows its address', () => {
   const link = buildOutput({ name: 'Docs', url: 'https://example.com/docs', sizeBytes: null });
 
   expect(describeOutput(link, members)).toBe('example.com/docs');
+});
+
+test('deliverables are ordered by due date, with undated ones last', () => {
+  const deliverables = [null, '2027-04-02', '2027-03-30'].map((dueDate) =>
+    buildDeliverable({ dueDate }),
+  );
+
+  const dueDates = deliverables.sort(compareDueDates).map(({ dueDate }) => dueDate);
+
+  expect(dueDates).toEqual(['2027-03-30', '2027-04-02', null]);
 });

@@ -21,6 +21,12 @@ export function filterByStatus(deliverables: readonly Deliverable[], status: Sta
   return deliverables.filter((deliverable) => deliverable.status === status);
 }
 
+/** Orders the earliest due date first, and undated deliverables last. */
+export function compareDueDates(first: Deliverable, second: Deliverable): number {
+  if (first.dueDate && second.dueDate) return first.dueDate.localeCompare(second.dueDate);
+  return Number(!first.dueDate) - Number(!second.dueDate);
+}
+
 /** "2 of 7 accepted" */
 export function describeProgress(deliverables: readonly Deliverable[]): string {
   return `${filterByStatus(deliverables, 'accepted').length} of ${deliverables.length} accepted`;

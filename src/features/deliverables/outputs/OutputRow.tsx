@@ -23,6 +23,7 @@ export function OutputRow({ output, members, onDelete }: OutputRowProps) {
     <GroupedItem
       role={output.url ? 'link' : 'button'}
       title={title}
+      titleLineCount={output.name ? 2 : 1}
       subtitle={describeOutput(output, members)}
       leading={<IconSquare icon={output.url ? Link : FileText} />}
       trailing={<OutputActionIcon output={output} isDownloading={isDownloading} />}
