@@ -4,19 +4,22 @@ import type { Schemas } from '../../api/types';
 import { formatCount } from '../../lib/format';
 import { spacing } from '../../theme';
 import { InlineAlert } from '../../ui';
+import { PastDeadlineAlert } from './PastDeadlineAlert';
 import { describeChangedInputs } from './planRules';
 
 interface PlanAlertsProps {
+  project: Schemas['ProjectDetail'];
   plan: Schemas['PlanDetail'];
   onCover: (deliverable: Schemas['PlanDeliverable']) => void;
   onShowCoverage: () => void;
 }
 
-export function PlanAlerts({ plan, onCover, onShowCoverage }: PlanAlertsProps) {
+export function PlanAlerts({ project, plan, onCover, onShowCoverage }: PlanAlertsProps) {
   const uncovered = plan.deliverables.filter(({ isCovered }) => !isCovered);
   const [firstUncovered] = uncovered;
   return (
     <>
+      <PastDeadlineAlert project={project} style={styles.alert} />
       {plan.changedInputs.length > 0 && (
         <InlineAlert
           tone="info"

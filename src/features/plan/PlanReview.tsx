@@ -60,7 +60,12 @@ export function PlanReview({ project, plan, onRegenerate }: PlanReviewProps) {
 
   const header = (
     <>
-      <PlanAlerts plan={plan} onCover={coverDeliverable} onShowCoverage={showCoverage} />
+      <PlanAlerts
+        project={project}
+        plan={plan}
+        onCover={coverDeliverable}
+        onShowCoverage={showCoverage}
+      />
       <PlanSummaryCard
         plan={plan}
         onChangeStartDate={() => openEditor({ kind: 'startDate' })}

@@ -149,3 +149,15 @@ test('a refused acceptance shows the current plan', async () => {
 
   expect(screen.getByText('3 days after the brief’s deadline')).toBeOnTheScreen();
 });
+
+test('clearing a deadline that has passed updates the plan', async () => {
+  server.arrange('get', '/projects/{project_id}', buildProject({ deadline: '2024-02-01' }));
+  server.arrange('patch', '/projects/{project_id}', buildProject({ revision: 2 }));
+  await renderPlan(buildPlanState({ daysToSpare: -1147 }));
+  server.arrange('get', PLAN_PATH, buildPlanState());
+
+  await pressButton('Change');
+  await pressButton('Clear');
+
+  expect(screen.getByText('No deadline set')).toBeOnTheScreen();
+});
