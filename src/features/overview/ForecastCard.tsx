@@ -62,6 +62,7 @@ export function ForecastCard({ project, forecast, tasks }: ForecastCardProps) {
             projectId={project.id}
             task={delayingTask}
             subtitle="Holding up the finish"
+            isDueDateHidden
             assignee={findAssignee(project.members, delayingTask.assigneeId)}
           />
         </>
