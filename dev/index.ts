@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 import { createApp } from '../src/createApp';
@@ -7,7 +8,11 @@ import { getDevApiUrl } from './apiUrl';
 import { browserServices } from './browser/browserServices';
 import { preventScrollingAfterLongPress } from './browser/longPressScrolling';
 
-if (Platform.OS === 'web') preventScrollingAfterLongPress();
+if (Platform.OS === 'web') {
+  preventScrollingAfterLongPress();
+  // An authorization's popup returns to this bundle, and passes its result to the opening window.
+  maybeCompleteAuthSession();
+}
 
 registerRootComponent(
   createApp({

@@ -5,7 +5,7 @@ import { act, cleanup } from '@testing-library/react-native';
 
 import { FakeDevice } from '../dev/fakeServer/FakeDevice';
 import { FakeServer } from '../dev/fakeServer/FakeServer';
-import { buildAccount } from '../dev/fakeServer/fixtures';
+import { buildAccount, buildIntegrations } from '../dev/fakeServer/fixtures';
 import { configureApi } from '../src/api/client';
 import { useConnectivityStore } from '../src/api/connectivity';
 import { clearReturnPath } from '../src/features/auth/returnPath';
@@ -57,6 +57,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   configureApi(services);
   server.arrange('get', '/health', { status: 'ok' });
+  server.arrange('get', '/integrations', buildIntegrations());
   // Home is beneath every signed-in route.
   server.arrange('get', '/projects', { projects: [] });
   server.arrange('get', '/my-work', { projects: [], tasks: [] });

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../src/api/types';
+import type { AuthorizationGrant } from '../../src/services/authorizer';
 import type { PickedFile } from '../../src/services/files';
 import type { RealtimeOptions } from '../../src/services/realtimeTransport';
 import type { Services } from '../../src/services/services';
@@ -9,6 +10,8 @@ const API_URL = 'https://api.planloom.test';
 /** The in-memory device behind a component test's services. */
 export class FakeDevice {
   storedToken: string | null = null;
+  /** The outcome of an authorization. Null cancels it. */
+  authorizationResult: AuthorizationGrant | Error | null = null;
   /** What the file picker returns. Null cancels it. */
   pickedFile: PickedFile | null = null;
   sharedFileNames: string[] = [];
@@ -36,6 +39,7 @@ export class FakeDevice {
 
   reset(): void {
     this.storedToken = null;
+    this.authorizationResult = null;
     this.pickedFile = null;
     this.sharedFileNames = [];
     this.sharedTexts = [];
@@ -70,6 +74,12 @@ export class FakeDevice {
         readToken: async () => this.storedToken,
         writeToken: async (token) => void (this.storedToken = token),
         deleteToken: async () => void (this.storedToken = null),
+      },
+      authorizer: {
+        authorize: async () => {
+          if (this.authorizationResult instanceof Error) throw this.authorizationResult;
+          return this.authorizationResult;
+        },
       },
       textSharer: { shareText: async (text) => void this.sharedTexts.push(text) },
       filePicker: { pickFile: async () => this.pickedFile },

@@ -22,6 +22,15 @@ export function buildAccount(overrides: Overrides<'Account'> = {}): Schemas['Acc
   };
 }
 
+export function buildIntegrations(
+  overrides: Overrides<'Integrations'> = {},
+): Schemas['Integrations'] {
+  return {
+    appleSignIn: false,
+    ...overrides,
+  };
+}
+
 export function buildMember(overrides: Overrides<'ProjectMember'> = {}): Schemas['ProjectMember'] {
   return {
     userId: USER_ID,

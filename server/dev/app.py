@@ -1,11 +1,13 @@
 """The production app with stand-ins for outside services, and routes to inspect them."""
 
+from dataclasses import replace
 from typing import Literal
 
 from flask import Flask
 from flask_cors import CORS
 
 from dev.mail_capture import capture_mail
+from dev.redirects import DEV_REDIRECT_URI_PATTERN, make_redirect_relative
 from dev.settings import load_dev_settings
 from planloom.app import create_app
 from planloom.services import create_services
@@ -15,11 +17,15 @@ def create_dev_app(async_mode: Literal["gevent", "threading"] = "threading") -> 
     settings = load_dev_settings()
     app = create_app(
         settings,
-        create_services(settings),
+        replace(
+            create_services(settings),
+            redirect_uri_pattern=DEV_REDIRECT_URI_PATTERN,
+        ),
         async_mode=async_mode,
         flask_config={"MAIL_SUPPRESS_SEND": True, "RATELIMIT_ENABLED": False},
     )
     # The browser preview is served from another port.
     CORS(app, expose_headers=["Content-Disposition", "ETag", "X-Server-Time"], max_age=3600)
+    app.after_request(make_redirect_relative)
     capture_mail(app)
     return app

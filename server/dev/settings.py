@@ -1,6 +1,7 @@
 """Development settings: local addresses unless the environment names others."""
 
 import os
+from base64 import urlsafe_b64encode
 from pathlib import Path
 
 from planloom.settings import Settings
@@ -10,6 +11,7 @@ DEFAULT_ENVIRONMENT = {
     "REDIS_URL": "redis://localhost:6379/0",
     "REDIS_KEY_PREFIX": "planloom-dev",
     "STORAGE_DIRECTORY": str(Path(__file__).parent.parent / ".cache" / "storage"),
+    "ENCRYPTION_KEY": urlsafe_b64encode(b"planloom development".ljust(32)).decode(),
     "MAIL_SERVER": "localhost",
     "MAIL_DEFAULT_SENDER": "Planloom <planloom@example.com>",
     "PORT": "5050",

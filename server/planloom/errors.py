@@ -22,6 +22,7 @@ class ErrorCode(StrEnum):
     INVALID_CREDENTIALS = auto()
     EMAIL_TAKEN = auto()
     INVALID_CODE = auto()
+    AUTHORIZATION_FAILED = auto()
     PROJECT_QUOTA_EXCEEDED = auto()
     SUMMARY_QUOTA_EXCEEDED = auto()
 

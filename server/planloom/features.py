@@ -1,8 +1,10 @@
 """The modules that declare routes and jobs. Importing this registers every model and job."""
 
 import planloom.activity.models
+import planloom.apple.jobs
 import planloom.auth.jobs
 import planloom.mail.jobs
+import planloom.oauth.jobs
 import planloom.storage_cleanup  # noqa: F401
 from planloom.accounts.routes import router as accounts_router
 from planloom.auth.routes import router as auth_router
@@ -11,6 +13,7 @@ from planloom.documents.routes import router as documents_router
 from planloom.forecast.routes import router as forecast_router
 from planloom.friends.routes import router as friends_router
 from planloom.health.routes import router as health_router
+from planloom.integrations.routes import router as integrations_router
 from planloom.invites.routes import router as invites_router
 from planloom.members.routes import router as members_router
 from planloom.outputs.routes import router as outputs_router
@@ -32,6 +35,7 @@ ROUTERS = [
     forecast_router,
     friends_router,
     health_router,
+    integrations_router,
     invites_router,
     members_router,
     outputs_router,

@@ -1,27 +1,37 @@
 """The collaborators that an entry point hands to create_app."""
 
+import re
 from dataclasses import dataclass
 from typing import cast
 
 from flask import current_app
 from socketio import Manager, RedisManager
 
+from planloom.apple.client import AppleClient, create_apple_client
+from planloom.apple.settings import AppleSettings
 from planloom.engines import Engines, EngineSettings, create_engines
 from planloom.job_queue import REDIS_TIMEOUT_SECONDS, CeleryJobQueue, JobQueue
 from planloom.settings import Settings
 
+APP_REDIRECT_URI = "planloom://oauth"
+
 
 @dataclass(frozen=True)
 class Services:
+    apple_client: AppleClient | None
     engines: Engines
     job_queue: JobQueue
+    # The addresses to which an OAuth authorization may return.
+    redirect_uri_pattern: re.Pattern[str]
     socket_manager: Manager
 
 
 def create_services(settings: Settings) -> Services:
     return Services(
+        apple_client=create_apple_client(AppleSettings()),
         engines=create_engines(EngineSettings()),
         job_queue=CeleryJobQueue(),
+        redirect_uri_pattern=re.compile(APP_REDIRECT_URI),
         socket_manager=RedisManager(
             settings.redis_url,
             channel=f"{settings.redis_key_prefix}:sockets",

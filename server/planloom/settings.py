@@ -2,7 +2,8 @@
 
 from pathlib import Path
 
-from pydantic import HttpUrl, SecretStr
+from cryptography.fernet import Fernet
+from pydantic import HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
@@ -16,6 +17,7 @@ class Settings(BaseSettings):
     storage_directory: Path
     public_url: HttpUrl
     proxy_count: int = 0
+    encryption_key: SecretStr
 
     mail_server: str
     mail_port: int = 587
@@ -24,6 +26,12 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: SecretStr | None = None
     mail_default_sender: str
+
+    @field_validator("encryption_key")
+    @classmethod
+    def check_encryption_key(cls, key: SecretStr) -> SecretStr:
+        Fernet(key.get_secret_value())
+        return key
 
     @property
     def sqlalchemy_url(self) -> URL:

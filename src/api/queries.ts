@@ -9,6 +9,11 @@ export const accountQueryOptions = queryOptions({
   queryFn: ({ signal }) => api.get('/account', { signal }),
 });
 
+export const integrationsQueryOptions = queryOptions({
+  queryKey: ['integrations'],
+  queryFn: ({ signal }) => api.get('/integrations', { signal }),
+});
+
 export function getProjectQueryOptions(projectId: string) {
   return queryOptions({
     queryKey: getProjectKey(projectId, 'project'),
@@ -19,6 +24,11 @@ export function getProjectQueryOptions(projectId: string) {
 
 export function useAccount() {
   return useQuery(accountQueryOptions);
+}
+
+/** Which optional integrations the server is configured for. It needs no session. */
+export function useIntegrations() {
+  return useQuery(integrationsQueryOptions);
 }
 
 export function useProject(projectId: string) {

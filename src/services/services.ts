@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import { createContext, use } from 'react';
 
+import type { Authorizer } from './authorizer';
 import type { FilePicker, FileTransfer } from './files';
 import type { NetworkMonitor } from './networkMonitor';
 import type { RealtimeTransport } from './realtimeTransport';
@@ -15,6 +16,7 @@ export interface Services {
   realtimeTransport: RealtimeTransport;
   networkMonitor: NetworkMonitor;
   tokenStore: TokenStore;
+  authorizer: Authorizer;
   textSharer: TextSharer;
   filePicker: FilePicker;
   fileTransfer: FileTransfer;

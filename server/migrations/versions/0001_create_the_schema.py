@@ -10,6 +10,41 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "apple_revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_apple_revocations")),
+    )
+    op.create_table(
+        "pending_authorizations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "github", name="oauthprovider", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("provider_state_hash", sa.Text(), nullable=False),
+        sa.Column("encrypted_secret", sa.Text(), nullable=False),
+        sa.Column("app_state", sa.Text(), nullable=False),
+        sa.Column("app_code_challenge", sa.Text(), nullable=False),
+        sa.Column("app_redirect_uri", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("encrypted_parameters", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_authorizations")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_pending_authorizations_code_hash")),
+        sa.UniqueConstraint(
+            "provider_state_hash", name=op.f("uq_pending_authorizations_provider_state_hash")
+        ),
+    )
+    op.create_index(
+        op.f("ix_pending_authorizations_expires_at"),
+        "pending_authorizations",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -24,6 +59,19 @@ def upgrade() -> None:
         sa.CheckConstraint("email = lower(email)", name=op.f("ck_users_email_is_lowercase")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "apple_identities",
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_apple_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("subject", name=op.f("pk_apple_identities")),
+    )
+    op.create_index(
+        op.f("ix_apple_identities_user_id"), "apple_identities", ["user_id"], unique=False
     )
     op.create_table(
         "friendships",
@@ -692,4 +740,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_friendships_requester_id"), table_name="friendships")
     op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
     op.drop_table("friendships")
+    op.drop_index(op.f("ix_apple_identities_user_id"), table_name="apple_identities")
+    op.drop_table("apple_identities")
     op.drop_table("users")
+    op.drop_index(op.f("ix_pending_authorizations_expires_at"), table_name="pending_authorizations")
+    op.drop_table("pending_authorizations")
+    op.drop_table("apple_revocations")

@@ -1,5 +1,6 @@
 import { getAdapter } from 'axios';
 
+import { authSessionAuthorizer } from './authSessionAuthorizer';
 import { deviceFileTransfer } from './deviceFileTransfer';
 import { deviceNetworkMonitor } from './deviceNetworkMonitor';
 import { documentFilePicker } from './documentFilePicker';
@@ -13,6 +14,7 @@ export const deviceServices = {
   realtimeTransport: socketIoTransport,
   networkMonitor: deviceNetworkMonitor,
   tokenStore: secureTokenStore,
+  authorizer: authSessionAuthorizer,
   textSharer: systemTextSharer,
   filePicker: documentFilePicker,
   fileTransfer: deviceFileTransfer,

@@ -1,0 +1,1 @@
+"""Reports which optional integrations this server is configured for."""
