@@ -30,13 +30,15 @@ test('columns and dragging', async ({ page, openApp, captureScreen }) => {
   await lockedTouch.release();
   await captureScreen('locked-rejected');
 
-  // Offline, the move never reaches the shared sample project.
   await page.getByRole('tab', { name: 'In progress' }).tap();
+  await captureScreen('in-progress');
   const touch = await startLongPress(getCard(page, 'Build the dock API'));
-  await touch.moveTo({ x: 160, y: 560 });
+  const firstCard = (await getCard(page, 'Write privacy notice').boundingBox())!;
+  await touch.moveTo({ x: 160, y: firstCard.y + 20 });
   await captureScreen('reordering');
   await touch.moveTo(page.getByLabel('Drop in Review'));
   await captureScreen('dragging');
+  // Offline, the move never reaches the shared sample project.
   await page.context().setOffline(true);
   await touch.release();
   await page.getByRole('tab', { name: 'Review' }).tap();
@@ -75,4 +77,30 @@ test('an empty board and a reopened dependency', async ({ page, openApp, capture
   await captureScreen('empty-column');
   await page.getByRole('tab', { name: 'In progress' }).tap();
   await captureScreen('reopened');
+});
+
+test('loading, a conflict and signing out', async ({ page, openApp, captureScreen }) => {
+  const owner = await createUser();
+  const projectId = await createProject(owner);
+  const taskId = await createTask(owner, projectId, { title: 'Build station map' });
+  await page.route('**/board', () => undefined);
+  await openApp(owner, getBoardPath(projectId));
+  await expect(page.getByRole('button', { name: 'New task' })).toBeVisible();
+  await captureScreen('loading');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.reload();
+  await expect(getCard(page, 'Build station map')).toBeVisible();
+  await page.context().setOffline(true);
+  await dragCard(page, 'Build station map', 'Done');
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByRole('button', { name: 'Account' }).tap();
+  await page.getByRole('button', { name: 'Sign out' }).tap();
+  await captureScreen('sign-out-warning');
+
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await moveTask(owner, taskId, 'review');
+  await page.context().setOffline(false);
+  await expect(page.getByText('changed while you were offline')).toBeVisible();
+  await captureScreen('conflict');
 });

@@ -82,6 +82,16 @@ describe('dragging', () => {
     expect(getSentMoves()).toEqual([]);
   });
 
+  test('a column that lost its last card has nothing to lift', async () => {
+    arrangeBoard(buildTasks({ A: {} }));
+    await renderBoard();
+    await dragCard(getCardPoint(0.5), getDropTargetPoint('review'));
+
+    await dragCard(getCardPoint(0.5), getDropTargetPoint('done'));
+
+    expect(getSentMoves()).toEqual(['A → review']);
+  });
+
   test('the hint names the target under the finger', async () => {
     await renderBoard();
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { formatCount } from '../../lib/format';
 import { useServices } from '../../services/services';
-import { ConfirmSheet, GroupedItem } from '../../ui';
+import { ConfirmSheet, GroupedItem, hideSnackbar } from '../../ui';
 import { signOut } from '../auth/session';
 import { useQueuedMoveCount } from './moveQueue';
 
@@ -17,13 +17,16 @@ export function SignOutItem() {
       ? `${formatCount(moveCount, 'move')} on this phone will be lost. Reconnect first to sync.`
       : 'Your moves have synced.';
 
+  function requestSignOut() {
+    // A move's Undo would cover the warning, or outlive the session.
+    hideSnackbar();
+    if (moveCount > 0) setIsConfirming(true);
+    else void signOut(services);
+  }
+
   return (
     <>
-      <GroupedItem
-        icon={LogOut}
-        title="Sign out"
-        onPress={() => (moveCount > 0 ? setIsConfirming(true) : signOut(services))}
-      />
+      <GroupedItem icon={LogOut} title="Sign out" onPress={requestSignOut} />
       <ConfirmSheet
         visible={isConfirming}
         title="Sign out?"

@@ -74,10 +74,10 @@ export function DragOverlay({ values, viewport, refusingColumns, children }: Dra
 
   return (
     <View aria-hidden style={styles.overlay}>
-      <Animated.View style={[styles.line, { width: columnWidth + 2 * LINE_OVERHANG }, lineStyle]} />
       <Animated.View style={[styles.card, { width: columnWidth }, cardStyle]}>
         {children}
       </Animated.View>
+      <Animated.View style={[styles.line, { width: columnWidth + 2 * LINE_OVERHANG }, lineStyle]} />
     </View>
   );
 }

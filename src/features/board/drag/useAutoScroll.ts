@@ -8,6 +8,7 @@ import { findDropTarget, locatePoint } from './dropTarget';
 
 // A finger on its way to the drop targets crosses the bottom edge, which must not scroll.
 const SCROLL_DELAY_MS = 250;
+const MAX_RESTING_DISTANCE = 12;
 const PAGING_INTERVAL_MS = 700;
 const MAX_SCROLL_POINTS_PER_MS = 0.9;
 
@@ -18,6 +19,7 @@ function scrollColumn(values: DragValues, viewport: Viewport, distance: number):
   const listHeight = viewport.height - COLUMN_HEADER_HEIGHT;
   const maxOffset = Math.max(column.contentHeight.get() - listHeight, 0);
   const offset = clamp(column.scrollOffset.get() + distance, 0, maxOffset);
+  if (offset === column.scrollOffset.get()) return;
   column.scrollOffset.set(offset);
   scrollTo(column.scrollRef, 0, offset, false);
 }
@@ -32,12 +34,18 @@ function turnPage(values: DragValues, { columnWidth }: Viewport, direction: numb
 /** While `isDragging`, scrolls the column or the pager whose edge the finger rests on. */
 export function useAutoScroll(values: DragValues, viewport: Viewport, isDragging: boolean): void {
   const edgeDurationMs = useSharedValue(0);
+  const restingY = useSharedValue(0);
 
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
     const frameDurationMs = timeSincePreviousFrame ?? 0;
-    const edge = getEdgeScroll(values.finger.get(), viewport);
+    const finger = values.finger.get();
+    const edge = getEdgeScroll(finger, viewport);
     const isOnEdge = values.phase.get() === 'moving' && (edge.x !== 0 || edge.y !== 0);
-    edgeDurationMs.set(isOnEdge ? edgeDurationMs.get() + frameDurationMs : 0);
+    const isCrossingEdge =
+      edgeDurationMs.get() <= SCROLL_DELAY_MS &&
+      Math.abs(finger.y - restingY.get()) > MAX_RESTING_DISTANCE;
+    if (isCrossingEdge) restingY.set(finger.y);
+    edgeDurationMs.set(isOnEdge && !isCrossingEdge ? edgeDurationMs.get() + frameDurationMs : 0);
 
     if (edge.y !== 0 && edgeDurationMs.get() > SCROLL_DELAY_MS) {
       scrollColumn(values, viewport, edge.y * MAX_SCROLL_POINTS_PER_MS * frameDurationMs);

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -35,8 +36,19 @@ export function useCardDrag({ values, viewport, columns, tasksById, moveTask }: 
     return () => clearTimeout(timer);
   }, [rejectedTaskId]);
 
+  // Hiding the tab detaches the gesture and cancels the return animation, without a callback.
+  useEffect(
+    () => () => {
+      values.phase.set('idle');
+      setDraggedTaskId(null);
+    },
+    [values],
+  );
+
   function liftCard(taskId: string) {
     triggerHaptic('dragActivation');
+    // Both would cover the drop targets.
+    Keyboard.dismiss();
     hideSnackbar();
     setRejectedTaskId(null);
     setDraggedTaskId(taskId);
