@@ -16,12 +16,14 @@ from planloom.health.routes import router as health_router
 from planloom.integrations.routes import router as integrations_router
 from planloom.invites.routes import router as invites_router
 from planloom.members.routes import router as members_router
+from planloom.notifications.routes import router as notifications_router
 from planloom.outputs.routes import router as outputs_router
 from planloom.overview.routes import router as overview_router
 from planloom.plans.routes import router as plans_router
 from planloom.projects.creation import router as project_creation_router
 from planloom.projects.routes import router as projects_router
 from planloom.projects.summary import router as project_summary_router
+from planloom.push.routes import router as push_router
 from planloom.rescheduling.routes import router as rescheduling_router
 from planloom.tasks.board_routes import router as board_router
 from planloom.tasks.routes import router as tasks_router
@@ -38,12 +40,14 @@ ROUTERS = [
     integrations_router,
     invites_router,
     members_router,
+    notifications_router,
     outputs_router,
     overview_router,
     plans_router,
     project_creation_router,
     project_summary_router,
     projects_router,
+    push_router,
     rescheduling_router,
     tasks_router,
 ]

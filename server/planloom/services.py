@@ -11,6 +11,8 @@ from planloom.apple.client import AppleClient, create_apple_client
 from planloom.apple.settings import AppleSettings
 from planloom.engines import Engines, EngineSettings, create_engines
 from planloom.job_queue import REDIS_TIMEOUT_SECONDS, CeleryJobQueue, JobQueue
+from planloom.push.gorush import create_push_sender
+from planloom.push.sender import PushSender
 from planloom.settings import Settings
 
 APP_REDIRECT_URI = "planloom://oauth"
@@ -23,6 +25,7 @@ class Services:
     job_queue: JobQueue
     # The addresses to which an OAuth authorization may return.
     redirect_uri_pattern: re.Pattern[str]
+    push_sender: PushSender | None
     socket_manager: Manager
 
 
@@ -32,6 +35,7 @@ def create_services(settings: Settings) -> Services:
         engines=create_engines(EngineSettings()),
         job_queue=CeleryJobQueue(),
         redirect_uri_pattern=re.compile(APP_REDIRECT_URI),
+        push_sender=create_push_sender(settings),
         socket_manager=RedisManager(
             settings.redis_url,
             channel=f"{settings.redis_key_prefix}:sockets",

@@ -27,6 +27,10 @@ class Settings(BaseSettings):
     mail_password: SecretStr | None = None
     mail_default_sender: str
 
+    push_gateway_url: HttpUrl | None = None
+    push_gateway_token: SecretStr | None = None
+    push_ios_bundle_id: str = "app.planloom"
+
     @field_validator("encryption_key")
     @classmethod
     def check_encryption_key(cls, key: SecretStr) -> SecretStr:

@@ -74,6 +74,30 @@ def upgrade() -> None:
         op.f("ix_apple_identities_user_id"), "apple_identities", ["user_id"], unique=False
     )
     op.create_table(
+        "disabled_notification_types",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "assignment",
+                "mention",
+                "deadline",
+                "update",
+                name="notificationtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_disabled_notification_types_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "type", name=op.f("pk_disabled_notification_types")),
+    )
+    op.create_table(
         "friendships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("requester_id", sa.Uuid(), nullable=False),
@@ -419,6 +443,26 @@ def upgrade() -> None:
         postgresql_where="status = 'generating'",
     )
     op.create_table(
+        "push_devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_push_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_devices")),
+    )
+    op.create_index(
+        op.f("ix_push_devices_session_id"), "push_devices", ["session_id"], unique=False
+    )
+    op.create_table(
         "socket_connections",
         sa.Column("socket_id", sa.Text(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -585,10 +629,78 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_tasks_assignee_id"), "tasks", ["assignee_id"], unique=False)
     op.create_index(op.f("ix_tasks_creator_id"), "tasks", ["creator_id"], unique=False)
+    op.create_index(op.f("ix_tasks_due_date"), "tasks", ["due_date"], unique=False)
     op.create_index(
         op.f("ix_tasks_project_id_status_position"),
         "tasks",
         ["project_id", "status", "position"],
+        unique=False,
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "task_assigned",
+                "tasks_assigned",
+                "mentioned",
+                "due_tomorrow",
+                "due_today",
+                "task_unblocked",
+                "announcement_posted",
+                "added_to_project",
+                "friend_requested",
+                "deliverable_submitted",
+                "deliverable_sent_back",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("target_name", sa.Text(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("task_count", sa.Integer(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("is_unread", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id", "user_id"],
+            ["members.project_id", "members.user_id"],
+            name=op.f("fk_notifications_project_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_project_id_user_id"),
+        "notifications",
+        ["project_id", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_idempotency_key"),
+        "notifications",
+        ["user_id", "idempotency_key"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_is_unread_id"),
+        "notifications",
+        ["user_id", "is_unread", "id"],
         unique=False,
     )
     op.create_table(
@@ -682,9 +794,29 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_task_dependencies_project_id"), "task_dependencies", ["project_id"], unique=False
     )
+    op.create_table(
+        "pending_deliveries",
+        sa.Column("notification_id", sa.BigInteger(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_pending_deliveries_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("notification_id", name=op.f("pk_pending_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_pending_deliveries_next_attempt_at"),
+        "pending_deliveries",
+        ["next_attempt_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_pending_deliveries_next_attempt_at"), table_name="pending_deliveries")
+    op.drop_table("pending_deliveries")
     op.drop_index(op.f("ix_task_dependencies_project_id"), table_name="task_dependencies")
     op.drop_index(op.f("ix_task_dependencies_depends_on_id"), table_name="task_dependencies")
     op.drop_table("task_dependencies")
@@ -695,7 +827,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outputs_deliverable_id"), table_name="outputs")
     op.drop_index(op.f("ix_outputs_author_id"), table_name="outputs")
     op.drop_table("outputs")
+    op.drop_index(op.f("ix_notifications_user_id_is_unread_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_user_id_idempotency_key"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_project_id_user_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_tasks_project_id_status_position"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_due_date"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_creator_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
     op.drop_table("tasks")
@@ -709,6 +847,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_push_devices_session_id"), table_name="push_devices")
+    op.drop_table("push_devices")
     op.drop_index(
         op.f("ix_plan_previews_status"),
         table_name="plan_previews",
@@ -740,6 +880,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_friendships_requester_id"), table_name="friendships")
     op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
     op.drop_table("friendships")
+    op.drop_table("disabled_notification_types")
     op.drop_index(op.f("ix_apple_identities_user_id"), table_name="apple_identities")
     op.drop_table("apple_identities")
     op.drop_table("users")

@@ -9,6 +9,8 @@ from planloom.activity.recording import record_activity
 from planloom.clock import get_now
 from planloom.deliverables.models import Deliverable, DeliverableStatus
 from planloom.errors import ApiError, ErrorCode
+from planloom.notifications.models import NotificationKind
+from planloom.notifications.triggers import notify_deliverable_review
 from planloom.projects.models import Project
 
 
@@ -20,6 +22,8 @@ def mark_submitted(project: Project, actor: User, deliverable: Deliverable) -> N
         deliverable.submitter_id = actor.id
         payload = _set_status(deliverable, DeliverableStatus.SUBMITTED)
         record_activity(project, actor, ActivityType.DELIVERABLE_SUBMITTED, deliverable.id, payload)
+        kind = NotificationKind.DELIVERABLE_SUBMITTED
+        notify_deliverable_review(actor, deliverable, kind, project.owner_id)
 
 
 def mark_accepted(project: Project, actor: User, deliverable: Deliverable) -> None:
@@ -34,6 +38,8 @@ def mark_sent_back(project: Project, actor: User, deliverable: Deliverable, note
         payload = _set_status(deliverable, DeliverableStatus.PENDING) | {"note": note}
         deliverable.send_back_note = note
         record_activity(project, actor, ActivityType.DELIVERABLE_SENT_BACK, deliverable.id, payload)
+        kind = NotificationKind.DELIVERABLE_SENT_BACK
+        notify_deliverable_review(actor, deliverable, kind, deliverable.submitter_id)
 
 
 def _set_status(deliverable: Deliverable, status: DeliverableStatus) -> dict[str, object]:

@@ -11,6 +11,7 @@ from planloom.database import get_session
 from planloom.errors import InvalidFieldError, NotFoundError
 from planloom.friends.models import PAIR_KEY, Friendship, FriendshipStatus
 from planloom.friends.schemas import Contact, FriendList
+from planloom.notifications.triggers import notify_friend_request
 from planloom.projects.models import Member
 from planloom.realtime.events import publish_user_change
 from planloom.realtime.schemas import UserTopic
@@ -71,6 +72,8 @@ def request_friendship(requester: User, addressee_id: UUID) -> None:
     elif friendship.addressee_id == requester.id:
         friendship.status = FriendshipStatus.ACCEPTED
     publish_user_change([requester.id, addressee_id], UserTopic.FRIENDS)
+    if friendship.status is FriendshipStatus.PENDING:
+        notify_friend_request(friendship)
 
 
 def answer_request(addressee: User, requester_id: UUID, answer: FriendshipStatus) -> None:

@@ -14,6 +14,7 @@ from planloom.friends.models import FriendshipStatus
 from planloom.friends.service import list_contact_ids
 from planloom.invites.links import revoke_invite
 from planloom.members.schemas import MemberProfile, TeamUpdate
+from planloom.notifications.triggers import notify_added_members
 from planloom.projects.models import MAX_MEMBER_COUNT, Member, MemberRole, Project
 from planloom.realtime.events import publish_project_change, publish_user_change
 from planloom.realtime.rooms import replace_project_room
@@ -43,6 +44,7 @@ def change_team(project: Project, actor: User, change: TeamUpdate) -> None:
     # New rows have not loaded their users.
     get_session().flush()
     get_session().expire(project, ["members"])
+    notify_added_members(project, actor, added_ids)
     publish_project_change(
         project, ProjectTopic.PROJECT, ProjectTopic.PLAN, task_ids=unassigned_task_ids
     )

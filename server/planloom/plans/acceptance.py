@@ -11,6 +11,7 @@ from planloom.activity.recording import record_activity
 from planloom.database import get_session
 from planloom.deliverables.models import TaskDeliverable
 from planloom.errors import ApiError, ErrorCode
+from planloom.notifications.triggers import notify_assignees
 from planloom.planning.reasons import CHOSEN_BY_OWNER
 from planloom.planning.schemas import PlannedTask
 from planloom.plans import previews
@@ -68,6 +69,7 @@ def accept_preview(project: Project, owner: User, version: str) -> ProjectChange
         project.id,
         {"name": project.name, "taskCount": len(task_ids), "taskCountsByAssigneeId": task_counts},
     )
+    notify_assignees(project, owner, {UUID(key): count for key, count in task_counts.items()})
     return publish_project_change(project, *_STALE_TOPICS, task_ids=task_ids)
 
 

@@ -21,6 +21,7 @@ class UserTopic(StrEnum):
     ACCOUNT = auto()
     DOCUMENTS = auto()
     FRIENDS = auto()
+    NOTIFICATIONS = auto()
     PROJECTS = auto()
     WORK = auto()
 

@@ -11,6 +11,7 @@ from planloom.activity.recording import record_activity
 from planloom.clock import get_now
 from planloom.database import get_session
 from planloom.errors import ApiError, ErrorCode
+from planloom.notifications.triggers import notify_assignees
 from planloom.projects.models import Project
 from planloom.realtime.events import publish_project_change
 from planloom.realtime.schemas import ProjectChange, ProjectTopic
@@ -101,7 +102,7 @@ def _write_changes(
         assigned_counts = Counter(
             change.after.assignee_id
             for change in changes
-            if change.after.assignee_id not in (None, change.before.assignee_id)
+            if change.after.assignee_id and change.after.assignee_id != change.before.assignee_id
         )
         payload = {
             "name": project.name,
@@ -109,6 +110,7 @@ def _write_changes(
             "taskCountsByAssigneeId": assigned_counts,
         }
         record_activity(project, owner, activity_type, project.id, payload)
+        notify_assignees(project, owner, assigned_counts)
     return publish_project_change(
         project,
         ProjectTopic.FORECAST,

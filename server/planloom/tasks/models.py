@@ -62,7 +62,7 @@ class Task(Base):
     source_page: Mapped[int | None]
     estimate_days: Mapped[int | None]
     start_date: Mapped[date | None]
-    due_date: Mapped[date | None]
+    due_date: Mapped[date | None] = mapped_column(index=True)
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.TODO)
     # When the user made the latest move, which can be long before the server received it.
     status_updated_at: Mapped[datetime | None]

@@ -8,6 +8,7 @@ from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
 from planloom.clock import get_now
 from planloom.errors import ApiError, ErrorCode
+from planloom.notifications.triggers import notify_unblocked_assignees
 from planloom.projects.models import Project
 from planloom.tasks.dependencies import require_finished_dependencies
 from planloom.tasks.models import Task, TaskStatus
@@ -41,6 +42,8 @@ def move_task(
             message = f"Task {task.id} was moved at {task.status_updated_at}, after updatedAt"
             raise ApiError(ErrorCode.STALE_MOVE, message, {"status": task.status.value})
 
+    if status is TaskStatus.DONE and task.status is not TaskStatus.DONE:
+        notify_unblocked_assignees(actor, task)
     neighbour_ids: list[UUID] = []
     if position is None:
         task.position = get_end_position(project.id, status)

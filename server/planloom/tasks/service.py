@@ -12,6 +12,7 @@ from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
 from planloom.database import get_session
 from planloom.errors import ApiError, ErrorCode, InvalidFieldError, NotFoundError
+from planloom.notifications.triggers import notify_assignee, notify_unblocked_assignees
 from planloom.outputs.files import delete_output_files
 from planloom.outputs.models import Output
 from planloom.projects.access import is_member
@@ -85,6 +86,8 @@ def change_task(project: Project, task: Task, actor: User, update: TaskUpdate) -
 def remove_task(project: Project, task: Task, actor: User) -> ProjectChange:
     require_owner_or_creator(project, task, actor)
     dependent_ids = list_dependent_ids(task)
+    if task.status is not TaskStatus.DONE:
+        notify_unblocked_assignees(actor, task)
     record_activity(project, actor, ActivityType.TASK_DELETED, task.id, {"title": task.title})
     delete_output_files(Output.task_id == task.id)
     get_session().delete(task)
@@ -120,6 +123,7 @@ def _insert_task(project: Project, actor: User, creation: TaskCreation) -> Task:
         task.id,
         {"title": task.title, "assigneeId": task.assignee_id},
     )
+    notify_assignee(actor, task)
     return task
 
 
@@ -145,6 +149,7 @@ def _edit_task(project: Project, task: Task, actor: User, values: dict[str, Any]
         task.assignment_reason = ""
         assignment: dict[str, object] = {"title": task.title, "assigneeId": task.assignee_id}
         record_activity(project, actor, ActivityType.TASK_ASSIGNED, task.id, assignment)
+        notify_assignee(actor, task)
     if changed_fields:
         fields = [to_camel(name) for name in changed_fields]
         edit: dict[str, object] = {"title": task.title, "fields": fields}

@@ -1,0 +1,1 @@
+"""Notifications, deadline reminders, and their delivery by push or mail."""

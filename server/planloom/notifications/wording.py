@@ -1,0 +1,85 @@
+"""Turns rows into the text of the list, a push and a mail."""
+
+from datetime import date, timedelta
+from typing import assert_never
+from zoneinfo import ZoneInfo
+
+from sqlalchemy.orm import joinedload
+
+from planloom.accounts.models import User
+from planloom.clock import get_today
+from planloom.notifications.models import Notification, NotificationKind
+from planloom.notifications.schemas import NotificationItem
+from planloom.projects.models import Project
+
+REMINDER_TITLES = {
+    NotificationKind.DUE_TOMORROW: "Due tomorrow",
+    NotificationKind.DUE_TODAY: "Due today",
+}
+
+# The loader options that describe_notification needs.
+TEXT_SOURCES = (
+    joinedload(Notification.actor).load_only(User.display_name),
+    joinedload(Notification.project).load_only(Project.name),
+)
+
+
+def describe_notification(notification: Notification, recipient: User) -> NotificationItem:
+    title, body = _build_text(notification, recipient.time_zone)
+    return NotificationItem(
+        id=notification.id,
+        kind=notification.kind,
+        type=notification.type,
+        project_id=notification.project_id,
+        project_name=notification.project.name if notification.project else None,
+        target_id=notification.target_id,
+        title=title,
+        body=body,
+        read=not notification.is_unread,
+        created_at=notification.created_at,
+    )
+
+
+def _build_text(notification: Notification, time_zone: str) -> tuple[str, str]:  # noqa: C901
+    full_name = notification.actor.display_name if notification.actor else ""
+    name = full_name.partition(" ")[0]
+    target = notification.target_name
+    today = get_today(time_zone)
+    match kind := notification.kind:
+        case NotificationKind.TASK_ASSIGNED:
+            return f"{name} assigned you a task", _describe_task(notification, today)
+        case NotificationKind.TASKS_ASSIGNED:
+            count = notification.task_count
+            tasks = "a task" if count == 1 else f"{count} tasks"
+            return f"{name} assigned you {tasks}", "See what’s next in My work"
+        case NotificationKind.MENTIONED:
+            return f"{name} mentioned you", target
+        case NotificationKind.DUE_TOMORROW | NotificationKind.DUE_TODAY:
+            if notification.created_at.astimezone(ZoneInfo(time_zone)).date() == today:
+                return REMINDER_TITLES[kind], target
+            if kind is NotificationKind.DUE_TODAY:
+                return "Deadline reached", target
+            return "Deadline reminder", _describe_task(notification, today)
+        case NotificationKind.TASK_UNBLOCKED:
+            return "Your task is ready to start", _describe_task(notification, today)
+        case NotificationKind.ANNOUNCEMENT_POSTED:
+            return f"New announcement from {name}", ""
+        case NotificationKind.ADDED_TO_PROJECT:
+            return f"{name} added you to a project", ""
+        case NotificationKind.FRIEND_REQUESTED:
+            return "New friend request", f"{full_name} wants to add you as a friend"
+        case NotificationKind.DELIVERABLE_SUBMITTED:
+            return f"{name} submitted a deliverable", target
+        case NotificationKind.DELIVERABLE_SENT_BACK:
+            return f"{name} sent back your deliverable", target
+        case _:
+            assert_never(kind)
+
+
+def _describe_task(notification: Notification, today: date) -> str:
+    due_date = notification.due_date
+    if due_date is None:
+        return notification.target_name
+    relative_days = {today: "today", today + timedelta(days=1): "tomorrow"}
+    day = relative_days.get(due_date, f"{due_date:%b} {due_date.day}")
+    return f"{notification.target_name} · due {day}"

@@ -1,0 +1,1 @@
+"""Device tokens, and the client of the push gateway."""
