@@ -11,6 +11,7 @@ export function buildAccount(overrides: Overrides<'Account'> = {}): Schemas['Acc
     displayName: 'Maya Okafor',
     email: 'maya@example.com',
     emailVerified: true,
+    hasPassword: true,
     timeZone: 'America/Los_Angeles',
     plan: 'free',
     projectsCreated: 0,

@@ -6,10 +6,12 @@ from typing import Literal
 from flask import Flask
 from flask_cors import CORS
 
+from dev.fake_apple import FakeApple, create_fake_apple_settings
 from dev.mail_capture import capture_mail
 from dev.redirects import DEV_REDIRECT_URI_PATTERN, make_redirect_relative
 from dev.settings import load_dev_settings
 from planloom.app import create_app
+from planloom.apple.client import AppleClient
 from planloom.services import create_services
 
 
@@ -19,6 +21,7 @@ def create_dev_app(async_mode: Literal["gevent", "threading"] = "threading") -> 
         settings,
         replace(
             create_services(settings),
+            apple_client=AppleClient(create_fake_apple_settings(settings.get_public_url(""))),
             redirect_uri_pattern=DEV_REDIRECT_URI_PATTERN,
         ),
         async_mode=async_mode,
@@ -27,5 +30,6 @@ def create_dev_app(async_mode: Literal["gevent", "threading"] = "threading") -> 
     # The browser preview is served from another port.
     CORS(app, expose_headers=["Content-Disposition", "ETag", "X-Server-Time"], max_age=3600)
     app.after_request(make_redirect_relative)
+    app.register_blueprint(FakeApple().create_blueprint())
     capture_mail(app)
     return app

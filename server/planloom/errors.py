@@ -20,6 +20,7 @@ class ErrorCode(StrEnum):
 
     # Accounts
     INVALID_CREDENTIALS = auto()
+    WRONG_PASSWORD = auto()
     EMAIL_TAKEN = auto()
     INVALID_CODE = auto()
     AUTHORIZATION_FAILED = auto()

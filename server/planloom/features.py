@@ -7,6 +7,7 @@ import planloom.mail.jobs
 import planloom.oauth.jobs
 import planloom.storage_cleanup  # noqa: F401
 from planloom.accounts.routes import router as accounts_router
+from planloom.apple.routes import router as apple_router
 from planloom.auth.routes import router as auth_router
 from planloom.deliverables.routes import router as deliverables_router
 from planloom.documents.routes import router as documents_router
@@ -30,6 +31,7 @@ from planloom.tasks.routes import router as tasks_router
 
 ROUTERS = [
     accounts_router,
+    apple_router,
     auth_router,
     board_router,
     deliverables_router,

@@ -29,6 +29,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
 
   // Accounts
   invalid_credentials: 'Wrong email or password.',
+  wrong_password: 'This isn’t your current password.',
   email_taken: 'This email already has an account.',
   invalid_code: 'This code is wrong or has expired.',
   authorization_failed: 'The authorization didn’t finish. Try again.',

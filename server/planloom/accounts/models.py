@@ -15,18 +15,26 @@ class AccountPlan(StrEnum):
 
 class User(Base):
     __tablename__ = "users"
-    __table_args__ = (CheckConstraint("email = lower(email)", name="email_is_lowercase"),)
+    __table_args__ = (
+        CheckConstraint("email = lower(email)", name="email_is_lowercase"),
+        CheckConstraint("email IS NOT NULL OR NOT email_verified", name="verified_email_exists"),
+    )
 
     id: Mapped[PrimaryKey]
-    email: Mapped[str] = mapped_column(unique=True)
+    # Null if Apple gave no verified address, or if another user proved that they own it.
+    email: Mapped[str | None] = mapped_column(unique=True)
     email_verified: Mapped[bool] = mapped_column(default=False)
-    password_hash: Mapped[str]
+    password_hash: Mapped[str | None]
     display_name: Mapped[str]
     time_zone: Mapped[str] = mapped_column(default="UTC")
     projects_created: Mapped[int] = mapped_column(default=0)
     summaries_used: Mapped[int] = mapped_column(default=0)
     premium_until: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
 
     @property
     def plan(self) -> AccountPlan:

@@ -11,6 +11,8 @@ from planloom.accounts.models import AccountPlan
 from planloom.accounts.quota import FREE_PROJECT_LIMIT, FREE_SUMMARY_LIMIT
 from planloom.schema import InputSchema, Schema
 
+MAX_DISPLAY_NAME_LENGTH = 60
+
 _get_time_zones = cache(available_timezones)
 
 
@@ -26,7 +28,9 @@ def normalize_display_name(name: str) -> str:
 
 Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
 DisplayName = Annotated[
-    str, Field(min_length=1, max_length=60), AfterValidator(normalize_display_name)
+    str,
+    Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH),
+    AfterValidator(normalize_display_name),
 ]
 TimeZone = Annotated[str, AfterValidator(validate_time_zone)]
 
@@ -39,8 +43,9 @@ class UserProfile(Schema):
 
 
 class Account(UserProfile):
-    email: str
+    email: str | None
     email_verified: bool
+    has_password: bool
     time_zone: str
     plan: AccountPlan
     projects_created: int

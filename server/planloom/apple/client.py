@@ -67,12 +67,20 @@ class AppleClient:
             raise AppleError("id_token has the nonce of another authorization")
         return claims
 
-    def exchange_code(self, code: str, redirect_uri: str) -> TokenResponse:
+    def exchange_code(self, code: str, redirect_uri: str, subject: str) -> str:
+        """Return the refresh token for code, which must have been issued to subject."""
         form = {"grant_type": "authorization_code", "code": code, "redirect_uri": redirect_uri}
         try:
-            return TokenResponse.model_validate_json(self._post_form("/auth/token", form))
-        except ValidationError as error:
-            raise AppleError("The response of /auth/token lacks a token") from error
+            tokens = TokenResponse.model_validate_json(self._post_form("/auth/token", form))
+            # TLS authenticates this token, which comes straight from Apple.
+            jwt.decode(
+                tokens.id_token,
+                options={"verify_signature": False, "verify_sub": True, "require": ["sub"]},
+                subject=subject,
+            )
+        except (jwt.PyJWTError, ValidationError) as error:
+            raise AppleError(f"/auth/token returned bad tokens: {type(error).__name__}") from error
+        return tokens.refresh_token
 
     def revoke_token(self, refresh_token: str) -> None:
         form = {"token": refresh_token, "token_type_hint": "refresh_token"}

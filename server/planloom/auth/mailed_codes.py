@@ -15,12 +15,19 @@ from planloom.errors import ApiError, ErrorCode
 CODE_LENGTH = 6
 CODE_LIFETIME_MINUTES = 30
 MAX_FAILED_ATTEMPT_COUNT = 5
+CODE_INSTRUCTION = f"Enter this code in Planloom within {CODE_LIFETIME_MINUTES} minutes."
 
 
-def issue_code(user: User, purpose: CodePurpose) -> str:
-    """Return a new code, which replaces the user's previous code for purpose."""
+class InvalidCodeError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.INVALID_CODE, "code is wrong, expired or already used")
+
+
+def issue_code(user: User, purpose: CodePurpose, email: str) -> str:
+    """Return a new code to mail to email, which replaces the user's previous code for purpose."""
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     values = {
+        "email": email,
         "code_hash": hash_token(code),
         "failed_attempt_count": 0,
         "expires_at": get_now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
@@ -33,8 +40,8 @@ def issue_code(user: User, purpose: CodePurpose) -> str:
     return code
 
 
-def redeem_code(user: User, purpose: CodePurpose, code: str) -> None:
-    """Use up the code, or raise INVALID_CODE. A wrong code commits its failed attempt."""
+def redeem_code(user: User, purpose: CodePurpose, code: str) -> str:
+    """Use up the code and return the address that it proves. A wrong code commits its failed attempt."""
     session = get_session()
     mailed_code = session.get(MailedCode, (user.id, purpose), with_for_update=True)
     if (
@@ -44,7 +51,7 @@ def redeem_code(user: User, purpose: CodePurpose, code: str) -> None:
     ):
         if secrets.compare_digest(mailed_code.code_hash, hash_token(code)):
             session.delete(mailed_code)
-            return
+            return mailed_code.email
         mailed_code.failed_attempt_count += 1
         commit_transaction()
-    raise ApiError(ErrorCode.INVALID_CODE, "code is wrong, expired or already used")
+    raise InvalidCodeError

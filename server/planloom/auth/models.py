@@ -27,6 +27,7 @@ class UserSession(Base):
 
 class CodePurpose(StrEnum):
     VERIFY_EMAIL = auto()
+    RESET_PASSWORD = auto()
 
 
 class MailedCode(Base):
@@ -36,6 +37,8 @@ class MailedCode(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
     purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
+    # The address that received the code, and that the code therefore proves.
+    email: Mapped[str]
     code_hash: Mapped[str]
     failed_attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

@@ -36,6 +36,21 @@ class VerifyEmailRequest(InputSchema):
     code: Code
 
 
+class CodeRequest(InputSchema):
+    email: Email
+
+
+class PasswordResetRequest(InputSchema):
+    email: Email
+    code: Code
+    password: NewPassword
+
+
+class PasswordChangeRequest(InputSchema):
+    current_password: Password
+    new_password: NewPassword
+
+
 class SignInResponse(Schema):
     token: str
     user: Account

@@ -38,11 +38,15 @@ def configure_mail(app: Flask, settings: Settings) -> None:
     Mail(app)
 
 
-def queue_mail(user: User, content: MailContent) -> None:
+def queue_mail(user: User, content: MailContent, *, recipient: str | None = None) -> None:
+    """recipient defaults to the user's address. A user without one gets no mail."""
+    recipient = recipient or user.email
+    if recipient is None:
+        return
     mail = OutgoingMail(
         id=uuid4(),
         user_id=user.id,
-        recipient=user.email,
+        recipient=recipient,
         subject=" ".join(content.subject.split()),
         text_body=render_template("mail/templates/message.txt", content=content),
         html_body=render_template("mail/templates/message.html", content=content),

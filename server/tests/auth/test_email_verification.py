@@ -1,5 +1,3 @@
-import re
-
 import pytest
 from sqlalchemy import update
 
@@ -15,10 +13,9 @@ def client(factory):
 
 
 @pytest.fixture
-def code(client, run_jobs, sent_mail):
+def code(client, read_code):
     client.post("/auth/verification-code")
-    run_jobs()
-    return re.search(r"\d{6}", sent_mail[0].body)[0]
+    return read_code()
 
 
 def test_sign_up_sends_a_code(anonymous, run_jobs, sent_mail):

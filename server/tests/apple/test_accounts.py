@@ -1,0 +1,129 @@
+import json
+from uuid import UUID
+
+import pytest
+from pydantic import ValidationError
+from sqlalchemy import delete, select
+
+from planloom.accounts.models import User
+from planloom.apple.client import AppleClient, AppleError
+from planloom.apple.jobs import enqueue_pending_apple_revocations, queue_apple_revocation
+from planloom.apple.models import AppleIdentity, AppleRevocation
+from planloom.apple.settings import AppleSettings
+from planloom.database import commit_transaction, get_session
+from tests.api_client import ApiClient, get_error
+from tests.factory import PASSWORD
+
+EMAIL = "robin@example.com"
+
+
+def sign_in_with_name(flow, first_name, last_name):
+    user = json.dumps({"name": {"firstName": first_name, "lastName": last_name}})
+    return flow.finish_sign_in(flow.create_callback_form() | {"user": user}).json["user"]
+
+
+def delete_user(app, user_id):
+    with app.app_context():
+        queue_apple_revocation(user_id)
+        get_session().execute(delete(User).where(User.id == user_id))
+        commit_transaction()
+
+
+def test_unconfigured_server_offers_no_apple_sign_in(anonymous):
+    response = anonymous.post("/auth/apple", {"code": "code", "codeVerifier": "x" * 43})
+
+    assert not anonymous.get("/integrations").json["appleSignIn"]
+    assert get_error(response) == (404, "not_found")
+
+
+def test_configured_server_offers_apple_sign_in(anonymous, apple):
+    assert anonymous.get("/integrations").json["appleSignIn"]
+
+
+def test_incomplete_settings_are_refused():
+    with pytest.raises(ValidationError, match="all or none"):
+        AppleSettings(client_id="app.planloom.sign-in")
+
+
+def test_first_sign_in_creates_a_verified_account_without_a_password(app, flow):
+    token = flow.sign_in("Robin@Example.com").json["token"]
+
+    account = ApiClient(app, token=token).get("/account").json
+    assert (account["email"], account["emailVerified"]) == (EMAIL, True)
+    assert not account["hasPassword"]
+
+
+def test_later_sign_in_keeps_the_account_and_its_first_name(flow):
+    first_user = sign_in_with_name(flow, "Robin", "Vale")
+
+    user = flow.sign_in(email="changed@example.com").json["user"]
+
+    assert (user["id"], user["displayName"]) == (first_user["id"], "Robin Vale")
+
+
+@pytest.mark.parametrize(
+    ("first_name", "last_name", "expected_name"),
+    [(" Ro\x00bin\n", None, "Robin"), ("R" * 80, "Vale", "R" * 60), ("", "", "Apple user")],
+)
+def test_name_is_treated_as_input(flow, first_name, last_name, expected_name):
+    assert sign_in_with_name(flow, first_name, last_name)["displayName"] == expected_name
+
+
+def test_verified_addresses_join(flow, factory):
+    user = factory.create_user(email=EMAIL)
+
+    assert flow.sign_in().json["user"]["id"] == str(user.id)
+
+
+@pytest.mark.parametrize("claims", [{"email_verified": "false"}, {"email": None}, {"email": ""}])
+def test_unproved_apple_address_is_neither_joined_nor_stored(flow, factory, claims):
+    user = factory.create_user(email=EMAIL)
+
+    account = flow.sign_in(**claims).json["user"]
+
+    assert account["id"] != str(user.id)
+    assert account["email"] is None
+
+
+def test_unverified_account_loses_the_address_and_is_not_joined(flow, factory, anonymous):
+    holder = factory.create_client(email=EMAIL, email_verified=False)
+
+    account = flow.sign_in().json["user"]
+
+    assert account["id"] != str(holder.user.id)
+    assert account["email"] == EMAIL
+    assert holder.get("/account").json["email"] is None
+    response = anonymous.post("/auth/login", {"email": EMAIL, "password": PASSWORD})
+    assert get_error(response) == (401, "invalid_credentials")
+
+
+def test_refresh_token_is_stored_encrypted(flow, apple, session):
+    flow.sign_in()
+
+    [refresh_token] = apple.subjects_by_refresh_token
+    assert refresh_token not in session.scalar(select(AppleIdentity.encrypted_refresh_token))
+
+
+def test_grant_is_revoked_after_deletion(app, flow, apple, run_jobs, session):
+    delete_user(app, UUID(flow.sign_in().json["user"]["id"]))
+
+    run_jobs()
+
+    assert apple.subjects_by_refresh_token == {}
+    assert session.scalar(select(AppleRevocation)) is None
+
+
+def test_failed_revocation_is_retried(app, flow, apple, run_jobs, monkeypatch):
+    def fail_revocation(_client, _token):
+        raise AppleError("POST /auth/revoke returned 503")
+
+    delete_user(app, UUID(flow.sign_in().json["user"]["id"]))
+    with monkeypatch.context() as patch:
+        patch.setattr(AppleClient, "revoke_token", fail_revocation)
+        run_jobs()
+    assert len(apple.subjects_by_refresh_token) == 1
+
+    enqueue_pending_apple_revocations.run(app)
+    run_jobs()
+
+    assert apple.subjects_by_refresh_token == {}

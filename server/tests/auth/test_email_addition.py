@@ -1,0 +1,66 @@
+import pytest
+
+from tests.api_client import get_error
+
+EMAIL = "robin@example.com"
+
+
+@pytest.fixture
+def client(factory):
+    return factory.create_client(email=None, email_verified=False, password_hash=None)
+
+
+def request_code(client):
+    return client.post("/auth/email-addition-code", {"email": EMAIL})
+
+
+def verify_code(client, code):
+    return client.post("/auth/verify-email", {"code": code})
+
+
+def test_address_is_added_only_once_it_is_proved(client, read_code, sent_mail):
+    request_code(client)
+    code = read_code()
+    assert sent_mail[0].recipients == [EMAIL]
+    assert client.get("/account").json["email"] is None
+
+    account = verify_code(client, code).json
+
+    assert (account["email"], account["emailVerified"]) == (EMAIL, True)
+
+
+def test_proof_releases_the_address_and_the_code_of_an_unverified_account(
+    client, factory, read_code
+):
+    holder = factory.create_client(email=EMAIL, email_verified=False)
+    holder.post("/auth/verification-code")
+    holder_code = read_code()
+    request_code(client)
+
+    verify_code(client, read_code())
+
+    assert holder.get("/account").json["email"] is None
+    assert get_error(verify_code(holder, holder_code)) == (409, "invalid_code")
+
+
+def test_verified_address_is_refused(client, factory):
+    factory.create_user(email=EMAIL)
+
+    assert get_error(request_code(client)) == (409, "email_taken")
+
+
+def test_address_that_was_verified_in_the_meantime_is_refused(client, factory, read_code):
+    request_code(client)
+    factory.create_user(email=EMAIL)
+
+    assert get_error(verify_code(client, read_code())) == (409, "email_taken")
+
+
+def test_account_with_an_address_cannot_replace_it(owner):
+    assert get_error(request_code(owner)) == (422, "invalid_request")
+
+
+def test_friend_without_an_address_is_listed(client, owner, factory):
+    factory.create_friendship(owner.user, client.user)
+
+    assert [friend["email"] for friend in owner.get("/friends").json["friends"]] == [None]
