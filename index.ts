@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { z } from 'zod';
 
 import { createApp } from './src/createApp';
+import { createCrashlyticsReporter } from './src/services/device/crashlyticsReporter';
 import { deviceServices } from './src/services/device/deviceServices';
 
 const { apiUrl } = z.object({ apiUrl: z.string() }).parse(Constants.expoConfig?.extra);
@@ -11,5 +12,6 @@ registerRootComponent(
   createApp({
     ...deviceServices,
     apiUrl,
+    crashReporter: createCrashlyticsReporter(),
   }),
 );

@@ -3,7 +3,7 @@ import { Stack } from 'expo-router';
 import { useSessionStore } from '../src/features/auth/sessionStore';
 import { AppProviders } from '../src/features/shell/AppProviders';
 
-export { RenderErrorScreen as ErrorBoundary } from '../src/features/shell/RenderErrorScreen';
+export { RenderErrorScreen as ErrorBoundary } from '../src/features/crashReports/RenderErrorScreen';
 
 export default function RootLayout() {
   const isSignedIn = useSessionStore((session) => session.status === 'signedIn');

@@ -7,6 +7,7 @@ import { deviceServices } from '../src/services/device/deviceServices';
 import { getDevApiUrl } from './apiUrl';
 import { browserServices } from './browser/browserServices';
 import { preventScrollingAfterLongPress } from './browser/longPressScrolling';
+import { consoleCrashReporter } from './consoleCrashReporter';
 
 if (Platform.OS === 'web') {
   preventScrollingAfterLongPress();
@@ -19,5 +20,6 @@ registerRootComponent(
     ...deviceServices,
     ...(Platform.OS === 'web' && browserServices),
     apiUrl: getDevApiUrl(),
+    crashReporter: consoleCrashReporter,
   }),
 );

@@ -8,6 +8,7 @@ import { FakeServer } from '../dev/fakeServer/FakeServer';
 import { buildAccount, buildIntegrations } from '../dev/fakeServer/fixtures';
 import { configureApi } from '../src/api/client';
 import { useConnectivityStore } from '../src/api/connectivity';
+import { queryClient } from '../src/api/queryClient';
 import { clearReturnPath } from '../src/features/auth/returnPath';
 import { deactivateSession, startSession } from '../src/features/auth/session';
 import { useSessionStore } from '../src/features/auth/sessionStore';
@@ -48,6 +49,7 @@ export async function terminateApp() {
   deactivateSession();
   clearReturnPath();
   await closeUserData();
+  queryClient.clear();
   for (const store of [useSessionStore, useConnectivityStore, useSnackbarStore]) {
     store.setState(store.getInitialState() as never, true);
   }

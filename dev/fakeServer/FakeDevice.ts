@@ -14,6 +14,7 @@ export class FakeDevice {
   authorizationResult: AuthorizationGrant | Error | null = null;
   /** What the file picker returns. Null cancels it. */
   pickedFile: PickedFile | null = null;
+  reportedErrors: Error[] = [];
   sharedFileNames: string[] = [];
   sharedTexts: string[] = [];
   /** The callbacks of the open socket. It reports nothing until a test calls one. */
@@ -41,6 +42,7 @@ export class FakeDevice {
     this.storedToken = null;
     this.authorizationResult = null;
     this.pickedFile = null;
+    this.reportedErrors = [];
     this.sharedFileNames = [];
     this.sharedTexts = [];
     this.socket = null;
@@ -75,6 +77,7 @@ export class FakeDevice {
         writeToken: async (token) => void (this.storedToken = token),
         deleteToken: async () => void (this.storedToken = null),
       },
+      crashReporter: { recordError: async (error) => void this.reportedErrors.push(error) },
       authorizer: {
         authorize: async () => {
           if (this.authorizationResult instanceof Error) throw this.authorizationResult;

@@ -19,7 +19,7 @@ export interface TestUser {
 
 function toTestUser({ token, user }: components['schemas']['SignInResponse']): TestUser {
   const { id, email, displayName } = user;
-  return { id, email, displayName, password: PASSWORD, token, api: createApiClient(token) };
+  return { id, email: email!, displayName, password: PASSWORD, token, api: createApiClient(token) };
 }
 
 export function createUniqueEmail(): string {

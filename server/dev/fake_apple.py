@@ -87,7 +87,8 @@ class FakeApple:
         }
 
     def sign_claims(self, claims: Claims) -> str:
-        return jwt.encode(claims, self.signing_key, "RS256", {"kid": self.key_id})
+        key = jwt.Key.load(self.signing_key, "RS256")
+        return jwt.encode(claims, key, "RS256", {"kid": self.key_id})
 
     def issue_code(self, claims: Claims, redirect_uri: str) -> str:
         code = secrets.token_urlsafe()
@@ -151,7 +152,7 @@ def _authenticate_client() -> None:
     try:
         jwt.decode(
             request.form["client_secret"],
-            CLIENT_KEY.public_key(),
+            jwt.Key.load(CLIENT_KEY.public_key(), "ES256"),
             algorithms=["ES256"],
             audience=ISSUER,
             issuer=TEAM_ID,

@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import { createContext, use } from 'react';
 
 import type { Authorizer } from './authorizer';
+import type { CrashReporter } from './crashReporter';
 import type { FilePicker, FileTransfer } from './files';
 import type { NetworkMonitor } from './networkMonitor';
 import type { RealtimeTransport } from './realtimeTransport';
@@ -16,6 +17,7 @@ export interface Services {
   realtimeTransport: RealtimeTransport;
   networkMonitor: NetworkMonitor;
   tokenStore: TokenStore;
+  crashReporter: CrashReporter;
   authorizer: Authorizer;
   textSharer: TextSharer;
   filePicker: FilePicker;

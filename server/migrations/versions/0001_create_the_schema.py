@@ -47,9 +47,9 @@ def upgrade() -> None:
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
         sa.Column("email_verified", sa.Boolean(), nullable=False),
-        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("projects_created", sa.Integer(), nullable=False),
@@ -57,6 +57,9 @@ def upgrade() -> None:
         sa.Column("premium_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("email = lower(email)", name=op.f("ck_users_email_is_lowercase")),
+        sa.CheckConstraint(
+            "email IS NOT NULL OR NOT email_verified", name=op.f("ck_users_verified_email_exists")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
@@ -150,9 +153,12 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
             "purpose",
-            sa.Enum("verify_email", name="codepurpose", native_enum=False, length=40),
+            sa.Enum(
+                "verify_email", "reset_password", name="codepurpose", native_enum=False, length=40
+            ),
             nullable=False,
         ),
+        sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),

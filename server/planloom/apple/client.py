@@ -46,14 +46,15 @@ class AppleClient:
             lifespan=KEY_CACHE_SECONDS,
             timeout=REQUEST_TIMEOUT_SECONDS,
         )
-        # A malformed APPLE_PRIVATE_KEY fails here, at startup.
-        self._create_client_secret()
+        # An environment file holds the key on one line, with \n between the key's lines.
+        private_key = settings.private_key.get_secret_value().replace("\\n", "\n")
+        self._private_key = jwt.Key.load(private_key, "ES256")
 
     def verify_identity_token(self, identity_token: str, nonce: str) -> IdentityClaims:
         try:
             payload = jwt.decode(
                 identity_token,
-                self._key_client.get_signing_key_from_jwt(identity_token).key,
+                self._key_client.get_signing_key_from_jwt(identity_token),
                 algorithms=["RS256"],
                 audience=self.client_id,
                 issuer=ISSUER,
@@ -112,9 +113,7 @@ class AppleClient:
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME,
         }
-        # An environment file holds the key on one line, with \n between the key's lines.
-        private_key = self._settings.private_key.get_secret_value().replace("\\n", "\n")
-        return jwt.encode(claims, private_key, "ES256", {"kid": self._settings.key_id})
+        return jwt.encode(claims, self._private_key, "ES256", {"kid": self._settings.key_id})
 
 
 def create_apple_client(settings: AppleSettings) -> AppleClient | None:

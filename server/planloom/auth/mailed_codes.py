@@ -41,7 +41,10 @@ def issue_code(user: User, purpose: CodePurpose, email: str) -> str:
 
 
 def redeem_code(user: User, purpose: CodePurpose, code: str) -> str:
-    """Use up the code and return the address that it proves. A wrong code commits its failed attempt."""
+    """Use up the code and return the address that it proves.
+
+    A wrong code commits its failed attempt and raises InvalidCodeError.
+    """
     session = get_session()
     mailed_code = session.get(MailedCode, (user.id, purpose), with_for_update=True)
     if (

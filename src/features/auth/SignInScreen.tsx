@@ -9,8 +9,17 @@ import { getErrorMessage } from '../../api/errorMessages';
 import { accountQueryOptions } from '../../api/queries';
 import { queryClient } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
-import { AppText, BrandMark, InlineAlert, PressableButton, Screen, ScrollBody } from '../../ui';
+import {
+  AppText,
+  BrandMark,
+  InlineAlert,
+  PressableButton,
+  Screen,
+  ScrollBody,
+  TextLink,
+} from '../../ui';
 import { FormTextField } from '../forms/FormTextField';
+import { AppleSignIn } from './AppleSignIn';
 import { AuthAlert } from './AuthAlert';
 import { AuthFooter } from './AuthFooter';
 import { INVALID_EMAIL_MESSAGE, signInSchema } from './authSchemas';
@@ -32,7 +41,7 @@ function getFieldError(error: unknown) {
 export function SignInScreen() {
   const hasExpired = useSessionStore((session) => session.status === 'expired');
   const expiredAccount = hasExpired ? queryClient.getQueryData(accountQueryOptions.queryKey) : null;
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, handleSubmit, getValues, setError, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: expiredAccount?.email ?? '', password: '' },
   });
@@ -49,6 +58,10 @@ export function SignInScreen() {
       },
     });
   });
+
+  function openForgotPassword() {
+    router.navigate({ pathname: '/forgot-password', params: { email: getValues('email').trim() } });
+  }
 
   return (
     <Screen>
@@ -83,6 +96,11 @@ export function SignInScreen() {
             returnKeyType="go"
             onSubmitEditing={() => submitForm()}
           />
+          <TextLink
+            label="Forgot password?"
+            onPress={openForgotPassword}
+            style={styles.forgotLink}
+          />
           <AuthAlert
             error={getFieldError(signIn.error) ? null : signIn.error}
             offlineMessage="You’re offline. Reconnect to sign in."
@@ -94,6 +112,7 @@ export function SignInScreen() {
             onPress={submitForm}
             style={authStyles.submitButton}
           />
+          <AppleSignIn />
         </View>
         <AuthFooter
           prompt="New to Planloom?"
@@ -107,5 +126,6 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   topSpace: { flexGrow: 1, minHeight: 12, maxHeight: 80 },
   heading: { marginTop: 22, marginBottom: 14 },
+  forgotLink: { alignSelf: 'flex-end' },
   tagline: { maxWidth: 300 },
 });

@@ -1,19 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { hasErrorCode, hasInvalidField } from '../../api/apiError';
 import { api } from '../../api/client';
 import { getErrorMessage } from '../../api/errorMessages';
 import type { Schemas } from '../../api/types';
-import { AppBar, AppText, PressableButton, Screen, ScrollBody } from '../../ui';
+import { AppBar, PressableButton, Screen, ScrollBody } from '../../ui';
 import { FormTextField } from '../forms/FormTextField';
+import { AppleSignIn } from './AppleSignIn';
 import { AuthAlert } from './AuthAlert';
 import { AuthFooter } from './AuthFooter';
-import { INVALID_EMAIL_MESSAGE, MIN_PASSWORD_LENGTH, signUpSchema } from './authSchemas';
+import { AuthHeading } from './AuthHeading';
+import { INVALID_EMAIL_MESSAGE, signUpSchema } from './authSchemas';
 import { authStyles } from './authStyles';
-import { emailInputProps, passwordInputProps } from './inputProps';
+import { emailInputProps, nameInputProps } from './inputProps';
+import { NewPasswordField } from './NewPasswordField';
 import { getDeviceTimeZone } from './timeZone';
 import { useSignInMutation } from './useSignInMutation';
 
@@ -41,7 +44,6 @@ export function SignUpScreen() {
     resolver: zodResolver(signUpSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
-  const password = useWatch({ control, name: 'password' });
   const signUp = useSignInMutation(sendSignUp);
 
   const submitForm = handleSubmit((values) => {
@@ -58,22 +60,13 @@ export function SignUpScreen() {
     <Screen>
       <AppBar onBack={openSignIn} />
       <ScrollBody contentContainerStyle={authStyles.content}>
-        <View style={authStyles.heading}>
-          <AppText role="heading" variant="headlineLarge">
-            Create your account
-          </AppText>
-          <AppText variant="bodyLarge" color="foregroundMedium">
-            Your first 5 projects are free.
-          </AppText>
-        </View>
+        <AuthHeading title="Create your account">Your first 5 projects are free.</AuthHeading>
         <View style={authStyles.form}>
           <FormTextField
+            {...nameInputProps}
             control={control}
             name="displayName"
             label="Display name"
-            autoComplete="name"
-            autoCapitalize="words"
-            autoCorrect={false}
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => setFocus('email')}
@@ -87,16 +80,11 @@ export function SignUpScreen() {
             submitBehavior="submit"
             onSubmitEditing={() => setFocus('password')}
           />
-          <FormTextField
-            {...passwordInputProps}
+          <NewPasswordField
             control={control}
             name="password"
             label="Password"
-            hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
-            isHintSatisfied={password.length >= MIN_PASSWORD_LENGTH}
-            autoComplete="new-password"
-            returnKeyType="go"
-            onSubmitEditing={() => submitForm()}
+            onSubmit={submitForm}
           />
           <AuthAlert
             error={getEmailError(signUp.error) ? null : signUp.error}
@@ -109,6 +97,7 @@ export function SignUpScreen() {
             onPress={submitForm}
             style={authStyles.submitButton}
           />
+          <AppleSignIn />
         </View>
         <AuthFooter prompt="Have an account?" action={{ label: 'Sign in', onPress: openSignIn }} />
       </ScrollBody>

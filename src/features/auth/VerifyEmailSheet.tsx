@@ -19,7 +19,14 @@ import { FormTextField } from '../forms/FormTextField';
 import { CODE_LENGTH, verifyEmailSchema } from './authSchemas';
 import { codeInputProps } from './inputProps';
 
-export function VerifyEmailSheet({ email, onClose }: { email: string; onClose(): void }) {
+interface VerifyEmailSheetProps {
+  email: string;
+  /** Mails a new code to `email`. */
+  sendCode(): Promise<unknown>;
+  onClose(): void;
+}
+
+export function VerifyEmailSheet({ email, sendCode, onClose }: VerifyEmailSheetProps) {
   const { control, handleSubmit, setError, reset } = useForm({
     resolver: zodResolver(verifyEmailSchema),
     defaultValues: { code: '' },
@@ -35,7 +42,7 @@ export function VerifyEmailSheet({ email, onClose }: { email: string; onClose():
     onError: (error) => setError('code', { message: getErrorMessage(error) }),
   });
   const resendCode = useMutation({
-    mutationFn: () => api.post('/auth/verification-code'),
+    mutationFn: sendCode,
     meta: { handlesErrors: true },
     onSuccess: () => reset(),
   });

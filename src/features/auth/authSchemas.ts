@@ -37,13 +37,12 @@ export const codeSchema = z
   .overwrite((text) => text.replace(/\D/g, ''))
   .length(CODE_LENGTH, `Enter the ${CODE_LENGTH}-digit code.`);
 
-export const signInSchema = z.object({
-  email: emailSchema,
-  password: z
-    .string()
-    .min(1, 'Enter your password.')
-    .max(limits.password.maxLength, passwordLengthMessage),
-});
+const existingPasswordSchema = z
+  .string()
+  .min(1, 'Enter your password.')
+  .max(limits.password.maxLength, passwordLengthMessage);
+
+export const signInSchema = z.object({ email: emailSchema, password: existingPasswordSchema });
 
 export const signUpSchema = z.object({
   displayName: displayNameSchema,
@@ -52,3 +51,12 @@ export const signUpSchema = z.object({
 });
 
 export const verifyEmailSchema = z.object({ code: codeSchema });
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+export const passwordResetSchema = z.object({ code: codeSchema, password: newPasswordSchema });
+
+export const passwordChangeSchema = z.object({
+  currentPassword: existingPasswordSchema,
+  newPassword: newPasswordSchema,
+});

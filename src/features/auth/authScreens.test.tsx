@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   buildAccount,
+  buildIntegrations,
   device,
   pressButton,
   refuseWith,
@@ -34,7 +35,7 @@ describe('Sign in', () => {
 
     await submitForm('Sign in', LOGIN);
 
-    expect(server.requests[0].body).toEqual({
+    expect(server.getRequests('post', '/auth/login')[0].body).toEqual({
       email: 'maya@example.com',
       password: ' secret phrase ',
     });
@@ -85,7 +86,7 @@ describe('Sign up', () => {
 
     await submitForm('Create account', DETAILS);
 
-    expect(server.requests[0].body.timeZone).toBe('America/Los_Angeles');
+    expect(server.getRequests('post', '/auth/signup')[0].body.timeZone).toBe('America/Los_Angeles');
   });
 
   test('succeeds in a time zone that the server does not know', async () => {
@@ -140,4 +141,60 @@ describe('Email verification', () => {
 
     expect(screen.getByText('We sent a new code.')).toBeOnTheScreen();
   });
+});
+
+describe('Continue with Apple', () => {
+  const GRANT = { code: 'single-use-code', codeVerifier: 'verifier' };
+  const FAILURE_MESSAGE = 'Apple sign-in didn’t finish. Try again.';
+
+  async function continueWithApple(authorizationResult) {
+    server.arrange('get', '/integrations', buildIntegrations({ appleSignIn: true }));
+    device.authorizationResult = authorizationResult;
+    await renderScreen(<SignInScreen />, { account: null });
+    await pressButton('Continue with Apple');
+  }
+
+  test('is hidden unless the server is configured for it', async () => {
+    await renderScreen(<SignInScreen />, { account: null });
+
+    expect(screen.queryByText('Continue with Apple')).toBeNull();
+  });
+
+  test('redeems the grant and stores the token', async () => {
+    server.arrange('post', '/auth/apple', SESSION);
+
+    await continueWithApple(GRANT);
+
+    expect(server.getRequests('post', '/auth/apple')[0].body).toEqual(GRANT);
+    expect(device.storedToken).toBe('new-token');
+  });
+
+  test('shows no error after a cancellation', async () => {
+    await continueWithApple(null);
+
+    expect(screen.queryByText(FAILURE_MESSAGE)).toBeNull();
+    expect(device.storedToken).toBeNull();
+  });
+
+  test('shows a refused grant inline', async () => {
+    server.arrange('post', '/auth/apple', refuseWith(409, 'authorization_failed'));
+
+    await continueWithApple(GRANT);
+
+    expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+  });
+});
+
+test('an account without an email adds one with a mailed code', async () => {
+  server.arrange('post', '/auth/email-addition-code');
+  server.arrange('post', '/auth/verify-email', buildAccount());
+  const account = buildAccount({ email: null, emailVerified: false });
+  await renderScreen(<VerifyEmailPrompt />, { account });
+
+  await pressButton('Add an email');
+  await submitForm('Send code', { Email: 'maya@example.com' });
+  await submitForm('Verify', { Code: '123456' });
+
+  expect(screen.getByText('Email verified')).toBeOnTheScreen();
+  expect(screen.queryByText('Add an email')).toBeNull();
 });

@@ -10,6 +10,12 @@ export const emailInputProps = {
   autoCorrect: false,
 } satisfies TextInputProps;
 
+export const nameInputProps = {
+  autoComplete: 'name',
+  autoCapitalize: 'words',
+  autoCorrect: false,
+} satisfies TextInputProps;
+
 export const passwordInputProps = {
   secureTextEntry: true,
   autoCapitalize: 'none',

@@ -1,5 +1,6 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, matchQuery } from '@tanstack/react-query';
 
+import { integrationsQueryOptions } from '../../api/queries';
 import { queryClient } from '../../api/queryClient';
 import { QueryPersister } from '../../api/queryPersister';
 import { deleteUserStorage, getUserStorage } from '../../storage/userStorage';
@@ -33,5 +34,8 @@ export async function closeUserData(): Promise<void> {
   openData = null;
   closeUserStores();
   await stopped;
-  queryClient.clear();
+  queryClient.getMutationCache().clear();
+  // Sign in may already be observing the integrations, which belong to no user.
+  const { queryKey } = integrationsQueryOptions;
+  queryClient.removeQueries({ predicate: (query) => !matchQuery({ queryKey }, query) });
 }

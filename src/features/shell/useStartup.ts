@@ -9,6 +9,7 @@ import { restoreAppearance } from '../appearance/appearanceStore';
 import { restoreSession } from '../auth/session';
 import { useSessionStore } from '../auth/sessionStore';
 import { startFailedSaveReports } from '../connectivity/failedSaves';
+import { startErrorReports } from '../crashReports/errorReports';
 import { startMoveSync } from '../moves/moveSync';
 
 async function restoreState(services: Services): Promise<void> {
@@ -24,6 +25,7 @@ export function useStartup(): boolean {
     configureApi(services);
     const stopConnectivityMonitor = startConnectivityMonitor(services.networkMonitor);
     const stopFailedSaveReports = startFailedSaveReports();
+    const stopErrorReports = startErrorReports(services.crashReporter);
     const stopMoveSync = startMoveSync();
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       // `inactive` is a brief overlay, such as Control Center, during which events still arrive.
@@ -33,6 +35,7 @@ export function useStartup(): boolean {
     return () => {
       stopConnectivityMonitor();
       stopFailedSaveReports();
+      stopErrorReports();
       stopMoveSync();
       appStateSubscription.remove();
     };

@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+
+import { useAccount } from '../../api/queries';
+import { spacing } from '../../theme';
+import { AppBar, GroupedList, Screen, ScrollBody, Skeleton, SkeletonRows } from '../../ui';
+import { AppearanceItem } from '../appearance/AppearanceItem';
+import { VerifyEmailPrompt } from '../auth/VerifyEmailPrompt';
+import { OfflineBanner } from '../connectivity/OfflineBanner';
+import { QueryContent } from '../connectivity/QueryContent';
+import { SignOutItem } from '../moves/SignOutItem';
+import { goBack } from '../shell/navigation';
+import { PasswordItem } from './PasswordItem';
+import { ProfileHeader } from './ProfileHeader';
+
+export function AccountScreen() {
+  const accountQuery = useAccount();
+  return (
+    <Screen>
+      <AppBar title="Account" onBack={goBack} />
+      <OfflineBanner updatedAt={accountQuery.dataUpdatedAt} />
+      <ScrollBody>
+        <QueryContent
+          query={accountQuery}
+          subject="your account"
+          skeleton={
+            <Skeleton>
+              <SkeletonRows rowCount={4} />
+            </Skeleton>
+          }
+        >
+          {(account) => (
+            <>
+              <ProfileHeader account={account} />
+              <VerifyEmailPrompt style={styles.group} />
+            </>
+          )}
+        </QueryContent>
+        {/* These rows stay when the account fails to load, so that signing out always works. */}
+        <GroupedList style={styles.group}>
+          <AppearanceItem />
+          {accountQuery.data?.hasPassword && <PasswordItem />}
+        </GroupedList>
+        <GroupedList style={styles.group}>
+          <SignOutItem />
+        </GroupedList>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ group: { marginTop: spacing.cardPadding } });
