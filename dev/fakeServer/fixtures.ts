@@ -67,7 +67,20 @@ export function buildProject(overrides: Overrides<'ProjectDetail'> = {}): Schema
     archived: false,
     revision: 1,
     members: [buildMember()],
+    sprints: [],
     createdAt: '2027-03-01T09:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildSprint(overrides: Overrides<'ProjectSprint'> = {}): Schemas['ProjectSprint'] {
+  return {
+    id: 'sprint-2',
+    name: 'Sprint 2',
+    startDate: '2027-03-15',
+    endDate: '2027-03-26',
+    state: 'planned',
+    carriedOverCount: 0,
     ...overrides,
   };
 }
@@ -77,8 +90,10 @@ export function buildTaskCard(overrides: Overrides<'TaskCard'> = {}): Schemas['T
     id: 'task-station-map',
     title: 'Build station map',
     status: 'todo',
+    wasReopened: false,
     position: 1,
     assigneeId: USER_ID,
+    sprintId: null,
     phase: 'Build',
     startDate: null,
     dueDate: null,

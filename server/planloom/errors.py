@@ -53,6 +53,14 @@ class ErrorCode(StrEnum):
     NOT_MEMBER = auto()
     OWNER_CANNOT_LEAVE = auto()
 
+    # Sprints. The details of the first two are the other sprint.
+    ANOTHER_SPRINT_ACTIVE = auto()
+    SPRINT_OVERLAP = auto()
+    SPRINT_CLOSED = auto()
+    SPRINT_LIMIT_EXCEEDED = auto()  # maxCount
+    SPRINT_NOT_FOUND = auto()
+    SPRINT_NOT_STARTED = auto()
+
     # Tasks. The comments list the keys of details.
     ASSIGNEE_NOT_MEMBER = auto()
     DEPENDENCY_CYCLE = auto()  # taskId, title: the dependency that already waits on the task

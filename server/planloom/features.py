@@ -26,6 +26,7 @@ from planloom.projects.routes import router as projects_router
 from planloom.projects.summary import router as project_summary_router
 from planloom.push.routes import router as push_router
 from planloom.rescheduling.routes import router as rescheduling_router
+from planloom.sprints.routes import router as sprints_router
 from planloom.tasks.board_routes import router as board_router
 from planloom.tasks.routes import router as tasks_router
 
@@ -51,6 +52,7 @@ ROUTERS = [
     projects_router,
     push_router,
     rescheduling_router,
+    sprints_router,
     tasks_router,
 ]
 ROUTES = [route for router in ROUTERS for route in router.routes]

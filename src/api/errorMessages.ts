@@ -62,6 +62,14 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   not_member: 'This person is no longer in the project.',
   owner_cannot_leave: 'Make someone else the owner before you leave.',
 
+  // Sprints
+  another_sprint_active: 'One sprint is active at a time.',
+  sprint_closed: 'That sprint has been closed.',
+  sprint_limit_exceeded: 'A project can have up to 200 sprints.',
+  sprint_not_found: 'That sprint was deleted. Choose another.',
+  sprint_not_started: 'This sprint hasn’t started yet.',
+  sprint_overlap: 'These dates overlap another sprint.',
+
   // Tasks
   assignee_not_member: 'This person is no longer in the project. Choose someone else.',
   dependency_cycle: 'This would create a loop',

@@ -6,6 +6,7 @@ from dev.seed.deliverables import seed_deliverables
 from dev.seed.documents import seed_source_document
 from dev.seed.friends import seed_friends
 from dev.seed.projects import seed_projects
+from dev.seed.sprints import seed_sprints
 from dev.seed.tasks import seed_task_origins
 from dev.seed.users import seed_users
 from planloom.accounts.models import User
@@ -20,6 +21,7 @@ def seed_database() -> None:
     seed_friends(users)
     seed_projects(users)
     seed_task_origins()
+    seed_sprints()
     seed_source_document()
     seed_deliverables(users)
     commit_transaction()

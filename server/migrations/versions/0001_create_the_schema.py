@@ -9,6 +9,7 @@ down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
         "apple_revocations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -247,6 +248,12 @@ def upgrade() -> None:
                 "project_plan_accepted",
                 "project_rescheduled",
                 "project_reschedule_undone",
+                "project_sprints_planned",
+                "sprint_created",
+                "sprint_updated",
+                "sprint_started",
+                "sprint_closed",
+                "sprint_deleted",
                 "task_created",
                 "task_updated",
                 "task_assigned",
@@ -572,75 +579,39 @@ def upgrade() -> None:
         op.f("ix_source_documents_uploader_id"), "source_documents", ["uploader_id"], unique=False
     )
     op.create_table(
-        "tasks",
+        "sprints",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
-        sa.Column("creator_id", sa.Uuid(), nullable=True),
-        sa.Column("assignee_id", sa.Uuid(), nullable=True),
-        sa.Column("assignment_reason", sa.Text(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column("phase", sa.Text(), nullable=False),
-        sa.Column("tech_steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
         sa.Column(
-            "step_count",
-            sa.Integer(),
-            sa.Computed("jsonb_array_length(tech_steps)", persisted=True),
-            nullable=False,
-        ),
-        sa.Column(
-            "done_step_count",
-            sa.Integer(),
-            sa.Computed(
-                "jsonb_array_length(jsonb_path_query_array(tech_steps, '$[*].done?(@ == true)'))",
-                persisted=True,
-            ),
-            nullable=False,
-        ),
-        sa.Column("risks", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("skill_hints", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("source_page", sa.Integer(), nullable=True),
-        sa.Column("estimate_days", sa.Integer(), nullable=True),
-        sa.Column("start_date", sa.Date(), nullable=True),
-        sa.Column("due_date", sa.Date(), nullable=True),
-        sa.Column(
-            "status",
+            "state",
             sa.Enum(
-                "todo",
-                "in_progress",
-                "review",
-                "done",
-                name="taskstatus",
-                native_enum=False,
-                length=40,
+                "planned", "active", "closed", name="sprintstate", native_enum=False, length=40
             ),
             nullable=False,
         ),
-        sa.Column("status_updated_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("position", sa.Double(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint("due_date >= start_date", name=op.f("ck_tasks_dates_are_ordered")),
-        sa.ForeignKeyConstraint(
-            ["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id"), ondelete="SET NULL"
+        sa.Column("carried_over_count", sa.Integer(), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("project_id"), "="),
+            (sa.text("daterange(start_date, end_date, '[]')"), "&&"),
+            using="gist",
+            name="ex_sprints_no_overlap",
         ),
+        sa.CheckConstraint("end_date >= start_date", name=op.f("ck_sprints_dates_are_ordered")),
         sa.ForeignKeyConstraint(
-            ["creator_id"], ["users.id"], name=op.f("fk_tasks_creator_id"), ondelete="SET NULL"
+            ["project_id"], ["projects.id"], name=op.f("fk_sprints_project_id"), ondelete="CASCADE"
         ),
-        sa.ForeignKeyConstraint(
-            ["project_id"], ["projects.id"], name=op.f("fk_tasks_project_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
-        sa.UniqueConstraint("project_id", "id", name=op.f("uq_tasks_project_id_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sprints")),
+        sa.UniqueConstraint("project_id", "id", name=op.f("uq_sprints_project_id_id")),
     )
-    op.create_index(op.f("ix_tasks_assignee_id"), "tasks", ["assignee_id"], unique=False)
-    op.create_index(op.f("ix_tasks_creator_id"), "tasks", ["creator_id"], unique=False)
-    op.create_index(op.f("ix_tasks_due_date"), "tasks", ["due_date"], unique=False)
     op.create_index(
-        op.f("ix_tasks_project_id_status_position"),
-        "tasks",
-        ["project_id", "status", "position"],
-        unique=False,
+        "uq_sprints_one_active",
+        "sprints",
+        ["project_id"],
+        unique=True,
+        postgresql_where="state = 'active'",
     )
     op.create_table(
         "notifications",
@@ -710,6 +681,85 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("sprint_id", sa.Uuid(), nullable=True),
+        sa.Column("assignment_reason", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("phase", sa.Text(), nullable=False),
+        sa.Column("tech_steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "step_count",
+            sa.Integer(),
+            sa.Computed("jsonb_array_length(tech_steps)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "done_step_count",
+            sa.Integer(),
+            sa.Computed(
+                "jsonb_array_length(jsonb_path_query_array(tech_steps, '$[*].done?(@ == true)'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("risks", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("skill_hints", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("source_page", sa.Integer(), nullable=True),
+        sa.Column("estimate_days", sa.Integer(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "todo",
+                "in_progress",
+                "review",
+                "done",
+                name="taskstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("was_reopened", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("position", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("due_date >= start_date", name=op.f("ck_tasks_dates_are_ordered")),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("fk_tasks_creator_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id", "sprint_id"],
+            ["sprints.project_id", "sprints.id"],
+            name=op.f("fk_tasks_project_id_sprint_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_tasks_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+        sa.UniqueConstraint("project_id", "id", name=op.f("uq_tasks_project_id_id")),
+    )
+    op.create_index(op.f("ix_tasks_assignee_id"), "tasks", ["assignee_id"], unique=False)
+    op.create_index(op.f("ix_tasks_creator_id"), "tasks", ["creator_id"], unique=False)
+    op.create_index(op.f("ix_tasks_due_date"), "tasks", ["due_date"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_project_id_status_position"),
+        "tasks",
+        ["project_id", "status", "position"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tasks_sprint_id"), "tasks", ["sprint_id"], unique=False)
+    op.create_table(
         "outputs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -748,6 +798,24 @@ def upgrade() -> None:
     op.create_index(op.f("ix_outputs_deliverable_id"), "outputs", ["deliverable_id"], unique=False)
     op.create_index(op.f("ix_outputs_project_id"), "outputs", ["project_id"], unique=False)
     op.create_index(op.f("ix_outputs_task_id"), "outputs", ["task_id"], unique=False)
+    op.create_table(
+        "pending_deliveries",
+        sa.Column("notification_id", sa.BigInteger(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_pending_deliveries_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("notification_id", name=op.f("pk_pending_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_pending_deliveries_next_attempt_at"),
+        "pending_deliveries",
+        ["next_attempt_at"],
+        unique=False,
+    )
     op.create_table(
         "task_deliverables",
         sa.Column("task_id", sa.Uuid(), nullable=False),
@@ -800,49 +868,36 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_task_dependencies_project_id"), "task_dependencies", ["project_id"], unique=False
     )
-    op.create_table(
-        "pending_deliveries",
-        sa.Column("notification_id", sa.BigInteger(), nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["notification_id"],
-            ["notifications.id"],
-            name=op.f("fk_pending_deliveries_notification_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("notification_id", name=op.f("pk_pending_deliveries")),
-    )
-    op.create_index(
-        op.f("ix_pending_deliveries_next_attempt_at"),
-        "pending_deliveries",
-        ["next_attempt_at"],
-        unique=False,
-    )
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_pending_deliveries_next_attempt_at"), table_name="pending_deliveries")
-    op.drop_table("pending_deliveries")
     op.drop_index(op.f("ix_task_dependencies_project_id"), table_name="task_dependencies")
     op.drop_index(op.f("ix_task_dependencies_depends_on_id"), table_name="task_dependencies")
     op.drop_table("task_dependencies")
     op.drop_index(op.f("ix_task_deliverables_deliverable_id"), table_name="task_deliverables")
     op.drop_table("task_deliverables")
+    op.drop_index(op.f("ix_pending_deliveries_next_attempt_at"), table_name="pending_deliveries")
+    op.drop_table("pending_deliveries")
     op.drop_index(op.f("ix_outputs_task_id"), table_name="outputs")
     op.drop_index(op.f("ix_outputs_project_id"), table_name="outputs")
     op.drop_index(op.f("ix_outputs_deliverable_id"), table_name="outputs")
     op.drop_index(op.f("ix_outputs_author_id"), table_name="outputs")
     op.drop_table("outputs")
-    op.drop_index(op.f("ix_notifications_user_id_is_unread_id"), table_name="notifications")
-    op.drop_index(op.f("ix_notifications_user_id_idempotency_key"), table_name="notifications")
-    op.drop_index(op.f("ix_notifications_project_id_user_id"), table_name="notifications")
-    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
-    op.drop_table("notifications")
+    op.drop_index(op.f("ix_tasks_sprint_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_project_id_status_position"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_due_date"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_creator_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_index(op.f("ix_notifications_user_id_is_unread_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_user_id_idempotency_key"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_project_id_user_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(
+        "uq_sprints_one_active", table_name="sprints", postgresql_where="state = 'active'"
+    )
+    op.drop_table("sprints")
     op.drop_index(op.f("ix_source_documents_uploader_id"), table_name="source_documents")
     op.drop_index(
         op.f("ix_source_documents_status"),

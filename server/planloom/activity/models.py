@@ -31,6 +31,13 @@ class ActivityType(StrEnum):
     PROJECT_RESCHEDULED = auto()
     PROJECT_RESCHEDULE_UNDONE = auto()
 
+    PROJECT_SPRINTS_PLANNED = auto()  # name, sprintCount, taskCount
+    SPRINT_CREATED = auto()  # name
+    SPRINT_UPDATED = auto()  # name
+    SPRINT_STARTED = auto()  # name
+    SPRINT_CLOSED = auto()  # name, carriedOverCount
+    SPRINT_DELETED = auto()  # name
+
     TASK_CREATED = auto()  # title, assigneeId
     TASK_UPDATED = auto()  # title, fields
     TASK_ASSIGNED = auto()  # title, assigneeId

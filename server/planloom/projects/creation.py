@@ -16,8 +16,10 @@ from planloom.documents.access import load_document
 from planloom.documents.models import DocumentStatus, SourceDocument
 from planloom.errors import ApiError, ErrorCode, InvalidFieldError
 from planloom.http.router import Router
+from planloom.projects.access import load_project
 from planloom.projects.models import Member, MemberRole, Project
 from planloom.projects.schemas import ProjectDetail
+from planloom.projects.summary import replace_summary
 from planloom.realtime.events import publish_user_change
 from planloom.realtime.rooms import replace_project_room
 from planloom.realtime.schemas import UserTopic
@@ -41,6 +43,9 @@ def create_project(body: ProjectCreation) -> ProjectDetail:
         project = _insert_project(owner, body)
     elif project.owner_id != owner.id:
         raise ApiError(ErrorCode.ID_CONFLICT, f"id {body.id} belongs to another project")
+    elif ProjectSummary.model_validate(project.summary) != body.summary:
+        # The owner edited the summary between a request that timed out and this retry.
+        replace_summary(load_project(owner, project.id, for_update=True), owner, body.summary)
     return ProjectDetail.model_validate(project)
 
 

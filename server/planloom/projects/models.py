@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from planloom.accounts.models import User
 from planloom.database import Base, CreatedAt, PrimaryKey, UpdatedAt
+from planloom.sprints.models import Sprint
 
 MAX_MEMBER_COUNT = 100
 MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5]
@@ -40,6 +41,9 @@ class Project(Base):
         order_by="(Member.created_at, Member.user_id)",
         cascade="all, delete-orphan",
         passive_deletes=True,
+    )
+    sprints: Mapped[list[Sprint]] = relationship(
+        order_by=Sprint.start_date, cascade="all, delete-orphan", passive_deletes=True
     )
 
     @property

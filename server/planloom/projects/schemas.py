@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field
 from planloom.analysis.schemas import MAX_TITLE_LENGTH, ProjectSummary
 from planloom.projects.models import MemberRole
 from planloom.schema import CalendarDate, InputSchema, Schema
+from planloom.sprints.schemas import ProjectSprint
 
 
 class ProjectMember(Schema):
@@ -28,6 +29,7 @@ class ProjectDetail(Schema):
     archived: bool
     revision: int
     members: list[ProjectMember]
+    sprints: list[ProjectSprint] = Field(description="In order of date.")
     created_at: datetime
 
 

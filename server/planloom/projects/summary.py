@@ -6,11 +6,12 @@ take precedence over the stored summary, which supplies their citations.
 
 from collections.abc import Sequence
 from typing import Self
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field, model_validator
 from sqlalchemy import case, exists, select, update
 
+from planloom.accounts.models import User
 from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
 from planloom.analysis.schemas import (
@@ -88,6 +89,23 @@ def get_project_summary(project_id: UUID) -> SavedSummary:
 def update_project_summary(project_id: UUID, body: SummaryUpdate) -> SavedSummary:
     user = get_current_user()
     project = load_project(user, project_id, owner_only=True, for_update=True)
+    _save_summary(project, user, body)
+    return _load_saved_summary(project)
+
+
+def replace_summary(project: Project, actor: User, summary: ProjectSummary) -> None:
+    """Save summary in a locked project. Its deliverables are matched with the rows by name."""
+    previous_names = {item["text"] for item in project.summary["deliverables"]}
+    ids_by_name = {row.name: row.id for row in list_deliverable_rows(project)}
+    kept_ids = [ids_by_name.pop(item.text, uuid4()) for item in summary.deliverables]
+    removed_ids = [row_id for name, row_id in ids_by_name.items() if name in previous_names]
+    body = SummaryUpdate(
+        summary=summary, deliverable_ids=kept_ids, removed_deliverable_ids=removed_ids
+    )
+    _save_summary(project, actor, body)
+
+
+def _save_summary(project: Project, actor: User, body: SummaryUpdate) -> None:
     _remove_deliverables(project, body.removed_deliverable_ids)
     _save_deliverables(project, body)
     task_ids = _rename_task_phases(project, body.renamed_phases)
@@ -95,10 +113,9 @@ def update_project_summary(project_id: UUID, body: SummaryUpdate) -> SavedSummar
     project.deadline = body.summary.deadline
     project.summary = body.summary.model_dump(mode="json")
     record_activity(
-        project, user, ActivityType.PROJECT_SUMMARY_UPDATED, project.id, {"name": project.name}
+        project, actor, ActivityType.PROJECT_SUMMARY_UPDATED, project.id, {"name": project.name}
     )
     publish_project_change(project, *_STALE_TOPICS, task_ids=task_ids)
-    return _load_saved_summary(project)
 
 
 def _load_saved_summary(project: Project) -> SavedSummary:

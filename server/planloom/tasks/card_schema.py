@@ -11,8 +11,10 @@ class TaskCard(Schema):
     id: UUID
     title: str
     status: TaskStatus
+    was_reopened: bool
     position: float
     assignee_id: UUID | None
+    sprint_id: UUID | None
     phase: str
     start_date: date | None
     due_date: date | None

@@ -10,6 +10,7 @@ from sqlalchemy import (
     ForeignKeyConstraint,
     Index,
     UniqueConstraint,
+    false,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
@@ -30,6 +31,7 @@ class Task(Base):
     __tablename__ = "tasks"
     __table_args__ = (
         UniqueConstraint("project_id", "id"),
+        ForeignKeyConstraint(["project_id", "sprint_id"], ["sprints.project_id", "sprints.id"]),
         Index(None, "project_id", "status", "position"),
         CheckConstraint("due_date >= start_date", name="dates_are_ordered"),
     )
@@ -42,6 +44,7 @@ class Task(Base):
     assignee_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
+    sprint_id: Mapped[UUID | None] = mapped_column(index=True)
     assignment_reason: Mapped[str] = mapped_column(default="")
     title: Mapped[str]
     description: Mapped[str] = mapped_column(default="")
@@ -66,6 +69,8 @@ class Task(Base):
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.TODO)
     # When the user made the latest move, which can be long before the server received it.
     status_updated_at: Mapped[datetime | None]
+    # True from a move out of done until the task is done again.
+    was_reopened: Mapped[bool] = mapped_column(server_default=false())
     position: Mapped[float]
     created_at: Mapped[CreatedAt]
     updated_at: Mapped[UpdatedAt]

@@ -50,6 +50,8 @@ def move_task(
     else:
         task.position, neighbour_ids = reserve_position(task, status, position)
     if status is not task.status:
+        if TaskStatus.DONE in (task.status, status):
+            task.was_reopened = task.status is TaskStatus.DONE
         record_activity(
             project,
             actor,

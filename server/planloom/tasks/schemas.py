@@ -3,6 +3,7 @@ from typing import Annotated, Any, Self
 from uuid import UUID, uuid4
 
 from pydantic import AwareDatetime, Field, model_validator
+from pydantic.alias_generators import to_camel
 
 from planloom.analysis.schemas import MAX_ITEM_COUNT
 from planloom.planning.drafts import (
@@ -24,7 +25,7 @@ Risks = Annotated[list[ItemText], Field(max_length=MAX_ITEM_COUNT)]
 Position = Annotated[float, Field(ge=-MAX_POSITION, le=MAX_POSITION)]
 MoveTime = Annotated[AwareDatetime, Field(ge=datetime.fromtimestamp(0, UTC))]
 
-_CLEARABLE_FIELDS = {"assignee_id", "estimate_days", "start_date", "due_date"}
+_CLEARABLE_FIELDS = {"assignee_id", "sprint_id", "estimate_days", "start_date", "due_date"}
 _MOVE_FIELDS = {"status", "position", "updated_at"}
 
 
@@ -52,6 +53,7 @@ class TaskCreation(InputSchema):
     title: TaskTitle
     description: TaskDescription = ""
     assignee_id: UUID | None = None
+    sprint_id: UUID | None = None
     phase: PhaseName = ""
     estimate_days: EstimateDays | None = None
     start_date: CalendarDate | None = None
@@ -59,14 +61,27 @@ class TaskCreation(InputSchema):
     risks: Risks = []
     depends_on: DependencyIds = []
     deliverable_ids: DeliverableIds = []
+    edited_fields: list[str] = Field(
+        default=[],
+        description="The fields that differ from an earlier request with this id. If that request "
+        "created the task, they are saved, and the task's other fields are kept.",
+    )
+
+    def get_values(self) -> dict[str, Any]:
+        return {name: value for name, value in self if name not in ("id", "edited_fields")}
+
+    def get_edited_values(self) -> dict[str, Any]:
+        values = self.get_values().items()
+        return {name: value for name, value in values if to_camel(name) in self.edited_fields}
 
 
 class TaskUpdate(InputSchema):
-    """An absent field keeps its value. Null clears the assignee, the estimate or a date."""
+    """An absent field keeps its value. Null clears the assignee, sprint, estimate or a date."""
 
     title: TaskTitle | None = None
     description: TaskDescription | None = None
     assignee_id: UUID | None = None
+    sprint_id: UUID | None = None
     phase: PhaseName | None = None
     estimate_days: EstimateDays | None = None
     start_date: CalendarDate | None = None

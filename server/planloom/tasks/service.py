@@ -19,6 +19,7 @@ from planloom.projects.access import is_member
 from planloom.projects.models import Project
 from planloom.realtime.events import publish_project_change
 from planloom.realtime.schemas import ProjectChange, ProjectTopic
+from planloom.sprints.access import get_open_sprint
 from planloom.tasks.access import require_editor, require_owner_or_creator
 from planloom.tasks.cards import load_cards
 from planloom.tasks.deliverable_links import list_deliverable_ids, replace_deliverable_links
@@ -58,6 +59,9 @@ def add_task(project: Project, actor: User, creation: TaskCreation) -> ProjectCh
         task = _insert_task(project, actor, creation)
     elif (task.project_id, task.creator_id) != (project.id, actor.id):
         raise ApiError(ErrorCode.ID_CONFLICT, f"id {creation.id} belongs to another task")
+    else:
+        # The creator may delete the task and create it again, so this needs no right to edit.
+        _edit_task(project, task, actor, creation.get_edited_values())
     stale_topics = [ProjectTopic.DELIVERABLES] if creation.deliverable_ids else []
     return publish_project_change(project, *stale_topics, task_ids=[task.id])
 
@@ -65,7 +69,8 @@ def add_task(project: Project, actor: User, creation: TaskCreation) -> ProjectCh
 def change_task(project: Project, task: Task, actor: User, update: TaskUpdate) -> ProjectChange:
     values = update.get_edited_values()
     is_taking_task = task.assignee_id is None and values == {"assignee_id": actor.id}
-    if not is_taking_task:
+    is_planning_sprint = update.status is None and values.keys() == {"sprint_id"}
+    if not (is_taking_task or is_planning_sprint):
         require_editor(project, task, actor)
     if values:
         _edit_task(project, task, actor, values)
@@ -107,8 +112,15 @@ def _insert_task(project: Project, actor: User, creation: TaskCreation) -> Task:
     require_task_capacity(project, 1)
     _require_ordered_dates(creation.start_date, creation.due_date)
     _require_member(project, creation.assignee_id)
+    if creation.sprint_id is not None:
+        get_open_sprint(project, creation.sprint_id)
     task = Task(
-        **{name: value for name, value in creation if name not in _LINK_WRITERS},
+        id=creation.id,
+        **{
+            name: value
+            for name, value in creation.get_values().items()
+            if name not in _LINK_WRITERS
+        },
         project_id=project.id,
         creator_id=actor.id,
         position=get_end_position(project.id, TaskStatus.TODO),
@@ -137,6 +149,8 @@ def _edit_task(project: Project, task: Task, actor: User, values: dict[str, Any]
         if name not in _LINK_WRITERS and value != getattr(task, name)
     }
     _require_member(project, columns.get("assignee_id"))
+    if columns.get("sprint_id") is not None:
+        get_open_sprint(project, columns["sprint_id"])
     for name, value in columns.items():
         setattr(task, name, value)
     changed_fields = [name for name in columns if name != "assignee_id"]

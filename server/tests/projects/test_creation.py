@@ -96,3 +96,14 @@ def test_blank_project_needs_no_summary_quota(factory):
     client = factory.create_client(summaries_used=5)
 
     assert client.post("/projects", create_body()).status_code == 201
+
+
+def test_retried_creation_saves_the_edited_summary(owner, session):
+    first_body = create_body(deliverables=[{"text": "API"}, {"text": "Guide"}])
+    owner.post("/projects", first_body)
+    edited_body = create_body(title="Harbor", deliverables=[{"text": "Map"}, {"text": "API"}])
+
+    project = owner.post("/projects", edited_body | {"id": first_body["id"]}).json
+
+    names = session.scalars(select(Deliverable.name).order_by(Deliverable.position)).all()
+    assert (project["name"], names) == ("Harbor", ["Map", "API"])

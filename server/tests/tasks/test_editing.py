@@ -133,3 +133,25 @@ def test_deleted_task_leaves_its_title_in_the_activity(task, owner, list_activit
 
     assert get_error(owner.get(f"/tasks/{task.id}")) == (404, "not_found")
     assert list_activity() == [("task_deleted", {"title": task.title})]
+
+
+def test_retried_creation_saves_the_fields_edited_since(project, member, owner):
+    task_id = uuid4()
+    create_task(member, project, id=task_id, assigneeId=owner.user.id)
+
+    response = create_task(
+        member, project, id=task_id, title="Order signs", editedFields=["title", "assigneeId"]
+    )
+
+    card = response.json["tasks"][0]
+    assert (card["title"], card["assigneeId"]) == ("Order signs", None)
+
+
+def test_retried_creation_keeps_a_teammates_edit_of_another_field(project, member, owner):
+    task_id = uuid4()
+    create_task(member, project, id=task_id)
+    owner.patch(f"/tasks/{task_id}", {"phase": "Pilot"})
+
+    response = create_task(member, project, id=task_id, title="Order signs", editedFields=["title"])
+
+    assert response.json["tasks"][0]["phase"] == "Pilot"

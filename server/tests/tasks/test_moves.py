@@ -195,3 +195,11 @@ def test_extreme_move_time_leaves_the_task_readable(task, member, moved_at):
     send_move(member, task, "review", updatedAt=moved_at)
 
     assert member.get(f"/tasks/{task.id}").status_code == 200
+
+
+def test_task_counts_as_reopened_from_leaving_done_until_it_is_done_again(task, member):
+    statuses = ["review", "done", "todo", "in_progress", "done"]
+
+    cards = [send_move(member, task, status).json["tasks"][0] for status in statuses]
+
+    assert [card["wasReopened"] for card in cards] == [False, False, True, True, False]

@@ -1,0 +1,1 @@
+"""Sprints, and the plan that proposes them from the schedule."""
