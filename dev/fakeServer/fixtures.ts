@@ -99,6 +99,7 @@ export function buildTaskCard(overrides: Overrides<'TaskCard'> = {}): Schemas['T
     dueDate: null,
     dependsOn: [],
     stepCount: 0,
+    commentCount: 0,
     doneStepCount: 0,
     ...overrides,
   };

@@ -27,6 +27,9 @@ class ErrorCode(StrEnum):
     PROJECT_QUOTA_EXCEEDED = auto()
     SUMMARY_QUOTA_EXCEEDED = auto()
 
+    # Comments
+    MENTION_NOT_MEMBER = auto()
+
     # Documents and summaries
     ANALYSIS_FINISHED = auto()
     DELIVERABLE_IN_USE = auto()  # name

@@ -1,14 +1,16 @@
 """The modules that declare routes and jobs. Importing this registers every model and job."""
 
-import planloom.activity.models
 import planloom.apple.jobs
 import planloom.auth.jobs
 import planloom.mail.jobs
 import planloom.oauth.jobs
 import planloom.storage_cleanup  # noqa: F401
 from planloom.accounts.routes import router as accounts_router
+from planloom.activity.routes import router as activity_router
+from planloom.announcements.routes import router as announcements_router
 from planloom.apple.routes import router as apple_router
 from planloom.auth.routes import router as auth_router
+from planloom.comments.routes import router as comments_router
 from planloom.deliverables.routes import router as deliverables_router
 from planloom.documents.routes import router as documents_router
 from planloom.forecast.routes import router as forecast_router
@@ -33,8 +35,11 @@ from planloom.tasks.routes import router as tasks_router
 ROUTERS = [
     accounts_router,
     apple_router,
+    activity_router,
+    announcements_router,
     auth_router,
     board_router,
+    comments_router,
     deliverables_router,
     documents_router,
     forecast_router,

@@ -59,6 +59,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   invalid_invite: 'This invite is wrong or has expired. Check the code, or ask for a new one.',
   member_limit_exceeded: 'A project can have up to 100 members.',
   not_friend: 'Only accepted friends can join a project.',
+  mention_not_member: 'Someone you mentioned is no longer in the project. Remove that mention.',
   not_member: 'This person is no longer in the project.',
   owner_cannot_leave: 'Make someone else the owner before you leave.',
 

@@ -228,7 +228,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
     op.create_table(
         "activity_events",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "id", sa.BigInteger(), sa.Identity(always=False), autoincrement=True, nullable=False
+        ),
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column(
@@ -259,8 +261,11 @@ def upgrade() -> None:
                 "task_assigned",
                 "task_moved",
                 "task_deleted",
+                "task_commented",
                 "task_output_added",
                 "task_output_removed",
+                "announcement_posted",
+                "announcement_deleted",
                 "deliverable_created",
                 "deliverable_renamed",
                 "deliverable_deleted",
@@ -290,15 +295,40 @@ def upgrade() -> None:
             name=op.f("fk_activity_events_project_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_events")),
+        sa.PrimaryKeyConstraint("project_id", "id", name=op.f("pk_activity_events")),
     )
     op.create_index(
         op.f("ix_activity_events_actor_id"), "activity_events", ["actor_id"], unique=False
     )
+    op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("fk_announcements_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_announcements_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
     op.create_index(
-        op.f("ix_activity_events_project_id_id"),
-        "activity_events",
-        ["project_id", "id"],
+        op.f("ix_announcements_author_id"), "announcements", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_announcements_project_id_sequence_number"),
+        "announcements",
+        ["project_id", "sequence_number"],
         unique=False,
     )
     op.create_table(
@@ -760,6 +790,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_tasks_sprint_id"), "tasks", ["sprint_id"], unique=False)
     op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("mentions", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_comments_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_comments_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_comments_task_id_sequence_number"),
+        "comments",
+        ["task_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
         "outputs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -883,6 +938,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outputs_deliverable_id"), table_name="outputs")
     op.drop_index(op.f("ix_outputs_author_id"), table_name="outputs")
     op.drop_table("outputs")
+    op.drop_index(op.f("ix_comments_task_id_sequence_number"), table_name="comments")
+    op.drop_index(op.f("ix_comments_author_id"), table_name="comments")
+    op.drop_table("comments")
     op.drop_index(op.f("ix_tasks_sprint_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_project_id_status_position"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_due_date"), table_name="tasks")
@@ -925,7 +983,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_deliverables_project_id"), table_name="deliverables")
     op.drop_table("deliverables")
     op.drop_table("applied_reschedules")
-    op.drop_index(op.f("ix_activity_events_project_id_id"), table_name="activity_events")
+    op.drop_index(op.f("ix_announcements_project_id_sequence_number"), table_name="announcements")
+    op.drop_index(op.f("ix_announcements_author_id"), table_name="announcements")
+    op.drop_table("announcements")
     op.drop_index(op.f("ix_activity_events_actor_id"), table_name="activity_events")
     op.drop_table("activity_events")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")

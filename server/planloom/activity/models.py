@@ -2,7 +2,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import JsonValue
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, PrimaryKeyConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -43,8 +43,13 @@ class ActivityType(StrEnum):
     TASK_ASSIGNED = auto()  # title, assigneeId
     TASK_MOVED = auto()  # title, fromStatus, toStatus
     TASK_DELETED = auto()  # title
+    TASK_COMMENTED = auto()  # title, commentId
     TASK_OUTPUT_ADDED = auto()  # title, assigneeId, outputName
     TASK_OUTPUT_REMOVED = auto()  # title, assigneeId, outputName
+
+    # The payload is empty.
+    ANNOUNCEMENT_POSTED = auto()
+    ANNOUNCEMENT_DELETED = auto()
 
     DELIVERABLE_CREATED = auto()  # name
     DELIVERABLE_RENAMED = auto()  # name, previousName
@@ -58,9 +63,10 @@ class ActivityType(StrEnum):
 
 class ActivityEvent(Base):
     __tablename__ = "activity_events"
-    __table_args__ = (Index(None, "project_id", "id"),)
+    # With an index on id alone, PostgreSQL may page a large feed by scanning every project's rows.
+    __table_args__ = (PrimaryKeyConstraint("project_id", "id"),)
 
-    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), autoincrement=True)
     project_id: Mapped[UUID] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"))
     actor_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True

@@ -36,7 +36,13 @@ def publish_name_change(user: User) -> None:
         .with_for_update(key_share=True)
     )
     for project in projects.all():
-        publish_project_change(project, ProjectTopic.PROJECT, ProjectTopic.ACTIVITY)
+        publish_project_change(
+            project,
+            ProjectTopic.PROJECT,
+            ProjectTopic.ACTIVITY,
+            ProjectTopic.ANNOUNCEMENTS,
+            ProjectTopic.TASK,
+        )
     teammate_ids = session.scalars(select(Member.user_id).where(Member.project_id.in_(project_ids)))
     publish_user_change(set(teammate_ids), UserTopic.PROJECTS, UserTopic.WORK)
     contact_ids = list_contact_ids(user.id, FriendshipStatus.ACCEPTED, FriendshipStatus.PENDING)

@@ -9,6 +9,7 @@ from planloom.tasks.card_schema import TaskCard
 
 class ProjectTopic(StrEnum):
     ACTIVITY = auto()
+    ANNOUNCEMENTS = auto()
     BOARD = auto()
     DELIVERABLES = auto()
     FORECAST = auto()

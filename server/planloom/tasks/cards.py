@@ -8,12 +8,14 @@ from pydantic import TypeAdapter
 from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, Select, Text, any_, bindparam, cast, func, select
 
+from planloom.comments.models import Comment
 from planloom.database import get_session
 from planloom.tasks.card_schema import TaskCard
 from planloom.tasks.models import Task, TaskDependency
 
 # The fields of TaskCard that are not columns of Task.
 _COMPUTED_FIELDS: dict[str, ColumnElement[Any]] = {
+    "comment_count": select(func.count()).where(Comment.task_id == Task.id).scalar_subquery(),
     "depends_on": func.array(
         select(TaskDependency.depends_on_id)
         .where(TaskDependency.task_id == Task.id)

@@ -26,7 +26,14 @@ interface PlanTaskPropertiesProps {
 
 /** The card that `task` will become, which is what the dependency picker lists. */
 function convertToCard(task: Schemas['PlanTask'], position: number): Schemas['TaskCard'] {
-  return { ...task, status: 'todo', position, stepCount: task.steps.length, doneStepCount: 0 };
+  return {
+    ...task,
+    status: 'todo',
+    position,
+    stepCount: task.steps.length,
+    doneStepCount: 0,
+    commentCount: 0,
+  };
 }
 
 export function PlanTaskProperties({ project, plan, task, control }: PlanTaskPropertiesProps) {

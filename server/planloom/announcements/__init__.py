@@ -1,0 +1,1 @@
+"""The owner's messages to the whole project."""

@@ -1,0 +1,1 @@
+"""Comments on tasks, with mentions of project members."""
