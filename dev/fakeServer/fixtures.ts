@@ -28,6 +28,7 @@ export function buildIntegrations(
 ): Schemas['Integrations'] {
   return {
     appleSignIn: false,
+    billingStores: ['app_store'],
     ...overrides,
   };
 }

@@ -1,5 +1,6 @@
 """The production app with stand-ins for outside services, and routes to inspect them."""
 
+import os
 from dataclasses import replace
 from typing import Literal
 
@@ -7,6 +8,7 @@ from flask import Flask
 from flask_cors import CORS
 
 from dev.fake_apple import FakeApple, create_fake_apple_settings
+from dev.fake_stores import FakeStores
 from dev.mail_capture import capture_mail
 from dev.redirects import DEV_REDIRECT_URI_PATTERN, make_redirect_relative
 from dev.settings import load_dev_settings
@@ -17,11 +19,15 @@ from planloom.services import create_services
 
 def create_dev_app(async_mode: Literal["gevent", "threading"] = "threading") -> Flask:
     settings = load_dev_settings()
+    stores = FakeStores(
+        settings.storage_directory / "stores", f"http://127.0.0.1:{os.environ['PORT']}"
+    )
     app = create_app(
         settings,
         replace(
             create_services(settings),
             apple_client=AppleClient(create_fake_apple_settings(settings.get_public_url(""))),
+            billing=stores.create_billing(),
             redirect_uri_pattern=DEV_REDIRECT_URI_PATTERN,
         ),
         async_mode=async_mode,
@@ -32,4 +38,5 @@ def create_dev_app(async_mode: Literal["gevent", "threading"] = "threading") -> 
     app.after_request(make_redirect_relative)
     app.register_blueprint(FakeApple().create_blueprint())
     capture_mail(app)
+    app.register_blueprint(stores.create_blueprint())
     return app

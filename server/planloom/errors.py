@@ -45,6 +45,13 @@ class ErrorCode(StrEnum):
     RESCHEDULE_OUTDATED = auto()
     SCHEDULE_TOO_LONG = auto()
 
+    # Premium
+    PURCHASE_CLAIMED = auto()
+    PURCHASE_EXPIRED = auto()
+    PURCHASE_INVALID = auto()
+    PURCHASE_PENDING = auto()
+    STORE_UNAVAILABLE = auto()
+
     # Projects
     PROJECT_ARCHIVED = auto()
 

@@ -10,6 +10,7 @@ from planloom.activity.routes import router as activity_router
 from planloom.announcements.routes import router as announcements_router
 from planloom.apple.routes import router as apple_router
 from planloom.auth.routes import router as auth_router
+from planloom.billing.routes import router as billing_router
 from planloom.comments.routes import router as comments_router
 from planloom.deliverables.routes import router as deliverables_router
 from planloom.documents.routes import router as documents_router
@@ -38,6 +39,7 @@ ROUTERS = [
     activity_router,
     announcements_router,
     auth_router,
+    billing_router,
     board_router,
     comments_router,
     deliverables_router,

@@ -9,6 +9,7 @@ from socketio import Manager, RedisManager
 
 from planloom.apple.client import AppleClient, create_apple_client
 from planloom.apple.settings import AppleSettings
+from planloom.billing.settings import Billing, create_billing
 from planloom.engines import Engines, EngineSettings, create_engines
 from planloom.job_queue import REDIS_TIMEOUT_SECONDS, CeleryJobQueue, JobQueue
 from planloom.push.gorush import create_push_sender
@@ -21,6 +22,7 @@ APP_REDIRECT_URI = "planloom://oauth"
 @dataclass(frozen=True)
 class Services:
     apple_client: AppleClient | None
+    billing: Billing
     engines: Engines
     job_queue: JobQueue
     # The addresses to which an OAuth authorization may return.
@@ -32,6 +34,7 @@ class Services:
 def create_services(settings: Settings) -> Services:
     return Services(
         apple_client=create_apple_client(AppleSettings()),
+        billing=create_billing(),
         engines=create_engines(EngineSettings()),
         job_queue=CeleryJobQueue(),
         redirect_uri_pattern=re.compile(APP_REDIRECT_URI),

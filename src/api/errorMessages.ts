@@ -51,6 +51,13 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   reschedule_outdated: 'The tasks have changed. Check the new dates and try again.',
   schedule_too_long: 'This schedule would run past the year 2100.',
 
+  // Premium
+  purchase_claimed: 'This subscription belongs to another Planloom account. Sign in to that one.',
+  purchase_expired: 'This subscription has ended.',
+  purchase_invalid: 'The store didn’t recognize this purchase.',
+  purchase_pending: 'The store is still waiting for your payment.',
+  store_unavailable: 'Couldn’t reach the store. Try again in a moment.',
+
   // Projects
   project_archived: 'This project is archived. Restore it to make changes.',
 

@@ -227,6 +227,47 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sessions_expires_at"), "sessions", ["expires_at"], unique=False)
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
     op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "play", name="store", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("purchase_id", sa.Text(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "past_due",
+                "canceled",
+                name="subscriptionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("period_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_test", sa.Boolean(), nullable=False),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.Column("next_lookup_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+        sa.UniqueConstraint(
+            "store", "purchase_id", name=op.f("uq_subscriptions_store_purchase_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_next_lookup_at"), "subscriptions", ["next_lookup_at"], unique=False
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "activity_events",
         sa.Column(
             "id", sa.BigInteger(), sa.Identity(always=False), autoincrement=True, nullable=False
@@ -988,6 +1029,9 @@ def downgrade() -> None:
     op.drop_table("announcements")
     op.drop_index(op.f("ix_activity_events_actor_id"), table_name="activity_events")
     op.drop_table("activity_events")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_next_lookup_at"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
     op.drop_table("sessions")

@@ -1,3 +1,4 @@
+from planloom.billing.purchases import Store
 from planloom.http.router import Router
 from planloom.schema import Schema
 from planloom.services import get_services
@@ -7,10 +8,13 @@ router = Router()
 
 class Integrations(Schema):
     apple_sign_in: bool
+    # The stores whose purchases the server can verify.
+    billing_stores: list[Store]
 
 
 @router.add_route("GET", "/integrations", is_public=True)
 def get_integrations() -> Integrations:
     return Integrations(
         apple_sign_in=get_services().apple_client is not None,
+        billing_stores=list(get_services().billing.store_clients),
     )
