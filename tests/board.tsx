@@ -52,7 +52,8 @@ export function arrangeBoard(tasks: Schemas['TaskCard'][], project = buildProjec
   const board = { revision: 1, tasks };
   function acceptMove({ path, body }: FakeRequest<Schemas['TaskUpdate']>) {
     const task = board.tasks.find(({ id }) => id === decodeURIComponent(path.task_id!))!;
-    const movedTask = { ...task, status: body.status!, position: body.position! };
+    const wasReopened = task.status === 'done' && body.status !== 'done';
+    const movedTask = { ...task, status: body.status!, position: body.position!, wasReopened };
     board.tasks = board.tasks.map((other) => (other === task ? movedTask : other));
     board.revision += 1;
     return buildProjectChange({ revision: board.revision, tasks: [movedTask] });

@@ -8,6 +8,7 @@ export { readMail, readMailedCode } from './mail';
 export { createUnplannedProject } from './plans';
 export { createProject } from './projects';
 export { screenshotTest } from './screenshotFixtures';
+export { createSprint } from './sprints';
 export { createTask } from './tasks';
 export { addMembers, createFriendship } from './teams';
 export { createUniqueEmail, createUser, signInSeededUser, type TestUser } from './users';

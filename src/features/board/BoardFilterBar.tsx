@@ -6,6 +6,7 @@ import type { Schemas } from '../../api/types';
 import { spacing } from '../../theme';
 import { FilterToggle, IconButton, SearchField, TextLink } from '../../ui';
 import { useUserId } from '../auth/sessionStore';
+import { SprintFilter } from '../sprints/SprintFilter';
 import { findAssignee, getFirstName } from '../tasks/assignees';
 import { AssigneeSheet } from '../tasks/AssigneeSheet';
 import type { BoardFilter } from './boardColumns';
@@ -13,10 +14,11 @@ import type { BoardFilter } from './boardColumns';
 interface BoardFilterBarProps {
   filter: BoardFilter;
   members: readonly Schemas['ProjectMember'][];
+  sprints: readonly Schemas['ProjectSprint'][];
   onChange: (filter: BoardFilter) => void;
 }
 
-export function BoardFilterBar({ filter, members, onChange }: BoardFilterBarProps) {
+export function BoardFilterBar({ filter, members, sprints, onChange }: BoardFilterBarProps) {
   const userId = useUserId();
   const [isSearching, setIsSearching] = useState(false);
   const [isChoosingPerson, setIsChoosingPerson] = useState(false);
@@ -53,6 +55,13 @@ export function BoardFilterBar({ filter, members, onChange }: BoardFilterBarProp
             selected={assigneeId === userId}
             onPress={() => selectAssignee(userId)}
           />
+          {sprints.length > 0 && (
+            <SprintFilter
+              sprints={sprints}
+              value={filter.sprintId}
+              onChange={(sprintId) => onChange({ ...filter, sprintId })}
+            />
+          )}
           <FilterToggle
             label={isOtherPerson ? personLabel : 'Person'}
             accessibilityLabel={isOtherPerson ? `Person: ${personLabel}` : 'Filter by person'}

@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -17,7 +18,7 @@ import {
   UserAvatar,
   useTheme,
 } from '../../ui';
-import { isTaskOverdue } from '../tasks/taskRules';
+import { describeDependencyWarning, isTaskOverdue } from '../tasks/taskRules';
 import { type CardDetails, describeDueDate } from './cardDetails';
 
 interface CardFaceProps extends CardDetails {
@@ -29,7 +30,7 @@ export function CardFace({
   task,
   assignee,
   blockerTitle,
-  reopenedTitle,
+  warningDependency,
   isCritical,
   today,
   isWaitingToSync,
@@ -62,9 +63,13 @@ export function CardFace({
           Waiting on <AppText weight="600">{blockerTitle}</AppText>
         </CardStrip>
       )}
-      {!!reopenedTitle && (
-        <CardStrip icon={RotateCcw} color="statusWarning">
-          <AppText weight="600">{reopenedTitle}</AppText> was reopened
+      {warningDependency && (
+        <CardStrip
+          icon={warningDependency.wasReopened ? RotateCcw : Hourglass}
+          color="statusWarning"
+        >
+          <AppText weight="600">{warningDependency.title}</AppText>{' '}
+          {describeDependencyWarning(warningDependency)}
         </CardStrip>
       )}
       {isWaitingToSync && (

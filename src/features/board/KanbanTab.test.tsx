@@ -183,6 +183,14 @@ describe('refusals', () => {
 });
 
 describe('cards', () => {
+  test('a dependency that was never done is not called reopened', async () => {
+    arrangeBoard(buildTasks({ A: {}, B: { status: 'review', dependsOn: ['A'] } }));
+
+    await renderBoard();
+
+    expect(getCard('B')).toHaveTextContent(/A isn’t done yet/);
+  });
+
   test('reopening a dependency locks a waiting task and warns on a started one', async () => {
     const dependsOn = ['A'];
     arrangeBoard(

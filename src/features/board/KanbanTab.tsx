@@ -11,6 +11,7 @@ import { requireOnline } from '../connectivity/requireOnline';
 import { useCriticalTaskIds } from '../forecast/useForecast';
 import { useProjectTasks } from '../moves/useProjectTasks';
 import { NoTasksView } from '../project/NoTasksView';
+import { findSprint } from '../sprints/sprintRules';
 import { TaskFormSheet } from '../tasks/TaskFormSheet';
 import { indexTasks } from '../tasks/taskRules';
 import { Board } from './Board';
@@ -49,11 +50,14 @@ function FilteredBoard({ project, tasks, criticalTaskIds }: FilteredBoardProps) 
   const appliedFilter = useDeferredValue(filter);
   const columns = useMemo(() => buildColumns(tasks, appliedFilter), [tasks, appliedFilter]);
   const hasMatches = Object.values(columns).some((column) => column.length > 0);
-  const { members } = project;
+  const { members, sprints } = project;
+  const sprint = findSprint(sprints, filter.sprintId ?? null);
+  // The chosen sprint was deleted.
+  if (filter.sprintId && !sprint) setFilter({ ...filter, sprintId: undefined });
 
   return (
     <>
-      <BoardFilterBar filter={filter} members={members} onChange={setFilter} />
+      <BoardFilterBar filter={filter} members={members} sprints={sprints} onChange={setFilter} />
       {hasMatches ? (
         <Board
           project={project}
@@ -78,8 +82,11 @@ function FilteredBoard({ project, tasks, criticalTaskIds }: FilteredBoardProps) 
       <TaskFormSheet
         visible={isAddingTask}
         projectId={project.id}
-        // The new task then matches the filter by person.
-        initialValues={{ assigneeId: filter.assigneeId ?? null }}
+        // The new task then matches the filters by person and by sprint.
+        initialValues={{
+          assigneeId: filter.assigneeId ?? null,
+          sprintId: sprint?.state === 'closed' ? null : sprint?.id,
+        }}
         onClose={() => setIsAddingTask(false)}
       />
     </>

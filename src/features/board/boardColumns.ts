@@ -8,10 +8,16 @@ export type BoardColumns = Record<Schemas['TaskStatus'], TaskCard[]>;
 export interface BoardFilter {
   /** Undefined shows everyone's tasks, and null the unassigned ones. */
   assigneeId?: string | null;
+  /** Undefined shows every sprint's tasks, and null those without a sprint. */
+  sprintId?: string | null;
   query: string;
 }
 
 export const EMPTY_FILTER: BoardFilter = { query: '' };
+
+export function isFilterActive({ assigneeId, sprintId, query }: BoardFilter): boolean {
+  return assigneeId !== undefined || sprintId !== undefined || query !== '';
+}
 
 // Normalizing every title again on each keystroke would dominate a search of a large board.
 const searchTextsByTask = new WeakMap<TaskCard, string>();
@@ -28,11 +34,12 @@ function compareTasks(first: TaskCard, second: TaskCard): number {
 
 /** Returns the tasks that match `filter`, by status and in board order. */
 export function buildColumns(tasks: readonly TaskCard[], filter: BoardFilter): BoardColumns {
-  const { assigneeId, query } = filter;
+  const { assigneeId, sprintId, query } = filter;
   const matchesQuery = createSearchMatcher(query);
   const columns: BoardColumns = { todo: [], in_progress: [], review: [], done: [] };
   for (const task of tasks) {
     if (assigneeId !== undefined && task.assigneeId !== assigneeId) continue;
+    if (sprintId !== undefined && task.sprintId !== sprintId) continue;
     if (query === '' || matchesQuery(getSearchText(task))) columns[task.status].push(task);
   }
   for (const column of Object.values(columns)) column.sort(compareTasks);

@@ -2,8 +2,9 @@ import type { Schemas } from '../../api/types';
 import { type CalendarDate, formatDate, formatDueDate } from '../../lib/calendarDate';
 import { STATUS_LABELS } from '../../ui';
 import {
+  describeDependencyWarning,
   findBlocker,
-  findReopenedDependency,
+  findWarningDependency,
   isTaskOverdue,
   type TasksById,
 } from '../tasks/taskRules';
@@ -22,7 +23,7 @@ export interface CardDetails {
   task: TaskCard;
   assignee: Schemas['ProjectMember'] | undefined;
   blockerTitle: string | undefined;
-  reopenedTitle: string | undefined;
+  warningDependency: TaskCard | undefined;
   isCritical: boolean;
   today: CalendarDate;
 }
@@ -33,7 +34,7 @@ export function getCardDetails(task: TaskCard, context: CardContext): CardDetail
     task,
     assignee: members.find(({ userId }) => userId === task.assigneeId),
     blockerTitle: findBlocker(task, tasksById)?.title,
-    reopenedTitle: findReopenedDependency(task, tasksById)?.title,
+    warningDependency: findWarningDependency(task, tasksById),
     isCritical: task.status !== 'done' && criticalTaskIds.has(task.id),
     today,
   };
@@ -47,13 +48,14 @@ export function describeDueDate(task: TaskCard, today: CalendarDate): string | u
 
 /** Returns what a screen reader says for the card. */
 export function describeCard(details: CardDetails, isWaitingToSync: boolean): string {
-  const { task, assignee, blockerTitle, reopenedTitle, isCritical, today } = details;
+  const { task, assignee, blockerTitle, warningDependency, isCritical, today } = details;
   const dueText = describeDueDate(task, today);
   const parts = [
     task.title,
     STATUS_LABELS[task.status],
     blockerTitle && `Locked, waiting on ${blockerTitle}`,
-    reopenedTitle && `${reopenedTitle} was reopened`,
+    warningDependency &&
+      `${warningDependency.title} ${describeDependencyWarning(warningDependency)}`,
     isWaitingToSync && 'Waiting to sync',
     isCritical && STATUS_LABELS.critical,
     assignee?.displayName ?? 'Unassigned',

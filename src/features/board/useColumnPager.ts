@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useAnimatedScrollHandler, useReducedMotion } from 'react-native-reanimated';
 
 import { TASK_STATUSES } from '../tasks/taskRules';
-import type { BoardColumns, BoardFilter } from './boardColumns';
+import { type BoardColumns, type BoardFilter, isFilterActive } from './boardColumns';
 import { COLUMN_GAP } from './boardLayout';
 import { getPageIndex } from './drag/dragGeometry';
 import type { DragValues } from './drag/dragValues';
@@ -42,8 +42,7 @@ export function useColumnPager(
     showColumn(taskCounts.findIndex((taskCount) => taskCount > 0));
   });
   useEffect(() => {
-    if (hasContent && (filter.query !== '' || filter.assigneeId !== undefined))
-      showMatchingColumn();
+    if (hasContent && isFilterActive(filter)) showMatchingColumn();
   }, [hasContent, filter]);
 
   const pagerProps = {

@@ -9,9 +9,10 @@ const movedTasksByTask = new WeakMap<TaskCard, TaskCard>();
 function applyMove(task: TaskCard, move: QueuedMove): TaskCard {
   const { status } = move;
   const position = move.position ?? task.position;
+  const wasReopened = status !== 'done' && (task.status === 'done' || task.wasReopened);
   const movedTask = [task, movedTasksByTask.get(task)].find(
     (candidate) => candidate?.status === status && candidate.position === position,
-  ) ?? { ...task, status, position };
+  ) ?? { ...task, status, position, wasReopened };
   movedTasksByTask.set(task, movedTask);
   return movedTask;
 }

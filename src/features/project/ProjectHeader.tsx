@@ -7,6 +7,7 @@ import { AppBar, IconButton } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
 import { useForecast } from '../forecast/useForecast';
 import { goBack } from '../shell/navigation';
+import { describeActiveSprint } from '../sprints/sprintText';
 import { TaskFormSheet } from '../tasks/TaskFormSheet';
 
 export function ProjectHeader({ projectId, children }: { projectId: string; children: ReactNode }) {
@@ -21,7 +22,11 @@ export function ProjectHeader({ projectId, children }: { projectId: string; chil
         tinted
         title={project?.name}
         // The space reserves the line, so that the title stays in place when the progress loads.
-        subtitle={forecast ? `${forecast.progress}% done` : ' '}
+        subtitle={
+          project && forecast
+            ? `${describeActiveSprint(project.sprints)} · ${forecast.progress}% done`
+            : ' '
+        }
         onBack={goBack}
         actions={
           project?.archived === false && (

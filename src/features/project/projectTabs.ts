@@ -1,3 +1,4 @@
+import IterationCw from 'lucide-react-native/icons/iteration-cw';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
@@ -7,6 +8,7 @@ import type { IconComponent } from '../../ui';
 import { KanbanTab } from '../board/KanbanTab';
 import { OverviewTab } from '../overview/OverviewTab';
 import { SettingsTab } from '../settings/SettingsTab';
+import { SprintTab } from '../sprints/SprintTab';
 
 interface ProjectTab {
   /** The route's `tab` parameter. */
@@ -21,5 +23,6 @@ interface ProjectTab {
 export const PROJECT_TABS: readonly [ProjectTab, ...ProjectTab[]] = [
   { value: 'overview', label: 'Overview', icon: LayoutDashboard, Content: OverviewTab },
   { value: 'kanban', label: 'Kanban', icon: SquareKanban, Content: KanbanTab },
+  { value: 'sprint', label: 'Sprint', icon: IterationCw, Content: SprintTab },
   { value: 'settings', label: 'Settings', icon: Settings2, Content: SettingsTab },
 ];

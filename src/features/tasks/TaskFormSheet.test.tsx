@@ -79,6 +79,18 @@ test('a failed save keeps the input, and the retry repeats the id', async () => 
   expect(second.body).toEqual({ ...first.body, title: 'Order station signs' });
 });
 
+test('a retry names the fields that were edited since the failed request', async () => {
+  await renderForm({ initialValues: { title: 'Order signs' } });
+  server.arrange('post', CREATE_PATH, refuseWith(500, 'internal_error'));
+  await pressButton('Create task');
+  typeTitle('Order station signs');
+
+  await pressButton('Create task');
+
+  const requests = server.getRequests('post', CREATE_PATH);
+  expect(requests.map(({ body }) => body.editedFields)).toEqual([[], ['title']]);
+});
+
 test('closing asks before discarding typed text', async () => {
   const onClose = await renderForm();
   typeTitle('Order');

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { hasInvalidField } from '../../api/apiError';
@@ -16,6 +16,7 @@ import {
   DATE_ORDER_MESSAGE,
   getChangedValues,
   getFormValues,
+  listEditedFields,
   taskFormSchema,
   type TaskFormValues,
 } from './form/taskFormSchema';
@@ -37,7 +38,11 @@ export function TaskFormSheet({ visible, ...props }: TaskFormSheetProps) {
   return visible ? <OpenTaskForm {...props} /> : null;
 }
 
-async function createTask(projectId: string, id: string, values: TaskFormValues): Promise<void> {
+async function createTask(
+  projectId: string,
+  id: string,
+  values: Schemas['TaskCreation'],
+): Promise<void> {
   const path = { project_id: projectId };
   applyProjectChange(
     await api.post('/projects/{project_id}/tasks', { path, body: { ...values, id } }),
@@ -53,6 +58,7 @@ function OpenTaskForm({
   onClose,
 }: Omit<TaskFormSheetProps, 'visible'>) {
   const [newTaskId] = useState(createId);
+  const sentValues = useRef<TaskFormValues[]>([]);
   const [defaultValues] = useState(() => getFormValues(task ?? initialValues));
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(taskFormSchema),
@@ -60,10 +66,12 @@ function OpenTaskForm({
   });
 
   const save = useMutation({
-    mutationFn: (values: TaskFormValues) =>
-      task
-        ? updateTask(task.id, getChangedValues(defaultValues, values))
-        : createTask(projectId, newTaskId, values),
+    mutationFn(values: TaskFormValues) {
+      if (task) return updateTask(task.id, getChangedValues(defaultValues, values));
+      const editedFields = listEditedFields(sentValues.current, values);
+      sentValues.current.push(values);
+      return createTask(projectId, newTaskId, { ...values, editedFields });
+    },
     meta: { handlesErrors: true },
     onSuccess: onClose,
     onError: () => triggerHaptic('operationFailed'),

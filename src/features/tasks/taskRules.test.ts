@@ -4,7 +4,7 @@ import {
   canEditTask,
   canTakeTask,
   findBlocker,
-  findReopenedDependency,
+  findWarningDependency,
   indexTasks,
   isTaskOverdue,
 } from './taskRules';
@@ -18,7 +18,7 @@ test('an unfinished dependency locks a task in To do', () => {
   const task = buildTaskCard({ dependsOn: ['finished', 'unfinished'] });
 
   expect(findBlocker(task, tasksById)).toBe(unfinished);
-  expect(findReopenedDependency(task, tasksById)).toBeUndefined();
+  expect(findWarningDependency(task, tasksById)).toBeUndefined();
 });
 
 test('done and deleted dependencies lock nothing', () => {
@@ -31,7 +31,7 @@ test('an unfinished dependency of a started task warns instead of locking', () =
   const task = buildTaskCard({ status: 'in_progress', dependsOn: ['unfinished'] });
 
   expect(findBlocker(task, tasksById)).toBeUndefined();
-  expect(findReopenedDependency(task, tasksById)).toBe(unfinished);
+  expect(findWarningDependency(task, tasksById)).toBe(unfinished);
 });
 
 test.each([

@@ -39,9 +39,14 @@ export function isTaskLocked(task: TaskCard, tasksById: TasksById): boolean {
 }
 
 /** Returns an unfinished dependency of a started task, which warns but does not lock. */
-export function findReopenedDependency(task: TaskCard, tasksById: TasksById): TaskCard | undefined {
+export function findWarningDependency(task: TaskCard, tasksById: TasksById): TaskCard | undefined {
   const isStarted = task.status === 'in_progress' || task.status === 'review';
   return isStarted ? findUnfinishedDependency(task, tasksById) : undefined;
+}
+
+/** Follows a warning dependency's title. One can also be added while it is still unfinished. */
+export function describeDependencyWarning(dependency: TaskCard): string {
+  return dependency.wasReopened ? 'was reopened' : 'isn’t done yet';
 }
 
 export function isTaskOverdue(

@@ -19,7 +19,8 @@ import {
 import { findAssignee } from '../assignees';
 import { indexTasks, isTaskLocked } from '../taskRules';
 import { CandidateRow } from './CandidateRow';
-import { listCandidates, searchCandidates } from './dependencyCandidates';
+import { searchCandidates } from '../taskSearch';
+import { listCandidates } from './dependencyCandidates';
 import { collectDescendantIds } from './dependencyGraph';
 
 const MAX_DEPENDENCY_COUNT = fieldLimits.TaskCreation.dependsOn.maxItems;

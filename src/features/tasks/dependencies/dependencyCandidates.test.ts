@@ -1,5 +1,6 @@
 import { buildTaskCard } from '../../../../dev/fakeServer/fixtures';
-import { listCandidates, searchCandidates } from './dependencyCandidates';
+import { searchCandidates } from '../taskSearch';
+import { listCandidates } from './dependencyCandidates';
 
 test('current dependencies come first, done tasks last, and the task itself not at all', () => {
   const tasks = [

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme';
 import { AppText, GroupedList, SectionHeader } from '../../../ui';
+import { SprintRow } from '../../sprints/SprintRow';
 import { AssigneeRow } from '../properties/AssigneeRow';
 import { DatesRow } from '../properties/DatesRow';
 import { EstimateRow } from '../properties/EstimateRow';
@@ -34,6 +35,14 @@ export function PropertiesSection({ view, hasHeader }: { view: TaskView; hasHead
           )}
         </View>
         <DatesRow task={task} onChange={saveValues} />
+        {project.sprints.length > 0 && (
+          <SprintRow
+            sprints={project.sprints}
+            value={task.sprintId}
+            // Any member plans sprints, also with a task that they may not edit.
+            onChange={project.archived ? undefined : (sprintId) => update.mutate({ sprintId })}
+          />
+        )}
         {detail && (
           <EstimateRow
             value={detail.estimateDays}

@@ -92,10 +92,10 @@ test('a locked task names its blocker and offers no move', async () => {
   expect(screen.queryByRole('button', { name: /Start task|^Status/ })).toBeNull();
 });
 
-test('a started task warns of a reopened dependency and can still move', async () => {
+test('a started task warns of an unfinished dependency and can still move', async () => {
   await renderTask({ status: 'review', dependsOn: [dependency.id] });
 
-  expect(screen.getByText('“Set up CI” was reopened')).toBeOnTheScreen();
+  expect(screen.getByText('“Set up CI” isn’t done yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Mark as done' })).toBeEnabled();
 });
 

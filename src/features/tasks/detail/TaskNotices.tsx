@@ -1,12 +1,13 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Eye from 'lucide-react-native/icons/eye';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet } from 'react-native';
 
 import { InlineAlert } from '../../../ui';
 import { findAssignee, getFirstName } from '../assignees';
 import { openTask } from '../openTask';
-import { findReopenedDependency } from '../taskRules';
+import { describeDependencyWarning, findWarningDependency } from '../taskRules';
 import type { TaskView } from './taskView';
 
 function describeReadOnlyReason({ project, task }: TaskView): string {
@@ -20,19 +21,19 @@ function describeReadOnlyReason({ project, task }: TaskView): string {
 
 export function TaskNotices({ view }: { view: TaskView }) {
   const { project, task, tasksById, canEdit } = view;
-  const reopened = findReopenedDependency(task, tasksById);
+  const dependency = findWarningDependency(task, tasksById);
   return (
     <>
-      {reopened && (
+      {dependency && (
         <InlineAlert
           tone="warning"
-          icon={RotateCcw}
-          title={`“${reopened.title}” was reopened`}
+          icon={dependency.wasReopened ? RotateCcw : Hourglass}
+          title={`“${dependency.title}” ${describeDependencyWarning(dependency)}`}
           message="This task depends on it. You can still finish this one."
           action={{
             label: 'Open',
-            accessibilityLabel: `Open ${reopened.title}`,
-            onPress: () => openTask(project.id, reopened.id),
+            accessibilityLabel: `Open ${dependency.title}`,
+            onPress: () => openTask(project.id, dependency.id),
           }}
           style={styles.notice}
         />

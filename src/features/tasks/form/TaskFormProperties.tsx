@@ -5,6 +5,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useBoard, useProject } from '../../../api/queries';
 import type { Schemas } from '../../../api/types';
 import { FormField, GroupedList } from '../../../ui';
+import { SprintRow } from '../../sprints/SprintRow';
 import { AssigneeRow } from '../properties/AssigneeRow';
 import { DateRow } from '../properties/DateRow';
 import { DependenciesRow } from '../properties/DependenciesRow';
@@ -23,11 +24,13 @@ export function TaskFormProperties({ projectId, task, control }: TaskFormPropert
   const project = useProject(projectId).data;
   const tasks = useBoard(projectId).data?.tasks;
   const members = project?.members ?? [];
+  const sprints = project?.sprints ?? [];
   const phases = project?.summary.phases ?? [];
 
   const assignee = useController({ control, name: 'assigneeId' }).field;
   const start = useController({ control, name: 'startDate', rules: { deps: 'dueDate' } }).field;
   const { field: due, fieldState: dueState } = useController({ control, name: 'dueDate' });
+  const sprint = useController({ control, name: 'sprintId' }).field;
   const estimate = useController({ control, name: 'estimateDays' }).field;
   const phase = useController({ control, name: 'phase' }).field;
   const dependencies = useController({ control, name: 'dependsOn' }).field;
@@ -48,6 +51,9 @@ export function TaskFormProperties({ projectId, task, control }: TaskFormPropert
         </GroupedList>
       </FormField>
       <GroupedList>
+        {sprints.length > 0 && (
+          <SprintRow sprints={sprints} value={sprint.value} onChange={sprint.onChange} />
+        )}
         <EstimateRow value={estimate.value} onChange={estimate.onChange} />
         {(phases.length > 0 || !!task?.phase) && (
           <PhaseRow phases={phases} value={phase.value} onChange={phase.onChange} />

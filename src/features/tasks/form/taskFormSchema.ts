@@ -22,6 +22,7 @@ export const taskFormSchema = z
         `Keep the description to ${formatNumber(description.maxLength)} characters.`,
       ),
     assigneeId: z.string().nullable(),
+    sprintId: z.string().nullable(),
     startDate: z.string().nullable(),
     dueDate: z.string().nullable(),
     estimateDays: z.number().nullable(),
@@ -41,6 +42,7 @@ export function getFormValues(source: Partial<TaskFormValues> = {}): TaskFormVal
     title: source.title ?? '',
     description: source.description ?? '',
     assigneeId: source.assigneeId ?? null,
+    sprintId: source.sprintId ?? null,
     startDate: source.startDate ?? null,
     dueDate: source.dueDate ?? null,
     estimateDays: source.estimateDays ?? null,
@@ -58,4 +60,12 @@ export function getChangedValues(
     .keyof()
     .options.filter((name) => JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]));
   return Object.fromEntries(changedNames.map((name) => [name, values[name]]));
+}
+
+/** Returns the fields that differ from any earlier request, since any may have created the task. */
+export function listEditedFields(
+  sentValues: readonly TaskFormValues[],
+  values: TaskFormValues,
+): string[] {
+  return [...new Set(sentValues.flatMap((sent) => Object.keys(getChangedValues(sent, values))))];
 }
