@@ -33,6 +33,8 @@ function convertToCard(task: Schemas['PlanTask'], position: number): Schemas['Ta
     stepCount: task.steps.length,
     doneStepCount: 0,
     commentCount: 0,
+    sprintId: null,
+    wasReopened: false,
   };
 }
 
