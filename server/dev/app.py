@@ -6,7 +6,9 @@ from typing import Literal
 
 from flask import Flask
 from flask_cors import CORS
+from pydantic import HttpUrl
 
+from dev import fake_gorush
 from dev.fake_apple import FakeApple, create_fake_apple_settings
 from dev.fake_stores import FakeStores
 from dev.mail_capture import capture_mail
@@ -22,6 +24,9 @@ def create_dev_app(async_mode: Literal["gevent", "threading"] = "threading") -> 
     stores = FakeStores(
         settings.storage_directory / "stores", f"http://127.0.0.1:{os.environ['PORT']}"
     )
+    # An empty PUSH_GATEWAY_URL runs the server without a gateway.
+    if "PUSH_GATEWAY_URL" not in os.environ:
+        settings.push_gateway_url = HttpUrl(f"http://127.0.0.1:{os.environ['PORT']}/dev/gorush")
     app = create_app(
         settings,
         replace(
@@ -39,4 +44,5 @@ def create_dev_app(async_mode: Literal["gevent", "threading"] = "threading") -> 
     app.register_blueprint(FakeApple().create_blueprint())
     capture_mail(app)
     app.register_blueprint(stores.create_blueprint())
+    app.register_blueprint(fake_gorush.blueprint)
     return app

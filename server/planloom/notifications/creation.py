@@ -36,14 +36,14 @@ class NotificationDraft:
     target_name: str = ""
     due_date: date | None = None
     task_count: int | None = None
-    idempotency_key: str | None = None
+    deduplication_id: str | None = None
 
 
 def create_notifications(drafts: Sequence[NotificationDraft]) -> None:
     """Store drafts with a constant number of queries, and deliver them after the commit.
 
     A draft is dropped if its recipient is the actor, has switched its type off, is not a member of
-    its project, or already has its idempotency_key.
+    its project, or already has its deduplication_id.
     """
     drafts = _filter_drafts(drafts)
     if not drafts:
@@ -51,7 +51,7 @@ def create_notifications(drafts: Sequence[NotificationDraft]) -> None:
     session = get_session()
     rows = session.execute(
         insert(Notification)
-        .on_conflict_do_nothing(index_elements=["user_id", "idempotency_key"])
+        .on_conflict_do_nothing(index_elements=["user_id", "deduplication_id"])
         .returning(Notification.id, Notification.user_id),
         [vars(draft) for draft in drafts],
         execution_options={"render_nulls": True},

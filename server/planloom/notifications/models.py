@@ -55,7 +55,7 @@ class Notification(Base):
         ),
         Index(None, "project_id", "user_id"),
         Index(None, "user_id", "is_unread", "id"),
-        Index(None, "user_id", "idempotency_key", unique=True),
+        Index(None, "user_id", "deduplication_id", unique=True),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
@@ -71,8 +71,8 @@ class Notification(Base):
     target_name: Mapped[str] = mapped_column(default="")
     due_date: Mapped[date | None]
     task_count: Mapped[int | None]
-    # A user is notified at most once per key. Null for an event that can recur.
-    idempotency_key: Mapped[str | None]
+    # A user is notified at most once per value. Null for an event that can recur.
+    deduplication_id: Mapped[str | None]
     is_unread: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[CreatedAt]
 

@@ -81,12 +81,12 @@ def _list_missing(
     key = func.concat(f"{kind}:{due_date}:", Task.id)
     tasks = get_session().execute(
         _select_open_tasks()
-        .add_columns(key.label("idempotency_key"))
+        .add_columns(key.label("deduplication_id"))
         .join(User, User.id == Member.user_id)
         .where(User.time_zone == time_zone, Task.due_date == due_date, Task.created_at <= remind_at)
         # create_notifications drops these too, but they would fill the batch.
         .where(
-            ~exists().where(Notification.user_id == User.id, Notification.idempotency_key == key),
+            ~exists().where(Notification.user_id == User.id, Notification.deduplication_id == key),
             ~exists().where(
                 DisabledNotificationType.user_id == User.id,
                 DisabledNotificationType.type == NotificationType.DEADLINE,
@@ -102,7 +102,7 @@ def _list_missing(
             project_id=task.project_id,
             target_name=task.title,
             due_date=due_date,
-            idempotency_key=task.idempotency_key,
+            deduplication_id=task.deduplication_id,
         )
         for task in tasks
     ]

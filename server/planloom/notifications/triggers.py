@@ -98,7 +98,7 @@ def notify_mentioned_users(
             actor_id=actor.id,
             comment_id=comment_id,
             target_name=task.title,
-            idempotency_key=f"mention:{comment_id}",
+            deduplication_id=f"mention:{comment_id}",
         )
         for user_id in user_ids
     ]
@@ -141,7 +141,7 @@ def notify_friend_request(request: Friendship) -> None:
         kind=NotificationKind.FRIEND_REQUESTED,
         target_id=request.requester_id,
         actor_id=request.requester_id,
-        idempotency_key=f"friend_request:{request.requester_id}:{request_date}",
+        deduplication_id=f"friend_request:{request.requester_id}:{request_date}",
     )
     create_notifications([draft])
 

@@ -51,7 +51,7 @@ def _build_text(notification: Notification, time_zone: str) -> tuple[str, str]: 
         case NotificationKind.TASKS_ASSIGNED:
             count = notification.task_count
             tasks = "a task" if count == 1 else f"{count} tasks"
-            return f"{name} assigned you {tasks}", "See what’s next in My work"
+            return f"{name} assigned you {tasks}", ""
         case NotificationKind.MENTIONED:
             return f"{name} mentioned you", target
         case NotificationKind.DUE_TOMORROW | NotificationKind.DUE_TODAY:
