@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { createApp } from './src/createApp';
 import { createCrashlyticsReporter } from './src/services/device/crashlyticsReporter';
 import { deviceServices } from './src/services/device/deviceServices';
+import { createExpoPushService } from './src/services/device/expoPushService';
 
 const { apiUrl } = z.object({ apiUrl: z.string() }).parse(Constants.expoConfig?.extra);
 
@@ -13,5 +14,6 @@ registerRootComponent(
     ...deviceServices,
     apiUrl,
     crashReporter: createCrashlyticsReporter(),
+    pushService: createExpoPushService(),
   }),
 );

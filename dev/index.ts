@@ -8,6 +8,7 @@ import { getDevApiUrl } from './apiUrl';
 import { browserServices } from './browser/browserServices';
 import { preventScrollingAfterLongPress } from './browser/longPressScrolling';
 import { consoleCrashReporter } from './consoleCrashReporter';
+import { createFakePushService } from './push/fakePushService';
 
 if (Platform.OS === 'web') {
   preventScrollingAfterLongPress();
@@ -21,5 +22,6 @@ registerRootComponent(
     ...(Platform.OS === 'web' && browserServices),
     apiUrl: getDevApiUrl(),
     crashReporter: consoleCrashReporter,
+    pushService: createFakePushService(getDevApiUrl()),
   }),
 );

@@ -64,6 +64,8 @@ beforeEach(() => {
   server.arrange('get', '/projects', { projects: [] });
   server.arrange('get', '/my-work', { projects: [], tasks: [] });
   server.arrange('get', '/documents', { documents: [] });
+  server.arrange('get', '/notifications/unread-count', { count: 0 });
+  server.arrange('get', '/notification-preferences', { disabledTypes: [], isPushAvailable: true });
 });
 
 afterEach(async () => {

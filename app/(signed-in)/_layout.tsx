@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { ReturnPathTracker } from '../../src/features/auth/ReturnPathTracker';
 import { useTimeZoneReport } from '../../src/features/auth/timeZone';
 import { usePendingInvite } from '../../src/features/invites/pendingInvite';
+import { usePushNotifications } from '../../src/features/notifications/usePushNotifications';
 
 // Keeps Projects under a screen that a link or a notification opens.
 export const unstable_settings = { anchor: 'index' };
@@ -10,6 +11,7 @@ export const unstable_settings = { anchor: 'index' };
 export default function SignedInLayout() {
   useTimeZoneReport();
   usePendingInvite();
+  usePushNotifications();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />

@@ -4,6 +4,7 @@ import type { PickedFile } from '../../src/services/files';
 import type { RealtimeOptions } from '../../src/services/realtimeTransport';
 import type { Services } from '../../src/services/services';
 import type { FakeServer } from './FakeServer';
+import { InMemoryPushService } from './InMemoryPushService';
 
 const API_URL = 'https://api.planloom.test';
 
@@ -19,6 +20,7 @@ export class FakeDevice {
   sharedTexts: string[] = [];
   /** The callbacks of the open socket. It reports nothing until a test calls one. */
   socket: RealtimeOptions | null = null;
+  readonly push = new InMemoryPushService();
   private hasNetwork = true;
   private readonly networkListeners = new Set<(hasNetwork: boolean) => void>();
 
@@ -46,6 +48,7 @@ export class FakeDevice {
     this.sharedFileNames = [];
     this.sharedTexts = [];
     this.socket = null;
+    this.push.reset();
     this.hasNetwork = true;
   }
 
@@ -72,6 +75,7 @@ export class FakeDevice {
           return () => this.networkListeners.delete(listener);
         },
       },
+      pushService: this.push,
       tokenStore: {
         readToken: async () => this.storedToken,
         writeToken: async (token) => void (this.storedToken = token),

@@ -71,7 +71,7 @@ export function removeProjectCache(projectId: string): void {
 export function applyUserChange({ staleTopics, revokedProjectIds }: Schemas['UserChange']): void {
   revokedProjectIds.forEach(removeProjectCache);
   const topics = new Set(staleTopics);
-  if (revokedProjectIds.length > 0) topics.add('projects').add('work');
+  if (revokedProjectIds.length > 0) topics.add('projects').add('work').add('notifications');
   for (const topic of topics) void refreshQueries(getUserKey(topic));
 }
 

@@ -5,6 +5,7 @@ import type { Authorizer } from './authorizer';
 import type { CrashReporter } from './crashReporter';
 import type { FilePicker, FileTransfer } from './files';
 import type { NetworkMonitor } from './networkMonitor';
+import type { PushService } from './pushService';
 import type { RealtimeTransport } from './realtimeTransport';
 import type { TextSharer } from './textSharer';
 import type { TokenStore } from './tokenStore';
@@ -16,6 +17,7 @@ export interface Services {
   httpAdapter: AxiosAdapter;
   realtimeTransport: RealtimeTransport;
   networkMonitor: NetworkMonitor;
+  pushService: PushService;
   tokenStore: TokenStore;
   crashReporter: CrashReporter;
   authorizer: Authorizer;

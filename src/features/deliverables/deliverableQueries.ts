@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
 import { applyProjectChange } from '../../api/changes';
 import { api } from '../../api/client';
@@ -14,11 +14,17 @@ export interface DeliverableProps {
   deliverable: Deliverable;
 }
 
-export function useDeliverables(projectId: string) {
-  return useQuery({
+export function getDeliverablesQueryOptions(projectId: string) {
+  return queryOptions({
     queryKey: getProjectKey(projectId, 'deliverables'),
     queryFn: ({ signal }) =>
       api.get('/projects/{project_id}/deliverables', { path: { project_id: projectId }, signal }),
+  });
+}
+
+export function useDeliverables(projectId: string) {
+  return useQuery({
+    ...getDeliverablesQueryOptions(projectId),
     select: (list) => list.deliverables,
   });
 }

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../api/queries';
 import { corners } from '../../theme';
 import { AppBar, BrandMark, IconButton, PressableSurface, UserAvatar } from '../../ui';
+import { NotificationBell } from '../notifications/NotificationBell';
 
 export function HomeBar({ children }: { children: ReactNode }) {
   const { data: account } = useAccount();
@@ -20,6 +21,7 @@ export function HomeBar({ children }: { children: ReactNode }) {
             accessibilityLabel="Friends"
             onPress={() => router.navigate('/friends')}
           />
+          <NotificationBell />
           <PressableSurface
             accessibilityLabel="Account"
             onPress={() => router.navigate('/account')}

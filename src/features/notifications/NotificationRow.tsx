@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+
+import type { Schemas } from '../../api/types';
+import { formatRelativeTime } from '../../lib/time';
+import { corners, spacing } from '../../theme';
+import { AppText, createStyles, IconSquare, PressableSurface } from '../../ui';
+import { NOTIFICATION_KINDS } from './notificationKinds';
+import { openNotification } from './openNotification';
+
+export function NotificationRow({ item }: { item: Schemas['NotificationItem'] }) {
+  const styles = useStyles();
+  const { title, body, projectName, read } = item;
+  const time = formatRelativeTime(item.createdAt);
+  const unreadColor = item.type === 'deadline' ? 'statusWarning' : 'selection';
+
+  return (
+    <PressableSurface
+      accessibilityLabel={[!read && 'Unread', title, body, projectName, time]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => openNotification(item)}
+      style={styles.row}
+    >
+      <IconSquare
+        icon={NOTIFICATION_KINDS[item.kind].icon}
+        color={read ? undefined : unreadColor}
+      />
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <AppText
+            weight={read ? '500' : '600'}
+            color={read ? 'foregroundMedium' : 'foregroundHigh'}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <View style={styles.status}>
+            <AppText variant="labelMedium" color="foregroundLow">
+              {time}
+            </AppText>
+            {!read && <View style={styles.unreadDot} />}
+          </View>
+        </View>
+        {!!body && (
+          <AppText
+            variant="labelLarge"
+            color={read ? 'foregroundLow' : 'foregroundMedium'}
+            numberOfLines={2}
+          >
+            {body}
+          </AppText>
+        )}
+        {!!projectName && (
+          <AppText variant="labelMedium" color="foregroundLow" numberOfLines={1}>
+            {projectName}
+          </AppText>
+        )}
+      </View>
+    </PressableSurface>
+  );
+}
+
+const useStyles = createStyles(({ graphicColors }) => ({
+  row: {
+    flexDirection: 'row',
+    gap: 12,
+    paddingVertical: 12,
+    paddingHorizontal: spacing.cardPadding,
+  },
+  text: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  title: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingTop: 2 },
+  unreadDot: { ...corners.full, width: 8, height: 8, backgroundColor: graphicColors.selection },
+}));
