@@ -5,6 +5,7 @@ from sqlalchemy import select
 from dev.seed.deliverables import seed_deliverables
 from dev.seed.documents import seed_source_document
 from dev.seed.friends import seed_friends
+from dev.seed.notifications import seed_notifications
 from dev.seed.projects import seed_projects
 from dev.seed.sprints import seed_sprints
 from dev.seed.tasks import seed_task_origins
@@ -24,4 +25,5 @@ def seed_database() -> None:
     seed_sprints()
     seed_source_document()
     seed_deliverables(users)
+    seed_notifications(users)
     commit_transaction()

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from planloom.accounts.models import User
 from planloom.clock import get_now, get_today
@@ -14,7 +14,7 @@ from planloom.jobs import define_job
 from planloom.mail.outbox import MailContent, queue_mail
 from planloom.notifications.models import Notification, NotificationKind, PendingDelivery
 from planloom.notifications.schemas import NotificationItem, NotificationTarget
-from planloom.notifications.wording import TEXT_SOURCES, describe_notification
+from planloom.notifications.wording import TEXT_SOURCES, describe_notifications
 from planloom.push.devices import load_devices
 from planloom.push.models import PushDevice
 from planloom.push.sender import PushMessage, PushResult
@@ -32,7 +32,6 @@ MAIL_FOOTER = (
 
 @dataclass(frozen=True)
 class _Delivery:
-    row: PendingDelivery
     recipient: User
     item: NotificationItem
 
@@ -40,45 +39,59 @@ class _Delivery:
 @define_job(interval=RETRY_INTERVAL)
 def deliver_notifications() -> None:
     """Deliver one batch. Its row locks keep a concurrent job from delivering it too."""
+    notifications = _lock_due_notifications()
+    if not notifications:
+        return
+    current = [row for row in notifications if row.is_unread and not _is_stale_reminder(row)]
+    deliveries = [
+        _Delivery(row.user, item)
+        for row, item in zip(current, describe_notifications(current), strict=True)
+    ]
+    results = _push_deliveries(deliveries)
+
+    retried_ids = set()
+    mailed_items: dict[User, list[NotificationItem]] = defaultdict(list)
+    for delivery in deliveries:
+        item = delivery.item
+        if PushResult.ACCEPTED in results[item.id]:
+            continue
+        if PushResult.FAILED in results[item.id] and item.created_at > get_now() - MAX_PUSH_DELAY:
+            retried_ids.add(item.id)
+        elif delivery.recipient.email_verified:
+            mailed_items[delivery.recipient].append(item)
+    for recipient, items in mailed_items.items():
+        queue_mail(recipient, _build_mail(items))
+
     session = get_session()
-    rows = session.execute(
-        select(PendingDelivery, Notification, User)
-        .join(Notification, Notification.id == PendingDelivery.notification_id)
-        .join(User, User.id == Notification.user_id)
+    is_finished = PendingDelivery.notification_id.in_(
+        {row.id for row in notifications} - retried_ids
+    )
+    session.execute(delete(PendingDelivery).where(is_finished))
+    session.execute(
+        update(PendingDelivery)
+        .where(PendingDelivery.notification_id.in_(retried_ids))
+        .values(next_attempt_at=get_now() + RETRY_INTERVAL)
+    )
+    if len(notifications) == BATCH_SIZE:
+        deliver_notifications.enqueue()
+
+
+def _lock_due_notifications() -> Sequence[Notification]:
+    statement = (
+        select(Notification)
+        .join(PendingDelivery)
         .options(*TEXT_SOURCES)
         .where(PendingDelivery.next_attempt_at <= get_now())
         .order_by(PendingDelivery.notification_id)
         .limit(BATCH_SIZE)
         .with_for_update(of=PendingDelivery, skip_locked=True)
-    ).all()
-    deliveries = []
-    for row, notification, user in rows:
-        if notification.is_unread and not _is_stale_reminder(notification, user):
-            deliveries.append(_Delivery(row, user, describe_notification(notification, user)))
-        else:
-            session.delete(row)
-
-    results = _push_deliveries(deliveries)
-    items_by_recipient: dict[User, list[NotificationItem]] = defaultdict(list)
-    for delivery in deliveries:
-        device_results = results[delivery.item.id]
-        if PushResult.ACCEPTED not in device_results:
-            is_recent = delivery.item.created_at > get_now() - MAX_PUSH_DELAY
-            if PushResult.FAILED in device_results and is_recent:
-                delivery.row.next_attempt_at = get_now() + RETRY_INTERVAL
-                continue
-            items_by_recipient[delivery.recipient].append(delivery.item)
-        session.delete(delivery.row)
-    for recipient, items in items_by_recipient.items():
-        if recipient.email_verified:
-            queue_mail(recipient, _build_mail(items))
-    if len(rows) == BATCH_SIZE:
-        deliver_notifications.enqueue()
+    )
+    return get_session().scalars(statement).all()
 
 
-def _is_stale_reminder(notification: Notification, recipient: User) -> bool:
+def _is_stale_reminder(notification: Notification) -> bool:
     """Return whether notification is a reminder whose day ended during an outage."""
-    today = get_today(recipient.time_zone)
+    today = get_today(notification.user.time_zone)
     current_due_dates = {
         NotificationKind.DUE_TODAY: today,
         NotificationKind.DUE_TOMORROW: today + timedelta(days=1),

@@ -6,18 +6,18 @@ from planloom.accounts.models import User
 from planloom.database import get_session
 from planloom.notifications.models import Notification
 from planloom.notifications.schemas import NotificationPage, UnreadCount
-from planloom.notifications.wording import TEXT_SOURCES, describe_notification
+from planloom.notifications.wording import TEXT_SOURCES, describe_notifications
+from planloom.pagination import PAGE_SIZE
 from planloom.realtime.events import publish_user_change
 from planloom.realtime.schemas import UserTopic
 
-PAGE_SIZE = 30
 # The app shows this count as "99+".
 MAX_UNREAD_COUNT = 100
 
 _LIST_ORDER = (Notification.is_unread.desc(), Notification.id.desc())
 
 
-def load_page(user: User, cursor: str | None) -> NotificationPage:
+def load_notification_page(user: User, cursor: str | None) -> NotificationPage:
     """Return the page after cursor. Unread notifications come first, newest first."""
     statement = (
         select(Notification)
@@ -31,7 +31,7 @@ def load_page(user: User, cursor: str | None) -> NotificationPage:
         sort_key = tuple_(Notification.is_unread, Notification.id)
         statement = statement.where(sort_key < (state == "unread", int(last_id)))
     rows = get_session().scalars(statement).all()
-    items = [describe_notification(row, user) for row in rows[:PAGE_SIZE]]
+    items = describe_notifications(rows[:PAGE_SIZE])
     if len(rows) <= PAGE_SIZE:
         return NotificationPage(items=items, next_cursor=None)
     state = "read" if items[-1].read else "unread"

@@ -76,6 +76,7 @@ class Notification(Base):
     is_unread: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[CreatedAt]
 
+    user: Mapped[User] = relationship(foreign_keys=user_id, lazy="raise")
     actor: Mapped[User | None] = relationship(foreign_keys=actor_id, lazy="raise")
     project: Mapped[Project | None] = relationship(
         primaryjoin="foreign(Notification.project_id) == Project.id", lazy="raise", viewonly=True

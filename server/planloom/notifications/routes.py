@@ -1,6 +1,6 @@
 from planloom.auth.current_user import get_current_user
 from planloom.http.router import Router
-from planloom.notifications.inbox import count_unread, load_page, mark_read
+from planloom.notifications.inbox import count_unread, load_notification_page, mark_read
 from planloom.notifications.models import Notification, NotificationType
 from planloom.notifications.preferences import load_preferences, set_preference
 from planloom.notifications.reminders import list_upcoming_reminders
@@ -20,7 +20,7 @@ router = Router()
 
 @router.add_route("GET", "/notifications")
 def list_notifications(query: NotificationQuery) -> NotificationPage:
-    return load_page(get_current_user(), query.cursor)
+    return load_notification_page(get_current_user(), query.cursor)
 
 
 @router.add_route("GET", "/notifications/unread-count")

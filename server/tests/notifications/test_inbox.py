@@ -1,8 +1,9 @@
 import pytest
 from sqlalchemy import insert
 
-from planloom.notifications.inbox import MAX_UNREAD_COUNT, PAGE_SIZE
+from planloom.notifications.inbox import MAX_UNREAD_COUNT
 from planloom.notifications.models import Notification, NotificationKind
+from planloom.pagination import PAGE_SIZE
 from tests.api_client import get_error
 from tests.notifications.inbox import list_items
 from tests.queries import count_queries

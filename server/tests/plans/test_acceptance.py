@@ -5,6 +5,7 @@ from planloom.activity.models import ActivityEvent
 from planloom.planning.drafts import TaskDraft
 from tests.api_client import get_error
 from tests.concurrency import run_concurrently
+from tests.notifications.inbox import list_titles
 from tests.queries import count_queries
 
 
@@ -106,3 +107,14 @@ def test_query_count_does_not_grow_with_the_plan(
         return count_queries(engine, lambda: accept_plan(plan))
 
     assert count_accept_queries(4) == count_accept_queries(60)
+
+
+def test_each_other_assignee_gets_one_notification(owner, member, plan, accept_plan):
+    task_count = sum(task["assigneeId"] == str(member.user.id) for task in plan["tasks"])
+
+    accept_plan(plan)
+    accept_plan(plan)
+
+    tasks = "a task" if task_count == 1 else f"{task_count} tasks"
+    assert list_titles(member) == [f"Maya assigned you {tasks}"]
+    assert list_titles(owner) == []

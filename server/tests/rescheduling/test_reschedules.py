@@ -8,6 +8,7 @@ from planloom.activity.models import ActivityEvent
 from planloom.projects.models import Member
 from tests.api_client import get_error
 from tests.concurrency import run_concurrently
+from tests.notifications.inbox import list_titles
 
 
 @pytest.fixture(autouse=True)
@@ -155,3 +156,12 @@ def test_only_the_latest_reschedule_can_be_undone(owner, apply_reschedule):
     apply_reschedule(rebalance=True)
 
     assert get_error(owner.post(first_undo_path)) == (409, "reschedule_outdated")
+
+
+def test_only_a_task_that_changes_hands_notifies(owner, member, apply_reschedule):
+    undo_path = apply_reschedule(rebalance=True)
+    assert list_titles(member) == []
+
+    owner.post(undo_path)
+
+    assert list_titles(member) == ["Maya assigned you a task"]
