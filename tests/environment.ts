@@ -65,6 +65,7 @@ beforeEach(() => {
   server.arrange('get', '/my-work', { projects: [], tasks: [] });
   server.arrange('get', '/documents', { documents: [] });
   server.arrange('get', '/notifications/unread-count', { count: 0 });
+  server.arrange('delete', '/push-token');
   server.arrange('get', '/notification-preferences', { disabledTypes: [], isPushAvailable: true });
 });
 

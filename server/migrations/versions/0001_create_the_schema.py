@@ -715,7 +715,7 @@ def upgrade() -> None:
         sa.Column("target_name", sa.Text(), nullable=False),
         sa.Column("due_date", sa.Date(), nullable=True),
         sa.Column("task_count", sa.Integer(), nullable=True),
-        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("deduplication_id", sa.Text(), nullable=True),
         sa.Column("is_unread", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -740,9 +740,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_notifications_user_id_idempotency_key"),
+        op.f("ix_notifications_user_id_deduplication_id"),
         "notifications",
-        ["user_id", "idempotency_key"],
+        ["user_id", "deduplication_id"],
         unique=True,
     )
     op.create_index(
@@ -989,7 +989,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_index(op.f("ix_notifications_user_id_is_unread_id"), table_name="notifications")
-    op.drop_index(op.f("ix_notifications_user_id_idempotency_key"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_user_id_deduplication_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_project_id_user_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")

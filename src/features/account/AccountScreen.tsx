@@ -8,6 +8,7 @@ import { VerifyEmailPrompt } from '../auth/VerifyEmailPrompt';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
 import { SignOutItem } from '../moves/SignOutItem';
+import { NotificationsSection } from '../notifications/NotificationsSection';
 import { goBack } from '../shell/navigation';
 import { PasswordItem } from './PasswordItem';
 import { ProfileHeader } from './ProfileHeader';
@@ -35,6 +36,7 @@ export function AccountScreen() {
             </>
           )}
         </QueryContent>
+        <NotificationsSection />
         {/* These rows stay when the account fails to load, so that signing out always works. */}
         <GroupedList style={styles.group}>
           <AppearanceItem />

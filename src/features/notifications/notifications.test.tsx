@@ -153,7 +153,6 @@ describe('push', () => {
   });
 
   test('a permission withdrawn in Settings removes the token', async () => {
-    server.arrange('delete', '/push-token');
     await renderScreen(<PushConnection />);
 
     act(() => focusManager.setFocused(false));

@@ -29,9 +29,9 @@ function useTokenRegistration({ permission, isPushAvailable }: PushState): void 
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (!isOnline) return;
+    if (!isOnline || !permission) return;
     // Without a token the server sends mail instead.
-    if (permission === 'denied') api.delete('/push-token').catch(logFailure);
+    if (permission !== 'granted') api.delete('/push-token').catch(logFailure);
     if (permission !== 'granted' || !isPushAvailable) return;
 
     let sentToken: string | undefined;
