@@ -1,4 +1,4 @@
-import { createUser, expect, screenshotTest as test } from '../support';
+import { createUser, expect, screenshotTest as test, signInWithApple } from '../support';
 
 test('sign in', async ({ page, openApp, captureScreen }) => {
   await openApp(null);
@@ -32,4 +32,25 @@ test('verify email', async ({ page, openApp, captureScreen }) => {
   await page.getByText('Enter code').tap();
   await expect(page.getByRole('textbox', { name: 'Code' })).toBeVisible();
   await captureScreen('verify-email');
+});
+
+test('Apple sign-in fails', async ({ page, openApp, captureScreen }) => {
+  await page.route('**/auth/apple', (route) => route.fulfill({ status: 500 }));
+  await openApp(null);
+  await signInWithApple(page, 'robin@example.com');
+  await expect(page.getByText('didn’t finish')).toBeVisible();
+  await captureScreen('sign-in-apple-failed');
+});
+
+test('reset password', async ({ page, openApp, captureScreen }) => {
+  await openApp(null, '/forgot-password?email=sam@example.com');
+  await expect(page.getByText('Reset your password')).toBeVisible();
+  await captureScreen('forgot-password');
+
+  await page.getByRole('button', { name: 'Send code' }).tap();
+  await page.getByRole('textbox', { name: 'Code' }).fill('123456');
+  await page.getByRole('textbox', { name: 'New password' }).fill('correct horse');
+  await page.getByRole('button', { name: 'Reset password' }).tap();
+  await expect(page.getByText('wrong or has expired')).toBeVisible();
+  await captureScreen('reset-password-wrong-code');
 });

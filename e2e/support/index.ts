@@ -1,4 +1,5 @@
 export { createApiClient, getApiUrl } from './api';
+export { openApplePage, signInWithApple } from './apple';
 export { dragCard, getBoardPath, getCard, moveTask, readColumn } from './board';
 export { createDeliverable } from './deliverables';
 export { pickFile, type TestFile } from './documents';
