@@ -18,7 +18,7 @@ export function SignOutItem() {
       : 'Your moves have synced.';
 
   function requestSignOut() {
-    // A move's Undo would cover the warning, or outlive the session.
+    // A move's Undo must not outlive the session.
     hideSnackbar();
     if (moveCount > 0) setIsConfirming(true);
     else void signOut(services);

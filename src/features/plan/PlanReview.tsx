@@ -1,8 +1,8 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { useToday } from '../../lib/useToday';
-import { ConfirmSheet, DateSheet, hideSnackbar } from '../../ui';
+import { ConfirmSheet, DateSheet } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
 import { CoverageSheet } from './CoverageSheet';
 import { EmptyPlanView } from './EmptyPlanView';
@@ -37,11 +37,6 @@ export function PlanReview({ project, plan, onRegenerate }: PlanReviewProps) {
   const { changeStartDate, reassignTask, deleteTask, acceptPlan, isAccepting } = usePlanActions(
     project.id,
   );
-
-  useEffect(() => {
-    // The Undo of a deletion would cover a short sheet.
-    if (sheet) hideSnackbar();
-  }, [sheet]);
 
   const openEditor = requireOnline((editor: Sheet) => setSheet(editor));
   const closeSheet = () => setSheet(undefined);

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { UiProvider } from '../UiProvider';
+import { ModalSheet } from './ModalSheet';
 import { showSnackbar } from './snackbarStore';
 
 jest.useFakeTimers();
@@ -41,4 +42,16 @@ test('both lines are announced to screen readers', () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'This task is locked. Finish “Design” first.',
   );
+});
+
+test('opening a sheet hides the snackbar', () => {
+  act(() => showSnackbar({ message: 'Task deleted' }));
+  screen.rerender(
+    <UiProvider scheme="dark">
+      <ModalSheet visible title="Assignee" onClose={jest.fn()}>
+        {null}
+      </ModalSheet>
+    </UiProvider>,
+  );
+  expect(screen.queryByText('Task deleted')).toBeNull();
 });
