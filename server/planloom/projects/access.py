@@ -2,12 +2,25 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from planloom.accounts.models import User
 from planloom.database import get_session
 from planloom.errors import ApiError, ErrorCode, ForbiddenError, NotFoundError
 from planloom.projects.models import Member, Project
+
+# Every move runs these statements, and building one costs about as much as executing it.
+_LOCK_PROJECT = (
+    select(Project)
+    .where(Project.id == bindparam("project_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+_SELECT_IS_MEMBER = select(
+    exists().where(
+        Member.project_id == bindparam("project_id"), Member.user_id == bindparam("user_id")
+    )
+)
 
 
 def load_project(
@@ -35,11 +48,9 @@ def load_project(
 
 def lock_project(project_id: UUID) -> Project | None:
     """Take the project's row lock without an access check, as a job does."""
-    return get_session().get(
-        Project, project_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return get_session().scalars(_LOCK_PROJECT, {"project_id": project_id}).one_or_none()
 
 
 def is_member(project_id: UUID, user_id: UUID) -> bool:
-    condition = exists().where(Member.project_id == project_id, Member.user_id == user_id)
-    return bool(get_session().scalar(select(condition)))
+    parameters = {"project_id": project_id, "user_id": user_id}
+    return bool(get_session().scalar(_SELECT_IS_MEMBER, parameters))
