@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
+import { View } from 'react-native';
+
+import type { Schemas } from '../../api/types';
+import { formatDate } from '../../lib/calendarDate';
+import { formatCount } from '../../lib/format';
+import { spacing } from '../../theme';
+import {
+  AppText,
+  BottomBar,
+  createStyles,
+  Icon,
+  PressableButton,
+  StatusSymbol,
+  useBottomPadding,
+} from '../../ui';
+import { useUserId } from '../auth/sessionStore';
+import { requireOnline } from '../connectivity/requireOnline';
+import { describeForecastStatus } from '../forecast/forecastText';
+import { useForecast } from '../forecast/useForecast';
+
+interface ForecastFooterProps {
+  project: Schemas['ProjectDetail'];
+  tasks: readonly Schemas['TaskCard'][];
+}
+
+export function ForecastFooter({ project, tasks }: ForecastFooterProps) {
+  const styles = useStyles();
+  const paddingBottom = useBottomPadding();
+  const userId = useUserId();
+  const { data: forecast } = useForecast(project.id);
+  const openTasks = tasks.filter((task) => task.status !== 'done');
+  const criticalTaskIds = new Set(forecast?.criticalTaskIds);
+  const criticalCount = openTasks.filter((task) => criticalTaskIds.has(task.id)).length;
+  const canReschedule = project.ownerId === userId && !project.archived && openTasks.length > 0;
+  const daysToSpare = forecast?.daysToSpare ?? null;
+
+  return (
+    <BottomBar style={[styles.footer, { paddingBottom }]}>
+      <View style={styles.lines}>
+        {!!forecast?.finishDate && (
+          <View style={styles.line}>
+            <Icon icon={Flag} size={14} />
+            <AppText variant="labelLarge" color="foregroundMedium" style={styles.text}>
+              {openTasks.length === 0 ? 'Finished ' : 'Forecast finish '}
+              <AppText weight="600" color="foregroundHigh">
+                {formatDate(forecast.finishDate)}
+              </AppText>
+            </AppText>
+          </View>
+        )}
+        {(criticalCount > 0 || daysToSpare !== null) && (
+          <View style={styles.line}>
+            <StatusSymbol status={criticalCount > 0 ? 'critical' : 'done'} size={14} />
+            <AppText variant="labelMedium" color="foregroundMedium" style={styles.text}>
+              {`${formatCount(criticalCount, 'critical task')} left`}
+              {daysToSpare !== null && ' · '}
+              {daysToSpare !== null && (
+                <AppText weight="600" color={daysToSpare < 0 ? 'statusOverdue' : 'statusDone'}>
+                  {describeForecastStatus(daysToSpare)}
+                </AppText>
+              )}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {canReschedule && (
+        <PressableButton
+          compact
+          variant="tonal"
+          label="Reschedule"
+          onPress={requireOnline(() => router.navigate(`/projects/${project.id}/reschedule`))}
+        />
+      )}
+    </BottomBar>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingTop: 10,
+    paddingHorizontal: spacing.screenMargin,
+    borderTopWidth: 1,
+    borderColor: colors.strokeDivider,
+    backgroundColor: colors.layer1,
+  },
+  lines: { flex: 1, justifyContent: 'center', gap: 2, minHeight: 36 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+}));

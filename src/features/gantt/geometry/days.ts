@@ -1,0 +1,57 @@
+// The chart counts whole days from 1970-01-01, so no time zone affects a position.
+import { addDays, type CalendarDate, countDaysBetween } from '../../../lib/calendarDate';
+
+const EPOCH = '1970-01-01';
+const EPOCH_WEEKDAY_INDEX = 3;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const WEEKDAY_NAMES = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
+
+export const DAYS_PER_WEEK = 7;
+
+/** Both ends are inclusive. */
+export interface DaySpan {
+  startDay: number;
+  endDay: number;
+}
+
+export function convertToDay(date: CalendarDate): number {
+  return countDaysBetween(EPOCH, date);
+}
+
+export function convertToDate(day: number): CalendarDate {
+  return addDays(EPOCH, day);
+}
+
+/** Returns the Monday on or before `day`. */
+export function getWeekStart(day: number): number {
+  'worklet';
+  const weekIndex = Math.floor((day + EPOCH_WEEKDAY_INDEX) / DAYS_PER_WEEK);
+  return weekIndex * DAYS_PER_WEEK - EPOCH_WEEKDAY_INDEX;
+}
+
+export function getMonthStart(day: number): number {
+  'worklet';
+  const wholeDay = Math.floor(day);
+  return wholeDay - new Date(wholeDay * DAY_MS).getUTCDate() + 1;
+}
+
+export function isSameSpan(first: DaySpan, second: DaySpan): boolean {
+  'worklet';
+  return first.startDay === second.startDay && first.endDay === second.endDay;
+}
+
+function formatDay(day: number): string {
+  'worklet';
+  const date = new Date(day * DAY_MS);
+  const monthName = MONTH_NAMES[date.getUTCMonth()];
+  return `${WEEKDAY_NAMES[date.getUTCDay()]}, ${monthName} ${date.getUTCDate()}`;
+}
+
+/** "Mon, Mar 15 – Fri, Mar 19". A worklet cannot call date-fns. */
+export function formatSpan({ startDay, endDay }: DaySpan): string {
+  'worklet';
+  return startDay === endDay
+    ? formatDay(startDay)
+    : `${formatDay(startDay)} – ${formatDay(endDay)}`;
+}
