@@ -1,3 +1,5 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import IterationCw from 'lucide-react-native/icons/iteration-cw';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Settings2 from 'lucide-react-native/icons/settings-2';
@@ -6,6 +8,8 @@ import type { ComponentType } from 'react';
 
 import type { IconComponent } from '../../ui';
 import { KanbanTab } from '../board/KanbanTab';
+import { CalendarTab } from '../calendar/CalendarTab';
+import { GanttTab } from '../gantt/GanttTab';
 import { OverviewTab } from '../overview/OverviewTab';
 import { SettingsTab } from '../settings/SettingsTab';
 import { SprintTab } from '../sprints/SprintTab';
@@ -23,6 +27,8 @@ interface ProjectTab {
 export const PROJECT_TABS: readonly [ProjectTab, ...ProjectTab[]] = [
   { value: 'overview', label: 'Overview', icon: LayoutDashboard, Content: OverviewTab },
   { value: 'kanban', label: 'Kanban', icon: SquareKanban, Content: KanbanTab },
+  { value: 'gantt', label: 'Gantt', icon: ChartGantt, Content: GanttTab },
   { value: 'sprint', label: 'Sprint', icon: IterationCw, Content: SprintTab },
+  { value: 'calendar', label: 'Calendar', icon: CalendarDays, Content: CalendarTab },
   { value: 'settings', label: 'Settings', icon: Settings2, Content: SettingsTab },
 ];
