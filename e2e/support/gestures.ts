@@ -34,13 +34,14 @@ async function moveTouches(session: CDPSession, getPoints: (progress: number) =>
   }
 }
 
-/** Presses and holds `source`. The returned touch stays down until it is released. */
-export async function startLongPress(source: Locator) {
+/** Presses and holds `source`, `offsetX` from its center. The touch stays down until released. */
+export async function startLongPress(source: Locator, offsetX = 0) {
   // A trial tap scrolls the element into view and waits until it is stationary and uncovered.
   await source.tap({ trial: true });
   const page = source.page();
   const session = await page.context().newCDPSession(page);
-  let position = await getCenter(source);
+  const center = await getCenter(source);
+  let position = { ...center, x: center.x + offsetX };
   await dispatchTouch(session, 'touchStart', [position]);
   await sleep(LONG_PRESS_DURATION_MS);
 
@@ -65,6 +66,24 @@ export async function longPressAndDrag(source: Locator, target: Locator | Point)
   const touch = await startLongPress(source);
   await touch.moveTo(target);
   await touch.release();
+}
+
+/** Swipes from the center of `target` by `distance`. */
+export async function swipe(target: Locator, distance: Point): Promise<void> {
+  const page = target.page();
+  const session = await page.context().newCDPSession(page);
+  const { x, y } = await getCenter(target);
+  const getPoints = (progress: number) => [
+    { x: x + distance.x * progress, y: y + distance.y * progress },
+  ];
+  // The first move is sent with the touch, so that a slow machine cannot make it a long press.
+  await Promise.all([
+    dispatchTouch(session, 'touchStart', getPoints(0)),
+    dispatchTouch(session, 'touchMove', getPoints(0.25)),
+  ]);
+  await moveTouches(session, (progress) => getPoints(0.25 + 0.75 * progress));
+  await dispatchTouch(session, 'touchEnd', []);
+  await session.detach();
 }
 
 /**
