@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { memo } from 'react';
 
 import { isUnavailableError } from '../../api/apiError';
@@ -37,6 +37,8 @@ export function ProjectScreen({ projectId, tab }: ProjectScreenProps) {
 
   return (
     <Screen>
+      {/* From iOS 26 a swipe anywhere goes back, which would compete with the board and the chart. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {isUnavailableError(query.error) ? (
         <AppBar onBack={goBack} />
       ) : (
