@@ -3,6 +3,7 @@
 from sqlalchemy import delete, select
 
 from planloom.accounts.models import User
+from planloom.accounts.quota import lock_user
 from planloom.auth.mailed_codes import CODE_INSTRUCTION, issue_code, redeem_code
 from planloom.auth.models import CodePurpose, MailedCode
 from planloom.database import get_session
@@ -50,7 +51,8 @@ def send_verification_code(user: User, email: str) -> None:
 
 
 def confirm_email(user: User, code: str) -> None:
-    if not user.email_verified:
+    # Like a release, this locks the user before their code.
+    if not lock_user(user.id).email_verified:
         assign_verified_email(user, redeem_code(user, CodePurpose.VERIFY_EMAIL, code))
 
 

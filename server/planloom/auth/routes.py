@@ -1,5 +1,7 @@
 from http import HTTPStatus
 
+from flask import request
+
 from planloom.accounts.models import User
 from planloom.accounts.schemas import Account
 from planloom.auth import email_ownership, password_changes, service
@@ -16,7 +18,7 @@ from planloom.auth.schemas import (
 )
 from planloom.auth.sessions import end_sessions, start_session
 from planloom.errors import InvalidFieldError
-from planloom.http.rate_limits import get_account_key, get_email_key, limiter
+from planloom.http.rate_limits import get_account_key, limiter
 from planloom.http.router import Router
 
 router = Router()
@@ -24,6 +26,11 @@ router = Router()
 limit_verification_codes = limiter.shared_limit(
     "5 per hour; 20 per day", "verification-codes", key_func=get_account_key
 )
+
+
+def get_email_key() -> str:
+    """Return the body's normalized email, so that all spellings of it share one rate limit."""
+    return CodeRequest.model_validate(request.get_json()).email
 
 
 @router.add_route("POST", "/auth/signup", status=HTTPStatus.CREATED, is_public=True)

@@ -1,6 +1,6 @@
 """Rate limits, counted in Redis. Limits per address leave room for a classroom behind one."""
 
-from flask import Flask, request
+from flask import Flask
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
@@ -23,8 +23,3 @@ def configure_rate_limits(app: Flask, settings: Settings) -> None:
 
 def get_account_key() -> str:
     return str(get_current_user().id)
-
-
-def get_email_key() -> str:
-    """Return the email of a public request whose body has passed validation."""
-    return str(request.get_json()["email"]).strip().lower()

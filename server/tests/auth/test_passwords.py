@@ -102,6 +102,12 @@ def test_answers_do_not_reveal_whether_an_address_has_an_account(anonymous, clie
     assert [status for status, _ in answers] == [204] * 5 + [429, 409]
 
 
+def test_spellings_of_an_address_share_the_code_limit(anonymous):
+    statuses = [request_code(anonymous, f"Name{index} <{EMAIL}>").status_code for index in range(6)]
+
+    assert statuses == [204] * 5 + [429]
+
+
 def test_account_without_a_password_gets_one_by_reset(anonymous, factory, read_code):
     factory.create_user(email=EMAIL, password_hash=None)
     assert not can_sign_in(anonymous, "")

@@ -7,11 +7,11 @@ import { AppearanceItem } from '../appearance/AppearanceItem';
 import { VerifyEmailPrompt } from '../auth/VerifyEmailPrompt';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
-import { SignOutItem } from '../moves/SignOutItem';
 import { NotificationsSection } from '../notifications/NotificationsSection';
 import { goBack } from '../shell/navigation';
 import { PasswordItem } from './PasswordItem';
 import { ProfileHeader } from './ProfileHeader';
+import { SignOutItem } from './SignOutItem';
 
 export function AccountScreen() {
   const accountQuery = useAccount();

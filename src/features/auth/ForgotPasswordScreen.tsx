@@ -37,7 +37,7 @@ export function ForgotPasswordScreen() {
       <AppBar onBack={goBack} />
       <ScrollBody contentContainerStyle={authStyles.content}>
         <AuthHeading title="Reset your password">
-          We’ll email you a {CODE_LENGTH}-digit code to choose a new one.
+          We’ll email you a {CODE_LENGTH}-digit code.
         </AuthHeading>
         <View style={authStyles.form}>
           <FormTextField

@@ -23,10 +23,10 @@ import {
 } from '../../../tests/board';
 import { getCachedBoard } from '../../api/boardCache';
 import { refreshQueries } from '../../api/queryClient';
+import { SignOutItem } from '../account/SignOutItem';
 import { useSessionStore } from '../auth/sessionStore';
 import { buildColumns, EMPTY_FILTER } from '../board/boardColumns';
 import { enqueueMove, getQueuedMoves } from './moveQueue';
-import { SignOutItem } from './SignOutItem';
 
 let acceptMove: ReturnType<typeof arrangeBoard>;
 
