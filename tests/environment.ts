@@ -64,6 +64,8 @@ beforeEach(() => {
   server.arrange('get', '/projects', { projects: [] });
   server.arrange('get', '/my-work', { projects: [], tasks: [] });
   server.arrange('get', '/documents', { documents: [] });
+  // The overview is beneath every screen of a project.
+  server.arrange('get', '/projects/{project_id}/announcements', { items: [], nextCursor: null });
   server.arrange('get', '/notifications/unread-count', { count: 0 });
   server.arrange('delete', '/push-token');
   server.arrange('get', '/notification-preferences', { disabledTypes: [], isPushAvailable: true });

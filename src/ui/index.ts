@@ -10,6 +10,7 @@ export { useAnnouncement } from './foundation/useAnnouncement';
 
 export { AppBar } from './layout/AppBar';
 export { BottomBar } from './layout/BottomBar';
+export { ComposerLayout } from './layout/ComposerLayout';
 export { FloatingButton } from './layout/FloatingButton';
 export { Screen } from './layout/Screen';
 export { ScrollBody } from './layout/ScrollBody';

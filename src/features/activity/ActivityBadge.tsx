@@ -7,7 +7,7 @@ import Package from 'lucide-react-native/icons/package';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
@@ -26,7 +26,7 @@ const ICONS: Record<IconSymbol, IconComponent> = {
   sprint: IterationCw,
   creation: Plus,
   edit: Pencil,
-  deletion: Trash2,
+  deletion: Trash,
   assignment: UserCheck,
   comment: MessageSquare,
   output: Paperclip,

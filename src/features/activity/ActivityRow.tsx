@@ -6,7 +6,15 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { formatTime } from '../../lib/time';
 import { corners } from '../../theme';
-import { AppText, createStyles, Icon, PressableSurface, STATUS_LABELS, StatusTag, UserAvatar } from '../../ui';
+import {
+  AppText,
+  createStyles,
+  Icon,
+  PressableSurface,
+  STATUS_LABELS,
+  StatusTag,
+  UserAvatar,
+} from '../../ui';
 import { openComments } from '../comments/openComments';
 import { decodeMentions } from '../messages/mentionText';
 import { MessageText } from '../messages/MessageText';

@@ -8,7 +8,10 @@ export type FeedRow =
   | { kind: 'event'; key: string; item: Schemas['ActivityItem']; isLastOfDay: boolean };
 
 /** Puts a fresh first page before the loaded events. If events may lie between, it replaces them. */
-export function mergeFirstPage(firstPage: ActivityPage, feed: ActivityPage | undefined): ActivityPage {
+export function mergeFirstPage(
+  firstPage: ActivityPage,
+  feed: ActivityPage | undefined,
+): ActivityPage {
   const { nextCursor } = firstPage;
   if (nextCursor === null || !feed?.items.some(({ id }) => id >= nextCursor)) return firstPage;
   return {

@@ -132,7 +132,8 @@ const DESCRIBERS: Record<Schemas['ActivityType'], (values: EventValues) => Activ
     assigneeId === null || assigneeId === item.actor?.id
       ? describeAs('creation', TASK)`created ${title}`
       : describeAs('creation', TASK)`created ${title} for ${subjectName}`,
-  task_updated: ({ title, fields }) => describeAs('edit', TASK, listFields(fields))`updated ${title}`,
+  task_updated: ({ title, fields }) =>
+    describeAs('edit', TASK, listFields(fields))`updated ${title}`,
   task_assigned: describeAssignment,
   task_moved: describeMove,
   task_deleted: ({ title }) => describeAs('deletion')`deleted ${title}`,

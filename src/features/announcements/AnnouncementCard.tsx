@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDayHeading, toCalendarDate } from '../../lib/calendarDate';
@@ -33,7 +33,7 @@ export function AnnouncementCard({ announcement, isLatest, onDelete }: Announcem
         {onDelete && (
           <View style={styles.action}>
             <IconButton
-              icon={Trash2}
+              icon={Trash}
               size={16}
               color="foregroundLow"
               accessibilityLabel="Delete announcement"

@@ -15,7 +15,11 @@ import { getPagingProps } from '../messages/messagePages';
 import { PagingFooter } from '../messages/PagingFooter';
 import { AnnouncementCard } from './AnnouncementCard';
 import { AnnouncementComposer } from './AnnouncementComposer';
-import { type Announcement, deleteAnnouncement, type useAnnouncements } from './announcementQueries';
+import {
+  type Announcement,
+  deleteAnnouncement,
+  type useAnnouncements,
+} from './announcementQueries';
 
 const SCROLL_ANCHOR = { autoscrollToTopThreshold: 80 };
 

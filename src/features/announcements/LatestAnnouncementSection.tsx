@@ -16,7 +16,9 @@ export function LatestAnnouncementSection({ projectId }: { projectId: string }) 
     <>
       <SectionHeader
         label="Latest announcement"
-        action={latest && { label: 'See all', accessibilityLabel: 'See all announcements', onPress }}
+        action={
+          latest && { label: 'See all', accessibilityLabel: 'See all announcements', onPress }
+        }
       />
       {query.data ? (
         <ContentCard onPress={onPress} style={styles.card}>

@@ -3,6 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -77,7 +78,7 @@ export function CardFace({
           Waiting to sync
         </CardStrip>
       )}
-      {(!!dueText || task.stepCount > 0) && (
+      {(!!dueText || task.stepCount > 0 || task.commentCount > 0) && (
         <View style={styles.facts}>
           {!!dueText && (
             <CardFact
@@ -89,6 +90,7 @@ export function CardFace({
           {task.stepCount > 0 && (
             <CardFact icon={ListChecks} text={`${task.doneStepCount}/${task.stepCount}`} />
           )}
+          {task.commentCount > 0 && <CardFact icon={MessageSquare} text={`${task.commentCount}`} />}
         </View>
       )}
     </View>

@@ -1,5 +1,6 @@
 import type { Schemas } from '../../api/types';
 import { type CalendarDate, formatDate, formatDueDate } from '../../lib/calendarDate';
+import { formatCount } from '../../lib/format';
 import { STATUS_LABELS } from '../../ui';
 import {
   describeDependencyWarning,
@@ -61,6 +62,7 @@ export function describeCard(details: CardDetails, isWaitingToSync: boolean): st
     assignee?.displayName ?? 'Unassigned',
     dueText && (isTaskOverdue(task, today) ? dueText : `Due ${dueText}`),
     task.stepCount > 0 && `${task.doneStepCount} of ${task.stepCount} steps`,
+    task.commentCount > 0 && formatCount(task.commentCount, 'comment'),
   ];
   return parts.filter(Boolean).join(', ');
 }

@@ -7,7 +7,12 @@ import type { Schemas } from '../../api/types';
 import { AppText, IconButton, MessageInput, TextLink } from '../../ui';
 import { useUserId } from '../auth/sessionStore';
 import type { Draft } from '../messages/draftStore';
-import { decodeMentions, findEditEnd, type MentionText, replaceRange } from '../messages/mentionText';
+import {
+  decodeMentions,
+  findEditEnd,
+  type MentionText,
+  replaceRange,
+} from '../messages/mentionText';
 import { useComposer } from '../messages/useComposer';
 import type { TaskView } from '../tasks/detail/taskView';
 import type { Comment } from './commentQueries';
@@ -50,7 +55,9 @@ export function CommentComposer(props: CommentComposerProps) {
 
   /** Both platforms keep the cursor's distance from the end when the value changes. */
   function insertAtCursor(nextContent: MentionText) {
-    setCursorIndex(Math.min(cursorIndex, content.text.length) + nextContent.text.length - content.text.length);
+    setCursorIndex(
+      Math.min(cursorIndex, content.text.length) + nextContent.text.length - content.text.length,
+    );
     setContent(nextContent);
     inputRef.current?.focus();
   }
@@ -103,7 +110,9 @@ export function CommentComposer(props: CommentComposerProps) {
 
 /** Tells a chosen mention from a name that was only typed, which notifies nobody. */
 function MentionSummary({ content: { text, mentions } }: { content: MentionText }) {
-  const labels = new Map(mentions.map(({ userId, start, end }) => [userId, text.slice(start, end)]));
+  const labels = new Map(
+    mentions.map(({ userId, start, end }) => [userId, text.slice(start, end)]),
+  );
   if (labels.size === 0) return null;
   return (
     <AppText variant="labelMedium" color="foregroundLow" numberOfLines={2} style={styles.summary}>

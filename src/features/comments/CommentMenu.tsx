@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { getErrorMessage } from '../../api/errorMessages';
@@ -37,7 +37,7 @@ export function CommentMenu({ taskId, comment, onEdit, onClose }: CommentMenuPro
             { label: 'Edit', icon: Pencil, onPress: () => onEdit(comment) },
             {
               label: 'Delete',
-              icon: Trash2,
+              icon: Trash,
               destructive: true,
               onPress: () => setDeletedId(comment.id),
             },

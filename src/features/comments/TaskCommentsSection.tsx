@@ -50,7 +50,10 @@ function LatestComments({ view: { project, task } }: { view: TaskView }) {
   return (
     <GroupedList>
       {earlierCount > 0 && (
-        <GroupedItem title={`Show ${formatCount(earlierCount, 'earlier comment')}`} onPress={openThread} />
+        <GroupedItem
+          title={`Show ${formatCount(earlierCount, 'earlier comment')}`}
+          onPress={openThread}
+        />
       )}
       {query.data
         .slice(0, PREVIEW_COMMENT_COUNT)

@@ -27,7 +27,9 @@ export function findMentionQuery(
   if (text === undefined) return undefined;
   const end = textBeforeCursor.length;
   const start = end - text.length - 1;
-  const isInMention = content.mentions.some((mention) => mention.end > start && mention.start < end);
+  const isInMention = content.mentions.some(
+    (mention) => mention.end > start && mention.start < end,
+  );
   return isInMention ? undefined : { start, end, text };
 }
 

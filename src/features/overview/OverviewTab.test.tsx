@@ -84,7 +84,7 @@ test('the three most overdue tasks show first, and the rest on request', async (
   const tasks = [1, 2, 3, 4, 5].map((days) =>
     buildTaskCard({ id: `${days}`, title: `Late ${days}`, dueDate: addDays(getToday(), -days) }),
   );
-  const listTitles = () => screen.getAllByText(/^Late/).map((title) => title.children[0]);
+  const listTitles = () => screen.getAllByText(/^Late \d/).map((title) => title.children[0]);
   await renderOverview({ tasks });
   expect(listTitles()).toEqual(['Late 5', 'Late 4', 'Late 3']);
 

@@ -2,6 +2,7 @@ import { useProject } from '../../api/queries';
 import { refreshQueries } from '../../api/queryClient';
 import { getProjectPrefix } from '../../api/queryKeys';
 import { ScrollBody } from '../../ui';
+import { LatestAnnouncementSection } from '../announcements/LatestAnnouncementSection';
 import { QueryContent } from '../connectivity/QueryContent';
 import { DeliverablesSummaryCard } from '../deliverables/DeliverablesSummaryCard';
 import { useForecast } from '../forecast/useForecast';
@@ -38,6 +39,7 @@ export function OverviewTab({ projectId }: { projectId: string }) {
             </>
           )}
           <DeliverablesSummaryCard projectId={projectId} />
+          <LatestAnnouncementSection projectId={projectId} />
         </ScrollBody>
       )}
     </QueryContent>

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { useProject } from '../../api/queries';
 import { AppBar, IconButton } from '../../ui';
+import { AnnouncementsButton } from '../announcements/AnnouncementsButton';
 import { requireOnline } from '../connectivity/requireOnline';
 import { useForecast } from '../forecast/useForecast';
 import { goBack } from '../shell/navigation';
@@ -29,14 +30,17 @@ export function ProjectHeader({ projectId, children }: { projectId: string; chil
         }
         onBack={goBack}
         actions={
-          project?.archived === false && (
-            <IconButton
-              icon={Plus}
-              color={isOnline ? 'foregroundMedium' : 'strokeControl'}
-              accessibilityLabel="New task"
-              onPress={requireOnline(() => setIsFormOpen(true))}
-            />
-          )
+          <>
+            {project && <AnnouncementsButton projectId={projectId} />}
+            {project?.archived === false && (
+              <IconButton
+                icon={Plus}
+                color={isOnline ? 'foregroundMedium' : 'strokeControl'}
+                accessibilityLabel="New task"
+                onPress={requireOnline(() => setIsFormOpen(true))}
+              />
+            )}
+          </>
         }
       >
         {children}

@@ -100,14 +100,16 @@ test('a started task warns of an unfinished dependency and can still move', asyn
 });
 
 test.each([
-  [teammateProject, 'Only Tom or the owner can edit this task.'],
+  [teammateProject, 'Only Tom or the owner can edit this task. You can still comment.'],
   [{ archived: true }, 'This project is archived, so its tasks can’t be changed.'],
 ])('read-only task %# says why and has no editing control', async (projectFields, message) => {
   await renderTask({ assigneeId: 'user-tom', techSteps: [step] }, projectFields);
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox')).toBeNull();
-  expect(screen.queryByRole('button', { name: /^(Add|Edit|Start|Assignee|Status)/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^(Add(?! a comment)|Edit|Start|Assignee|Status)/ }),
+  ).toBeNull();
 });
 
 test('a member takes an unassigned task', async () => {

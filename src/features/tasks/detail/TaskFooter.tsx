@@ -1,6 +1,7 @@
 import type { Schemas } from '../../../api/types';
-import { PressableButton, StickyFooter } from '../../../ui';
+import { PressableButton } from '../../../ui';
 import { useUserId } from '../../auth/sessionStore';
+import { CommentsFooter } from '../../comments/CommentsFooter';
 import { requireOnline } from '../../connectivity/requireOnline';
 import { useMoveTask } from '../../moves/useMoveTask';
 import { useUpdateTask } from '../taskQueries';
@@ -25,23 +26,23 @@ export function TaskFooter({ view }: { view: TaskView }) {
   if (canEdit && !isTaskLocked(task, tasksById)) {
     const { label, status } = NEXT_MOVES[task.status];
     return (
-      <StickyFooter>
+      <CommentsFooter view={view}>
         <PressableButton
           label={label}
           variant={task.status === 'done' ? 'tonal' : 'filled'}
           onPress={() => moveTask(task, status)}
         />
-      </StickyFooter>
+      </CommentsFooter>
     );
   }
-  if (!canTakeTask(task, project)) return null;
+  if (!canTakeTask(task, project)) return <CommentsFooter view={view} />;
   return (
-    <StickyFooter>
+    <CommentsFooter view={view}>
       <PressableButton
         label="Take this task"
         busy={update.isPending}
         onPress={requireOnline(() => update.mutate({ assigneeId: userId }))}
       />
-    </StickyFooter>
+    </CommentsFooter>
   );
 }

@@ -15,8 +15,8 @@ function describeReadOnlyReason({ project, task }: TaskView): string {
   if (task.assigneeId === null) return 'Nobody has this task yet. Take it to make changes.';
   const assignee = findAssignee(project.members, task.assigneeId);
   return assignee && assignee.id !== project.ownerId
-    ? `Only ${getFirstName(assignee)} or the owner can edit this task.`
-    : 'Only the owner can edit this task.';
+    ? `Only ${getFirstName(assignee)} or the owner can edit this task. You can still comment.`
+    : 'Only the owner can edit this task. You can still comment.';
 }
 
 export function TaskNotices({ view }: { view: TaskView }) {

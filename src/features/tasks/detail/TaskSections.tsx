@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { TaskCommentsSection } from '../../comments/TaskCommentsSection';
 import { TaskDeliverablesSection } from '../../deliverables/TaskDeliverablesSection';
 import { TaskOutputsSection } from '../../deliverables/TaskOutputsSection';
 import { DependencyPickerSheet } from '../dependencies/DependencyPickerSheet';
@@ -35,6 +36,7 @@ export function TaskSections({ view }: { view: TaskView }) {
       {!isLocked && blockedBy}
       <BlockingSection view={view} />
       <TaskOutputsSection {...sectionProps} />
+      <TaskCommentsSection view={view} />
       {isPickerOpen && (
         <DependencyPickerSheet
           task={task}
