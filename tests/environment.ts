@@ -69,6 +69,7 @@ beforeEach(() => {
   server.arrange('get', '/notifications/unread-count', { count: 0 });
   server.arrange('delete', '/push-token');
   server.arrange('get', '/notification-preferences', { disabledTypes: [], isPushAvailable: true });
+  server.arrange('get', '/exports', { exports: [] });
 });
 
 afterEach(async () => {

@@ -14,6 +14,7 @@ from planloom.billing.routes import router as billing_router
 from planloom.comments.routes import router as comments_router
 from planloom.deliverables.routes import router as deliverables_router
 from planloom.documents.routes import router as documents_router
+from planloom.exports.routes import router as exports_router
 from planloom.forecast.routes import router as forecast_router
 from planloom.friends.routes import router as friends_router
 from planloom.health.routes import router as health_router
@@ -44,6 +45,7 @@ ROUTERS = [
     comments_router,
     deliverables_router,
     documents_router,
+    exports_router,
     forecast_router,
     friends_router,
     health_router,

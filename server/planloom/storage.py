@@ -2,6 +2,8 @@
 
 import os
 import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import IO
 from uuid import uuid4
@@ -18,17 +20,29 @@ def get_file_path(storage_key: str) -> Path:
     return get_files_directory() / storage_key
 
 
-def store_file(stream: IO[bytes]) -> str:
-    """Write stream to disk and return its new storage key.
+@contextmanager
+def create_file() -> Iterator[tuple[str, IO[bytes]]]:
+    """Yield a new storage key and its open file, which is deleted if the block raises.
 
     Save the key in a text column named `*_key`, or storage_cleanup.py deletes the file.
     """
     storage_key = uuid4().hex
-    get_files_directory().mkdir(parents=True, exist_ok=True)
-    with get_file_path(storage_key).open("xb") as file:
+    path = get_file_path(storage_key)
+    path.parent.mkdir(parents=True, exist_ok=True)
+    try:
+        with path.open("xb") as file:
+            yield storage_key, file
+            file.flush()
+            os.fsync(file.fileno())
+    except Exception:
+        path.unlink(missing_ok=True)
+        raise
+
+
+def store_file(stream: IO[bytes]) -> str:
+    """Write stream to a new file and return its storage key."""
+    with create_file() as (storage_key, file):
         shutil.copyfileobj(stream, file)
-        file.flush()
-        os.fsync(file.fileno())
     return storage_key
 
 

@@ -110,3 +110,28 @@ def sent_mail(app):
         recorder = app.extensions["mail"].record_messages()
     with recorder as messages:
         yield messages
+
+
+@pytest.fixture
+def files_directory(app, tmp_path, monkeypatch):
+    """The directory of the stored files, which holds only those of this test."""
+    monkeypatch.setattr(app.extensions["planloom.settings"], "storage_directory", tmp_path)
+    return tmp_path / "files"
+
+
+@pytest.fixture
+def create_export(run_jobs):
+    """Run an export and return the path of its file."""
+
+    def run_export(client, **body):
+        response = client.post("/exports", body)
+        assert response.status_code == 202
+        run_jobs()
+        return f"/exports/{response.json['id']}"
+
+    return run_export
+
+
+@pytest.fixture
+def download_export(create_export):
+    return lambda client, **body: client.get(create_export(client, **body))

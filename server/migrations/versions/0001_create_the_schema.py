@@ -176,6 +176,7 @@ def upgrade() -> None:
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("text_body", sa.Text(), nullable=False),
         sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("named_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -341,6 +342,13 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_activity_events_actor_id"), "activity_events", ["actor_id"], unique=False
     )
+    op.create_index(
+        op.f("ix_activity_events_target_id"),
+        "activity_events",
+        ["target_id"],
+        unique=False,
+        postgresql_where="type = 'member_removed'",
+    )
     op.create_table(
         "announcements",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -428,6 +436,58 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_deliverables_submitter_id"), "deliverables", ["submitter_id"], unique=False
+    )
+    op.create_table(
+        "export_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "format",
+            sa.Enum("json", "zip", "csv", name="exportformat", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "ready", "failed", name="exportstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("file_key", sa.Text(), nullable=True),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=True),
+        sa.Column("related_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'ready') = (file_key IS NOT NULL)",
+            name=op.f("ck_export_jobs_ready_has_file"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_export_jobs_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_export_jobs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_export_jobs")),
+        sa.UniqueConstraint(
+            "user_id", "project_id", "format", name=op.f("uq_export_jobs_user_id_project_id_format")
+        ),
+    )
+    op.create_index(op.f("ix_export_jobs_project_id"), "export_jobs", ["project_id"], unique=False)
+    op.create_index(
+        "uq_export_jobs_account",
+        "export_jobs",
+        ["user_id", "format"],
+        unique=True,
+        postgresql_where="project_id IS NULL",
     )
     op.create_table(
         "forecasts",
@@ -1020,6 +1080,11 @@ def downgrade() -> None:
     op.drop_table("members")
     op.drop_table("invites")
     op.drop_table("forecasts")
+    op.drop_index(
+        "uq_export_jobs_account", table_name="export_jobs", postgresql_where="project_id IS NULL"
+    )
+    op.drop_index(op.f("ix_export_jobs_project_id"), table_name="export_jobs")
+    op.drop_table("export_jobs")
     op.drop_index(op.f("ix_deliverables_submitter_id"), table_name="deliverables")
     op.drop_index(op.f("ix_deliverables_project_id"), table_name="deliverables")
     op.drop_table("deliverables")
@@ -1027,6 +1092,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_announcements_project_id_sequence_number"), table_name="announcements")
     op.drop_index(op.f("ix_announcements_author_id"), table_name="announcements")
     op.drop_table("announcements")
+    op.drop_index(
+        op.f("ix_activity_events_target_id"),
+        table_name="activity_events",
+        postgresql_where="type = 'member_removed'",
+    )
     op.drop_index(op.f("ix_activity_events_actor_id"), table_name="activity_events")
     op.drop_table("activity_events")
     op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")

@@ -1,3 +1,4 @@
+from planloom.accounts.deletion import remove_account
 from planloom.accounts.schemas import Account, AccountUpdate
 from planloom.auth.current_user import get_current_user
 from planloom.http.router import Router
@@ -22,3 +23,9 @@ def update_account(body: AccountUpdate) -> Account:
     user.time_zone = body.time_zone or user.time_zone
     publish_user_change([user.id], UserTopic.ACCOUNT)
     return Account.model_validate(user)
+
+
+@router.add_route("DELETE", "/account")
+def delete_account() -> None:
+    """Also deletes the projects that the user owns. Transfer those that should remain first."""
+    remove_account(get_current_user())

@@ -2,7 +2,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import JsonValue
-from sqlalchemy import BigInteger, ForeignKey, Identity, PrimaryKeyConstraint
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, PrimaryKeyConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -64,7 +64,10 @@ class ActivityType(StrEnum):
 class ActivityEvent(Base):
     __tablename__ = "activity_events"
     # With an index on id alone, PostgreSQL may page a large feed by scanning every project's rows.
-    __table_args__ = (PrimaryKeyConstraint("project_id", "id"),)
+    __table_args__ = (
+        PrimaryKeyConstraint("project_id", "id"),
+        Index(None, "target_id", postgresql_where="type = 'member_removed'"),
+    )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), autoincrement=True)
     project_id: Mapped[UUID] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"))

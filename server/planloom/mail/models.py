@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from planloom.database import Base, PrimaryKey
@@ -18,5 +19,7 @@ class OutgoingMail(Base):
     subject: Mapped[str]
     text_body: Mapped[str]
     html_body: Mapped[str]
+    # The other users whom the text names. It is not sent once one of them is deleted.
+    named_user_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,7 +1,8 @@
 """Queues mail in the transaction of the change that causes it."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from flask import Flask, render_template
 from flask_mail import Mail
@@ -38,7 +39,13 @@ def configure_mail(app: Flask, settings: Settings) -> None:
     Mail(app)
 
 
-def queue_mail(user: User, content: MailContent, *, recipient: str | None = None) -> None:
+def queue_mail(
+    user: User,
+    content: MailContent,
+    *,
+    recipient: str | None = None,
+    named_user_ids: Collection[UUID] = (),
+) -> None:
     """recipient defaults to the user's address. A user without one gets no mail."""
     recipient = recipient or user.email
     if recipient is None:
@@ -50,6 +57,7 @@ def queue_mail(user: User, content: MailContent, *, recipient: str | None = None
         subject=" ".join(content.subject.split()),
         text_body=render_template("mail/templates/message.txt", content=content),
         html_body=render_template("mail/templates/message.html", content=content),
+        named_user_ids=list(named_user_ids),
         next_attempt_at=get_now(),
     )
     get_session().add(mail)

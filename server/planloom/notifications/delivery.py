@@ -14,7 +14,7 @@ from planloom.jobs import define_job
 from planloom.mail.outbox import MailContent, queue_mail
 from planloom.notifications.models import Notification, NotificationKind, PendingDelivery
 from planloom.notifications.schemas import NotificationItem, NotificationTarget
-from planloom.notifications.wording import TEXT_SOURCES, describe_notifications
+from planloom.notifications.wording import TEXT_SOURCES, describe_notifications, load_named_user_ids
 from planloom.push.devices import load_devices
 from planloom.push.models import PushDevice
 from planloom.push.sender import PushMessage, PushResult
@@ -59,8 +59,10 @@ def deliver_notifications() -> None:
             retried_ids.add(item.id)
         elif delivery.recipient.email_verified:
             mailed_items[delivery.recipient].append(item)
+    named_user_ids = load_named_user_ids(current)
     for recipient, items in mailed_items.items():
-        queue_mail(recipient, _build_mail(items))
+        user_ids = {user_id for item in items for user_id in named_user_ids[item.id]}
+        queue_mail(recipient, _build_mail(items), named_user_ids=user_ids)
 
     session = get_session()
     is_finished = PendingDelivery.notification_id.in_(

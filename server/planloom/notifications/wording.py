@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import date, timedelta
 from typing import assert_never
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
@@ -12,6 +13,7 @@ from planloom.accounts.models import User
 from planloom.announcements.models import Announcement
 from planloom.clock import get_today
 from planloom.comments.listing import format_comment_text, load_comments
+from planloom.comments.models import Comment
 from planloom.database import get_session
 from planloom.notifications.models import Notification, NotificationKind
 from planloom.notifications.schemas import NotificationItem
@@ -37,6 +39,18 @@ def describe_notifications(notifications: Sequence[Notification]) -> list[Notifi
         _describe_notification(notification, quotes.get(notification.id, ""))
         for notification in notifications
     ]
+
+
+def load_named_user_ids(notifications: Sequence[Notification]) -> dict[int, list[UUID]]:
+    """Return, by notification id, the actor and the users that the quoted comment mentions."""
+    statement = select(Comment.id, Comment.mentions).where(
+        Comment.id.in_({row.comment_id for row in notifications})
+    )
+    mentions: dict[UUID | None, list[UUID]] = dict(get_session().execute(statement).all())
+    return {
+        row.id: [row.actor_id, *mentions.get(row.comment_id, [])] if row.actor_id else []
+        for row in notifications
+    }
 
 
 def _load_quotes(notifications: Sequence[Notification]) -> dict[int, str]:

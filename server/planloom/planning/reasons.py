@@ -3,6 +3,7 @@
 Each claim is read from the skill matches and the final schedule, so it holds in the plan shown.
 """
 
+import re
 from collections import Counter
 from collections.abc import Sequence
 
@@ -15,6 +16,12 @@ CHOSEN_BY_OWNER = "Chosen by you"
 _MAX_NAME_LENGTH = 40
 # A member whose score is at least this share of the best one is as good a fit.
 EQUAL_FIT_RATIO = 0.8
+# Every sentence that names a teammate does so in one of these final clauses.
+_TEAMMATE_CLAUSE = re.compile("; (frees up .*|.* is booked)$")
+
+
+def remove_teammate_name(reason: str) -> str:
+    return _TEAMMATE_CLAUSE.sub("", reason)
 
 
 class AssignmentExplainer:

@@ -11,6 +11,8 @@ from planloom.activity.recording import record_activity
 from planloom.database import get_session
 from planloom.documents.models import SourceDocument
 from planloom.errors import InvalidFieldError
+from planloom.exports.models import ExportJob
+from planloom.exports.removal import delete_exports
 from planloom.outputs.files import delete_output_files
 from planloom.outputs.models import Output
 from planloom.projects.models import Project
@@ -52,6 +54,7 @@ def remove_project(project: Project) -> None:
     for storage_key in _list_storage_keys(project):
         delete_file_after_commit(storage_key)
     delete_output_files(Output.project_id == project.id)
+    delete_exports(ExportJob.project_id == project.id)
     get_session().execute(delete(Project).where(Project.id == project.id))
 
 

@@ -21,6 +21,7 @@ class ProjectTopic(StrEnum):
 class UserTopic(StrEnum):
     ACCOUNT = auto()
     DOCUMENTS = auto()
+    EXPORTS = auto()
     FRIENDS = auto()
     NOTIFICATIONS = auto()
     PROJECTS = auto()

@@ -1,16 +1,13 @@
 import json
-from uuid import UUID
 
 import pytest
 from pydantic import ValidationError
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
-from planloom.accounts.models import User
 from planloom.apple.client import AppleClient, AppleError
-from planloom.apple.jobs import enqueue_pending_apple_revocations, queue_apple_revocation
+from planloom.apple.jobs import enqueue_pending_apple_revocations
 from planloom.apple.models import AppleIdentity, AppleRevocation
 from planloom.apple.settings import AppleSettings
-from planloom.database import commit_transaction, get_session
 from tests.api_client import ApiClient, get_error
 from tests.factory import PASSWORD
 
@@ -22,11 +19,8 @@ def sign_in_with_name(flow, first_name, last_name):
     return flow.finish_sign_in(flow.create_callback_form() | {"user": user}).json["user"]
 
 
-def delete_user(app, user_id):
-    with app.app_context():
-        queue_apple_revocation(user_id)
-        get_session().execute(delete(User).where(User.id == user_id))
-        commit_transaction()
+def sign_in_and_delete_account(app, flow):
+    assert ApiClient(app, token=flow.sign_in().json["token"]).delete("/account").status_code == 204
 
 
 def test_unconfigured_server_offers_no_apple_sign_in(anonymous):
@@ -105,7 +99,7 @@ def test_refresh_token_is_stored_encrypted(flow, apple, session):
 
 
 def test_grant_is_revoked_after_deletion(app, flow, apple, run_jobs, session):
-    delete_user(app, UUID(flow.sign_in().json["user"]["id"]))
+    sign_in_and_delete_account(app, flow)
 
     run_jobs()
 
@@ -117,7 +111,7 @@ def test_failed_revocation_is_retried(app, flow, apple, run_jobs, monkeypatch):
     def fail_revocation(_client, _token):
         raise AppleError("POST /auth/revoke returned 503")
 
-    delete_user(app, UUID(flow.sign_in().json["user"]["id"]))
+    sign_in_and_delete_account(app, flow)
     with monkeypatch.context() as patch:
         patch.setattr(AppleClient, "revoke_token", fail_revocation)
         run_jobs()

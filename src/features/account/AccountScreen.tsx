@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../api/queries';
 import { spacing } from '../../theme';
 import { AppBar, GroupedList, Screen, ScrollBody, Skeleton, SkeletonRows } from '../../ui';
+import { DeleteAccountItem } from '../accountDeletion/DeleteAccountItem';
 import { AppearanceItem } from '../appearance/AppearanceItem';
 import { VerifyEmailPrompt } from '../auth/VerifyEmailPrompt';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
+import { ExportItem } from '../export/ExportItem';
 import { NotificationsSection } from '../notifications/NotificationsSection';
 import { goBack } from '../shell/navigation';
 import { PasswordItem } from './PasswordItem';
@@ -41,9 +43,11 @@ export function AccountScreen() {
         <GroupedList style={styles.group}>
           <AppearanceItem />
           {accountQuery.data?.hasPassword && <PasswordItem />}
+          <ExportItem />
         </GroupedList>
         <GroupedList style={styles.group}>
           <SignOutItem />
+          <DeleteAccountItem />
         </GroupedList>
       </ScrollBody>
     </Screen>

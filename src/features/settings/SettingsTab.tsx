@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { useProject } from '../../api/queries';
 import { spacing } from '../../theme';
-import { InlineAlert, ScrollBody, Skeleton, SkeletonRows } from '../../ui';
+import { GroupedList, InlineAlert, ScrollBody, Skeleton, SkeletonRows } from '../../ui';
 import { useUserId } from '../auth/sessionStore';
 import { QueryContent } from '../connectivity/QueryContent';
+import { ExportItem } from '../export/ExportItem';
 import { LifecycleSection } from './LifecycleSection';
 import { MembersSection } from './MembersSection';
 import { ProjectSection } from './ProjectSection';
@@ -40,6 +41,9 @@ export function SettingsTab({ projectId }: { projectId: string }) {
               <ProjectSection {...sectionProps} />
               <ScheduleSection {...sectionProps} />
               <MembersSection {...sectionProps} />
+              <GroupedList style={styles.group}>
+                <ExportItem projectId={projectId} />
+              </GroupedList>
               <LifecycleSection {...sectionProps} />
             </>
           );
@@ -49,4 +53,7 @@ export function SettingsTab({ projectId }: { projectId: string }) {
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginBottom: spacing.sectionGap } });
+const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.sectionGap },
+  group: { marginTop: spacing.sectionGap },
+});
