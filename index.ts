@@ -6,6 +6,7 @@ import { createApp } from './src/createApp';
 import { createCrashlyticsReporter } from './src/services/device/crashlyticsReporter';
 import { deviceServices } from './src/services/device/deviceServices';
 import { createExpoPushService } from './src/services/device/expoPushService';
+import { unavailableBilling } from './src/services/device/unavailableBilling';
 
 const { apiUrl } = z.object({ apiUrl: z.string() }).parse(Constants.expoConfig?.extra);
 
@@ -13,6 +14,7 @@ registerRootComponent(
   createApp({
     ...deviceServices,
     apiUrl,
+    billing: unavailableBilling,
     crashReporter: createCrashlyticsReporter(),
     pushService: createExpoPushService(),
   }),

@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 import { createApp } from '../src/createApp';
 import { deviceServices } from '../src/services/device/deviceServices';
 import { getDevApiUrl } from './apiUrl';
+import { createFakeBilling } from './billing/fakeBilling';
+import { withFakePaymentSheet } from './billing/withFakePaymentSheet';
 import { browserServices } from './browser/browserServices';
 import { preventScrollingAfterLongPress } from './browser/longPressScrolling';
 import { consoleCrashReporter } from './consoleCrashReporter';
@@ -16,12 +18,13 @@ if (Platform.OS === 'web') {
   maybeCompleteAuthSession();
 }
 
-registerRootComponent(
-  createApp({
-    ...deviceServices,
-    ...(Platform.OS === 'web' && browserServices),
-    apiUrl: getDevApiUrl(),
-    crashReporter: consoleCrashReporter,
-    pushService: createFakePushService(getDevApiUrl()),
-  }),
-);
+const App = createApp({
+  ...deviceServices,
+  ...(Platform.OS === 'web' && browserServices),
+  apiUrl: getDevApiUrl(),
+  billing: createFakeBilling(getDevApiUrl()),
+  crashReporter: consoleCrashReporter,
+  pushService: createFakePushService(getDevApiUrl()),
+});
+
+registerRootComponent(withFakePaymentSheet(App));

@@ -60,6 +60,7 @@ beforeEach(() => {
   configureApi(services);
   server.arrange('get', '/health', { status: 'ok' });
   server.arrange('get', '/integrations', buildIntegrations());
+  server.arrange('get', '/subscription', { subscription: null });
   // Home is beneath every signed-in route.
   server.arrange('get', '/projects', { projects: [] });
   server.arrange('get', '/my-work', { projects: [], tasks: [] });

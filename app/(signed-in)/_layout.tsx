@@ -4,6 +4,7 @@ import { ReturnPathTracker } from '../../src/features/auth/ReturnPathTracker';
 import { useTimeZoneReport } from '../../src/features/auth/timeZone';
 import { usePendingInvite } from '../../src/features/invites/pendingInvite';
 import { usePushNotifications } from '../../src/features/notifications/usePushNotifications';
+import { usePremiumActivation } from '../../src/features/premium/usePremiumActivation';
 
 // Keeps Projects under a screen that a link or a notification opens.
 export const unstable_settings = { anchor: 'index' };
@@ -12,6 +13,7 @@ export default function SignedInLayout() {
   useTimeZoneReport();
   usePendingInvite();
   usePushNotifications();
+  usePremiumActivation();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />

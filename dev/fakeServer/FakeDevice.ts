@@ -3,6 +3,7 @@ import type { AuthorizationGrant } from '../../src/services/authorizer';
 import type { PickedFile } from '../../src/services/files';
 import type { RealtimeOptions } from '../../src/services/realtimeTransport';
 import type { Services } from '../../src/services/services';
+import { InMemoryBilling } from './InMemoryBilling';
 import type { FakeServer } from './FakeServer';
 import { InMemoryPushService } from './InMemoryPushService';
 
@@ -11,6 +12,7 @@ const API_URL = 'https://api.planloom.test';
 /** The in-memory device behind a component test's services. */
 export class FakeDevice {
   storedToken: string | null = null;
+  readonly billing = new InMemoryBilling();
   /** The outcome of an authorization. Null cancels it. */
   authorizationResult: AuthorizationGrant | Error | null = null;
   /** What the file picker returns. Null cancels it. */
@@ -42,6 +44,7 @@ export class FakeDevice {
 
   reset(): void {
     this.storedToken = null;
+    this.billing.reset();
     this.authorizationResult = null;
     this.pickedFile = null;
     this.reportedErrors = [];
@@ -88,6 +91,7 @@ export class FakeDevice {
           return this.authorizationResult;
         },
       },
+      billing: this.billing,
       textSharer: { shareText: async (text) => void this.sharedTexts.push(text) },
       filePicker: { pickFile: async () => this.pickedFile },
       fileTransfer: {

@@ -42,10 +42,6 @@ test('a new account', async ({ page, openApp, captureScreen }) => {
 
   await page.getByRole('tab', { name: 'My work' }).tap();
   await captureScreen('my-work-empty');
-
-  await page.getByRole('tab', { name: 'Projects' }).tap();
-  await page.getByText('Upgrade').tap();
-  await captureScreen('paywall');
 });
 
 test('late, empty and archived projects', async ({ page, openApp, captureScreen }) => {

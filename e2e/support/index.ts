@@ -8,6 +8,7 @@ export { getBar, getGanttPath, measureBar, readTaskDates } from './gantt';
 export { longPressAndDrag, pinch, startLongPress, swipe } from './gestures';
 export { readMail, readMailedCode } from './mail';
 export { createUnplannedProject } from './plans';
+export { createSubscription, createUserAtProjectQuota, subscribe } from './premium';
 export { createProject } from './projects';
 export { screenshotTest } from './screenshotFixtures';
 export { createSprint } from './sprints';

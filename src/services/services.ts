@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import { createContext, use } from 'react';
 
 import type { Authorizer } from './authorizer';
+import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { FilePicker, FileTransfer } from './files';
 import type { NetworkMonitor } from './networkMonitor';
@@ -21,6 +22,7 @@ export interface Services {
   tokenStore: TokenStore;
   crashReporter: CrashReporter;
   authorizer: Authorizer;
+  billing: Billing;
   textSharer: TextSharer;
   filePicker: FilePicker;
   fileTransfer: FileTransfer;

@@ -10,6 +10,7 @@ import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
 import { ExportItem } from '../export/ExportItem';
 import { NotificationsSection } from '../notifications/NotificationsSection';
+import { PlanSection } from '../premium/PlanSection';
 import { goBack } from '../shell/navigation';
 import { PasswordItem } from './PasswordItem';
 import { ProfileHeader } from './ProfileHeader';
@@ -35,6 +36,7 @@ export function AccountScreen() {
             <>
               <ProfileHeader account={account} />
               <VerifyEmailPrompt style={styles.group} />
+              <PlanSection account={account} style={styles.group} />
             </>
           )}
         </QueryContent>

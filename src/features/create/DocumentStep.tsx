@@ -34,7 +34,7 @@ export function DocumentStep({ documentId, ...actions }: StartActions & { docume
   const retry = useMutation({
     mutationFn: () => analyzeDocument(documentId),
     onSuccess: cacheDocument,
-    onError: handleQuotaError,
+    onError: (error): void => handleQuotaError(error, () => retry.mutate()),
   });
   const cancel = useMutation({
     mutationFn: () => cancelDocument(documentId),

@@ -58,7 +58,7 @@ export function ReviewStep({ id, document }: ReviewStepProps) {
       void refreshQueries(getUserKey('projects'));
       if (navigation.isFocused()) router.replace(`/projects/${project.id}/team?flow=create`);
     },
-    onError: handleQuotaError,
+    onError: (error): void => handleQuotaError(error, () => createProject.mutate()),
   });
 
   return (

@@ -57,7 +57,7 @@ export function useDocumentUpload() {
       if (signal.aborted) return;
       triggerHaptic('operationFailed');
       showUpload(0, describeUploadFailure(error));
-      handleQuotaError(error);
+      handleQuotaError(error, () => void sendFile(documentId, file));
     }
   }
 

@@ -8,18 +8,18 @@ export function useQuotaGuard() {
   const { data: account } = useAccount();
   const { openPaywall } = usePaywall();
   return {
-    /** Runs `action`, or opens the paywall if `mode` needs a quota that is used up. */
+    /** Runs `action`. If `mode` needs a quota that is used up, the user must subscribe first. */
     runWithinQuota(mode: StartMode, action: () => void): void {
       const quota = findExhaustedQuota(account, mode);
-      if (quota) openPaywall(quota);
+      if (quota) openPaywall(quota, action);
       else action();
     },
-    /** Opens the paywall if `error` is the server's refusal for a quota. */
-    handleQuotaError(error: unknown): void {
+    /** Opens the paywall if the server refused for a quota. `retry` runs after subscribing. */
+    handleQuotaError(error: unknown, retry: () => void): void {
       const quota = findRefusedQuota(error);
       if (!quota) return;
       void refreshQueries(getUserKey('account'));
-      openPaywall(quota);
+      openPaywall(quota, retry);
     },
   };
 }

@@ -1,13 +1,30 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../api/queries';
 import type { Schemas } from '../../api/types';
 import { spacing } from '../../theme';
-import { AppBar, AppText, BrandMark, Screen, ScrollBody, Skeleton, SkeletonRows } from '../../ui';
+import {
+  AppBar,
+  AppText,
+  BrandMark,
+  InlineAlert,
+  Screen,
+  ScrollBody,
+  Skeleton,
+  SkeletonRows,
+} from '../../ui';
 import { QueryContent } from '../connectivity/QueryContent';
+import { requireOnline } from '../connectivity/requireOnline';
 import { goBack } from '../shell/navigation';
+import { OfferList } from './OfferList';
+import { PaywallFooter } from './PaywallFooter';
 import { PlanComparison } from './PlanComparison';
+import { useCheckout } from './useCheckout';
+import { useOffers } from './useOffers';
 import type { PaywallReason } from './usePaywall';
+import { useOnUpgrade } from './usePremiumActivation';
 
 const BENEFIT = 'Premium removes both limits.';
 
@@ -24,15 +41,27 @@ function describeReason(reason: PaywallReason | undefined, account: Schemas['Acc
 
 export function PaywallScreen({ reason }: { reason: PaywallReason | undefined }) {
   const query = useAccount();
-  const skeleton = (
-    <Skeleton>
-      <SkeletonRows rowCount={3} />
-    </Skeleton>
-  );
+  const offersState = useOffers();
+  const checkout = useCheckout();
+  const [selectedId, setSelectedId] = useState<string>();
+  const isFocused = useIsFocused();
+  useOnUpgrade(() => isFocused && goBack());
+
+  // After a purchase, the screen keeps its content while it slides away.
+  const [wasPremiumAtOpening] = useState(query.data?.plan === 'premium');
+  const isPremium = wasPremiumAtOpening && query.data?.plan === 'premium';
+  const offers = offersState.status === 'ready' ? offersState.offers : [];
+  const offer = offers.find(({ id }) => id === selectedId) ?? offers[0];
+  const isSelling =
+    !isPremium && !checkout.hasUnconfirmedPurchase && offersState.status !== 'unavailable';
+  const restoreAction = {
+    label: 'Restore purchases',
+    onPress: requireOnline(checkout.restorePurchases, 'Reconnect to restore your purchases.'),
+  };
 
   return (
     <Screen>
-      <AppBar onClose={goBack} />
+      <AppBar onClose={goBack} textAction={isSelling ? restoreAction : undefined} />
       <ScrollBody>
         <View style={styles.heading}>
           <BrandMark size={56} />
@@ -43,7 +72,7 @@ export function PaywallScreen({ reason }: { reason: PaywallReason | undefined })
             Plan without limits
           </AppText>
         </View>
-        <QueryContent query={query} subject="your account" skeleton={skeleton}>
+        <QueryContent query={query} subject="your account" skeleton={<RowsSkeleton rowCount={3} />}>
           {(account) => (
             <>
               <AppText color="foregroundMedium" align="center" style={styles.reason}>
@@ -53,13 +82,48 @@ export function PaywallScreen({ reason }: { reason: PaywallReason | undefined })
             </>
           )}
         </QueryContent>
+        {isSelling && (
+          <View style={styles.offers}>
+            {offersState.status === 'loading' && <RowsSkeleton rowCount={2} />}
+            {offersState.status === 'failed' && (
+              <InlineAlert
+                tone="error"
+                title="Couldn’t load prices"
+                action={{ label: 'Retry', onPress: offersState.retry }}
+              />
+            )}
+            {offer && (
+              <OfferList
+                offers={offers}
+                selectedId={offer.id}
+                disabled={checkout.isBusy}
+                onSelect={setSelectedId}
+              />
+            )}
+          </View>
+        )}
       </ScrollBody>
+      <PaywallFooter
+        isPremium={isPremium}
+        offersState={offersState}
+        offer={offer}
+        checkout={checkout}
+      />
     </Screen>
+  );
+}
+
+function RowsSkeleton({ rowCount }: { rowCount: number }) {
+  return (
+    <Skeleton>
+      <SkeletonRows rowCount={rowCount} />
+    </Skeleton>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: 4, marginBottom: 6 },
+  offers: { marginTop: spacing.cardPadding },
   product: { marginTop: 12 },
   reason: { alignSelf: 'center', maxWidth: 310, marginBottom: spacing.sectionGap },
 });
