@@ -1,5 +1,6 @@
 """Maya's notifications, about the rest of the sample data. They are neither pushed nor mailed."""
 
+from collections.abc import Iterator
 from datetime import timedelta
 
 from sqlalchemy import select
@@ -11,19 +12,17 @@ from planloom.comments.models import Comment
 from planloom.database import get_session
 from planloom.deliverables.models import Deliverable, DeliverableStatus
 from planloom.notifications.models import Notification, NotificationKind
-from planloom.tasks.models import Task
+from planloom.notifications.reminders import LEAD_TIMES, get_reminder_time
+from planloom.tasks.models import Task, TaskStatus
 
 UNREAD_COUNT = 3
 
 
 def seed_notifications(users: dict[str, User]) -> None:
     maya = users["maya"]
-    assignment = _build_for_task(NotificationKind.TASK_ASSIGNED, "Review reminder texts", hours=2)
-    assignment.actor_id = users["daniel"].id
     notifications = [
-        assignment,
-        _build_for_task(NotificationKind.DUE_TODAY, "Approve homepage copy", hours=0),
-        _build_for_task(NotificationKind.DUE_TODAY, "Write privacy notice", hours=48),
+        _build_assignment("Review reminder texts", users["daniel"]),
+        *_build_reminders(maya),
         *_build_mentions(maya),
         *_build_announcements(maya),
         *_build_submissions(),
@@ -35,17 +34,37 @@ def seed_notifications(users: dict[str, User]) -> None:
     get_session().add_all(notifications)
 
 
-def _build_for_task(kind: NotificationKind, title: str, hours: int) -> Notification:
+def _build_assignment(title: str, actor: User) -> Notification:
     task = get_session().scalars(select(Task).where(Task.title == title)).one()
+    notification = _build_for_task(NotificationKind.TASK_ASSIGNED, task)
+    notification.actor_id = actor.id
+    notification.created_at = get_now() - timedelta(hours=2)
+    return notification
+
+
+def _build_reminders(user: User) -> Iterator[Notification]:
+    """Yield the latest reminder of each open task, as the reminder job would have made it."""
+    statement = select(Task).where(Task.assignee_id == user.id, Task.status != TaskStatus.DONE)
+    for task in get_session().scalars(statement):
+        for kind, lead_time in reversed(LEAD_TIMES.items()):
+            remind_at = task.due_date and get_reminder_time(
+                task.due_date - lead_time, user.time_zone
+            )
+            if remind_at and remind_at <= get_now():
+                notification = _build_for_task(kind, task)
+                notification.deduplication_id = f"{kind}:{task.due_date}:{task.id}"
+                notification.created_at = remind_at
+                yield notification
+                break
+
+
+def _build_for_task(kind: NotificationKind, task: Task) -> Notification:
     return Notification(
         kind=kind,
         project_id=task.project_id,
         target_id=task.id,
         target_name=task.title,
         due_date=task.due_date,
-        # The reminder job's value, so that it adds no copy.
-        deduplication_id=f"{kind}:{task.due_date}:{task.id}",
-        created_at=get_now() - timedelta(hours=hours),
     )
 
 

@@ -40,7 +40,7 @@ def create_due_reminders() -> None:
     """Create the missing reminders of the current local day, which catches up after an outage."""
     for time_zone in get_session().scalars(select(User.time_zone).distinct()).all():
         today = get_today(time_zone)
-        remind_at = _get_reminder_time(today, time_zone)
+        remind_at = get_reminder_time(today, time_zone)
         if remind_at > get_now():
             continue
         for kind, lead_time in LEAD_TIMES.items():
@@ -52,7 +52,7 @@ def list_upcoming_reminders(user: User) -> list[LocalReminder]:
     """Return the user's next reminders, earliest first."""
     now = get_now()
     today = get_today(user.time_zone)
-    has_reminded_today = _get_reminder_time(today, user.time_zone) <= now
+    has_reminded_today = get_reminder_time(today, user.time_zone) <= now
     first_due_date = today + timedelta(days=1) if has_reminded_today else today
     tasks = get_session().execute(
         _select_open_tasks()
@@ -70,7 +70,7 @@ def list_upcoming_reminders(user: User) -> list[LocalReminder]:
         )
         for task in tasks
         for kind, lead_time in LEAD_TIMES.items()
-        if (remind_at := _get_reminder_time(task.due_date - lead_time, user.time_zone)) > now
+        if (remind_at := get_reminder_time(task.due_date - lead_time, user.time_zone)) > now
     ]
     return sorted(reminders, key=lambda reminder: reminder.remind_at)[:MAX_LOCAL_REMINDER_COUNT]
 
@@ -128,5 +128,5 @@ def _select_open_tasks() -> Select[UUID, str, Any, UUID, str, UUID]:
     )
 
 
-def _get_reminder_time(day: date, time_zone: str) -> datetime:
+def get_reminder_time(day: date, time_zone: str) -> datetime:
     return datetime.combine(day, REMINDER_TIME, ZoneInfo(time_zone))
