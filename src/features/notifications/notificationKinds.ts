@@ -12,7 +12,7 @@ import type { Schemas } from '../../api/types';
 import type { IconComponent } from '../../ui';
 
 export type Destination =
-  'task' | 'board' | 'project' | 'announcements' | 'deliverable' | 'friends';
+  'task' | 'comments' | 'board' | 'project' | 'announcements' | 'deliverable' | 'friends';
 
 export const NOTIFICATION_KINDS: Record<
   Schemas['NotificationKind'],
@@ -20,7 +20,7 @@ export const NOTIFICATION_KINDS: Record<
 > = {
   task_assigned: { icon: UserCheck, destination: 'task' },
   tasks_assigned: { icon: UserCheck, destination: 'board' },
-  mentioned: { icon: AtSign, destination: 'task' },
+  mentioned: { icon: AtSign, destination: 'comments' },
   due_tomorrow: { icon: CalendarClock, destination: 'task' },
   due_today: { icon: CalendarClock, destination: 'task' },
   task_unblocked: { icon: LockOpen, destination: 'task' },

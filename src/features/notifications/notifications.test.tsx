@@ -21,7 +21,7 @@ import { NotificationsSection } from './NotificationsSection';
 import { usePushNotifications } from './usePushNotifications';
 
 const TASK_ID = '00000000-0000-4000-8000-000000000042';
-const TASK_PATH = `/projects/${PROJECT_ID}/tasks/${TASK_ID}`;
+const THREAD_PATH = `/projects/${PROJECT_ID}/tasks/${TASK_ID}/comments`;
 const TARGET = { id: 7, kind: 'mentioned', projectId: PROJECT_ID, targetId: TASK_ID } as const;
 
 function buildItem(fields: Partial<Schemas['NotificationItem']> = {}): Schemas['NotificationItem'] {
@@ -58,7 +58,7 @@ describe('the list', () => {
 
     await pressButton(/^Unread, Daniel mentioned you/);
 
-    expect(screen).toHavePathname(TASK_PATH);
+    expect(screen).toHavePathname(THREAD_PATH);
     const [request] = server.getRequests('post', '/notifications/{notification_id}/read');
     expect(request?.path.notification_id).toBe('7');
   });

@@ -21,6 +21,7 @@ function getPath(destination: Destination, { projectId, targetId }: Target): str
   const projectPath = `/projects/${projectId}`;
   return {
     task: `${projectPath}/tasks/${targetId}`,
+    comments: `${projectPath}/tasks/${targetId}/comments`,
     board: `${projectPath}?tab=kanban`,
     project: projectPath,
     announcements: `${projectPath}/announcements`,
