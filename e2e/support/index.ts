@@ -2,6 +2,7 @@ export { createApiClient, getApiUrl } from './api';
 export { openApplePage, signInWithApple } from './apple';
 export { dragCard, getBoardPath, getCard, moveTask, readColumn } from './board';
 export { createDeliverable } from './deliverables';
+export { createComment } from './discussion';
 export { pickFile, type TestFile } from './documents';
 export { expect, test } from './fixtures';
 export { getBar, getGanttPath, measureBar, readTaskDates } from './gantt';

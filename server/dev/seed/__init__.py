@@ -2,7 +2,9 @@
 
 from sqlalchemy import select
 
+from dev.seed.activity import seed_activity
 from dev.seed.deliverables import seed_deliverables
+from dev.seed.discussion import seed_discussion
 from dev.seed.documents import seed_source_document
 from dev.seed.friends import seed_friends
 from dev.seed.notifications import seed_notifications
@@ -25,5 +27,7 @@ def seed_database() -> None:
     seed_sprints()
     seed_source_document()
     seed_deliverables(users)
+    seed_discussion(users)
+    seed_activity()
     seed_notifications(users)
     commit_transaction()
