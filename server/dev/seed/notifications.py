@@ -46,11 +46,11 @@ def _build_reminders(user: User) -> Iterator[Notification]:
     """Yield the latest reminder of each open task, as the reminder job would have made it."""
     statement = select(Task).where(Task.assignee_id == user.id, Task.status != TaskStatus.DONE)
     for task in get_session().scalars(statement):
+        if task.due_date is None:
+            continue
         for kind, lead_time in reversed(LEAD_TIMES.items()):
-            remind_at = task.due_date and get_reminder_time(
-                task.due_date - lead_time, user.time_zone
-            )
-            if remind_at and remind_at <= get_now():
+            remind_at = get_reminder_time(task.due_date - lead_time, user.time_zone)
+            if remind_at <= get_now():
                 notification = _build_for_task(kind, task)
                 notification.deduplication_id = f"{kind}:{task.due_date}:{task.id}"
                 notification.created_at = remind_at
