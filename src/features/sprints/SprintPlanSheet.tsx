@@ -83,7 +83,7 @@ export function SprintPlanSheet({ project, tasks, onClose }: SprintSheetProps) {
       visible
       tall
       title="Plan sprints"
-      subtitle="Each task without a sprint goes into the one in which it’s due."
+      subtitle="Tasks are grouped by when they’re due."
       onClose={onClose}
       header={
         <SegmentedControl

@@ -65,7 +65,9 @@ function Sprints({ project, tasks }: Omit<SprintSheetProps, 'onClose'>) {
       {hasSprints && !project.archived && (
         <StickyFooter hasDivider={false}>
           <ButtonRow>
-            {canPlan && <PressableButton {...plan} variant="tonal" />}
+            {canPlan && (
+              <PressableButton variant="tonal" label={plan.label} onPress={plan.onPress} />
+            )}
             <PressableButton {...create} />
           </ButtonRow>
         </StickyFooter>

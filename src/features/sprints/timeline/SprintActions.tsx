@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { formatNumber } from '../../../lib/format';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme';
-import { ButtonRow, PressableButton, showSnackbar, TextLink, triggerHaptic } from '../../../ui';
+import { PressableButton, showSnackbar, TextLink, triggerHaptic } from '../../../ui';
 import { requireOnline } from '../../connectivity/requireOnline';
 import { startSprint } from '../sprintRequests';
 import { findActiveSprint } from '../sprintRules';
@@ -52,26 +52,26 @@ export function SprintActions({
       )}
       {!project.archived && (
         <View style={[styles.buttons, !hasLinks && styles.buttonsWithoutLinks]}>
-          <ButtonRow>
+          <PressableButton
+            compact
+            variant="tonal"
+            icon={Pencil}
+            style={styles.button}
+            label="Edit"
+            accessibilityLabel={`Edit ${sprint.name}`}
+            onPress={() => onAction('edit')}
+          />
+          {sprint.state === 'planned' && <StartButton project={project} sprint={sprint} />}
+          {sprint.state === 'active' && (
             <PressableButton
               compact
               variant="tonal"
-              icon={Pencil}
-              label="Edit"
-              accessibilityLabel={`Edit ${sprint.name}`}
-              onPress={() => onAction('edit')}
+              icon={Check}
+              style={styles.button}
+              label="Close sprint"
+              onPress={() => onAction('close')}
             />
-            {sprint.state === 'planned' && <StartButton project={project} sprint={sprint} />}
-            {sprint.state === 'active' && (
-              <PressableButton
-                compact
-                variant="tonal"
-                icon={Check}
-                label="Close sprint"
-                onPress={() => onAction('close')}
-              />
-            )}
-          </ButtonRow>
+          )}
         </View>
       )}
     </View>
@@ -96,6 +96,7 @@ function StartButton({ project, sprint }: Pick<SprintActionsProps, 'project' | '
       compact
       variant="tonal"
       icon={Play}
+      style={styles.button}
       label="Start sprint"
       busy={start.isPending}
       onPress={requireOnline(() =>
@@ -115,6 +116,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     minHeight: MIN_TARGET_SIZE,
   },
-  buttons: { paddingBottom: 12 },
+  // Equal halves would wrap the longer label on a narrow phone.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingBottom: 12 },
+  button: { flexGrow: 1 },
   buttonsWithoutLinks: { paddingTop: 12 },
 });
