@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAccount } from '../../api/queries';
 import type { Schemas } from '../../api/types';
@@ -26,6 +26,7 @@ import { useOffers } from './useOffers';
 import type { PaywallReason } from './usePaywall';
 import { useOnUpgrade } from './usePremiumActivation';
 
+const SHORT_SCREEN_HEIGHT = 780;
 const BENEFIT = 'Premium removes both limits.';
 
 function describeReason(reason: PaywallReason | undefined, account: Schemas['Account']): string {
@@ -47,10 +48,14 @@ export function PaywallScreen({ reason }: { reason: PaywallReason | undefined })
   const isFocused = useIsFocused();
   useOnUpgrade(() => isFocused && goBack());
 
+  // On a short screen the prices come first, so that they are in view with Subscribe.
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+
   // After a purchase, the screen keeps its content while it slides away.
-  const [wasPremiumAtOpening] = useState(query.data?.plan === 'premium');
-  const isPremium = wasPremiumAtOpening && query.data?.plan === 'premium';
-  const offers = offersState.status === 'ready' ? offersState.offers : [];
+  const [wasFree, setWasFree] = useState(false);
+  if (query.data?.plan === 'free' && !wasFree) setWasFree(true);
+  const isPremium = query.data?.plan === 'premium' && !wasFree;
+  const offers = query.data && offersState.status === 'ready' ? offersState.offers : [];
   const offer = offers.find(({ id }) => id === selectedId) ?? offers[0];
   const isSelling =
     !isPremium && !checkout.hasUnconfirmedPurchase && offersState.status !== 'unavailable';
@@ -58,14 +63,39 @@ export function PaywallScreen({ reason }: { reason: PaywallReason | undefined })
     label: 'Restore purchases',
     onPress: requireOnline(checkout.restorePurchases, 'Reconnect to restore your purchases.'),
   };
+  const prices = isSelling && (
+    <>
+      {offersState.status === 'loading' && <RowsSkeleton rowCount={2} />}
+      {offersState.status === 'failed' && (
+        <InlineAlert
+          tone="error"
+          title="Couldn’t load prices"
+          action={{ label: 'Retry', onPress: offersState.retry }}
+        />
+      )}
+      {offer && (
+        <OfferList
+          offers={offers}
+          selectedId={offer.id}
+          disabled={checkout.isBusy}
+          onSelect={setSelectedId}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen>
       <AppBar onClose={goBack} textAction={isSelling ? restoreAction : undefined} />
       <ScrollBody>
         <View style={styles.heading}>
-          <BrandMark size={56} />
-          <AppText variant="labelLarge" weight="600" color="selection" style={styles.product}>
+          {!isShortScreen && <BrandMark size={56} />}
+          <AppText
+            variant="labelLarge"
+            weight="600"
+            color="selection"
+            style={!isShortScreen && styles.product}
+          >
             Planloom Premium
           </AppText>
           <AppText role="heading" variant="headlineLarge" align="center">
@@ -78,30 +108,14 @@ export function PaywallScreen({ reason }: { reason: PaywallReason | undefined })
               <AppText color="foregroundMedium" align="center" style={styles.reason}>
                 {describeReason(reason, account)}
               </AppText>
-              <PlanComparison account={account} />
+              <View style={styles.sections}>
+                {isShortScreen && prices}
+                <PlanComparison account={account} />
+                {!isShortScreen && prices}
+              </View>
             </>
           )}
         </QueryContent>
-        {isSelling && (
-          <View style={styles.offers}>
-            {offersState.status === 'loading' && <RowsSkeleton rowCount={2} />}
-            {offersState.status === 'failed' && (
-              <InlineAlert
-                tone="error"
-                title="Couldn’t load prices"
-                action={{ label: 'Retry', onPress: offersState.retry }}
-              />
-            )}
-            {offer && (
-              <OfferList
-                offers={offers}
-                selectedId={offer.id}
-                disabled={checkout.isBusy}
-                onSelect={setSelectedId}
-              />
-            )}
-          </View>
-        )}
       </ScrollBody>
       <PaywallFooter
         isPremium={isPremium}
@@ -123,7 +137,7 @@ function RowsSkeleton({ rowCount }: { rowCount: number }) {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: 4, marginBottom: 6 },
-  offers: { marginTop: spacing.cardPadding },
+  sections: { gap: spacing.cardPadding },
   product: { marginTop: 12 },
   reason: { alignSelf: 'center', maxWidth: 310, marginBottom: spacing.sectionGap },
 });

@@ -186,6 +186,13 @@ describe('offers', () => {
     expectNoSale();
   });
 
+  test('nothing is sold to a subscriber', async () => {
+    await renderPaywall({ account: PREMIUM_ACCOUNT });
+
+    expect(screen.getByText('You already have Premium')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Subscribe' })).not.toBeOnTheScreen();
+  });
+
   test('prices that failed to load can be retried', async () => {
     jest.spyOn(device.billing, 'getOffers').mockRejectedValueOnce(new Error('The store failed'));
     await renderPaywall();

@@ -27,7 +27,7 @@ export function describePlan(
         : 'Update your payment method to get Premium back.',
     };
   }
-  if (!isPremium) return { title, subtitle: `Premium ended ${date}. Your projects still work.` };
+  if (!isPremium) return { title, subtitle: `Premium ended ${date}` };
   const isRenewing = subscription.status === 'active';
   return { title, subtitle: isRenewing ? `Renews ${date}` : `Canceled · ends ${date}` };
 }
