@@ -30,7 +30,6 @@ export function NotificationRow({ item }: { item: Schemas['NotificationItem'] })
           <AppText
             weight={read ? '500' : '600'}
             color={read ? 'foregroundMedium' : 'foregroundHigh'}
-            numberOfLines={2}
             style={styles.title}
           >
             {title}
