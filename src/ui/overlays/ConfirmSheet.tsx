@@ -43,19 +43,22 @@ export function ConfirmSheet({
   if (!visible) return null;
 
   const footer = (
-    <ButtonRow>
-      <PressableButton variant="tonal" label={cancelLabel} disabled={busy} onPress={onClose} />
-      <PressableButton
-        variant={destructive ? 'destructive' : 'filled'}
-        label={confirmLabel}
-        busy={busy}
-        disabled={confirmDisabled}
-        onPress={() => {
-          triggerHaptic(destructive ? 'destructiveAction' : 'submitAction');
-          onConfirm();
-        }}
-      />
-    </ButtonRow>
+    <>
+      {!!error && <InlineAlert tone="error" message={error} />}
+      <ButtonRow>
+        <PressableButton variant="tonal" label={cancelLabel} disabled={busy} onPress={onClose} />
+        <PressableButton
+          variant={destructive ? 'destructive' : 'filled'}
+          label={confirmLabel}
+          busy={busy}
+          disabled={confirmDisabled}
+          onPress={() => {
+            triggerHaptic(destructive ? 'destructiveAction' : 'submitAction');
+            onConfirm();
+          }}
+        />
+      </ButtonRow>
+    </>
   );
 
   return (
@@ -74,7 +77,6 @@ export function ConfirmSheet({
           </AppText>
         )}
         {children}
-        {!!error && <InlineAlert tone="error" message={error} />}
       </SheetFrame>
     </SheetPortal>
   );
