@@ -7,7 +7,9 @@ import {
   createTask,
   createUser,
   expect,
+  getApiUrl,
   screenshotTest as test,
+  signInSeededUser,
 } from '../support';
 
 async function createOwner() {
@@ -75,6 +77,11 @@ test('account deletion', async ({ page, openApp, captureScreen }) => {
   await captureScreen('deletion-new-owner');
 
   await page.getByRole('radio', { name: 'Daniel Reyes' }).tap();
+  await page.getByRole('button', { name: 'Export my data first' }).tap();
+  await expect(page.getByText('Your export is ready')).toBeVisible();
+  await captureScreen('deletion-export');
+
+  await page.getByRole('dialog', { name: 'Your export is ready' }).getByLabel('Close').tap();
   await page.route('**/owner', (route) => route.abort());
   await page
     .getByRole('dialog', { name: 'Delete your account?' })
@@ -82,4 +89,15 @@ test('account deletion', async ({ page, openApp, captureScreen }) => {
     .tap();
   await expect(page.getByText('Couldn’t reach Planloom')).toBeVisible();
   await captureScreen('deletion-failed');
+});
+
+test('deletion of a Premium account', async ({ page, openApp, captureScreen }) => {
+  await page.route(`${getApiUrl()}/account`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), plan: 'premium' } });
+  });
+  await openApp(await signInSeededUser('maya'), '/account');
+  await page.getByRole('button', { name: 'Delete account' }).tap();
+  await expect(page.getByText('you own will be deleted')).toBeVisible();
+  await captureScreen('deletion-premium');
 });

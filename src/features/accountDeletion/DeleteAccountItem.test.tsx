@@ -46,7 +46,7 @@ beforeEach(() => {
     ],
   });
   server.arrange('get', '/projects/{project_id}', buildProject({ members: [buildMember(), tom] }));
-  server.arrange('delete', '/account', undefined);
+  server.arrange('delete', '/account');
 });
 
 test('the confirmation counts owned projects and warns about store billing', async () => {

@@ -88,8 +88,12 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }) {
         <AppText variant="labelMedium" color="foregroundLow" style={styles.note}>
           In projects that remain, your comments are removed and your tasks become unassigned. Files
           and announcements stay, without your name.
-          {!isPremium && ` ${BILLING_WARNING}`}
         </AppText>
+        {!isPremium && (
+          <AppText variant="labelMedium" color="foregroundLow" style={styles.note}>
+            Deleting doesn’t cancel a store subscription.
+          </AppText>
+        )}
         <TextLink
           label="Export my data first"
           disabled={deleteAccount.isPending}

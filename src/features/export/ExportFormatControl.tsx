@@ -30,7 +30,7 @@ export function ExportFormatControl({ isProject, format, onChange }: ExportForma
       <SwitchItem
         icon={Paperclip}
         title="Include files"
-        subtitle="Adds briefs and uploads, in a zip"
+        subtitle="Briefs and uploads, in a zip"
         checked={format === 'zip'}
         onChange={(includesFiles) => onChange(includesFiles ? 'zip' : 'json')}
       />

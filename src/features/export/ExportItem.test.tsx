@@ -35,7 +35,7 @@ function listStartedExports() {
 }
 
 beforeEach(() => {
-  server.arrange('get', '/exports/{export_id}', undefined as never);
+  server.arrange('get', '/exports/{export_id}');
   server.arrange('post', '/exports', ({ body }) => {
     const started = buildExport({ ...body, status: 'pending' });
     arrangeExports(started);

@@ -54,6 +54,7 @@ function OpenExportSheet({ controller, format }: ExportSheetProps & { format: Ex
 
   const footer = hasFile ? (
     <>
+      {shareError && <InlineAlert tone="error" message={getErrorMessage(shareError)} />}
       <PressableButton
         icon={Share}
         label="Save or share"
@@ -89,11 +90,12 @@ function OpenExportSheet({ controller, format }: ExportSheetProps & { format: Ex
       <AppText variant="labelLarge" color="foregroundMedium" style={styles.note}>
         {describeContents(projectId !== null, format)}
       </AppText>
-      <AppText variant="labelMedium" color="foregroundLow" style={styles.note}>
-        {readyExport && `Your data as of ${formatDateTime(readyExport.createdAt)}. `}
-        We keep the file for 24 hours.
-      </AppText>
-      {shareError && <InlineAlert tone="error" message={getErrorMessage(shareError)} />}
+      {hasFile && (
+        <AppText variant="labelMedium" color="foregroundLow" style={styles.note}>
+          {readyExport && `Your data as of ${formatDateTime(readyExport.createdAt)}. `}
+          We keep the file for 24 hours.
+        </AppText>
+      )}
       {phase === 'pending' && !isOnline && (
         <InlineAlert
           tone="warning"
