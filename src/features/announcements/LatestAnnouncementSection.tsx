@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatRelativeTime } from '../../lib/time';
 import { AppText, ContentCard, SectionHeader, UserAvatar } from '../../ui';
-import { UnloadedRow } from '../deliverables/UnloadedRow';
+import { UnloadedRow } from '../connectivity/UnloadedRow';
 import { DELETED_USER_NAME } from '../messages/mentionText';
 import { type Announcement, useAnnouncements } from './announcementQueries';
 import { openAnnouncements } from './openAnnouncements';

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { formatCount } from '../../lib/format';
 import { GroupedItem, GroupedList, PressableSurface, SectionHeader } from '../../ui';
-import { UnloadedRow } from '../deliverables/UnloadedRow';
+import { UnloadedRow } from '../connectivity/UnloadedRow';
 import { useDraft } from '../messages/draftStore';
 import type { TaskView } from '../tasks/detail/taskView';
 import { useComments } from './commentQueries';

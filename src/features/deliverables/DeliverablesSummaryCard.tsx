@@ -3,10 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, ContentCard, Icon, SectionHeader } from '../../ui';
+import { UnloadedRow } from '../connectivity/UnloadedRow';
 import { DeliverableProgress } from './DeliverableProgress';
 import { type Deliverable, useDeliverables } from './deliverableQueries';
 import { describeProgress, filterByStatus } from './deliverableText';
-import { UnloadedRow } from './UnloadedRow';
 
 /** The overview's section, with its header. It opens the Deliverables screen. */
 export function DeliverablesSummaryCard({ projectId }: { projectId: string }) {

@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useProject } from '../../api/queries';
 import { GroupedItem, GroupedList, SectionHeader, StatusTag } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
+import { UnloadedRow } from '../connectivity/UnloadedRow';
 import { DeliverablePickerSheet } from './DeliverablePickerSheet';
 import { useDeliverables } from './deliverableQueries';
 import { DeliverableSheet } from './DeliverableSheet';
 import { DELIVERABLE_STATUSES } from './deliverableText';
-import { UnloadedRow } from './UnloadedRow';
 
 export interface TaskSectionProps {
   projectId: string;

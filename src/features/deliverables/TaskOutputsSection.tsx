@@ -1,9 +1,9 @@
 import { useProject } from '../../api/queries';
 import { SectionHeader } from '../../ui';
+import { UnloadedRow } from '../connectivity/UnloadedRow';
 import { useTaskOutputs } from './outputs/outputQueries';
 import { OutputsSection } from './outputs/OutputsSection';
 import type { TaskSectionProps } from './TaskDeliverablesSection';
-import { UnloadedRow } from './UnloadedRow';
 
 export function TaskOutputsSection({ projectId, taskId, canEdit }: TaskSectionProps) {
   const { data: project } = useProject(projectId);
