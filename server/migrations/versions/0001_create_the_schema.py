@@ -288,6 +288,7 @@ def upgrade() -> None:
                 "member_left",
                 "member_removed",
                 "member_made_owner",
+                "member_profile_updated",
                 "project_summary_updated",
                 "project_plan_accepted",
                 "project_rescheduled",

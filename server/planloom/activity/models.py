@@ -24,6 +24,7 @@ class ActivityType(StrEnum):
     MEMBER_LEFT = auto()
     MEMBER_REMOVED = auto()
     MEMBER_MADE_OWNER = auto()
+    MEMBER_PROFILE_UPDATED = auto()
     PROJECT_SUMMARY_UPDATED = auto()  # name
 
     # name, taskCount, taskCountsByAssigneeId: the number of tasks that each user was newly given

@@ -31,7 +31,9 @@ def change_team(project: Project, actor: User, change: TeamUpdate) -> None:
 
     _remove_members(project, actor, removed_ids)
     _add_members(project, actor, added_ids)
-    _set_profiles(project, [*change.added, *change.updated])
+    for user_id in _set_profiles(project, [*change.added, *change.updated]):
+        if user_id in previous_ids:
+            record_activity(project, actor, ActivityType.MEMBER_PROFILE_UPDATED, user_id, {})
     unassigned_task_ids = _unassign_open_tasks(project, removed_ids)
 
     if removed_ids - {actor.id}:
@@ -103,12 +105,17 @@ def _add_members(project: Project, actor: User, user_ids: Sequence[UUID]) -> Non
         record_activity(project, actor, activity_type, user_id, {})
 
 
-def _set_profiles(project: Project, profiles: Sequence[MemberProfile]) -> None:
+def _set_profiles(project: Project, profiles: Sequence[MemberProfile]) -> list[UUID]:
+    """Return the ids of the members whose profile changed."""
+    changed_ids = []
     members = {member.user_id: member for member in project.members}
     for profile in profiles:
-        if member := members.get(profile.user_id):
+        member = members.get(profile.user_id)
+        if member and (member.job_title, member.skills) != (profile.job_title, profile.skills):
             member.job_title = profile.job_title
             member.skills = profile.skills
+            changed_ids.append(member.user_id)
+    return changed_ids
 
 
 def _unassign_open_tasks(project: Project, user_ids: Collection[UUID]) -> Sequence[UUID]:

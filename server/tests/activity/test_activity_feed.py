@@ -46,6 +46,14 @@ def test_member_event_names_its_target(owner, member, create_event, path):
     assert item["subject"]["displayName"] == "Tom Lindqvist"
 
 
+def test_profile_change_is_recorded_once(owner, member, project, path):
+    profile = {"userId": member.user.id, "jobTitle": "QA", "skills": ""}
+    for _ in range(2):
+        owner.patch(f"/projects/{project.id}/members", {"updated": [profile]})
+
+    assert [item["type"] for item in owner.get(path).json["items"]] == ["member_profile_updated"]
+
+
 def test_deleted_user_is_null_as_actor_and_subject(session, owner, member, create_event, path):
     create_event(member.user, ActivityType.MEMBER_JOINED, member.user.id)
 

@@ -118,6 +118,8 @@ const DESCRIBERS: Record<Schemas['ActivityType'], (values: EventValues) => Activ
   member_removed: ({ subjectName }) =>
     describeAs('member', TEAM)`removed ${subjectName} from the team`,
   member_made_owner: ({ subjectName }) => describeAs('member', TEAM)`made ${subjectName} the owner`,
+  member_profile_updated: ({ subjectName }) =>
+    describeAs('member', TEAM)`updated the role and skills of ${subjectName}`,
 
   sprint_created: ({ name }) => describeAs('sprint', SPRINTS)`created ${name}`,
   sprint_updated: ({ name }) => describeAs('sprint', SPRINTS)`edited ${name}`,
