@@ -43,9 +43,12 @@ export function CommentComposer(props: CommentComposerProps) {
       return comment && decodeMentions(comment).text;
     },
   });
-  const [cursorIndex, setCursorIndex] = useState(content.text.length);
+  // The input owns its cursor, except right after an insertion. Always controlling it would
+  // interrupt autocorrection and the composition of Chinese or Japanese text.
+  const [cursor, setCursor] = useState({ index: content.text.length, isControlled: false });
+  const followCursor = (index: number) => setCursor({ index, isControlled: false });
 
-  const query = findMentionQuery(content, cursorIndex);
+  const query = findMentionQuery(content, cursor.index);
   const { assigneeId } = view.task;
   const candidates = query
     ? findMentionCandidates(view.project.members, query.text, { userId, assigneeId })
@@ -53,18 +56,16 @@ export function CommentComposer(props: CommentComposerProps) {
   // After a space, text that matches nobody is ordinary text.
   const showsSuggestions = query && (candidates.length > 0 || !/\s/.test(query.text));
 
-  /** Both platforms keep the cursor's distance from the end when the value changes. */
   function insertAtCursor(nextContent: MentionText) {
-    setCursorIndex(
-      Math.min(cursorIndex, content.text.length) + nextContent.text.length - content.text.length,
-    );
+    const lengthAfterCursor = Math.max(content.text.length - cursor.index, 0);
+    setCursor({ index: nextContent.text.length - lengthAfterCursor, isControlled: true });
     setContent(nextContent);
     inputRef.current?.focus();
   }
 
   function startMention() {
     if (showsSuggestions) return inputRef.current?.focus();
-    const index = Math.min(cursorIndex, content.text.length);
+    const index = Math.min(cursor.index, content.text.length);
     const text = /\S/.test(content.text.charAt(index - 1)) ? ' @' : '@';
     insertAtCursor(replaceRange(content, { start: index, end: index }, { text, mentions: [] }));
   }
@@ -92,6 +93,7 @@ export function CommentComposer(props: CommentComposerProps) {
         {...inputProps}
         ref={inputRef}
         autoFocus={autoFocus}
+        selection={cursor.isControlled ? { start: cursor.index, end: cursor.index } : undefined}
         placeholder="Write a comment"
         sendLabel={onCancelEdit ? 'Save' : 'Send'}
         showsSendLabel={!!onCancelEdit}
@@ -99,10 +101,10 @@ export function CommentComposer(props: CommentComposerProps) {
           <IconButton icon={AtSign} accessibilityLabel="Mention someone" onPress={startMention} />
         }
         onChangeText={(text) => {
-          setCursorIndex(findEditEnd(content.text, text));
+          followCursor(findEditEnd(content.text, text));
           inputProps.onChangeText(text);
         }}
-        onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
+        onSelectionChange={({ nativeEvent }) => followCursor(nativeEvent.selection.end)}
       />
     </>
   );
