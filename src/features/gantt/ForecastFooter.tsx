@@ -17,7 +17,7 @@ import {
 } from '../../ui';
 import { useUserId } from '../auth/sessionStore';
 import { requireOnline } from '../connectivity/requireOnline';
-import { describeForecastStatus } from '../forecast/forecastText';
+import { ForecastTag } from '../forecast/ForecastTag';
 import { useForecast } from '../forecast/useForecast';
 
 interface ForecastFooterProps {
@@ -34,36 +34,34 @@ export function ForecastFooter({ project, tasks }: ForecastFooterProps) {
   const criticalTaskIds = new Set(forecast?.criticalTaskIds);
   const criticalCount = openTasks.filter((task) => criticalTaskIds.has(task.id)).length;
   const canReschedule = project.ownerId === userId && !project.archived && openTasks.length > 0;
-  const daysToSpare = forecast?.daysToSpare ?? null;
+  const finishDate = forecast?.finishDate;
+  const finishLabel = openTasks.length === 0 ? 'Finished' : 'Forecast finish';
 
   return (
     <BottomBar style={[styles.footer, { paddingBottom }]}>
       <View style={styles.lines}>
-        {!!forecast?.finishDate && (
-          <View style={styles.line}>
-            <Icon icon={Flag} size={14} />
-            <AppText variant="labelLarge" color="foregroundMedium" style={styles.text}>
-              {openTasks.length === 0 ? 'Finished ' : 'Forecast finish '}
-              <AppText weight="600" color="foregroundHigh">
-                {formatDate(forecast.finishDate)}
+        <View style={styles.line}>
+          <Icon icon={Flag} size={14} />
+          <AppText variant="labelLarge" color="foregroundMedium">
+            {finishDate ? finishLabel : 'No forecast yet'}
+          </AppText>
+          {!!finishDate && (
+            <AppText variant="labelLarge" weight="600">
+              {formatDate(finishDate)}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.line}>
+          {criticalCount > 0 && (
+            <>
+              <StatusSymbol status="critical" size={14} />
+              <AppText variant="labelMedium" color="foregroundMedium">
+                {`${formatCount(criticalCount, 'critical task')} left`}
               </AppText>
-            </AppText>
-          </View>
-        )}
-        {(criticalCount > 0 || daysToSpare !== null) && (
-          <View style={styles.line}>
-            <StatusSymbol status={criticalCount > 0 ? 'critical' : 'done'} size={14} />
-            <AppText variant="labelMedium" color="foregroundMedium" style={styles.text}>
-              {`${formatCount(criticalCount, 'critical task')} left`}
-              {daysToSpare !== null && ' · '}
-              {daysToSpare !== null && (
-                <AppText weight="600" color={daysToSpare < 0 ? 'statusOverdue' : 'statusDone'}>
-                  {describeForecastStatus(daysToSpare)}
-                </AppText>
-              )}
-            </AppText>
-          </View>
-        )}
+            </>
+          )}
+          <ForecastTag daysToSpare={forecast?.daysToSpare ?? null} />
+        </View>
       </View>
       {canReschedule && (
         <PressableButton
@@ -89,6 +87,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.layer1,
   },
   lines: { flex: 1, justifyContent: 'center', gap: 2, minHeight: 36 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  text: { flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
 }));

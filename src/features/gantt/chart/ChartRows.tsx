@@ -124,7 +124,7 @@ export const ChartTaskRow = memo(function ChartTaskRow({
           </ChartText>
         </View>
         <View style={styles.track}>
-          {bar ? (
+          {bar && (
             <TaskBar
               {...barProps}
               task={task}
@@ -132,10 +132,6 @@ export const ChartTaskRow = memo(function ChartTaskRow({
               assignee={assignee}
               delay={delay || null}
             />
-          ) : (
-            <ChartText weight="400" color="foregroundLow" style={styles.hint}>
-              Not scheduled
-            </ChartText>
           )}
         </View>
       </Pressable>
@@ -166,7 +162,6 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: applyOpacity(colors.strokeDivider, 0.6),
+    borderColor: applyOpacity(colors.foregroundHigh, 0.06),
   },
-  hint: { marginLeft: 10 },
 }));

@@ -91,7 +91,7 @@ export function TaskBar(props: TaskBarProps) {
     const visibleWidth = Math.min(right, width) - Math.max(left, 0);
     return {
       opacity: visibleWidth < minAvatarWidth ? 0 : dayDetail.get(),
-      transform: [{ translateX: Math.min(width - clipX(right, width), 0) }],
+      transform: [{ translateX: Math.min(width - CONTENT_INSET - clipX(right, width), 0) }],
     };
   });
   const liftedColor = colors.foregroundHigh;

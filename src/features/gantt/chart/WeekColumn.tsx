@@ -7,7 +7,7 @@ import { applyOpacity, corners } from '../../../theme';
 import { createStyles } from '../../../ui';
 import { convertToDate, convertToDay, DAYS_PER_WEEK } from '../geometry/days';
 import { AXIS_HEIGHT, DAY_WIDTHS } from '../geometry/dimensions';
-import { getDayX } from '../geometry/timeScale';
+import { getDayX, hasMonthLabel } from '../geometry/timeScale';
 import type { Viewport } from '../gestures/useViewport';
 import { ChartText } from './ChartText';
 
@@ -61,8 +61,6 @@ export const WeekColumn = memo(function WeekColumn(props: WeekColumnProps) {
   const { scale, dayDetail, width } = viewport;
   const styles = useStyles();
   const monday = convertToDate(startDay);
-  const isUnderTodayLabel = Math.abs(convertToDay(today) - (startDay + 2)) < DAYS_PER_WEEK;
-  const hasMonthLabel = getDayOfMonth(monday) <= DAYS_PER_WEEK && !isUnderTodayLabel;
 
   const frame = useAnimatedStyle(() => {
     const left = getDayX(scale.get(), startDay);
@@ -87,7 +85,9 @@ export const WeekColumn = memo(function WeekColumn(props: WeekColumnProps) {
         <View style={styles.gridLine} />
       </View>
       <Animated.View style={[styles.weekLabel, weekOpacity]}>
-        {hasMonthLabel && <ChartText>{formatDatePattern(monday, 'MMM')}</ChartText>}
+        {hasMonthLabel(startDay, convertToDay(today)) && (
+          <ChartText>{formatDatePattern(monday, 'MMM')}</ChartText>
+        )}
         <ChartText variant="labelMedium" weight="400" color="foregroundMedium">
           {getDayOfMonth(monday)}
         </ChartText>

@@ -1,6 +1,6 @@
 import type { TasksById } from '../../tasks/taskRules';
 import type { DaySpan } from './days';
-import { BAR_HEIGHTS, type Size, TASK_ROW_HEIGHT } from './dimensions';
+import { type Size, TASK_ROW_HEIGHT } from './dimensions';
 import type { Bar, ChartLayout, Row } from './rows';
 import { clampValue, clipX, type Extent, getSpanExtent, type TimeScale } from './timeScale';
 
@@ -66,7 +66,7 @@ export function listMountedArrows(arrows: readonly Arrow[], mountedRows: readonl
   });
 }
 
-/** Returns the corners of a right-angled route from the end of `source` to the start of `target`. */
+/** Returns the corners of a right-angled route from `source` to the start of `target`. */
 export function routeArrow(source: BarFrame, target: BarFrame): Point[] {
   'worklet';
   const start = { x: source.right, y: source.centerY };
@@ -78,14 +78,13 @@ export function routeArrow(source: BarFrame, target: BarFrame): Point[] {
     const x = start.x + Math.min(STUB_LENGTH, gap / 3);
     return [start, { x, y: start.y }, { x, y: end.y }, end];
   }
-  if (gap > -1) {
-    // There is no room to enter from the side, so the arrow enters from above or below.
-    const x = target.left + Math.min(STUB_LENGTH, (target.right - target.left) / 2);
-    return [start, { x, y: start.y }, { x, y: end.y - (direction * BAR_HEIGHTS.day) / 2 }];
+  const entryX = end.x - MIN_SIDE_ENTRY_GAP;
+  if (entryX > source.left + CORNER_RADIUS) {
+    // There is no room between the bars, so the arrow comes out from behind the source.
+    return [{ x: entryX, y: start.y }, { x: entryX, y: end.y }, end];
   }
-  // The target starts before its dependency ends, so the arrow runs back along the row's border.
+  // The target starts too early for that, so the arrow runs back along its row's border.
   const exitX = start.x + STUB_LENGTH;
-  const entryX = end.x - STUB_LENGTH - CORNER_RADIUS;
   const borderY = end.y - (direction * TASK_ROW_HEIGHT) / 2;
   return [
     start,
@@ -111,17 +110,12 @@ function formatTangentPoint(corner: Point, neighbor: Point): string {
   );
 }
 
-function formatHead(previous: Point, tip: Point): string {
+/** Every route ends pointing right. */
+function formatHead({ x, y }: Point): string {
   'worklet';
-  const directionX = Math.sign(tip.x - previous.x);
-  const directionY = Math.sign(tip.y - previous.y);
-  const baseX = tip.x - directionX * HEAD_LENGTH;
-  const baseY = tip.y - directionY * HEAD_LENGTH;
-  const offsetX = directionY * HEAD_HALF_WIDTH;
-  const offsetY = directionX * HEAD_HALF_WIDTH;
-  const firstCorner = formatPoint(baseX + offsetX, baseY + offsetY);
-  const secondCorner = formatPoint(baseX - offsetX, baseY - offsetY);
-  return `L${firstCorner}L${secondCorner}L${formatPoint(tip.x, tip.y)}`;
+  const upperCorner = formatPoint(x - HEAD_LENGTH, y - HEAD_HALF_WIDTH);
+  const lowerCorner = formatPoint(x - HEAD_LENGTH, y + HEAD_HALF_WIDTH);
+  return `L${upperCorner}L${lowerCorner}L${formatPoint(x, y)}`;
 }
 
 function formatRoute(points: Point[]): string {
@@ -131,7 +125,7 @@ function formatRoute(points: Point[]): string {
     const next = points[index + 1];
     const position = formatPoint(point.x, point.y);
     if (!previous) return `M${position}`;
-    if (!next) return `L${position}${formatHead(previous, point)}`;
+    if (!next) return `L${position}${formatHead(point)}`;
     return `L${formatTangentPoint(point, previous)}Q${position} ${formatTangentPoint(point, next)}`;
   });
   return commands.join('');

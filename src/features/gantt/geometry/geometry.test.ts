@@ -5,7 +5,13 @@ import { findHandle, getSpanDates, shiftSpan } from './barDrag';
 import { convertToDate, convertToDay, formatSpan, getMonthStart, getWeekStart } from './days';
 import { DAY_WIDTHS } from './dimensions';
 import { buildLayout, findScrollOffset, getWindowTop, listMountedRows } from './rows';
-import { getCenterWeekStart, getDayAt, getSpanExtent, listMountedWeeks } from './timeScale';
+import {
+  getCenterWeekStart,
+  getDayAt,
+  getSpanExtent,
+  hasMonthLabel,
+  listMountedWeeks,
+} from './timeScale';
 
 const MARCH_12 = convertToDay('2027-03-12');
 
@@ -33,6 +39,14 @@ describe('time scale', () => {
   test('a span includes its last day', () => {
     const scale = { anchorDay: 10, anchorX: 100, dayWidth: 20 };
     expect(getSpanExtent(scale, { startDay: 9, endDay: 11 })).toEqual({ left: 80, right: 140 });
+  });
+
+  test('a month whose label is under Today is named on the next free week', () => {
+    const mondays = ['03-01', '03-08', '03-15', '03-22', '03-29', '04-05'];
+    const labeledMondays = mondays.filter((monday) =>
+      hasMonthLabel(convertToDay(`2027-${monday}`), convertToDay('2027-03-05')),
+    );
+    expect(labeledMondays).toEqual(['03-15', '04-05']);
   });
 
   test.each([196, 266, 900])('the mounted weeks fill a timeline %i wide', (width) => {
@@ -118,8 +132,8 @@ describe('arrows', () => {
 
   test.each([
     ['later', 160, { x: 159, y: 66 }],
-    ['the next day', 100, { x: 108, y: 54 }],
-    ['too early', 40, { x: 39, y: 66 }],
+    ['the next day', 100, { x: 99, y: 66 }],
+    ['too early', -40, { x: -41, y: 66 }],
   ])('the route to a task that starts %s has right angles', (_name, left, expectedTip) => {
     const points = routeArrow(source, { left, right: left + 80, centerY: 66 });
     const segments = points.slice(1).map((point, index) => [points[index]!, point] as const);

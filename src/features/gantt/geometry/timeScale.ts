@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, type DaySpan, getWeekStart } from './days';
+import { DAYS_PER_WEEK, type DaySpan, getMonthStart, getWeekStart } from './days';
 import { CLIP_MARGIN, DAY_WIDTHS, type ScaleName } from './dimensions';
 
 /** The narrowest column that holds a two-digit day number. */
@@ -71,4 +71,12 @@ export function listMountedWeeks(centerWeekStart: number, timelineWidth: number)
     startDay: centerWeekStart + (index - sideCount) * DAYS_PER_WEEK,
     hasDayLabels: Math.abs(index - sideCount) < labeledSideCount,
   }));
+}
+
+/** A month is named above its first Monday, and again after the Today label, which may cover that. */
+export function hasMonthLabel(weekStart: number, todayDay: number): boolean {
+  const labelCenterDay = weekStart + 2;
+  const weeksAfterToday = (labelCenterDay - todayDay) / DAYS_PER_WEEK;
+  if (Math.abs(weeksAfterToday) < 1) return false;
+  return Math.floor(weeksAfterToday) === 1 || weekStart - getMonthStart(weekStart) < DAYS_PER_WEEK;
 }
