@@ -12,6 +12,7 @@ export function buildAccount(overrides: Overrides<'Account'> = {}): Schemas['Acc
     email: 'maya@example.com',
     emailVerified: true,
     hasPassword: true,
+    githubLinked: false,
     timeZone: 'America/Los_Angeles',
     plan: 'free',
     projectsCreated: 0,
@@ -65,6 +66,7 @@ export function buildProject(overrides: Overrides<'ProjectDetail'> = {}): Schema
     startDate: '2027-03-01',
     deadline: null,
     workingWeekdays: [1, 2, 3, 4, 5],
+    repoUrl: null,
     archived: false,
     revision: 1,
     members: [buildMember()],
@@ -102,6 +104,7 @@ export function buildTaskCard(overrides: Overrides<'TaskCard'> = {}): Schemas['T
     stepCount: 0,
     commentCount: 0,
     doneStepCount: 0,
+    githubIssueNumber: null,
     ...overrides,
   };
 }

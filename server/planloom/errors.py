@@ -39,6 +39,23 @@ class ErrorCode(StrEnum):
     DELIVERABLE_LIMIT_EXCEEDED = auto()  # maxCount
     OUTPUT_LIMIT_EXCEEDED = auto()  # maxCount
 
+    # GitHub
+    GITHUB_ALREADY_LINKED = auto()
+    GITHUB_DISCONNECTED = auto()
+    GITHUB_EMAIL_UNVERIFIED = auto()
+    GITHUB_ISSUE_NOT_FOUND = auto()
+    GITHUB_ISSUE_TAKEN = auto()  # title: the task that has the issue
+    GITHUB_ISSUES_DISABLED = auto()
+    GITHUB_NAME_TAKEN = auto()
+    GITHUB_NOT_LINKED = auto()
+    GITHUB_PREVIEW_OUTDATED = auto()
+    GITHUB_RATE_LIMITED = auto()  # retryAt
+    GITHUB_REFUSED = auto()  # reason: GitHub's own words
+    GITHUB_REPOSITORY_NOT_FOUND = auto()
+    GITHUB_SCOPE_MISSING = auto()
+    GITHUB_UNAVAILABLE = auto()
+    GITHUB_WRITE_ACCESS_MISSING = auto()
+
     # Plans and reschedules
     DEPENDENCY_LIMIT_EXCEEDED = auto()
     PLAN_CHANGED = auto()

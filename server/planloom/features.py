@@ -17,6 +17,9 @@ from planloom.documents.routes import router as documents_router
 from planloom.exports.routes import router as exports_router
 from planloom.forecast.routes import router as forecast_router
 from planloom.friends.routes import router as friends_router
+from planloom.github.connection_routes import router as github_connection_router
+from planloom.github.routes import router as github_router
+from planloom.github.webhooks import router as github_webhook_router
 from planloom.health.routes import router as health_router
 from planloom.integrations.routes import router as integrations_router
 from planloom.invites.routes import router as invites_router
@@ -48,6 +51,9 @@ ROUTERS = [
     exports_router,
     forecast_router,
     friends_router,
+    github_connection_router,
+    github_router,
+    github_webhook_router,
     health_router,
     integrations_router,
     invites_router,

@@ -11,6 +11,8 @@ from planloom.apple.client import AppleClient, create_apple_client
 from planloom.apple.settings import AppleSettings
 from planloom.billing.settings import Billing, create_billing
 from planloom.engines import Engines, EngineSettings, create_engines
+from planloom.github.oauth_app import GitHubOAuthApp, create_github_oauth_app
+from planloom.github.settings import GitHubSettings
 from planloom.job_queue import REDIS_TIMEOUT_SECONDS, CeleryJobQueue, JobQueue
 from planloom.push.gorush import create_push_sender
 from planloom.push.sender import PushSender
@@ -24,6 +26,7 @@ class Services:
     apple_client: AppleClient | None
     billing: Billing
     engines: Engines
+    github_oauth_app: GitHubOAuthApp | None
     job_queue: JobQueue
     # The addresses to which an OAuth authorization may return.
     redirect_uri_pattern: re.Pattern[str]
@@ -36,6 +39,7 @@ def create_services(settings: Settings) -> Services:
         apple_client=create_apple_client(AppleSettings()),
         billing=create_billing(),
         engines=create_engines(EngineSettings()),
+        github_oauth_app=create_github_oauth_app(GitHubSettings()),
         job_queue=CeleryJobQueue(),
         redirect_uri_pattern=re.compile(APP_REDIRECT_URI),
         push_sender=create_push_sender(settings),

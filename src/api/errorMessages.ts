@@ -45,6 +45,23 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   deliverable_limit_exceeded: 'A project can have up to 100 deliverables.',
   output_limit_exceeded: 'A task or a deliverable can have up to 50 outputs.',
 
+  // GitHub
+  github_already_linked: 'This project already has a repository.',
+  github_disconnected: 'GitHub was disconnected. The owner can connect again in Settings.',
+  github_email_unverified: 'Verify your email address on GitHub, then connect again.',
+  github_issue_not_found: 'This repository has no such issue. Check the number or link.',
+  github_issue_taken: 'Another task is linked to this issue.',
+  github_issues_disabled: 'Issues are turned off in this repository’s settings on GitHub.',
+  github_name_taken: 'This name is taken. Choose another.',
+  github_not_linked: 'This project isn’t linked to GitHub. The owner can link it in Settings.',
+  github_preview_outdated: 'The plan has changed. Check the folders and try again.',
+  github_rate_limited: 'GitHub is limiting requests. Try again later.',
+  github_refused: 'GitHub refused this.',
+  github_repository_not_found: 'Your GitHub account can’t see this repository.',
+  github_scope_missing: 'Planloom needs access to your repositories. Connect again and allow it.',
+  github_unavailable: 'Couldn’t reach GitHub.',
+  github_write_access_missing: 'Your GitHub account needs write access to this repository.',
+
   // Plans and reschedules
   dependency_limit_exceeded: 'A task can wait on up to 100 other tasks.',
   plan_changed: 'The plan has changed. Check it and try again.',

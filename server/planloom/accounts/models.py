@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum, auto
 
 from sqlalchemy import CheckConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from planloom.clock import get_now
 from planloom.database import Base, CreatedAt, PrimaryKey
+from planloom.github.models import GitHubConnection
 
 
 class AccountPlan(StrEnum):
@@ -31,6 +32,12 @@ class User(Base):
     summaries_used: Mapped[int] = mapped_column(default=0)
     premium_until: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
+
+    github_connection: Mapped[GitHubConnection | None] = relationship(viewonly=True)
+
+    @property
+    def github_linked(self) -> bool:
+        return self.github_connection is not None
 
     @property
     def has_password(self) -> bool:

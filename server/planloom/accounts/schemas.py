@@ -46,6 +46,7 @@ class Account(UserProfile):
     email: str | None
     email_verified: bool
     has_password: bool
+    github_linked: bool
     time_zone: str
     plan: AccountPlan
     projects_created: int

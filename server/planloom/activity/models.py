@@ -52,6 +52,17 @@ class ActivityType(StrEnum):
     ANNOUNCEMENT_POSTED = auto()
     ANNOUNCEMENT_DELETED = auto()
 
+    PROJECT_REPOSITORY_CREATED = auto()  # name
+    PROJECT_REPOSITORY_LINKED = auto()  # name
+    PROJECT_REPOSITORY_REMOVED = auto()  # name
+    PROJECT_ISSUES_QUEUED = auto()  # taskCount
+    TASK_ISSUE_LINKED = auto()  # title, issueNumber
+    TASK_ISSUE_UNLINKED = auto()  # title, issueNumber
+    # GitHub is the actor of these, so actor_id is null.
+    TASK_GITHUB_MOVED = auto()  # title, fromStatus, toStatus
+    TASK_GITHUB_MOVE_BLOCKED = auto()  # title, toStatus, dependencyTitle
+    TASK_GITHUB_OUTPUT_ADDED = auto()  # title, assigneeId, outputName
+
     DELIVERABLE_CREATED = auto()  # name
     DELIVERABLE_RENAMED = auto()  # name, previousName
     DELIVERABLE_DELETED = auto()  # name

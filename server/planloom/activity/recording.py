@@ -12,7 +12,7 @@ from planloom.projects.models import Project
 
 def record_activity(
     project: Project,
-    actor: User,
+    actor: User | None,
     activity_type: ActivityType,
     target_id: UUID,
     payload: dict[str, object],
@@ -21,7 +21,7 @@ def record_activity(
     get_session().add(
         ActivityEvent(
             project_id=project.id,
-            actor_id=actor.id,
+            actor_id=actor.id if actor else None,
             type=activity_type,
             target_id=target_id,
             payload=to_jsonable_python(payload),

@@ -72,9 +72,12 @@ def transfer_ownership(project: Project, actor: User, new_owner_id: UUID) -> Non
     project.owner_id = new_owner_id
     # An invite makes its user a friend of the owner, which the new owner has not offered.
     revoke_invite(project)
+    if project.github_repository:
+        # The previous owner's tokens must not act for the new owner.
+        project.github_repository.connected_user_id = None
     record_activity(project, actor, ActivityType.MEMBER_MADE_OWNER, new_owner_id, {})
     publish_user_change(project.member_ids, UserTopic.PROJECTS)
-    publish_project_change(project, ProjectTopic.PROJECT, ProjectTopic.PLAN)
+    publish_project_change(project, ProjectTopic.PROJECT, ProjectTopic.PLAN, ProjectTopic.GITHUB)
 
 
 def _remove_members(project: Project, actor: User, user_ids: Collection[UUID]) -> None:

@@ -23,7 +23,8 @@ _SELECT_UNBLOCKED_TASKS = (
     .where(
         TaskDependency.depends_on_id == bindparam("dependency_id"),
         Task.status == TaskStatus.TODO,
-        Task.assignee_id != bindparam("actor_id"),
+        Task.assignee_id.is_not(None),
+        Task.assignee_id.is_distinct_from(bindparam("actor_id")),
         ~exists().where(
             _other_dependency.task_id == Task.id,
             _other_dependency.depends_on_id == _blocker.id,
@@ -64,19 +65,20 @@ def notify_assignees(project: Project, actor: User, task_counts: Mapping[UUID, i
     create_notifications(drafts)
 
 
-def notify_unblocked_assignees(actor: User, dependency: Task) -> None:
+def notify_unblocked_assignees(actor: User | None, dependency: Task) -> None:
     """Notify the assignees of the tasks whose only unfinished dependency is dependency.
 
     Call it just before dependency is done or deleted.
     """
-    parameters = {"dependency_id": dependency.id, "actor_id": actor.id}
+    actor_id = actor.id if actor else None
+    parameters = {"dependency_id": dependency.id, "actor_id": actor_id}
     drafts = [
         NotificationDraft(
             user_id=task.assignee_id,
             kind=NotificationKind.TASK_UNBLOCKED,
             target_id=task.id,
             project_id=dependency.project_id,
-            actor_id=actor.id,
+            actor_id=actor_id,
             target_name=task.title,
             due_date=task.due_date,
         )

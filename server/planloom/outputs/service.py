@@ -26,13 +26,13 @@ def list_outputs(parent: OutputParent) -> Sequence[Output]:
 
 
 def add_link_output(
-    project: Project, parent: OutputParent, author: User, link: LinkCreation
+    project: Project, parent: OutputParent, author: User | None, link: LinkCreation
 ) -> None:
-    """Needs no request, so a job can call it after lock_project, and then publish the change."""
+    """author is None for a pull request that comes from GitHub."""
     add_output(project, parent, author, Output(id=link.id, name=link.name, url=link.url))
 
 
-def add_output(project: Project, parent: OutputParent, author: User, output: Output) -> None:
+def add_output(project: Project, parent: OutputParent, author: User | None, output: Output) -> None:
     """Attach output, which has its id and content, to parent. A repeated id adds nothing."""
     session = get_session()
     if existing := session.get(Output, output.id):
@@ -48,10 +48,12 @@ def add_output(project: Project, parent: OutputParent, author: User, output: Out
         message = f"{parent.id} has {output_count} outputs; the limit is {MAX_OUTPUT_COUNT}"
         raise ApiError(ErrorCode.OUTPUT_LIMIT_EXCEEDED, message, {"maxCount": MAX_OUTPUT_COUNT})
     output.project_id = project.id
-    output.author_id = author.id
+    output.author_id = author.id if author else None
     if isinstance(parent, Task):
         output.task_id = parent.id
-        activity_type = ActivityType.TASK_OUTPUT_ADDED
+        activity_type = (
+            ActivityType.TASK_OUTPUT_ADDED if author else ActivityType.TASK_GITHUB_OUTPUT_ADDED
+        )
     else:
         output.deliverable_id = parent.id
         activity_type = ActivityType.DELIVERABLE_OUTPUT_ADDED

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from planloom.accounts.models import User
 from planloom.database import Base, CreatedAt, PrimaryKey, UpdatedAt
+from planloom.github.models import GitHubRepository
 from planloom.sprints.models import Sprint
 
 MAX_MEMBER_COUNT = 100
@@ -45,6 +46,12 @@ class Project(Base):
     sprints: Mapped[list[Sprint]] = relationship(
         order_by=Sprint.start_date, cascade="all, delete-orphan", passive_deletes=True
     )
+    github_repository: Mapped[GitHubRepository | None] = relationship(viewonly=True)
+
+    @property
+    def repo_url(self) -> str | None:
+        repository = self.github_repository
+        return repository.url if repository and repository.pending_files is None else None
 
     @property
     def member_ids(self) -> list[UUID]:

@@ -26,6 +26,7 @@ class ProjectDetail(Schema):
     start_date: date
     deadline: date | None
     working_weekdays: list[int]
+    repo_url: str | None
     archived: bool
     revision: int
     members: list[ProjectMember]

@@ -13,6 +13,7 @@ class ProjectTopic(StrEnum):
     BOARD = auto()
     DELIVERABLES = auto()
     FORECAST = auto()
+    GITHUB = auto()
     PLAN = auto()
     PROJECT = auto()
     TASK = auto()

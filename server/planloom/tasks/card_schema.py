@@ -21,6 +21,7 @@ class TaskCard(Schema):
     depends_on: list[UUID]
     step_count: int
     done_step_count: int
+    github_issue_number: int | None
     comment_count: int
 
 

@@ -31,6 +31,13 @@ class Task(Base):
     __tablename__ = "tasks"
     __table_args__ = (
         UniqueConstraint("project_id", "id"),
+        Index(
+            None,
+            "project_id",
+            "github_issue_number",
+            unique=True,
+            postgresql_where="github_issue_number IS NOT NULL",
+        ),
         ForeignKeyConstraint(["project_id", "sprint_id"], ["sprints.project_id", "sprints.id"]),
         Index(None, "project_id", "status", "position"),
         CheckConstraint("due_date >= start_date", name="dates_are_ordered"),
@@ -72,6 +79,7 @@ class Task(Base):
     # True from a move out of done until the task is done again.
     was_reopened: Mapped[bool] = mapped_column(server_default=false())
     position: Mapped[float]
+    github_issue_number: Mapped[int | None]
     created_at: Mapped[CreatedAt]
     updated_at: Mapped[UpdatedAt]
 

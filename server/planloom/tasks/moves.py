@@ -8,6 +8,7 @@ from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
 from planloom.clock import get_now
 from planloom.errors import ApiError, ErrorCode
+from planloom.github.outbound import queue_state_change
 from planloom.notifications.triggers import notify_unblocked_assignees
 from planloom.projects.models import Project
 from planloom.tasks.dependencies import require_finished_dependencies
@@ -18,7 +19,7 @@ from planloom.tasks.positions import get_end_position, reserve_position
 def move_task(
     project: Project,
     task: Task,
-    actor: User,
+    actor: User | None,
     status: TaskStatus,
     *,
     position: float | None = None,
@@ -28,6 +29,7 @@ def move_task(
 
     The caller holds the project's lock and has checked the actor's right. A refusal, task_locked
     or stale_move, is raised before any write. moved_at is when the actor made the move.
+    actor is None for a move that comes from GitHub.
     """
     if task.status is TaskStatus.TODO and status is not TaskStatus.TODO:
         require_finished_dependencies(task)
@@ -52,10 +54,12 @@ def move_task(
     if status is not task.status:
         if TaskStatus.DONE in (task.status, status):
             task.was_reopened = task.status is TaskStatus.DONE
+            if actor and task.github_issue_number is not None:
+                queue_state_change(project, task)
         record_activity(
             project,
             actor,
-            ActivityType.TASK_MOVED,
+            ActivityType.TASK_MOVED if actor else ActivityType.TASK_GITHUB_MOVED,
             task.id,
             {"title": task.title, "fromStatus": task.status, "toStatus": status},
         )
