@@ -57,6 +57,8 @@ export function buildActivityItem(
       taskCount: 0,
       sprintCount: 0,
       carriedOverCount: 0,
+      issueNumber: 0,
+      dependencyTitle: '',
       ...payload,
     },
   };

@@ -67,6 +67,7 @@ export function buildProject(overrides: Overrides<'ProjectDetail'> = {}): Schema
     deadline: null,
     workingWeekdays: [1, 2, 3, 4, 5],
     repoUrl: null,
+    githubUnlinked: false,
     archived: false,
     revision: 1,
     members: [buildMember()],

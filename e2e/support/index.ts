@@ -7,6 +7,7 @@ export { pickFile, type TestFile } from './documents';
 export { expect, test } from './fixtures';
 export { getBar, getGanttPath, measureBar, readTaskDates } from './gantt';
 export { longPressAndDrag, pinch, startLongPress, swipe } from './gestures';
+export { connectGitHub, createLinkedProject, getFakeGitHubUrl } from './github';
 export { readMail, readMailedCode } from './mail';
 export { createUnplannedProject } from './plans';
 export { createSubscription, createUserAtProjectQuota, subscribe } from './premium';

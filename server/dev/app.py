@@ -11,7 +11,7 @@ from pydantic import HttpUrl
 from dev import fake_gorush
 from dev.fake_apple import FakeApple, create_fake_apple_settings
 from dev.fake_github.app import create_fake_github_blueprint, create_fake_github_settings
-from dev.fake_github.state import FakeGitHub
+from dev.fake_github.state import STATE_PATH, FakeGitHub
 from dev.fake_stores import FakeStores
 from dev.mail_capture import capture_mail
 from dev.redirects import DEV_REDIRECT_URI_PATTERN, make_redirect_relative
@@ -48,7 +48,7 @@ def create_dev_app(async_mode: Literal["gevent", "threading"] = "threading") -> 
     CORS(app, expose_headers=["Content-Disposition", "ETag", "X-Server-Time"], max_age=3600)
     app.after_request(make_redirect_relative)
     app.register_blueprint(FakeApple().create_blueprint())
-    fake_github = FakeGitHub(settings.storage_directory / "github" / "state.json")
+    fake_github = FakeGitHub(settings.storage_directory / STATE_PATH)
     app.register_blueprint(create_fake_github_blueprint(fake_github))
     capture_mail(app)
     app.register_blueprint(stores.create_blueprint())

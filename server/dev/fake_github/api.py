@@ -1,7 +1,6 @@
 """The fake's api.github.com, limited to the endpoints that Planloom calls."""
 
 import re
-import zlib
 from datetime import datetime
 from urllib.parse import urlencode
 
@@ -17,6 +16,7 @@ from dev.fake_github.state import (
     Json,
     Repository,
     ResponseError,
+    compute_user_id,
     get_base_url,
     get_fake,
     get_timestamp,
@@ -49,7 +49,7 @@ def revoke_access(client_id: str, target: str) -> ResponseReturnValue:
 @blueprint.get("/user")
 def get_user() -> Json:
     login = _authenticate()
-    return {"id": zlib.crc32(login.encode()), "login": login}
+    return {"id": compute_user_id(login), "login": login}
 
 
 @blueprint.post("/user/repos")

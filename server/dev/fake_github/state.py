@@ -5,6 +5,7 @@ import hmac
 import json
 import secrets
 import threading
+import zlib
 from contextlib import suppress
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -22,12 +23,18 @@ URL_PREFIX = "/dev/github"
 CLIENT_ID = "planloom-development"
 CLIENT_SECRET = "planloom-development-secret"
 DEFAULT_BRANCH = "main"
+# Relative to STORAGE_DIRECTORY.
+STATE_PATH = "github/state.json"
 
 Json = dict[str, Any]
 
 
 def get_timestamp() -> datetime:
     return get_now().replace(microsecond=0)
+
+
+def compute_user_id(login: str) -> int:
+    return zlib.crc32(login.encode())
 
 
 class Token(BaseModel):

@@ -7,6 +7,7 @@ from dev.seed.deliverables import seed_deliverables
 from dev.seed.discussion import seed_discussion
 from dev.seed.documents import seed_source_document
 from dev.seed.friends import seed_friends
+from dev.seed.github import seed_github
 from dev.seed.notifications import seed_notifications
 from dev.seed.projects import seed_projects
 from dev.seed.sprints import seed_sprints
@@ -30,4 +31,5 @@ def seed_database() -> None:
     seed_discussion(users)
     seed_activity()
     seed_notifications(users)
+    seed_github()
     commit_transaction()

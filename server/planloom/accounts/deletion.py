@@ -21,6 +21,7 @@ from planloom.exports.removal import delete_exports
 from planloom.exports.service import rebuild_exports_naming
 from planloom.friends.models import FriendshipStatus
 from planloom.friends.service import list_contact_ids
+from planloom.github.revocation import queue_github_revocation
 from planloom.mail.models import OutgoingMail
 from planloom.members.service import remove_member
 from planloom.projects.models import Project
@@ -44,6 +45,7 @@ def remove_account(user: User) -> None:
     related_ids |= list_contact_ids(user.id, *FriendshipStatus)
     end_sessions(UserSession.user_id == user.id)
     queue_apple_revocation(user.id)
+    queue_github_revocation(user.id)
     delete_exports(ExportJob.user_id == user.id)
     for document in list_unfinished_documents(user):
         discard_document(user, document)

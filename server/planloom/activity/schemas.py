@@ -15,12 +15,14 @@ class ActivityPayload(Schema):
     previous_name: str = ""
     title: str = ""
     output_name: str = ""
+    dependency_title: str = ""
     note: str = ""
     fields: list[str] = []
     assignee_id: UUID | None = None
     comment_id: UUID | None = None
     from_status: TaskStatus | None = None
     to_status: TaskStatus | None = None
+    issue_number: int = 0
     task_count: int = 0
     sprint_count: int = 0
     carried_over_count: int = 0

@@ -114,4 +114,4 @@ def _publish_to_linked_projects(user_id: UUID) -> None:
     )
     for project_id in get_session().scalars(statement).all():
         if project := lock_project(project_id):
-            publish_project_change(project, ProjectTopic.GITHUB)
+            publish_project_change(project, ProjectTopic.GITHUB, ProjectTopic.PROJECT)

@@ -50,7 +50,8 @@ def choose_parent(deliverable_name: str, brief: Brief) -> str:
 
 def create_slug(text: str, ignored_words: Container[str] = ()) -> str:
     """Return the leading words of text, in lowercase letters and digits joined by hyphens."""
-    words = [word for word in WORD_PATTERN.findall(text.lower()) if word not in ignored_words]
+    all_words = WORD_PATTERN.findall(text.lower())
+    words = [word for word in all_words if word not in ignored_words] or all_words
     slug = "-".join(WORD_PATTERN.findall(fold_word(" ".join(words))))
     if len(slug) > MAX_SLUG_LENGTH:
         slug = slug[: MAX_SLUG_LENGTH + 1].rsplit("-", 1)[0][:MAX_SLUG_LENGTH]

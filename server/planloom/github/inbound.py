@@ -157,7 +157,7 @@ def _apply_pull_request(project: Project, task: Task, pull_request: Issue) -> li
         pull_request.author_association not in COLLABORATOR_ASSOCIATIONS
         or pull_request.draft
         or (pull_request.is_closed and not is_merged)
-        or session.get(PullRequestLink, (task.id, pull_request.number))
+        or session.get(PullRequestLink, (task.id, pull_request.number)) is not None
     ):
         return []
     session.add(PullRequestLink(task_id=task.id, number=pull_request.number))

@@ -54,6 +54,11 @@ class Project(Base):
         return repository.url if repository and repository.pending_files is None else None
 
     @property
+    def github_unlinked(self) -> bool:
+        repository = self.github_repository
+        return repository is not None and repository.connected_user_id is None
+
+    @property
     def member_ids(self) -> list[UUID]:
         return [member.user_id for member in self.members]
 

@@ -27,6 +27,7 @@ class ProjectDetail(Schema):
     deadline: date | None
     working_weekdays: list[int]
     repo_url: str | None
+    github_unlinked: bool
     archived: bool
     revision: int
     members: list[ProjectMember]

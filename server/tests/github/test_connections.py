@@ -153,3 +153,9 @@ def test_a_transfer_unlinks_the_project_until_the_new_owner_has_access(
     assert get_error(member.post(f"{path}/relink")) == (409, "github_repository_not_found")
     repository.collaborators.append("tom")
     assert member.post(f"{path}/relink").json["repository"]["state"] == "linked"
+
+
+def test_deleting_the_account_revokes_the_grant(github, issue, owner, run_jobs):
+    assert owner.delete("/account").status_code == 204
+    run_jobs()
+    assert github.state.tokens == {}

@@ -16,11 +16,17 @@ import {
   UserAvatar,
 } from '../../ui';
 import { openComments } from '../comments/openComments';
+import { GitHubLogo } from '../github/GitHubLogo';
 import { decodeMentions } from '../messages/mentionText';
 import { MessageText } from '../messages/MessageText';
 import { openTask } from '../tasks/openTask';
 import { ActivityBadge } from './ActivityBadge';
-import { type ActivityDestination, describeActivity, getShortName } from './activitySentences';
+import {
+  type ActivityDestination,
+  describeActivity,
+  getShortName,
+  isFromGitHub,
+} from './activitySentences';
 
 interface ActivityRowProps {
   projectId: string;
@@ -43,7 +49,7 @@ export const ActivityRow = memo(function ActivityRow({
   const styles = useStyles();
   const { parts, symbol, destination, detail } = describeActivity(item);
   const { fromStatus, toStatus, note } = item.payload;
-  const actorName = getShortName(item.actor);
+  const actorName = isFromGitHub(item) ? 'GitHub' : getShortName(item.actor);
   const caption = [formatTime(item.createdAt), detail].filter(Boolean).join(' · ');
   const quote = item.comment ? decodeMentions(item.comment) : { text: note, mentions: [] };
   const showsMove = fromStatus !== null && toStatus !== null && toStatus !== 'done';
@@ -62,7 +68,11 @@ export const ActivityRow = memo(function ActivityRow({
     >
       <View style={styles.timeline}>
         <View>
-          <UserAvatar user={item.actor} size={36} />
+          {isFromGitHub(item) ? (
+            <Icon icon={GitHubLogo} size={36} color="foregroundHigh" />
+          ) : (
+            <UserAvatar user={item.actor} size={36} />
+          )}
           <ActivityBadge symbol={symbol} />
         </View>
         {!isLastOfDay && <View style={styles.connector} />}

@@ -23,7 +23,7 @@ export type ActivitySymbol =
 /** A project tab's value, or a screen of the project or of the event's task. */
 export type ActivityDestination =
   | { tab: 'overview' | 'kanban' | 'gantt' | 'sprint' | 'settings' }
-  | { screen: 'summary' | 'team' | 'deliverables' | 'announcements' }
+  | { screen: 'summary' | 'team' | 'deliverables' | 'announcements' | 'github' }
   | { task: 'detail' | 'comments' };
 
 export interface ActivityDescription {
@@ -47,6 +47,7 @@ const SUMMARY = { screen: 'summary' } as const;
 const TEAM = { screen: 'team' } as const;
 const DELIVERABLES = { screen: 'deliverables' } as const;
 const ANNOUNCEMENTS = { screen: 'announcements' } as const;
+const GITHUB = { screen: 'github' } as const;
 const TASK = { task: 'detail' } as const;
 const COMMENTS = { task: 'comments' } as const;
 
@@ -148,6 +149,29 @@ const DESCRIBERS: Record<Schemas['ActivityType'], (values: EventValues) => Activ
   task_output_removed: ({ title, outputName }) =>
     describeAs('output', TASK)`removed ${outputName} from ${title}`,
 
+  project_repository_created: ({ name }) =>
+    describeAs('project', GITHUB)`created the repository ${name}`,
+  project_repository_linked: ({ name }) =>
+    describeAs('project', GITHUB)`linked the repository ${name}`,
+  project_repository_removed: ({ name }) => describeAs('deletion')`removed the repository ${name}`,
+  project_issues_queued: ({ taskCount }) =>
+    describeAs('creation', GITHUB)`started creating ${formatCount(taskCount, 'GitHub issue')}`,
+  task_issue_linked: ({ title, issueNumber }) =>
+    describeAs('output', TASK)`linked ${title} to issue ${`#${issueNumber}`}`,
+  task_issue_unlinked: ({ title, issueNumber }) =>
+    describeAs('output', TASK)`unlinked ${title} from issue ${`#${issueNumber}`}`,
+  task_github_moved: describeMove,
+  task_github_move_blocked: ({ title, toStatus, dependencyTitle }) => {
+    const cause = toStatus === 'done' ? 'its issue was closed' : 'a pull request was opened';
+    return describeAs(
+      'todo',
+      TASK,
+      cause,
+    )`couldn’t move ${title}, which waits on ${dependencyTitle}`;
+  },
+  task_github_output_added: ({ title, outputName }) =>
+    describeAs('output', TASK)`attached pull request ${outputName} to ${title}`,
+
   announcement_posted: () => describeAs('announcement', ANNOUNCEMENTS)`posted an ${'announcement'}`,
   announcement_deleted: () => describeAs('deletion')`deleted an ${'announcement'}`,
 
@@ -167,6 +191,11 @@ const DESCRIBERS: Record<Schemas['ActivityType'], (values: EventValues) => Activ
 
 export function getShortName(user: Schemas['UserProfile'] | null): string {
   return user ? getFirstName(user) : DELETED_USER_NAME;
+}
+
+/** Such an event has no actor, like one of a deleted user. */
+export function isFromGitHub({ type }: ActivityItem): boolean {
+  return type.startsWith('task_github_');
 }
 
 export function describeActivity(item: ActivityItem): ActivityDescription {

@@ -1,5 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import GitBranch from 'lucide-react-native/icons/git-branch';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -78,7 +79,7 @@ export function CardFace({
           Waiting to sync
         </CardStrip>
       )}
-      {(!!dueText || task.stepCount > 0 || task.commentCount > 0) && (
+      {(!!dueText || task.stepCount > 0 || task.commentCount > 0 || !!task.githubIssueNumber) && (
         <View style={styles.facts}>
           {!!dueText && (
             <CardFact
@@ -91,6 +92,9 @@ export function CardFace({
             <CardFact icon={ListChecks} text={`${task.doneStepCount}/${task.stepCount}`} />
           )}
           {task.commentCount > 0 && <CardFact icon={MessageSquare} text={`${task.commentCount}`} />}
+          {!!task.githubIssueNumber && (
+            <CardFact icon={GitBranch} text={`#${task.githubIssueNumber}`} />
+          )}
         </View>
       )}
     </View>

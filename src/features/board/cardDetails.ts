@@ -63,6 +63,7 @@ export function describeCard(details: CardDetails, isWaitingToSync: boolean): st
     dueText && (isTaskOverdue(task, today) ? dueText : `Due ${dueText}`),
     task.stepCount > 0 && `${task.doneStepCount} of ${task.stepCount} steps`,
     task.commentCount > 0 && formatCount(task.commentCount, 'comment'),
+    task.githubIssueNumber && `Issue ${task.githubIssueNumber}`,
   ];
   return parts.filter(Boolean).join(', ');
 }

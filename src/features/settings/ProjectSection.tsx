@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import { GroupedItem, GroupedList, SectionHeader } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
+import { GitHubSettingsRow } from '../github/GitHubSettingsRow';
 import { RenameSheet } from './RenameSheet';
 import type { SectionProps } from './sectionProps';
 
@@ -29,6 +30,7 @@ export function ProjectSection({ project, canEdit }: SectionProps) {
           chevron
           onPress={() => router.push(`/projects/${project.id}/summary`)}
         />
+        <GitHubSettingsRow project={project} />
         {canEdit && (
           <GroupedItem
             icon={Sparkles}

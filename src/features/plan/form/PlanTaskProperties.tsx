@@ -32,6 +32,7 @@ function convertToCard(task: Schemas['PlanTask'], position: number): Schemas['Ta
     position,
     stepCount: task.steps.length,
     doneStepCount: 0,
+    githubIssueNumber: null,
     commentCount: 0,
     sprintId: null,
     wasReopened: false,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme';
 import { AppText, GroupedList, SectionHeader } from '../../../ui';
+import { IssueRow } from '../../github/IssueRow';
 import { SprintRow } from '../../sprints/SprintRow';
 import { AssigneeRow } from '../properties/AssigneeRow';
 import { DatesRow } from '../properties/DatesRow';
@@ -56,6 +57,7 @@ export function PropertiesSection({ view, hasHeader }: { view: TaskView; hasHead
             onChange={saveValues && ((phase) => saveValues({ phase }))}
           />
         )}
+        {!!project.repoUrl && <IssueRow project={project} task={task} canEdit={canEdit} />}
         {!!detail?.sourcePage && (
           <PropertyRow
             icon={FileText}
