@@ -18,6 +18,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_apple_revocations")),
     )
     op.create_table(
+        "github_revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("github_user_id", sa.BigInteger(), nullable=False),
+        sa.Column("encrypted_access_token", sa.Text(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=True),
+        sa.Column("access_token_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_github_revocations")),
+    )
+    op.create_index(
+        op.f("ix_github_revocations_github_user_id"),
+        "github_revocations",
+        ["github_user_id"],
+        unique=False,
+    )
+    op.create_table(
         "pending_authorizations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -148,6 +164,30 @@ def upgrade() -> None:
             sa.literal_column("greatest(requester_id, addressee_id)"),
         ],
         unique=True,
+    )
+    op.create_table(
+        "github_connections",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("login", sa.Text(), nullable=False),
+        sa.Column("rate_limited_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_write_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("github_user_id", sa.BigInteger(), nullable=False),
+        sa.Column("encrypted_access_token", sa.Text(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=True),
+        sa.Column("access_token_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_github_connections_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_github_connections")),
+    )
+    op.create_index(
+        op.f("ix_github_connections_github_user_id"),
+        "github_connections",
+        ["github_user_id"],
+        unique=False,
     )
     op.create_table(
         "mailed_codes",
@@ -309,6 +349,15 @@ def upgrade() -> None:
                 "task_output_removed",
                 "announcement_posted",
                 "announcement_deleted",
+                "project_repository_created",
+                "project_repository_linked",
+                "project_repository_removed",
+                "project_issues_queued",
+                "task_issue_linked",
+                "task_issue_unlinked",
+                "task_github_moved",
+                "task_github_move_blocked",
+                "task_github_output_added",
                 "deliverable_created",
                 "deliverable_renamed",
                 "deliverable_deleted",
@@ -507,6 +556,197 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("project_id", "time_zone", name=op.f("pk_forecasts")),
+    )
+    op.create_table(
+        "github_repositories",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("connected_user_id", sa.Uuid(), nullable=True),
+        sa.Column("github_id", sa.BigInteger(), nullable=True),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("is_private", sa.Boolean(), nullable=False),
+        sa.Column(
+            "pending_files",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("webhook_id", sa.BigInteger(), nullable=True),
+        sa.Column("encrypted_webhook_secret", sa.Text(), nullable=False),
+        sa.Column("poll_cursor", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "poll_error",
+            sa.Enum(
+                "invalid_request",
+                "unauthenticated",
+                "forbidden",
+                "not_found",
+                "payload_too_large",
+                "rate_limited",
+                "id_conflict",
+                "internal_error",
+                "service_unavailable",
+                "invalid_credentials",
+                "wrong_password",
+                "email_taken",
+                "invalid_code",
+                "authorization_failed",
+                "project_quota_exceeded",
+                "summary_quota_exceeded",
+                "mention_not_member",
+                "analysis_finished",
+                "deliverable_in_use",
+                "deliverable_accepted",
+                "deliverable_limit_exceeded",
+                "output_limit_exceeded",
+                "github_already_linked",
+                "github_disconnected",
+                "github_email_unverified",
+                "github_issue_not_found",
+                "github_issue_taken",
+                "github_issues_disabled",
+                "github_name_taken",
+                "github_not_linked",
+                "github_preview_outdated",
+                "github_rate_limited",
+                "github_refused",
+                "github_repository_not_found",
+                "github_scope_missing",
+                "github_unavailable",
+                "github_write_access_missing",
+                "dependency_limit_exceeded",
+                "plan_changed",
+                "reschedule_outdated",
+                "schedule_too_long",
+                "purchase_claimed",
+                "purchase_expired",
+                "purchase_invalid",
+                "purchase_pending",
+                "store_unavailable",
+                "project_archived",
+                "email_not_verified",
+                "invalid_invite",
+                "member_limit_exceeded",
+                "not_friend",
+                "not_member",
+                "owner_cannot_leave",
+                "another_sprint_active",
+                "sprint_overlap",
+                "sprint_closed",
+                "sprint_limit_exceeded",
+                "sprint_not_found",
+                "sprint_not_started",
+                "assignee_not_member",
+                "dependency_cycle",
+                "dependency_not_found",
+                "stale_move",
+                "step_limit_exceeded",
+                "task_limit_exceeded",
+                "task_locked",
+                name="errorcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "queue_error",
+            sa.Enum(
+                "invalid_request",
+                "unauthenticated",
+                "forbidden",
+                "not_found",
+                "payload_too_large",
+                "rate_limited",
+                "id_conflict",
+                "internal_error",
+                "service_unavailable",
+                "invalid_credentials",
+                "wrong_password",
+                "email_taken",
+                "invalid_code",
+                "authorization_failed",
+                "project_quota_exceeded",
+                "summary_quota_exceeded",
+                "mention_not_member",
+                "analysis_finished",
+                "deliverable_in_use",
+                "deliverable_accepted",
+                "deliverable_limit_exceeded",
+                "output_limit_exceeded",
+                "github_already_linked",
+                "github_disconnected",
+                "github_email_unverified",
+                "github_issue_not_found",
+                "github_issue_taken",
+                "github_issues_disabled",
+                "github_name_taken",
+                "github_not_linked",
+                "github_preview_outdated",
+                "github_rate_limited",
+                "github_refused",
+                "github_repository_not_found",
+                "github_scope_missing",
+                "github_unavailable",
+                "github_write_access_missing",
+                "dependency_limit_exceeded",
+                "plan_changed",
+                "reschedule_outdated",
+                "schedule_too_long",
+                "purchase_claimed",
+                "purchase_expired",
+                "purchase_invalid",
+                "purchase_pending",
+                "store_unavailable",
+                "project_archived",
+                "email_not_verified",
+                "invalid_invite",
+                "member_limit_exceeded",
+                "not_friend",
+                "not_member",
+                "owner_cannot_leave",
+                "another_sprint_active",
+                "sprint_overlap",
+                "sprint_closed",
+                "sprint_limit_exceeded",
+                "sprint_not_found",
+                "sprint_not_started",
+                "assignee_not_member",
+                "dependency_cycle",
+                "dependency_not_found",
+                "stale_move",
+                "step_limit_exceeded",
+                "task_limit_exceeded",
+                "task_locked",
+                name="errorcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connected_user_id"],
+            ["github_connections.user_id"],
+            name=op.f("fk_github_repositories_connected_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_github_repositories_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", name=op.f("pk_github_repositories")),
+    )
+    op.create_index(
+        op.f("ix_github_repositories_connected_user_id"),
+        "github_repositories",
+        ["connected_user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_github_repositories_github_id"), "github_repositories", ["github_id"], unique=False
     )
     op.create_table(
         "invites",
@@ -861,6 +1101,7 @@ def upgrade() -> None:
         sa.Column("status_updated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("was_reopened", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("position", sa.Double(), nullable=False),
+        sa.Column("github_issue_number", sa.Integer(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("due_date >= start_date", name=op.f("ck_tasks_dates_are_ordered")),
@@ -884,6 +1125,13 @@ def upgrade() -> None:
     op.create_index(op.f("ix_tasks_assignee_id"), "tasks", ["assignee_id"], unique=False)
     op.create_index(op.f("ix_tasks_creator_id"), "tasks", ["creator_id"], unique=False)
     op.create_index(op.f("ix_tasks_due_date"), "tasks", ["due_date"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_project_id_github_issue_number"),
+        "tasks",
+        ["project_id", "github_issue_number"],
+        unique=True,
+        postgresql_where="github_issue_number IS NOT NULL",
+    )
     op.create_index(
         op.f("ix_tasks_project_id_status_position"),
         "tasks",
@@ -914,6 +1162,37 @@ def upgrade() -> None:
         op.f("ix_comments_task_id_sequence_number"),
         "comments",
         ["task_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
+        "github_issue_links",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.Column("issue_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("write_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("creation_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["github_repositories.project_id"],
+            name=op.f("fk_github_issue_links_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"],
+            ["tasks.id"],
+            name=op.f("fk_github_issue_links_task_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("task_id", name=op.f("pk_github_issue_links")),
+    )
+    op.create_index(
+        op.f("ix_github_issue_links_project_id"), "github_issue_links", ["project_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_github_issue_links_write_due_at"),
+        "github_issue_links",
+        ["write_due_at"],
         unique=False,
     )
     op.create_table(
@@ -1025,9 +1304,22 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_task_dependencies_project_id"), "task_dependencies", ["project_id"], unique=False
     )
+    op.create_table(
+        "github_pull_request_links",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["task_id"],
+            ["github_issue_links.task_id"],
+            name=op.f("fk_github_pull_request_links_task_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("task_id", "number", name=op.f("pk_github_pull_request_links")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("github_pull_request_links")
     op.drop_index(op.f("ix_task_dependencies_project_id"), table_name="task_dependencies")
     op.drop_index(op.f("ix_task_dependencies_depends_on_id"), table_name="task_dependencies")
     op.drop_table("task_dependencies")
@@ -1040,11 +1332,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outputs_deliverable_id"), table_name="outputs")
     op.drop_index(op.f("ix_outputs_author_id"), table_name="outputs")
     op.drop_table("outputs")
+    op.drop_index(op.f("ix_github_issue_links_write_due_at"), table_name="github_issue_links")
+    op.drop_index(op.f("ix_github_issue_links_project_id"), table_name="github_issue_links")
+    op.drop_table("github_issue_links")
     op.drop_index(op.f("ix_comments_task_id_sequence_number"), table_name="comments")
     op.drop_index(op.f("ix_comments_author_id"), table_name="comments")
     op.drop_table("comments")
     op.drop_index(op.f("ix_tasks_sprint_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_project_id_status_position"), table_name="tasks")
+    op.drop_index(
+        op.f("ix_tasks_project_id_github_issue_number"),
+        table_name="tasks",
+        postgresql_where="github_issue_number IS NOT NULL",
+    )
     op.drop_index(op.f("ix_tasks_due_date"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_creator_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
@@ -1080,6 +1380,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_table("members")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_github_repositories_github_id"), table_name="github_repositories")
+    op.drop_index(
+        op.f("ix_github_repositories_connected_user_id"), table_name="github_repositories"
+    )
+    op.drop_table("github_repositories")
     op.drop_table("forecasts")
     op.drop_index(
         "uq_export_jobs_account", table_name="export_jobs", postgresql_where="project_id IS NULL"
@@ -1112,6 +1417,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
     op.drop_table("mailed_codes")
+    op.drop_index(op.f("ix_github_connections_github_user_id"), table_name="github_connections")
+    op.drop_table("github_connections")
     op.drop_index("uq_friendships_pair", table_name="friendships")
     op.drop_index(op.f("ix_friendships_requester_id"), table_name="friendships")
     op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
@@ -1122,4 +1429,6 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_pending_authorizations_expires_at"), table_name="pending_authorizations")
     op.drop_table("pending_authorizations")
+    op.drop_index(op.f("ix_github_revocations_github_user_id"), table_name="github_revocations")
+    op.drop_table("github_revocations")
     op.drop_table("apple_revocations")

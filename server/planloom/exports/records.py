@@ -35,6 +35,7 @@ class UserRecord(Schema):
     premium_until: datetime | None
     projects_created: int
     summaries_used: int
+    github_linked: bool
     created_at: datetime
 
 
@@ -79,6 +80,7 @@ class ProjectRecord(ProjectReference):
     start_date: date
     deadline: date | None
     working_weekdays: list[int]
+    repo_url: str | None
     archived: bool
     created_at: datetime
     updated_at: datetime
@@ -146,6 +148,7 @@ class TaskRecord(Schema):
     depends_on: list[UUID]
     deliverable_ids: list[UUID]
     source_page: int | None
+    github_issue_number: int | None
     created_at: datetime
     updated_at: datetime
 

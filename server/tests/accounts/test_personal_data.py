@@ -14,6 +14,7 @@ from tests import project_work as work
 from tests.apple.conftest import apple, apple_server, flow  # noqa: F401
 from tests.billing.conftest import shared_stores, stores  # noqa: F401
 from tests.documents.uploads import upload_file
+from tests.github.conftest import connect, github, github_server  # noqa: F401
 
 EMAIL = "zephyrine@example.com"
 PUSH_TOKEN = "5e" * 32
@@ -114,6 +115,7 @@ def use_account(request, user, addressee, requester):
         user.put("/push-token", {"platform": "ios", "token": PUSH_TOKEN}),
         user.post("/auth/password-reset-code", {"email": EMAIL}),
         request.getfixturevalue("flow").sign_in(EMAIL),
+        request.getfixturevalue("connect")(user, "zephyrine"),
         upload_file(user, b"Private file", fileName="Private file.pdf"),
     ):
         work.require_success(response)
