@@ -17,6 +17,7 @@ from planloom.auth.schemas import PasswordChangeRequest, PasswordResetRequest
 from planloom.auth.sessions import end_sessions
 from planloom.database import get_session
 from planloom.errors import ErrorCode, ForbiddenError
+from planloom.github.connections import remove_connection
 from planloom.mail.outbox import MailContent, queue_mail
 
 PASSWORD_CHANGED_MAIL = MailContent(
@@ -46,9 +47,13 @@ def reset_password(request: PasswordResetRequest) -> User:
     user = lock_email_holder(request.email)
     if user is None:
         raise InvalidCodeError
+    was_verified = user.email_verified
     assign_verified_email(user, redeem_code(user, CodePurpose.RESET_PASSWORD, request.code))
     _replace_password(user, request.password)
     end_sessions(UserSession.user_id == user.id)
+    if not was_verified:
+        # Someone else may have signed up with this address and connected their own GitHub account.
+        remove_connection(user.id)
     return user
 
 

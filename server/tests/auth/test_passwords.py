@@ -1,9 +1,10 @@
 import pytest
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from planloom.auth.mailed_codes import MAX_FAILED_ATTEMPT_COUNT
 from planloom.auth.models import MailedCode
 from planloom.clock import get_now
+from planloom.github.models import GitHubConnection
 from tests.api_client import ApiClient, get_error
 from tests.factory import PASSWORD
 
@@ -57,6 +58,22 @@ def test_reset_ends_the_other_sessions(anonymous, client, code):
     reset_password(anonymous, code)
 
     assert get_error(client.get("/account")) == (401, "unauthenticated")
+
+
+@pytest.mark.parametrize("is_verified", [False, True])
+def test_reset_keeps_a_github_connection_only_if_the_address_was_verified(
+    anonymous, factory, read_code, session, is_verified
+):
+    user = factory.create_user(email=EMAIL, email_verified=is_verified)
+    factory.save(
+        GitHubConnection(user_id=user.id, github_user_id=1, login="maya", encrypted_access_token="")
+    )
+    request_code(anonymous)
+
+    assert reset_password(anonymous, read_code()).status_code == 200
+    assert session.scalars(select(GitHubConnection.login)).all() == (
+        ["maya"] if is_verified else []
+    )
 
 
 def test_reset_code_works_once(anonymous, code):
