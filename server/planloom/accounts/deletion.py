@@ -56,8 +56,9 @@ def remove_account(user: User) -> None:
             _leave_project(project, user)
 
     rebuild_exports_naming(user.id)
-    session.execute(delete(OutgoingMail).where(OutgoingMail.named_user_ids.contains([user.id])))
     session.execute(delete(User).where(User.id == user.id))
+    # The statement above waits for a running delivery of the user's notifications, which adds mail.
+    session.execute(delete(OutgoingMail).where(OutgoingMail.named_user_ids.contains([user.id])))
     publish_user_change(
         related_ids, UserTopic.FRIENDS, UserTopic.NOTIFICATIONS, UserTopic.PROJECTS, UserTopic.WORK
     )
