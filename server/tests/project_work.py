@@ -66,6 +66,12 @@ def reschedule_project(owner, project_id):
     create_row(owner, path, version=preview["version"], rebalance=True)
 
 
+def create_repository(owner, project_id):
+    path = f"/projects/{project_id}/github"
+    digest = require_success(owner.get(f"{path}/preview"))["digest"]
+    require_success(owner.post(f"{path}/repository", {"name": "bikes", "previewDigest": digest}))
+
+
 def work_on_task(client, project_id, teammate, *, comment, file_content):
     """Create, discuss and finish a task with a sprint and a deliverable. Return the task's id."""
     path = f"/projects/{project_id}"

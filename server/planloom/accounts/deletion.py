@@ -57,7 +57,7 @@ def remove_account(user: User) -> None:
 
     rebuild_exports_naming(user.id)
     session.execute(delete(User).where(User.id == user.id))
-    # The statement above waits for a running delivery of the user's notifications, which adds mail.
+    # The deletion above waits for a running delivery of notifications, which can add mail.
     session.execute(delete(OutgoingMail).where(OutgoingMail.named_user_ids.contains([user.id])))
     publish_user_change(
         related_ids, UserTopic.FRIENDS, UserTopic.NOTIFICATIONS, UserTopic.PROJECTS, UserTopic.WORK

@@ -1,7 +1,6 @@
 """A user uses every feature and deletes their account. Then every table and file is searched."""
 
 import io
-from types import SimpleNamespace
 from zipfile import ZipFile, is_zipfile
 
 import pytest
@@ -43,6 +42,7 @@ def usage(request, files_directory, user, owner, member, outsider, run_jobs, mon
         raise OSError("The mail stays in the outbox")
 
     monkeypatch.setattr(type(user.app.extensions["mail"]), "send", refuse_mail)
+    work.require_success(request.getfixturevalue("connect")(user, "zephyrine"))
     use_own_project(user, owner, run_jobs)
     surviving_ids = [
         use_transferred_project(user, owner, run_jobs),
@@ -56,17 +56,19 @@ def usage(request, files_directory, user, owner, member, outsider, run_jobs, mon
         for export_format in ("json", "csv"):
             work.create_row(owner, "/exports", projectId=project_id, format=export_format)
     run_jobs()
-    return SimpleNamespace(surviving_ids=surviving_ids, socket=user.connect_socket())
+    user.connect_socket()
 
 
 def use_own_project(user, teammate, run_jobs):
     project_id = work.create_project_from_brief(user, run_jobs, "Private project")
     work.add_member(user, project_id, teammate)
-    work.work_on_task(
+    task_id = work.work_on_task(
         user, project_id, teammate, comment="Private remark", file_content=b"Private file"
     )
     work.create_row(user, f"/projects/{project_id}/announcements", body="Private remark")
     work.require_success(user.put(f"/projects/{project_id}/invite"))
+    work.create_repository(user, project_id)
+    work.require_success(user.post(f"/tasks/{task_id}/issue"))
     work.create_row(teammate, "/exports", projectId=project_id)
 
 
@@ -115,7 +117,6 @@ def use_account(request, user, addressee, requester):
         user.put("/push-token", {"platform": "ios", "token": PUSH_TOKEN}),
         user.post("/auth/password-reset-code", {"email": EMAIL}),
         request.getfixturevalue("flow").sign_in(EMAIL),
-        request.getfixturevalue("connect")(user, "zephyrine"),
         upload_file(user, b"Private file", fileName="Private file.pdf"),
     ):
         work.require_success(response)
@@ -167,6 +168,7 @@ def test_no_table_or_file_holds_personal_data(session, files_directory, user, us
         "applied_reschedules.changes",
         "comments.mentions",
         "files",
+        "github_repositories.url",
         "outgoing_mail.text_body",
         "plan_previews.tasks",
         "tasks.assignment_reason",
