@@ -8,6 +8,7 @@ import {
   createTask,
   createUser,
   expect,
+  getApiUrl,
   screenshotTest as test,
   signInSeededUser,
 } from '../support';
@@ -38,7 +39,7 @@ test('from connecting to disconnecting', async ({ page, openApp, captureScreen }
   await captureScreen('not-connected');
 
   await connectGitHub(page, login);
-  await expect(page.getByText('Folder structure')).toBeVisible();
+  await expect(page.getByText('Repository name')).toBeVisible();
   await captureScreen('setup');
   await tapButton(page, 'Link an existing repository');
   await captureScreen('link-repository');
@@ -103,4 +104,27 @@ test('the sample project, for a member', async ({ page, openApp, captureScreen }
   await page.getByRole('button', { name: /^GitHub/ }).tap();
   await expect(page.getByText('Syncing')).toBeVisible();
   await captureScreen('member');
+});
+
+test('an interrupted creation', async ({ page, openApp, captureScreen }) => {
+  const owner = await createUser();
+  const { projectId } = await createLinkedProject(owner);
+  const params = { path: { project_id: projectId } };
+  const { data: github } = await owner.api.GET('/projects/{project_id}/github', { params });
+  await page.route(`${getApiUrl()}/projects/${projectId}/github`, (route) =>
+    route.fulfill({
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { ...github, repository: { ...github?.repository, state: 'incomplete' } },
+    }),
+  );
+  await openApp(owner, `/projects/${projectId}/github`);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen('incomplete');
+
+  await page.goto('/account');
+  await tapButton(page, 'GitHub, Connected');
+  await captureScreen('account');
+  await tapButton(page, 'Disconnect');
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'GitHub, Connected' })).toBeHidden();
 });

@@ -571,7 +571,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("webhook_id", sa.BigInteger(), nullable=True),
-        sa.Column("encrypted_webhook_secret", sa.Text(), nullable=False),
+        sa.Column("encrypted_webhook_secret", sa.Text(), nullable=True),
         sa.Column("poll_cursor", sa.DateTime(timezone=True), nullable=False),
         sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(

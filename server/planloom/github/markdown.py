@@ -8,7 +8,7 @@ _MARKUP_PATTERN = re.compile(r"[\\`*_\[\]<>#|~&$]")
 # The start of a list, a rule or an underlined heading.
 _BLOCK_MARKER_PATTERN = re.compile(r"^(?=[-+=])|^\d+(?=[.)](?:\s|$))")
 # An at sign inside an email address is not a mention.
-_MENTION_PATTERN = re.compile(r"(?<![A-Za-z0-9])@+(?=\w)")
+_MENTION_PATTERN = re.compile(r"@{2,}|(?<![A-Za-z0-9])@(?=\w)")
 _ISSUE_REFERENCE_PATTERN = re.compile(r"#(?=\d)")
 _WORD_JOINER = "\u2060"
 

@@ -56,7 +56,7 @@ class GitHubRepository(Base):
     # The previewed contents by path, until they are committed.
     pending_files: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
     webhook_id: Mapped[int | None] = mapped_column(BigInteger)
-    encrypted_webhook_secret: Mapped[str]
+    encrypted_webhook_secret: Mapped[str | None]
     # The next poll reads the issues that were updated since this time.
     poll_cursor: Mapped[datetime]
     next_poll_at: Mapped[datetime] = mapped_column(insert_default=get_now)

@@ -12,7 +12,7 @@ from planloom.activity.recording import record_activity
 from planloom.auth.tokens import generate_token
 from planloom.clock import get_now
 from planloom.database import commit_transaction, get_session
-from planloom.encryption import decrypt_text, encrypt_text
+from planloom.encryption import encrypt_text
 from planloom.errors import ApiError, ErrorCode, NotFoundError
 from planloom.github.client import GitHubClient
 from planloom.github.connections import lock_connection, open_client
@@ -170,7 +170,6 @@ def _add_repository(
         connected_user_id=owner.id,
         full_name=full_name,
         is_private=is_private,
-        encrypted_webhook_secret=encrypt_text(generate_token()),
         poll_cursor=get_now() - CLOCK_SKEW,
     )
     get_session().add(repository)
@@ -192,7 +191,10 @@ def _install_webhook(
     if repository.webhook_id:
         return
     url = get_settings().get_public_url(get_webhook_path(repository.project_id))
-    secret = decrypt_text(repository.encrypted_webhook_secret)
+    secret = generate_token()
+    repository.encrypted_webhook_secret = encrypt_text(secret)
+    # GitHub can send its ping before it responds.
+    commit_transaction()
     try:
         repository.webhook_id = client.create_webhook(remote.id, url, secret)
     except GitHubError as error:

@@ -2,6 +2,8 @@
 
 from datetime import timedelta
 
+from cryptography.fernet import InvalidToken
+
 from planloom.clock import get_now
 from planloom.database import commit_transaction
 from planloom.encryption import decrypt_text, encrypt_text
@@ -34,14 +36,21 @@ def get_access_token(row: TokenColumns) -> str:
     """Return the access token, after refreshing it if it is about to expire."""
     if row.access_token_expires_at and row.access_token_expires_at < get_now() + EXPIRY_MARGIN:
         return refresh_access_token(row)
-    return decrypt_text(row.encrypted_access_token)
+    return _decrypt_token(row.encrypted_access_token)
 
 
 def refresh_access_token(row: TokenColumns) -> str:
     """Commit the new tokens at once, because GitHub has invalidated the previous ones."""
     if row.encrypted_refresh_token is None:
         raise DisconnectedError("The access token is invalid and there is no refresh token")
-    tokens = get_oauth_app().refresh_tokens(decrypt_text(row.encrypted_refresh_token))
+    tokens = get_oauth_app().refresh_tokens(_decrypt_token(row.encrypted_refresh_token))
     store_tokens(row, tokens)
     commit_transaction()
     return tokens.access_token
+
+
+def _decrypt_token(ciphertext: str) -> str:
+    try:
+        return decrypt_text(ciphertext)
+    except InvalidToken:
+        raise DisconnectedError("The token was encrypted with another ENCRYPTION_KEY") from None

@@ -49,9 +49,9 @@ def compute_signature(secret: str, body: bytes) -> str:
 def receive_github_webhook(project_id: UUID) -> None:
     """GitHub calls this, with the signature of the body in X-Hub-Signature-256."""
     repository = get_session().get(GitHubRepository, project_id)
-    if repository is None:
-        raise NotFoundError("Repository of project", project_id)
-    delivery = _read_delivery(repository)
+    if repository is None or repository.encrypted_webhook_secret is None:
+        raise NotFoundError("Webhook of project", project_id)
+    delivery = _read_delivery(decrypt_text(repository.encrypted_webhook_secret))
     if repository.connected_user_id is None:
         return
     event = request.headers.get("X-GitHub-Event", "")
@@ -62,9 +62,9 @@ def receive_github_webhook(project_id: UUID) -> None:
         _forget_issue(project_id, delivery.issue.number)
 
 
-def _read_delivery(repository: GitHubRepository) -> Delivery:
+def _read_delivery(secret: str) -> Delivery:
     body = request.get_data()
-    expected = compute_signature(decrypt_text(repository.encrypted_webhook_secret), body)
+    expected = compute_signature(secret, body)
     actual = request.headers.get("X-Hub-Signature-256", "")
     if not hmac.compare_digest(expected.encode(), actual.encode()):
         message = "X-Hub-Signature-256 does not match the body"

@@ -8,13 +8,15 @@ from urllib.parse import parse_qsl, urlsplit
 import pytest
 import requests
 from flask import Flask
-from sqlalchemy import select
+from sqlalchemy import select, update
 from werkzeug.serving import make_server
 
 from dev.fake_github.app import create_fake_github_blueprint, create_fake_github_settings
 from dev.fake_github.state import FakeGitHub
 from planloom.activity.models import ActivityEvent
+from planloom.clock import get_now
 from planloom.github import outbound
+from planloom.github.models import GitHubConnection
 from planloom.github.oauth_app import GitHubOAuthApp
 from planloom.oauth.handoff import compute_code_challenge
 
@@ -120,6 +122,20 @@ def send_deliveries(github, anonymous, run_jobs):
             run_jobs()
 
     return send
+
+
+@pytest.fixture
+def resume_queue(app, session, run_jobs):
+    """End every delay and run the periodic job."""
+
+    def resume():
+        values = {"rate_limited_until": None, "next_write_at": get_now()}
+        session.execute(update(GitHubConnection).values(values))
+        session.commit()
+        outbound.enqueue_due_github_writes.run(app)
+        run_jobs()
+
+    return resume
 
 
 @pytest.fixture

@@ -109,6 +109,15 @@ def test_other_failures_keep_the_project_linked(
     assert get_state(owner, path) == "linked"
 
 
+def test_a_token_that_cannot_be_decrypted_unlinks_the_project(
+    repository, owner, path, task, session
+):
+    session.execute(update(GitHubConnection).values(encrypted_access_token="another key"))
+    session.commit()
+    assert get_error(owner.post(f"/tasks/{task.id}/issue")) == (409, "github_disconnected")
+    assert get_state(owner, path) == "unlinked"
+
+
 def test_an_outage_during_a_refresh_keeps_the_project_linked(github, repository, owner, path, task):
     expire_access_tokens(github)
     github.faults.append(Fault("POST", "/access_token", 503))

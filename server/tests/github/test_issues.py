@@ -1,13 +1,10 @@
 from datetime import date, timedelta
 
 import pytest
-from sqlalchemy import update
 
 from dev.fake_github.state import Fault
-from planloom.clock import get_now
 from planloom.github import outbound
 from planloom.github.client import GitHubClient
-from planloom.github.models import GitHubConnection
 from tests.api_client import get_error
 from tests.concurrency import run_concurrently
 
@@ -22,20 +19,6 @@ def tasks(factory, project):
         factory.create_task(project, title, start_date=date(2027, 3, day))
         for title, day in [("Third", 3), ("First", 1), ("Second", 2)]
     ]
-
-
-@pytest.fixture
-def resume_queue(app, session, run_jobs):
-    """End every delay and run the periodic job."""
-
-    def resume():
-        values = {"rate_limited_until": None, "next_write_at": get_now()}
-        session.execute(update(GitHubConnection).values(values))
-        session.commit()
-        outbound.enqueue_due_github_writes.run(app)
-        run_jobs()
-
-    return resume
 
 
 def list_titles(repository):

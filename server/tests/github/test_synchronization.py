@@ -7,6 +7,7 @@ from planloom.github.inbound import enqueue_due_github_polls, poll_github_reposi
 from planloom.github.webhooks import compute_signature
 from planloom.tasks.models import TaskDependency
 from tests.api_client import get_error
+from tests.queries import count_queries
 
 
 @pytest.fixture
@@ -45,6 +46,23 @@ def test_a_move_between_unfinished_columns_sends_nothing(github, issue, move):
     github.request_log.clear()
     move("in_progress")
     assert github.request_log == []
+
+
+def test_a_repository_adds_no_query_to_the_move_of_a_task_without_an_issue(
+    repository, engine, factory, owner, project
+):
+    def count_move_queries(task_project):
+        path = f"/tasks/{factory.create_task(task_project).id}"
+        return count_queries(engine, lambda: owner.patch(path, {"status": "done"}))
+
+    assert count_move_queries(project) == count_move_queries(factory.create_project(owner.user))
+
+
+def test_a_move_whose_write_failed_is_sent_later(github, issue, move, resume_queue):
+    github.faults.append(Fault("PATCH", "/issues/1", 503))
+    move("done")
+    resume_queue()
+    assert issue.state == "closed"
 
 
 def test_closing_and_reopening_an_issue_moves_its_task_as_github(

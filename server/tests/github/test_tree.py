@@ -69,6 +69,7 @@ def test_a_deliverables_readme_lists_its_tasks(github, create_repository, factor
     ("text", "expected"),
     [
         ("Ask @tom and @@acme/team", "Ask tom and acme/team"),
+        ("a@@tom, (@tom)", "atom, (tom)"),
         ("Mail tom@example.com", "Mail tom@example.com"),
         ("&#64;tom", "\\&\\#\u206064;tom"),
         ("acme/app#12", "acme/app\\#\u206012"),

@@ -9,6 +9,7 @@ import { VerifyEmailPrompt } from '../auth/VerifyEmailPrompt';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
 import { ExportItem } from '../export/ExportItem';
+import { GitHubAccountItem } from '../github/GitHubAccountItem';
 import { NotificationsSection } from '../notifications/NotificationsSection';
 import { PlanSection } from '../premium/PlanSection';
 import { goBack } from '../shell/navigation';
@@ -45,6 +46,7 @@ export function AccountScreen() {
         <GroupedList style={styles.group}>
           <AppearanceItem />
           {accountQuery.data?.hasPassword && <PasswordItem />}
+          {accountQuery.data?.githubLinked && <GitHubAccountItem />}
           <ExportItem />
         </GroupedList>
         <GroupedList style={styles.group}>

@@ -1,26 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { api } from '../../api/client';
 import { spacing } from '../../theme';
-import { AppText, ConfirmSheet, GroupedItem, GroupedList, Icon, TextLink } from '../../ui';
+import { AppText, GroupedItem, GroupedList, Icon, TextLink } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
+import { DisconnectSheet } from './DisconnectSheet';
 import { GitHubLogo } from './GitHubLogo';
 import { refreshGitHub } from './githubQueries';
-import { describeGitHubError, GITHUB_OFFLINE_MESSAGE } from './githubText';
+import { GITHUB_OFFLINE_MESSAGE } from './githubText';
 
 export function AccountCard({ projectId, login }: { projectId: string; login: string }) {
   const [isConfirming, setIsConfirming] = useState(false);
-  const disconnect = useMutation({
-    mutationFn: () => api.delete('/github/connection', {}),
-    onSuccess() {
-      setIsConfirming(false);
-      return refreshGitHub(projectId);
-    },
-    meta: { handlesErrors: true },
-  });
-
   return (
     <>
       <GroupedList>
@@ -37,17 +27,12 @@ export function AccountCard({ projectId, login }: { projectId: string; login: st
           }
         />
       </GroupedList>
-      <ConfirmSheet
-        visible={isConfirming}
-        destructive
-        title="Disconnect GitHub?"
-        message="Tasks and issues stop syncing in every project you own. Your repositories stay on GitHub."
-        confirmLabel="Disconnect"
-        busy={disconnect.isPending}
-        error={disconnect.error ? describeGitHubError(disconnect.error) : undefined}
-        onConfirm={() => disconnect.mutate()}
-        onClose={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <DisconnectSheet
+          onDisconnected={() => refreshGitHub(projectId)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

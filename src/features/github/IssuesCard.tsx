@@ -8,6 +8,7 @@ import {
   AppText,
   ConfirmSheet,
   ContentCard,
+  hideSnackbar,
   InlineAlert,
   PressableButton,
   ProgressBar,
@@ -42,6 +43,12 @@ export function IssuesCard({ projectId, progress, canEdit }: IssuesCardProps) {
   const missingCount = taskCount - issueCount;
   const createLabel = `Create ${formatCount(missingCount, 'issue')}`;
 
+  function openConfirmation() {
+    // "Repository created" would cover the question.
+    hideSnackbar();
+    setIsConfirming(true);
+  }
+
   return (
     <>
       <ContentCard style={styles.card}>
@@ -71,7 +78,7 @@ export function IssuesCard({ projectId, progress, canEdit }: IssuesCardProps) {
           <PressableButton
             variant="tonal"
             label={createLabel}
-            onPress={requireOnline(() => setIsConfirming(true), GITHUB_OFFLINE_MESSAGE)}
+            onPress={requireOnline(openConfirmation, GITHUB_OFFLINE_MESSAGE)}
           />
         )}
       </ContentCard>

@@ -63,12 +63,12 @@ export function RepositoryView({ project, github, repository, url, canEdit }: Re
               <GroupedItem
                 icon={CircleCheck}
                 title="Done means closed"
-                subtitle="Finish or reopen a task or its issue, and the other follows."
+                subtitle="A task and its issue follow each other."
               />
               <GroupedItem
                 icon={GitPullRequest}
                 title="Pull requests start the review"
-                subtitle="One that mentions an issue becomes an output of its task."
+                subtitle="Mention the issue’s number in one."
               />
             </GroupedList>
           </>
