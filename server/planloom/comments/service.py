@@ -22,7 +22,11 @@ def lock_own_comment(user: User, comment_id: UUID) -> tuple[Project, Task, Comme
     comment = session.get(Comment, comment_id)
     if comment is None:
         raise NotFoundError("Comment", comment_id)
-    project, task = load_task(user, comment.task_id, for_update=True)
+    try:
+        project, task = load_task(user, comment.task_id, for_update=True)
+    except NotFoundError:
+        # The task's id would tell a non-member that the comment exists.
+        raise NotFoundError("Comment", comment_id) from None
     if session.get(Comment, comment_id, populate_existing=True) is None:
         raise NotFoundError("Comment", comment_id)
     if comment.author_id != user.id:

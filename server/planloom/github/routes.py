@@ -19,8 +19,7 @@ from planloom.http.router import Router
 from planloom.projects.access import load_project
 from planloom.projects.models import Project
 from planloom.realtime.schemas import ProjectChange
-from planloom.tasks.access import load_task, require_editor
-from planloom.tasks.models import Task
+from planloom.tasks.access import lock_editable_task
 
 router = Router()
 limit_github_requests = limiter.shared_limit("30 per minute", "github", key_func=get_account_key)
@@ -95,7 +94,8 @@ def clear_issue_queue(project_id: UUID) -> ProjectGitHub:
 @router.add_route("POST", "/tasks/<uuid:task_id>/issue")
 @limit_github_requests
 def create_task_issue(task_id: UUID) -> ProjectChange:
-    project, task, user = _load_editable_task(task_id)
+    user = get_current_user()
+    project, task = lock_editable_task(user, task_id)
     issues.load_linked_repository(project.id)
     with open_client(project.owner_id) as client:
         change = issues.create_issue(client, task, user)
@@ -107,7 +107,8 @@ def create_task_issue(task_id: UUID) -> ProjectChange:
 @router.add_route("PUT", "/tasks/<uuid:task_id>/issue")
 @limit_github_requests
 def link_task_issue(task_id: UUID, body: IssueChoice) -> ProjectChange:
-    project, task, user = _load_editable_task(task_id)
+    user = get_current_user()
+    project, task = lock_editable_task(user, task_id)
     issues.load_linked_repository(project.id)
     with open_client(project.owner_id) as client:
         return issues.link_issue(client, task, user, body.issue)
@@ -115,16 +116,11 @@ def link_task_issue(task_id: UUID, body: IssueChoice) -> ProjectChange:
 
 @router.add_route("DELETE", "/tasks/<uuid:task_id>/issue")
 def unlink_task_issue(task_id: UUID) -> ProjectChange:
-    return issues.unlink_issue(*_load_editable_task(task_id))
+    user = get_current_user()
+    project, task = lock_editable_task(user, task_id)
+    return issues.unlink_issue(project, task, user)
 
 
 def _load_owned_project(project_id: UUID) -> tuple[Project, User]:
     user = get_current_user()
     return load_project(user, project_id, owner_only=True, for_update=True), user
-
-
-def _load_editable_task(task_id: UUID) -> tuple[Project, Task, User]:
-    user = get_current_user()
-    project, task = load_task(user, task_id, for_update=True)
-    require_editor(project, task, user)
-    return project, task, user

@@ -9,12 +9,12 @@ from planloom.documents.routes import FORM_OVERHEAD_BYTES
 from planloom.http.rate_limits import get_account_key, limiter
 from planloom.http.router import Router
 from planloom.outputs import service
-from planloom.outputs.access import load_output, lock_editable_task, require_owner_or_author
+from planloom.outputs.access import load_output, require_owner_or_author
 from planloom.outputs.files import create_download_response, store_upload
 from planloom.outputs.models import MAX_OUTPUT_FILE_BYTES
 from planloom.outputs.schemas import LinkCreation, OutputList, OutputUpload
 from planloom.realtime.schemas import ProjectChange
-from planloom.tasks.access import load_task
+from planloom.tasks.access import load_task, lock_editable_task
 
 MAX_UPLOAD_BYTES = MAX_OUTPUT_FILE_BYTES + FORM_OVERHEAD_BYTES
 

@@ -2,24 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from planloom.accounts.models import User
-from planloom.database import get_session
-from planloom.errors import ApiError, ErrorCode, NotFoundError
-from planloom.projects.access import load_project
+from planloom.errors import ApiError, ErrorCode
+from planloom.projects.access import load_project_row
 from planloom.projects.models import Project
 from planloom.sprints.models import Sprint, SprintState
 
 
 def lock_sprint(user: User, sprint_id: UUID) -> tuple[Project, Sprint]:
     """Return the sprint and its project, whose row lock this takes."""
-    project_id = get_session().scalar(select(Sprint.project_id).where(Sprint.id == sprint_id))
-    if project_id is not None:
-        project = load_project(user, project_id, for_update=True)
-        if sprint := find_sprint(project, sprint_id):
-            return project, sprint
-    raise NotFoundError("Sprint", sprint_id)
+    return load_project_row(user, Sprint, sprint_id, for_update=True)
 
 
 def find_sprint(project: Project, sprint_id: UUID) -> Sprint | None:

@@ -2,29 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-
 from planloom.accounts.models import User
-from planloom.database import get_session
-from planloom.errors import ForbiddenError, NotFoundError
-from planloom.projects.access import load_project
+from planloom.errors import ForbiddenError
+from planloom.projects.access import load_project_row
 from planloom.projects.models import Project
 from planloom.tasks.models import Task
 
-_SELECT_TASK = select(Task, Project.revision).join(Project).where(Task.id == bindparam("task_id"))
-
 
 def load_task(user: User, task_id: UUID, *, for_update: bool = False) -> tuple[Project, Task]:
-    """Return the task and its project if user is a member. for_update is that of load_project."""
-    session = get_session()
-    row = session.execute(_SELECT_TASK, {"task_id": task_id}).first()
-    if row is None:
-        raise NotFoundError("Task", task_id)
-    task, revision = row
-    project = load_project(user, task.project_id, for_update=for_update)
-    # A change that committed while this request waited for the lock has raised the revision.
-    if project.revision != revision and session.get(Task, task_id, populate_existing=True) is None:
-        raise NotFoundError("Task", task_id)
+    return load_project_row(user, Task, task_id, for_update=for_update)
+
+
+def lock_editable_task(user: User, task_id: UUID) -> tuple[Project, Task]:
+    project, task = load_task(user, task_id, for_update=True)
+    require_editor(project, task, user)
     return project, task
 
 

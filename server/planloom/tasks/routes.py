@@ -1,14 +1,11 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from planloom.accounts.models import User
 from planloom.auth.current_user import get_current_user
 from planloom.http.router import Router
 from planloom.projects.access import load_project
-from planloom.projects.models import Project
 from planloom.realtime.schemas import ProjectChange
-from planloom.tasks.access import load_task, require_editor
-from planloom.tasks.models import Task
+from planloom.tasks.access import load_task, lock_editable_task
 from planloom.tasks.schemas import StepCreation, StepUpdate, TaskCreation, TaskDetail, TaskUpdate
 from planloom.tasks.service import add_task, change_task, load_task_detail, remove_task
 from planloom.tasks.steps import add_step, edit_step, remove_step
@@ -47,25 +44,19 @@ def delete_task(task_id: UUID) -> ProjectChange:
 @router.add_route("POST", "/tasks/<uuid:task_id>/steps", status=HTTPStatus.CREATED)
 def create_step(task_id: UUID, body: StepCreation) -> ProjectChange:
     user = get_current_user()
-    project, task = _load_editable_task(user, task_id)
+    project, task = lock_editable_task(user, task_id)
     return add_step(project, task, user, body)
 
 
 @router.add_route("PATCH", "/tasks/<uuid:task_id>/steps/<uuid:step_id>")
 def update_step(task_id: UUID, step_id: UUID, body: StepUpdate) -> ProjectChange:
     user = get_current_user()
-    project, task = _load_editable_task(user, task_id)
+    project, task = lock_editable_task(user, task_id)
     return edit_step(project, task, user, step_id, body)
 
 
 @router.add_route("DELETE", "/tasks/<uuid:task_id>/steps/<uuid:step_id>")
 def delete_step(task_id: UUID, step_id: UUID) -> ProjectChange:
     user = get_current_user()
-    project, task = _load_editable_task(user, task_id)
+    project, task = lock_editable_task(user, task_id)
     return remove_step(project, task, user, step_id)
-
-
-def _load_editable_task(user: User, task_id: UUID) -> tuple[Project, Task]:
-    project, task = load_task(user, task_id, for_update=True)
-    require_editor(project, task, user)
-    return project, task
