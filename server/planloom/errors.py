@@ -33,6 +33,7 @@ class ErrorCode(StrEnum):
     # Documents and summaries
     ANALYSIS_FINISHED = auto()
     DELIVERABLE_IN_USE = auto()  # name
+    PROJECT_ALREADY_CREATED = auto()
 
     # Deliverables and outputs
     DELIVERABLE_ACCEPTED = auto()

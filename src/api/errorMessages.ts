@@ -39,6 +39,8 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   // Documents and summaries
   analysis_finished: 'The summary is already ready.',
   deliverable_in_use: 'A deliverable with work on it can’t be removed from the summary.',
+  project_already_created:
+    'This draft is already a project, which has changed since. Edit its summary in its Settings.',
 
   // Deliverables and outputs
   deliverable_accepted: 'This deliverable is accepted. The owner must reopen it first.',

@@ -1,23 +1,24 @@
 """Loads what a plan depends on: the summary, the team and the project's existing tasks."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
 from sqlalchemy import Text, cast, func, select
 
 from planloom.accounts.models import User
-from planloom.analysis.schemas import MAX_ITEM_COUNT, ProjectSummary, SummaryItem, WorkItem
-from planloom.clock import get_today
+from planloom.analysis.schemas import ProjectSummary, WorkItem
 from planloom.database import get_session
 from planloom.deliverables.models import Deliverable, TaskDeliverable
 from planloom.documents.models import SourceDocument
+from planloom.forecast.state import load_project_state
+from planloom.planning.bookings import list_bookings
 from planloom.planning.drafts import DraftRequest, ExistingTask
-from planloom.planning.schemas import Booking, PlanContext, TeamMember
+from planloom.planning.schemas import PlanContext, TeamMember
 from planloom.plans.digests import compute_digest
 from planloom.plans.schemas import PlanInput
 from planloom.projects.models import Project
-from planloom.tasks.models import Task, TaskStatus
+from planloom.projects.summary import build_current_summary
+from planloom.tasks.models import Task
 
 
 @dataclass(frozen=True)
@@ -44,7 +45,7 @@ class PlanInputs:
 def load_plan_inputs(project: Project, chosen_start_date: date | None) -> PlanInputs:
     """The plan starts on chosen_start_date or the project's start, and never before today."""
     session = get_session()
-    today = get_today(session.get_one(User, project.owner_id).time_zone)
+    state = load_project_state(project, session.get_one(User, project.owner_id).time_zone)
     deliverables = session.execute(
         select(Deliverable.id, Deliverable.name)
         .where(Deliverable.project_id == project.id)
@@ -69,14 +70,15 @@ def load_plan_inputs(project: Project, chosen_start_date: date | None) -> PlanIn
     ]
     context = PlanContext(
         team=list_team_members(project),
-        start_date=max(today, chosen_start_date or project.start_date),
+        start_date=max(state.today, chosen_start_date or project.start_date),
         deadline=project.deadline,
         working_weekdays=project.working_weekdays,
         deliverables=list(names),
         covered_deliverables=list({key for task in tasks for key in task.linked_ids}),
-        bookings=_load_bookings(project),
+        bookings=list_bookings(state),
     )
-    return PlanInputs(_build_summary(project, list(names.values())), names, existing_tasks, context)
+    summary = build_current_summary(project, list(names.values()))
+    return PlanInputs(summary, names, existing_tasks, context)
 
 
 def load_draft_request(project: Project, inputs: PlanInputs) -> DraftRequest:
@@ -104,31 +106,3 @@ def list_team_members(project: Project) -> list[TeamMember]:
         )
         for member in members
     ]
-
-
-def _build_summary(project: Project, deliverable_names: Sequence[str]) -> ProjectSummary:
-    """The project's name, deadline and Deliverable rows take precedence over the stored summary."""
-    summary = ProjectSummary.model_validate(project.summary)
-    items_by_text = {item.text: item for item in summary.deliverables}
-    deliverables = [
-        items_by_text.get(name) or SummaryItem(text=name)
-        for name in deliverable_names[:MAX_ITEM_COUNT]
-    ]
-    return summary.model_copy(
-        update={"title": project.name, "deadline": project.deadline, "deliverables": deliverables}
-    )
-
-
-def _load_bookings(project: Project) -> list[Booking]:
-    start_date = func.coalesce(Task.start_date, Task.due_date)
-    statement = select(
-        cast(Task.assignee_id, Text).label("member_id"),
-        start_date.label("start_date"),
-        func.coalesce(Task.due_date, Task.start_date).label("due_date"),
-    ).where(
-        Task.project_id == project.id,
-        Task.status != TaskStatus.DONE,
-        Task.assignee_id.is_not(None),
-        start_date.is_not(None),
-    )
-    return [Booking.model_validate(row) for row in get_session().execute(statement)]

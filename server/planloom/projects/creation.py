@@ -3,9 +3,11 @@
 from http import HTTPStatus
 from uuid import UUID
 
+from sqlalchemy import exists, select
+
 from planloom.accounts.models import User
 from planloom.accounts.quota import consume_project_quota, lock_user
-from planloom.activity.models import ActivityType
+from planloom.activity.models import ActivityEvent, ActivityType
 from planloom.activity.recording import record_activity
 from planloom.analysis.schemas import ProjectSummary
 from planloom.auth.current_user import get_current_user
@@ -45,8 +47,19 @@ def create_project(body: ProjectCreation) -> ProjectDetail:
         raise ApiError(ErrorCode.ID_CONFLICT, f"id {body.id} belongs to another project")
     elif ProjectSummary.model_validate(project.summary) != body.summary:
         # The owner edited the summary between a request that timed out and this retry.
-        replace_summary(load_project(owner, project.id, for_update=True), owner, body.summary)
+        _require_unchanged_project(load_project(owner, project.id, for_update=True))
+        replace_summary(project, body.summary)
     return ProjectDetail.model_validate(project)
+
+
+def _require_unchanged_project(project: Project) -> None:
+    """A draft can outlive its lost response by days, and must not undo the work since."""
+    has_changes = exists().where(
+        ActivityEvent.project_id == project.id, ActivityEvent.type != ActivityType.PROJECT_CREATED
+    )
+    if get_session().scalar(select(has_changes)):
+        message = f"Project {project.id} exists and has changed since its creation"
+        raise ApiError(ErrorCode.PROJECT_ALREADY_CREATED, message)
 
 
 def _insert_project(owner: User, creation: ProjectCreation) -> Project:

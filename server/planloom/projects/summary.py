@@ -11,7 +11,6 @@ from uuid import UUID, uuid4
 from pydantic import Field, model_validator
 from sqlalchemy import case, exists, select, update
 
-from planloom.accounts.models import User
 from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
 from planloom.analysis.schemas import (
@@ -89,11 +88,14 @@ def get_project_summary(project_id: UUID) -> SavedSummary:
 def update_project_summary(project_id: UUID, body: SummaryUpdate) -> SavedSummary:
     user = get_current_user()
     project = load_project(user, project_id, owner_only=True, for_update=True)
-    _save_summary(project, user, body)
+    _save_summary(project, body)
+    record_activity(
+        project, user, ActivityType.PROJECT_SUMMARY_UPDATED, project.id, {"name": project.name}
+    )
     return _load_saved_summary(project)
 
 
-def replace_summary(project: Project, actor: User, summary: ProjectSummary) -> None:
+def replace_summary(project: Project, summary: ProjectSummary) -> None:
     """Save summary in a locked project. Its deliverables are matched with the rows by name."""
     previous_names = {item["text"] for item in project.summary["deliverables"]}
     ids_by_name = {row.name: row.id for row in list_deliverable_rows(project)}
@@ -102,38 +104,40 @@ def replace_summary(project: Project, actor: User, summary: ProjectSummary) -> N
     body = SummaryUpdate(
         summary=summary, deliverable_ids=kept_ids, removed_deliverable_ids=removed_ids
     )
-    _save_summary(project, actor, body)
+    _save_summary(project, body)
 
 
-def _save_summary(project: Project, actor: User, body: SummaryUpdate) -> None:
+def _save_summary(project: Project, body: SummaryUpdate) -> None:
     _remove_deliverables(project, body.removed_deliverable_ids)
     _save_deliverables(project, body)
     task_ids = _rename_task_phases(project, body.renamed_phases)
     project.name = body.summary.title
     project.deadline = body.summary.deadline
     project.summary = body.summary.model_dump(mode="json")
-    record_activity(
-        project, actor, ActivityType.PROJECT_SUMMARY_UPDATED, project.id, {"name": project.name}
-    )
     publish_project_change(project, *_STALE_TOPICS, task_ids=task_ids)
 
 
-def _load_saved_summary(project: Project) -> SavedSummary:
+def build_current_summary(project: Project, deliverable_names: Sequence[str]) -> ProjectSummary:
     summary = ProjectSummary.model_validate(project.summary)
-    deliverables = list_deliverable_rows(project)[:MAX_ITEM_COUNT]
     items_by_text = {item.text: item for item in summary.deliverables}
     summary.deliverables = [
-        items_by_text.get(row.name) or SummaryItem(text=row.name) for row in deliverables
+        items_by_text.get(name) or SummaryItem(text=name)
+        for name in deliverable_names[:MAX_ITEM_COUNT]
     ]
     summary.title = project.name
     if summary.deadline != project.deadline:
         summary.deadline = project.deadline
         summary.deadline_citation = None
+    return summary
+
+
+def _load_saved_summary(project: Project) -> SavedSummary:
+    deliverables = list_deliverable_rows(project)[:MAX_ITEM_COUNT]
     document = get_session().scalar(
         select(SourceDocument).where(SourceDocument.project_id == project.id)
     )
     return SavedSummary(
-        summary=summary,
+        summary=build_current_summary(project, [row.name for row in deliverables]),
         deliverable_ids=[row.id for row in deliverables],
         protected_deliverable_ids=_list_protected_ids(project),
         source=SummarySource.model_validate(document) if document else None,

@@ -107,3 +107,23 @@ def test_retried_creation_saves_the_edited_summary(owner, session):
 
     names = session.scalars(select(Deliverable.name).order_by(Deliverable.position)).all()
     assert (project["name"], names) == ("Harbor", ["Map", "API"])
+
+
+def test_second_edited_retry_is_saved_too(owner):
+    first_body = create_body()
+    for body in (first_body, create_body(title="Harbor"), create_body(title="Pier")):
+        response = owner.post("/projects", body | {"id": first_body["id"]})
+
+    assert response.json["name"] == "Pier"
+
+
+def test_stale_draft_does_not_replace_a_summary_that_was_edited_since(owner):
+    body = create_body()
+    summary_path = f"/projects/{body['id']}/summary"
+    owner.post("/projects", body)
+    owner.put(summary_path, {"summary": {"title": "Pier"}, "deliverableIds": []})
+
+    response = owner.post("/projects", body)
+
+    assert get_error(response) == (409, "project_already_created")
+    assert owner.get(summary_path).json["summary"]["title"] == "Pier"
