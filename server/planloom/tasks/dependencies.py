@@ -33,11 +33,15 @@ def list_dependent_ids(task: Task) -> list[UUID]:
     return list(get_session().scalars(statement))
 
 
+def list_dependency_ids(task: Task) -> list[UUID]:
+    statement = select(TaskDependency.depends_on_id).where(TaskDependency.task_id == task.id)
+    return list(get_session().scalars(statement))
+
+
 def replace_dependencies(task: Task, dependency_ids: Collection[UUID]) -> bool:
     """Make task wait on exactly dependency_ids, and return whether that changed anything."""
     session = get_session()
-    is_edge_of_task = TaskDependency.task_id == task.id
-    current_ids = set(session.scalars(select(TaskDependency.depends_on_id).where(is_edge_of_task)))
+    current_ids = set(list_dependency_ids(task))
     added_ids = set(dependency_ids) - current_ids
     removed_ids = current_ids - set(dependency_ids)
     if added_ids:
@@ -49,7 +53,7 @@ def replace_dependencies(task: Task, dependency_ids: Collection[UUID]) -> bool:
         )
     if removed_ids:
         is_removed = TaskDependency.depends_on_id.in_(removed_ids)
-        session.execute(delete(TaskDependency).where(is_edge_of_task, is_removed))
+        session.execute(delete(TaskDependency).where(TaskDependency.task_id == task.id, is_removed))
     return bool(added_ids or removed_ids)
 
 

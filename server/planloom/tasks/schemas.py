@@ -75,6 +75,12 @@ class TaskCreation(InputSchema):
         return {name: value for name, value in values if to_camel(name) in self.edited_fields}
 
 
+class TaskLists(InputSchema):
+    risks: Risks | None = None
+    depends_on: DependencyIds | None = None
+    deliverable_ids: DeliverableIds | None = None
+
+
 class TaskUpdate(InputSchema):
     """An absent field keeps its value. Null clears the assignee, sprint, estimate or a date."""
 
@@ -89,6 +95,11 @@ class TaskUpdate(InputSchema):
     risks: Risks | None = None
     depends_on: DependencyIds | None = None
     deliverable_ids: DeliverableIds | None = None
+    base: TaskLists | None = Field(
+        default=None,
+        description="The lists as the user saw them before editing. For each one given here, only "
+        "the additions and removals are saved, so that a concurrent edit survives.",
+    )
 
     status: TaskStatus | None = Field(default=None, description="Moves the task to this column.")
     position: Position | None = Field(
@@ -109,7 +120,7 @@ class TaskUpdate(InputSchema):
         return {
             name: value
             for name, value in self
-            if name in self.model_fields_set - _MOVE_FIELDS
+            if name in self.model_fields_set - _MOVE_FIELDS - {"base"}
             and (value is not None or name in _CLEARABLE_FIELDS)
         }
 

@@ -24,6 +24,7 @@ from planloom.tasks.access import require_editor, require_owner_or_creator
 from planloom.tasks.cards import load_cards
 from planloom.tasks.deliverable_links import list_deliverable_ids, replace_deliverable_links
 from planloom.tasks.dependencies import list_dependent_ids, replace_dependencies
+from planloom.tasks.list_merging import merge_task_lists
 from planloom.tasks.models import MAX_TASK_COUNT, Task, TaskStatus
 from planloom.tasks.moves import move_task
 from planloom.tasks.positions import get_end_position
@@ -72,6 +73,8 @@ def change_task(project: Project, task: Task, actor: User, update: TaskUpdate) -
     is_planning_sprint = update.status is None and values.keys() == {"sprint_id"}
     if not (is_taking_task or is_planning_sprint):
         require_editor(project, task, actor)
+    if update.base:
+        values = merge_task_lists(task, values, update.base)
     if values:
         _edit_task(project, task, actor, values)
     task_ids = [task.id]

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { api } from '../../api/client';
 import { getErrorMessage } from '../../api/errorMessages';
+import type { Schemas } from '../../api/types';
 import {
   CheckboxIndicator,
   GroupedItem,
@@ -29,12 +30,18 @@ export function DeliverablePickerSheet({
   const isLinked = ({ taskIds }: Deliverable) => taskIds.includes(taskId);
   const isChecked = (deliverable: Deliverable) => choices[deliverable.id] ?? isLinked(deliverable);
   const request = useMutation({
-    mutationFn: (deliverableIds: string[]) =>
-      api.patch('/tasks/{task_id}', { path: { task_id: taskId }, body: { deliverableIds } }),
+    mutationFn: (body: Schemas['TaskUpdate']) =>
+      api.patch('/tasks/{task_id}', { path: { task_id: taskId }, body }),
     meta: { handlesErrors: true },
     onSuccess: (change) => applyDeliverableChange(change).then(onClose),
   });
-  const saveLinks = () => request.mutate(deliverables.filter(isChecked).map(({ id }) => id));
+  const listIds = (isIncluded: typeof isLinked) =>
+    deliverables.filter(isIncluded).map(({ id }) => id);
+  const saveLinks = () =>
+    request.mutate({
+      deliverableIds: listIds(isChecked),
+      base: { deliverableIds: listIds(isLinked) },
+    });
 
   return (
     <ModalSheet

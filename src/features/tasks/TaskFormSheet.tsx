@@ -67,7 +67,11 @@ function OpenTaskForm({
 
   const save = useMutation({
     mutationFn(values: TaskFormValues) {
-      if (task) return updateTask(task.id, getChangedValues(defaultValues, values));
+      if (task) {
+        const changes = getChangedValues(defaultValues, values);
+        const base = changes.dependsOn && { dependsOn: defaultValues.dependsOn };
+        return updateTask(task.id, { ...changes, base });
+      }
       const editedFields = listEditedFields(sentValues.current, values);
       sentValues.current.push(values);
       return createTask(projectId, newTaskId, { ...values, editedFields });

@@ -32,7 +32,7 @@ interface DependencyPickerSheetProps {
   members: readonly Schemas['ProjectMember'][];
   value: readonly string[];
   /** The sheet closes when this returns or resolves, and shows the error when it rejects. */
-  onSave: (dependencyIds: string[]) => Promise<void> | void;
+  onSave: (dependencyIds: string[], initialIds: string[]) => Promise<void> | void;
   onClose: () => void;
 }
 
@@ -76,7 +76,11 @@ export function DependencyPickerSheet({
 
   const save = useMutation({
     // A chosen task can be deleted while the sheet is open.
-    mutationFn: async () => onSave(selectedIds.filter((id) => tasksById.has(id))),
+    mutationFn: async () =>
+      onSave(
+        selectedIds.filter((id) => tasksById.has(id)),
+        [...initialIds],
+      ),
     meta: { handlesErrors: true },
     onSuccess: onClose,
     onError(error) {

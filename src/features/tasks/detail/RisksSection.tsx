@@ -31,7 +31,7 @@ export function RisksSection({ view: { project, canEdit }, detail }: DetailSecti
     const nextRisks = risks.includes(oldText)
       ? risks.flatMap((risk) => (risk === oldText ? newTexts : risk))
       : [...risks, ...newTexts];
-    return updateTask(detail.id, { risks: [...new Set(nextRisks)] });
+    return updateTask(detail.id, { risks: [...new Set(nextRisks)], base: { risks } });
   }
 
   return (

@@ -163,7 +163,9 @@ test('removing a risk keeps the one that a teammate added meanwhile', async () =
 
   await pressButton('Remove');
 
-  expect(listUpdates()).toEqual([{ risks: ['Weak signal'] }]);
+  expect(listUpdates()).toEqual([
+    { risks: ['Weak signal'], base: { risks: ['Weak signal', 'High water'] } },
+  ]);
 });
 
 test('offline, a task opens from its cached card and its status still moves', async () => {

@@ -43,7 +43,9 @@ export function TaskSections({ view }: { view: TaskView }) {
           tasks={tasks}
           members={project.members}
           value={task.dependsOn}
-          onSave={(dependsOn) => updateTask(task.id, { dependsOn })}
+          onSave={(dependsOn, initialIds) =>
+            updateTask(task.id, { dependsOn, base: { dependsOn: initialIds } })
+          }
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -64,7 +64,7 @@ export function TaskFormProperties({ projectId, task, control }: TaskFormPropert
             tasks={tasks}
             members={members}
             value={dependencies.value}
-            onSave={dependencies.onChange}
+            onSave={(ids) => dependencies.onChange(ids)}
           />
         )}
       </GroupedList>
