@@ -12,6 +12,7 @@ from sqlalchemy import ColumnElement, update
 from planloom.accounts.models import User
 from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
+from planloom.clock import get_today
 from planloom.database import get_session
 from planloom.errors import ApiError, ErrorCode, InvalidFieldError
 from planloom.projects.models import Project
@@ -77,12 +78,16 @@ def activate_sprint(project: Project, sprint: Sprint, actor: User) -> ProjectCha
 def finish_sprint(
     project: Project, sprint: Sprint, actor: User, next_sprint_id: UUID | None
 ) -> ProjectChange:
-    """Close the sprint. It keeps its done tasks, and the rest move to next_sprint_id."""
+    """Close the sprint. It keeps its done tasks, and the rest move to next_sprint_id.
+
+    A sprint that is closed early ends today, which frees its remaining days for the next one.
+    """
     if sprint.state is SprintState.CLOSED:
         return publish_sprint_change(project)
     if sprint.state is SprintState.PLANNED:
         raise ApiError(ErrorCode.SPRINT_NOT_STARTED, f"Sprint {sprint.id} has not started")
     sprint.state = SprintState.CLOSED
+    sprint.end_date = max(sprint.start_date, min(sprint.end_date, get_today(actor.time_zone)))
     next_sprint = get_open_sprint(project, next_sprint_id) if next_sprint_id else None
     task_ids = assign_tasks(
         project, next_sprint, Task.sprint_id == sprint.id, Task.status != TaskStatus.DONE

@@ -208,6 +208,24 @@ def test_closing_keeps_done_tasks_and_moves_the_rest(
     assert get_sprint_names() == {"done": "Sprint 1", "review": next_name, "todo": next_name}
 
 
+@pytest.mark.parametrize(
+    ("today", "expected_end_date"),
+    [
+        (date(2027, 2, 20), "2027-03-01"),
+        (date(2027, 3, 4), "2027-03-04"),
+        (date(2027, 3, 20), "2027-03-12"),
+    ],
+)
+def test_closing_frees_the_days_after_today(
+    add_sprint, member, list_sprints, monkeypatch, today, expected_end_date
+):
+    monkeypatch.setattr("planloom.sprints.service.get_today", lambda time_zone: today)
+
+    close_sprint(member, add_sprint(1, state="active"))
+
+    assert list_sprints()[0]["endDate"] == expected_end_date
+
+
 def test_repeated_closing_keeps_the_carried_over_count(
     factory, project, add_sprint, member, list_sprints, session
 ):
