@@ -12,6 +12,7 @@ import { ForecastTag } from '../forecast/ForecastTag';
 import { describeDaysToSpare } from '../forecast/forecastText';
 import { findAssignee } from '../tasks/assignees';
 import { TaskRow } from '../tasks/TaskRow';
+import { getProgress } from '../tasks/taskRules';
 import { findUnfinishedTask } from './overviewSummary';
 
 interface ForecastCardProps {
@@ -31,7 +32,7 @@ function describeDeadline(
 
 export function ForecastCard({ project, forecast, tasks }: ForecastCardProps) {
   const userId = useUserId();
-  const { finishDate, daysToSpare, delayingTaskId, progress } = forecast;
+  const { finishDate, daysToSpare, delayingTaskId } = forecast;
   const isFinished = tasks.every((task) => task.status === 'done');
   const delayingTask = findUnfinishedTask(tasks, delayingTaskId ? [delayingTaskId] : []);
   const canReschedule = project.ownerId === userId && !project.archived && !isFinished;
@@ -53,7 +54,7 @@ export function ForecastCard({ project, forecast, tasks }: ForecastCardProps) {
             </AppText>
           </View>
         </View>
-        <ProgressRing progress={progress / 100} accessibilityLabel="Progress" />
+        <ProgressRing progress={getProgress(tasks) / 100} accessibilityLabel="Progress" />
       </View>
       {delayingTask && (
         <>

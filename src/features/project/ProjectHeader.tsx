@@ -6,14 +6,15 @@ import { useProject } from '../../api/queries';
 import { AppBar, IconButton } from '../../ui';
 import { AnnouncementsButton } from '../announcements/AnnouncementsButton';
 import { requireOnline } from '../connectivity/requireOnline';
-import { useForecast } from '../forecast/useForecast';
+import { useProjectTasks } from '../moves/useProjectTasks';
 import { goBack } from '../shell/navigation';
 import { describeActiveSprint } from '../sprints/sprintText';
 import { TaskFormSheet } from '../tasks/TaskFormSheet';
+import { getProgress } from '../tasks/taskRules';
 
 export function ProjectHeader({ projectId, children }: { projectId: string; children: ReactNode }) {
   const { data: project } = useProject(projectId);
-  const { data: forecast } = useForecast(projectId);
+  const { data: tasks } = useProjectTasks(projectId);
   const isOnline = useIsOnline();
   const [isFormOpen, setIsFormOpen] = useState(false);
 
@@ -24,8 +25,8 @@ export function ProjectHeader({ projectId, children }: { projectId: string; chil
         title={project?.name}
         // The space reserves the line, so that the title stays in place when the progress loads.
         subtitle={
-          project && forecast
-            ? `${describeActiveSprint(project.sprints)} · ${forecast.progress}% done`
+          project && tasks
+            ? `${describeActiveSprint(project.sprints)} · ${getProgress(tasks)}% done`
             : ' '
         }
         onBack={goBack}

@@ -4,6 +4,7 @@ import {
   advanceTime,
   buildForecast,
   buildProject,
+  buildTaskCard,
   device,
   pressButton,
   PROJECT_ID,
@@ -11,6 +12,7 @@ import {
   renderScreen,
   server,
 } from '../../../tests/render';
+import { enqueueMove } from '../moves/moveQueue';
 import { ProjectScreen } from './ProjectScreen';
 
 function renderProject(tab?: string) {
@@ -21,14 +23,28 @@ beforeEach(() => {
   server.arrange('get', '/projects/{project_id}/deliverables', { deliverables: [] });
   server.arrange('get', '/projects/{project_id}', buildProject());
   server.arrange('get', '/projects/{project_id}/board', { revision: 1, tasks: [] });
-  server.arrange('get', '/projects/{project_id}/forecast', buildForecast({ progress: 30 }));
+  server.arrange('get', '/projects/{project_id}/forecast', buildForecast());
 });
 
 test('the header gives the name and the progress', async () => {
   await renderProject();
 
   expect(screen.getByRole('heading', { name: 'Riverside Bike Share' })).toBeOnTheScreen();
-  expect(screen.getByText(/30% done/)).toBeOnTheScreen();
+  expect(screen.getByText(/· 0% done/)).toBeOnTheScreen();
+});
+
+test('the progress includes a queued move, and rounds half up', async () => {
+  const tasks = Array.from({ length: 8 }, (_, index) => buildTaskCard({ id: `task-${index}` }));
+  server.arrange('get', '/projects/{project_id}/board', { revision: 1, tasks });
+  await renderProject();
+
+  act(() => {
+    device.setHasNetwork(false);
+    const task = { projectId: PROJECT_ID, taskId: 'task-0', taskTitle: 'Set up CI' };
+    enqueueMove({ ...task, status: 'done', position: null });
+  });
+
+  expect(screen.getByText(/13% done/)).toBeOnTheScreen();
 });
 
 test('an unknown tab shows the overview', async () => {

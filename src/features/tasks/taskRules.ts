@@ -56,6 +56,12 @@ export function isTaskOverdue(
   return task.status !== 'done' && task.dueDate !== null && task.dueDate < today;
 }
 
+/** Mirrors the server's percentage, so that it can include queued moves. */
+export function getProgress(tasks: readonly Pick<TaskCard, 'status'>[]): number {
+  const doneCount = tasks.filter((task) => task.status === 'done').length;
+  return tasks.length > 0 ? Math.round((100 * doneCount) / tasks.length) : 0;
+}
+
 /** Editing includes moving and reassigning. */
 export function canEditTask(
   task: Pick<TaskCard, 'assigneeId'>,
