@@ -9,6 +9,7 @@ import {
   buildProjectChange,
   buildProjectListItem,
   buildTaskCard,
+  buildTaskDetail,
   buildWorkTask,
   device,
   pressButton,
@@ -22,13 +23,14 @@ import { getCachedBoard } from '../../api/boardCache';
 import type { Schemas } from '../../api/types';
 import { getToday } from '../../lib/calendarDate';
 import { HomeScreen } from './HomeScreen';
-import { PREFETCH_DELAY_MS } from './projectPrefetch';
+import { MAX_PREFETCHED_DETAIL_COUNT, PREFETCH_DELAY_MS } from './projectPrefetch';
 
 function arrangeProjects(...projects: Schemas['ProjectListItem'][]) {
   server.arrange('get', '/projects', { projects });
 }
 
 beforeEach(() => {
+  server.arrange('get', '/tasks/{task_id}', buildTaskDetail());
   server.arrange('get', '/projects/{project_id}', buildProject());
   server.arrange('get', '/projects/{project_id}/forecast', buildForecast());
   server.arrange('get', '/projects/{project_id}/board', { revision: 1, tasks: [buildTaskCard()] });
@@ -121,6 +123,17 @@ test('an active project is cached without being opened', async () => {
   await advanceTime(PREFETCH_DELAY_MS);
 
   expect(getCachedBoard(PROJECT_ID)?.tasks).toEqual([buildTaskCard()]);
+});
+
+test('the details of a bounded number of the user’s tasks are cached', async () => {
+  arrangeProjects(buildProjectListItem());
+  const tasks = Array.from({ length: 50 }, (_, index) => buildWorkTask({ id: `task-${index}` }));
+  server.arrange('get', '/my-work', { tasks, projects: [] });
+  await renderScreen(<HomeScreen />);
+
+  await advanceTime(2 * PREFETCH_DELAY_MS);
+
+  expect(server.getRequests('get', '/tasks/{task_id}')).toHaveLength(MAX_PREFETCHED_DETAIL_COUNT);
 });
 
 test('an offline cold start shows the saved list under the banner', async () => {

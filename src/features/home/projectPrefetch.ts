@@ -7,11 +7,13 @@ import { queryClient } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
 import { getForecastQueryOptions } from '../forecast/useForecast';
 import { myWorkQueryOptions } from '../myWork/useMyWork';
+import { getTaskDetailQueryOptions } from '../tasks/taskQueries';
 
 type ProjectListItem = Schemas['ProjectListItem'];
 
 export const MAX_PREFETCHED_PROJECT_COUNT = 10;
 export const MAX_PREFETCHED_TASK_COUNT = 3_000;
+export const MAX_PREFETCHED_DETAIL_COUNT = 20;
 /** Leaves the connection to the requests of the first screen. */
 export const PREFETCH_DELAY_MS = 1000;
 
@@ -44,7 +46,13 @@ async function prefetchProject({ id, revision }: ProjectListItem): Promise<void>
   ]);
 }
 
-/** Caches projects one at a time, so that they and their tasks open offline. */
+function prefetchTaskDetail({ projectId, id }: Schemas['WorkTask']): Promise<void> {
+  // A change to the task invalidates its detail, so age alone needs no request.
+  const options = { ...getTaskDetailQueryOptions(projectId, id), staleTime: Infinity };
+  return queryClient.prefetchQuery(options);
+}
+
+/** Caches projects and then the user's earliest tasks, one at a time, so that they open offline. */
 export function useProjectPrefetch(projects: readonly ProjectListItem[] | undefined): void {
   const workTasks = useQuery(myWorkQueryOptions).data?.tasks;
 
@@ -55,6 +63,12 @@ export function useProjectPrefetch(projects: readonly ProjectListItem[] | undefi
       for (const project of selectProjectsToPrefetch(projects, workTasks)) {
         if (isCanceled) return;
         await prefetchProject(project);
+      }
+      // A task opens only together with its board.
+      const openableTasks = workTasks.filter((task) => getCachedBoard(task.projectId));
+      for (const task of openableTasks.slice(0, MAX_PREFETCHED_DETAIL_COUNT)) {
+        if (isCanceled) return;
+        await prefetchTaskDetail(task);
       }
     }, PREFETCH_DELAY_MS);
     return () => {

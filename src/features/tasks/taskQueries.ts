@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
 import { applyProjectChange } from '../../api/changes';
 import { api } from '../../api/client';
@@ -10,11 +10,15 @@ function getDetailKey(projectId: string, taskId: string) {
   return getProjectKey(projectId, 'task', taskId, 'detail');
 }
 
-export function useTaskDetail(projectId: string, taskId: string) {
-  return useQuery({
+export function getTaskDetailQueryOptions(projectId: string, taskId: string) {
+  return queryOptions({
     queryKey: getDetailKey(projectId, taskId),
     queryFn: ({ signal }) => api.get('/tasks/{task_id}', { path: { task_id: taskId }, signal }),
   });
+}
+
+export function useTaskDetail(projectId: string, taskId: string) {
+  return useQuery(getTaskDetailQueryOptions(projectId, taskId));
 }
 
 /** Resolves once the task's detail shows `change`, so that no old value shows after a save. */
