@@ -8,6 +8,7 @@ from pydantic import AfterValidator, Field, field_validator
 from werkzeug import datastructures
 
 from planloom.analysis.errors import AnalysisErrorCode
+from planloom.analysis.pdf import MAX_FILE_SIZE_BYTES
 from planloom.analysis.schemas import AnalysisStage, ProjectSummary
 from planloom.documents.models import DocumentStatus
 from planloom.schema import InputSchema, Schema
@@ -19,7 +20,7 @@ def normalize_file_name(name: str) -> str:
 
 class DocumentUpload(InputSchema):
     id: UUID
-    file: FileStorage
+    file: FileStorage = Field(json_schema_extra={"maxLength": MAX_FILE_SIZE_BYTES})
     file_name: Annotated[
         str, Field(min_length=1, max_length=255), AfterValidator(normalize_file_name)
     ]

@@ -3,9 +3,11 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
+from flask_openapi import FileStorage
 from pydantic import AfterValidator, Field, HttpUrl
 
 from planloom.documents.schemas import DocumentUpload
+from planloom.outputs.models import MAX_OUTPUT_FILE_BYTES
 from planloom.schema import InputSchema, Schema
 
 # A digit after the colon is a port, as in example.com:8080.
@@ -34,6 +36,8 @@ class LinkCreation(InputSchema):
 
 class OutputUpload(DocumentUpload):
     """The same form as a document's, with a file of any type."""
+
+    file: FileStorage = Field(json_schema_extra={"maxLength": MAX_OUTPUT_FILE_BYTES})
 
 
 class OutputDetail(Schema):

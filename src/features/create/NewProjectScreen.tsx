@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 
 import { createId } from '../../api/ids';
 import { useServices } from '../../services/services';
-import { showSnackbar } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
 import { DocumentStep } from './DocumentStep';
 import { cancelDocument } from './documentQueries';
 import { PDF_MIME_TYPE } from './failures';
 import { FailureStep } from './FailureStep';
+import { pickFile } from './pickFile';
 import { ProgressStep } from './ProgressStep';
 import { ReviewStep } from './ReviewStep';
 import { StartStep } from './StartStep';
@@ -36,14 +36,10 @@ export function NewProjectScreen({ documentId, draftId }: NewProjectScreenProps)
   }
 
   async function pickAndUploadFile() {
-    try {
-      const file = await filePicker.pickFile(PDF_MIME_TYPE);
-      if (!file) return;
-      leaveFailedDocument();
-      startUpload(file);
-    } catch {
-      showSnackbar({ message: 'Couldn’t open this file. Choose it again.', tone: 'error' });
-    }
+    const file = await pickFile(filePicker, PDF_MIME_TYPE);
+    if (!file) return;
+    leaveFailedDocument();
+    startUpload(file);
   }
 
   function openBlankSummary() {

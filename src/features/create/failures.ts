@@ -1,10 +1,11 @@
 import { hasErrorCode } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessages';
+import { fieldLimits } from '../../api/generated/fieldLimits';
 import type { Schemas } from '../../api/types';
 import type { PickedFile } from '../../services/files';
 
 export const PDF_MIME_TYPE = 'application/pdf';
-const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
+const MAX_FILE_SIZE_BYTES = fieldLimits.DocumentUpload.file.maxLength;
 const UNREADABLE_TITLE = 'Couldn’t read this document';
 const UNUSABLE_TITLE = 'Couldn’t use this file';
 

@@ -3,14 +3,16 @@ import { useEffect, useRef, useState } from 'react';
 
 import { hasErrorCode } from '../../../api/apiError';
 import { getErrorMessage } from '../../../api/errorMessages';
+import { fieldLimits } from '../../../api/generated/fieldLimits';
 import { createId } from '../../../api/ids';
 import type { Schemas } from '../../../api/types';
 import { formatFileSize } from '../../../lib/format';
 import type { PickedFile } from '../../../services/files';
 import { useServices } from '../../../services/services';
+import { pickFile } from '../../create/pickFile';
 import { addFileOutput, type OutputParent } from './outputQueries';
 
-export const MAX_FILE_BYTES = 50 * 1024 * 1024;
+export const MAX_FILE_BYTES = fieldLimits.OutputUpload.file.maxLength;
 
 /** Uploads a file as soon as it is picked. Unmounting cancels an unfinished upload. */
 export function useOutputUpload(
@@ -51,7 +53,7 @@ export function useOutputUpload(
       : requestMessage,
     canRetry: request.isError && !isTooLarge,
     async pickFile() {
-      const file = await filePicker.pickFile();
+      const file = await pickFile(filePicker);
       if (!file) return;
       const nextSelection = { id: createId(), file };
       setSelection(nextSelection);
