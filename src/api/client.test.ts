@@ -113,3 +113,11 @@ test('a shared file cannot leave the download directory', async () => {
 
   expect(device.sharedFileNames).toEqual(['_.._notes.txt']);
 });
+
+test('a shared file’s name has no character that Android refuses in a URI', async () => {
+  server.arrange('get', '/files');
+
+  await shareFile(services.fileTransfer, '/files', { fileName: 'Plan [final]^2.pdf' });
+
+  expect(device.sharedFileNames).toEqual(['Plan _final__2.pdf']);
+});

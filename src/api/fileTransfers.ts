@@ -73,7 +73,8 @@ export async function uploadFile<Path extends EndpointPath<'post'>>(
 
 /** Makes a name that another user chose safe as one path segment, keeping its extension. */
 function sanitizeFileName(fileName: string): string {
-  const safeName = fileName.replace(/[\u0000-\u001f/\\:*?"<>|%#]/g, '_');
+  // expo-file-system leaves `[`, `]` and `^` unescaped in a URI, which Android then refuses.
+  const safeName = fileName.replace(/[\u0000-\u001f/\\:*?"<>|%#[\]^]/g, '_');
   return [...safeName].slice(-MAX_FILE_NAME_LENGTH).join('').replace(/^\.+/, '') || 'file';
 }
 
