@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useId, type ReactNode } from 'react';
+import { createContext, use, useEffect, useId, useState, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 
@@ -43,20 +43,18 @@ export function BottomBarScope({ children }: { children: ReactNode }) {
 export function BottomBar({ onLayout, ...viewProps }: ViewProps) {
   const id = useId();
   const scopeId = use(ScopeIdContext);
-  useEffect(
-    () => () =>
-      useBottomBarStore.setState(({ bars }) => ({ bars: bars.filter((bar) => bar.id !== id) })),
-    [id],
-  );
-
+  const [height, setHeight] = useState(0);
+  // A hidden tab runs this again when it shows, but its unchanged layout sends no native event.
+  useEffect(() => {
+    useBottomBarStore.setState(({ bars }) => ({ bars: [...bars, { id, scopeId, height }] }));
+    return () =>
+      useBottomBarStore.setState(({ bars }) => ({ bars: bars.filter((bar) => bar.id !== id) }));
+  }, [height, id, scopeId]);
   return (
     <View
       {...viewProps}
       onLayout={(event) => {
-        const { height } = event.nativeEvent.layout;
-        useBottomBarStore.setState(({ bars }) => ({
-          bars: [...bars.filter((bar) => bar.id !== id), { id, scopeId, height }],
-        }));
+        setHeight(event.nativeEvent.layout.height);
         onLayout?.(event);
       }}
     />
