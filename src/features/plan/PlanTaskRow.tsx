@@ -124,6 +124,6 @@ const useStyles = createStyles(({ colors }) => ({
   text: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   title: { flexShrink: 1 },
-  dates: { flexShrink: 0, maxWidth: '40%', marginLeft: 'auto', paddingLeft: 6, textAlign: 'right' },
+  dates: { flexShrink: 0, maxWidth: '60%', marginLeft: 'auto', paddingLeft: 6, textAlign: 'right' },
   details: { gap: 12, paddingHorizontal: spacing.cardPadding, paddingBottom: spacing.cardPadding },
 }));

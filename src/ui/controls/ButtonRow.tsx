@@ -1,12 +1,16 @@
-import { Children, type ReactNode } from 'react';
+import { Children, createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Lays out buttons side by side at equal widths. */
+export const IsInButtonRowContext = createContext(false);
+
+/** Lays out buttons side by side at equal widths and heights. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
-    <View style={styles.row}>
-      {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
-    </View>
+    <IsInButtonRowContext value>
+      <View style={styles.row}>
+        {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
+      </View>
+    </IsInButtonRowContext>
   );
 }
 

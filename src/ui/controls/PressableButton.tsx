@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { corners, type ColorToken } from '../../theme';
@@ -6,6 +7,7 @@ import { AppText } from '../foundation/AppText';
 import { Icon } from '../foundation/Icon';
 import { useTheme } from '../foundation/ThemeProvider';
 import type { Action } from '../foundation/types';
+import { IsInButtonRowContext } from './ButtonRow';
 
 interface Appearance {
   fill?: ColorToken;
@@ -52,6 +54,7 @@ export function PressableButton({
   style,
 }: PressableButtonProps) {
   const { colors } = useTheme();
+  const isInRow = use(IsInButtonRowContext);
   const appearance: Appearance = APPEARANCES[variant];
   const fill = disabled && appearance.fill ? 'layer2' : appearance.fill;
   const foreground = disabled ? 'foregroundLow' : appearance.foreground;
@@ -67,6 +70,7 @@ export function PressableButton({
       style={({ pressed }) => [
         styles.button,
         compact && styles.compact,
+        isInRow && styles.inRow,
         fill && { backgroundColor: colors[fill] },
         appearance.stroke && { borderWidth: 1, borderColor: colors[appearance.stroke] },
         pressed && { backgroundColor: colors[appearance.pressedFill] },
@@ -102,6 +106,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 6,
   },
+  inRow: { flexGrow: 1, paddingHorizontal: 8 },
   compact: { minHeight: 36, paddingHorizontal: 12 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
   label: { flexShrink: 1 },
