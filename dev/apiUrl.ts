@@ -1,8 +1,6 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-const DEV_API_PORT = 5050;
-
 declare global {
   /** Set by the end-to-end tests, whose server listens on a free port. */
   var planloomApiUrl: string | undefined;
@@ -13,5 +11,5 @@ export function getDevApiUrl(): string {
   if (globalThis.planloomApiUrl) return globalThis.planloomApiUrl;
   const host = Platform.OS === 'web' ? location.host : Constants.expoConfig?.hostUri;
   if (!host) throw new Error('expoConfig.hostUri is unset: start the app with `npm run dev`');
-  return `http://${host.replace(/:\d+$/, '')}:${DEV_API_PORT}`;
+  return `http://${host.replace(/:\d+$/, '')}:${Constants.expoConfig?.extra?.apiPort}`;
 }

@@ -11,6 +11,8 @@ const config: ExpoConfig = {
   }),
   // The end-to-end tests and the screenshots run this entry in a browser.
   platforms: ['ios', 'android', 'web'],
+  // `npm run dev` passes the same PORT to the server, whose default is in server/dev/settings.py.
+  extra: { apiPort: process.env.PORT ?? '5050' },
 };
 
 export default config;
