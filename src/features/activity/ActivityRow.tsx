@@ -36,7 +36,7 @@ interface ActivityRowProps {
 
 function openDestination(projectId: string, targetId: string, destination: ActivityDestination) {
   if ('tab' in destination) router.setParams(destination);
-  else if ('screen' in destination) router.push(`/projects/${projectId}/${destination.screen}`);
+  else if ('screen' in destination) router.navigate(`/projects/${projectId}/${destination.screen}`);
   else if (destination.task === 'comments') openComments(projectId, targetId);
   else openTask(projectId, targetId);
 }

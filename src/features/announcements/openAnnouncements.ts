@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openAnnouncements(projectId: string): void {
-  router.push(`/projects/${projectId}/announcements`);
+  router.navigate(`/projects/${projectId}/announcements`);
 }

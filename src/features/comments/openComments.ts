@@ -2,5 +2,7 @@ import { router } from 'expo-router';
 
 /** `isComposing` opens the keyboard. */
 export function openComments(projectId: string, taskId: string, { isComposing = false } = {}) {
-  router.push(`/projects/${projectId}/tasks/${taskId}/comments${isComposing ? '?compose=1' : ''}`);
+  router.navigate(
+    `/projects/${projectId}/tasks/${taskId}/comments${isComposing ? '?compose=1' : ''}`,
+  );
 }

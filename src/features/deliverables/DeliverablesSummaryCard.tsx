@@ -38,7 +38,7 @@ function ProgressCard({
   return (
     <ContentCard
       accessibilityLabel={`Deliverables, ${title}${detail}`}
-      onPress={() => router.push(`/projects/${projectId}/deliverables`)}
+      onPress={() => router.navigate(`/projects/${projectId}/deliverables`)}
       style={styles.card}
     >
       <View style={styles.row}>

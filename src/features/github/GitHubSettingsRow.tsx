@@ -14,7 +14,7 @@ export function GitHubSettingsRow({ project }: { project: Schemas['ProjectDetail
       value={project.githubUnlinked ? 'Disconnected' : repositoryName}
       valueColor={project.githubUnlinked ? 'statusWarning' : undefined}
       chevron
-      onPress={() => router.push(`/projects/${project.id}/github`)}
+      onPress={() => router.navigate(`/projects/${project.id}/github`)}
     />
   );
 }

@@ -26,7 +26,7 @@ export function MembersSection({ project, isOwner, canEdit }: SectionProps) {
 
   const openSheet = requireOnline((nextSheet: OpenSheet) => setSheet(nextSheet));
   const closeSheet = () => setSheet(null);
-  const openTeam = requireOnline(() => router.push(`/projects/${project.id}/team`));
+  const openTeam = requireOnline(() => router.navigate(`/projects/${project.id}/team`));
 
   function getPressHandler(member: Schemas['ProjectMember']) {
     if (member.role === 'owner') return canEdit ? openTeam : undefined;

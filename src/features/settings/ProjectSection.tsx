@@ -28,7 +28,7 @@ export function ProjectSection({ project, canEdit }: SectionProps) {
           title="Summary"
           value="Scope, goals, risks"
           chevron
-          onPress={() => router.push(`/projects/${project.id}/summary`)}
+          onPress={() => router.navigate(`/projects/${project.id}/summary`)}
         />
         <GitHubSettingsRow project={project} />
         {canEdit && (
@@ -36,7 +36,7 @@ export function ProjectSection({ project, canEdit }: SectionProps) {
             icon={Sparkles}
             title="Generate more tasks"
             chevron
-            onPress={requireOnline(() => router.push(`/projects/${project.id}/plan`))}
+            onPress={requireOnline(() => router.navigate(`/projects/${project.id}/plan`))}
           />
         )}
       </GroupedList>

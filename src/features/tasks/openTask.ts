@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openTask(projectId: string, taskId: string): void {
-  router.push(`/projects/${projectId}/tasks/${taskId}`);
+  router.navigate(`/projects/${projectId}/tasks/${taskId}`);
 }

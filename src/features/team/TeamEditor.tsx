@@ -34,7 +34,7 @@ interface TeamEditorProps {
 const ADD_FRIENDS_ACTION = {
   label: 'Add friends',
   icon: UserPlus,
-  onPress: () => router.push('/friends'),
+  onPress: () => router.navigate('/friends'),
 };
 
 export function TeamEditor({ project, isCreateFlow }: TeamEditorProps) {
