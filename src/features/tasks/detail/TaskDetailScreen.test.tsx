@@ -107,9 +107,10 @@ test.each([
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox')).toBeNull();
-  expect(
-    screen.queryByRole('button', { name: /^(Add(?! a comment)|Edit|Start|Assignee|Status)/ }),
-  ).toBeNull();
+  // Commenting stays open to every member.
+  const commentButton = screen.queryByRole('button', { name: 'Add a comment' });
+  const buttons = screen.queryAllByRole('button', { name: /^(Add|Edit|Start|Assignee|Status)/ });
+  expect(buttons.filter((button) => button !== commentButton)).toHaveLength(0);
 });
 
 test('a member takes an unassigned task', async () => {
