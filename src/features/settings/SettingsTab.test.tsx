@@ -70,11 +70,12 @@ test('the working days can be changed', async () => {
   expect(screen.getByText('Mon–Sat')).toBeOnTheScreen();
 });
 
-test('a member can only open the summary, export and leave', async () => {
+test('a member can only open the summary and GitHub, export and leave', async () => {
   await renderSettings(OWNED_BY_TOM);
 
   expect(screen.getAllByRole('button')).toEqual([
     screen.getByRole('button', { name: /Summary/ }),
+    screen.getByRole('button', { name: /GitHub/ }),
     screen.getByRole('button', { name: /Export project/ }),
     screen.getByRole('button', { name: 'Leave project' }),
   ]);
