@@ -1,5 +1,6 @@
 """When a project will finish, in time linear in its tasks and dependencies."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -57,7 +58,8 @@ def compute_forecast(project: ProjectState) -> Forecast:
         max((task.due_date for task in tasks if task.due_date), default=date.min),
     )
     days_to_spare = count_days_to_spare(finish_date, project.deadline)
-    critical_indexes = _find_critical_indexes(projections, graph, finish)
+    assignee_predecessors = _list_assignee_predecessors(tasks, calendar)
+    critical_indexes = _find_critical_indexes(projections, graph, assignee_predecessors, finish)
     is_late = days_to_spare is not None and days_to_spare < 0
     delaying_index = _find_delay_origin(projections, critical_indexes, is_late)
     return Forecast(
@@ -110,32 +112,52 @@ def _propagate_delays(projections: Sequence[_Projection], graph: TaskGraph) -> N
                 projection.is_delayed = projections[predecessor].is_delayed
 
 
-def _find_critical_indexes(
-    projections: Sequence[_Projection], graph: TaskGraph, finish: int
-) -> list[int]:
-    latest_ends = [finish] * len(projections)
-    for index in reversed(graph.topological_order):
-        latest_predecessor_end = latest_ends[index] - projections[index].remaining_days
-        for predecessor in graph.predecessors[index]:
-            latest_ends[predecessor] = min(latest_ends[predecessor], latest_predecessor_end)
-    critical_indexes = [
-        index
-        for index, projection in enumerate(projections)
-        if projection.remaining_days and projection.end >= latest_ends[index]
+def _list_assignee_predecessors(
+    tasks: Sequence[ProjectTask], calendar: WorkCalendar
+) -> list[Sequence[int]]:
+    """For each unstarted task, list its assignee's tasks that are due the working day before it."""
+    indexes_by_end: defaultdict[tuple[str | None, int], list[int]] = defaultdict(list)
+    for index, task in enumerate(tasks):
+        if task.assignee_id and task.due_date:
+            indexes_by_end[task.assignee_id, calendar.get_end_index(task.due_date)].append(index)
+    return [
+        indexes_by_end.get((task.assignee_id, calendar.get_start_index(task.start_date) - 1), ())
+        if task.start_date and not task.is_started
+        else ()
+        for task in tasks
     ]
-    return sorted(critical_indexes, key=lambda index: projections[index].end)
+
+
+def _find_critical_indexes(
+    projections: Sequence[_Projection],
+    graph: TaskGraph,
+    assignee_predecessors: Sequence[Sequence[int]],
+    finish: int,
+) -> list[int]:
+    """Search backwards from finish, through the predecessors that leave no working day free."""
+    pending_indexes = [index for index, item in enumerate(projections) if item.end == finish]
+    reached_indexes = set(pending_indexes)
+    while pending_indexes:
+        index = pending_indexes.pop()
+        latest_end = projections[index].end - projections[index].remaining_days
+        for predecessor in (*graph.predecessors[index], *assignee_predecessors[index]):
+            if predecessor not in reached_indexes and projections[predecessor].end >= latest_end:
+                reached_indexes.add(predecessor)
+                pending_indexes.append(predecessor)
+    timed_indexes = (index for index in reached_indexes if projections[index].remaining_days)
+    return sorted(timed_indexes, key=lambda index: (projections[index].end, index))
 
 
 def _find_delay_origin(
     projections: Sequence[_Projection], critical_indexes: Sequence[int], is_late: bool
 ) -> int | None:
     """Return the first critical task that is behind, else the one whose dates set a late finish."""
-    for index in critical_indexes:
-        if projections[index].is_delayed:
-            return index
+    index = critical_indexes[-1]
+    delayed_indexes = [index for index in critical_indexes if projections[index].is_delayed]
+    if delayed_indexes and projections[delayed_indexes[-1]].end == projections[index].end:
+        return delayed_indexes[0]
     if not is_late:
         return None
-    index = critical_indexes[-1]
     while (driver := projections[index].driver) is not None:
         index = driver
     return index

@@ -104,7 +104,11 @@ def _assemble_plan(
     pairs = list(zip(tasks, allocations, strict=True))
     dated_tasks = [
         ProjectTask(
-            task.id, start_date=item.start_date, due_date=item.due_date, depends_on=task.depends_on
+            task.id,
+            start_date=item.start_date,
+            due_date=item.due_date,
+            depends_on=task.depends_on,
+            assignee_id=item.assignee_id,
         )
         for task, item in pairs
     ]

@@ -94,6 +94,39 @@ def test_critical_path_leaves_out_tasks_with_slack():
     assert forecast.critical_task_ids == ["a", "c"]
 
 
+@pytest.mark.parametrize(
+    ("first_fields", "last_status", "expected_ids"),
+    [
+        pytest.param({"due": 5, "assignee_id": "kim"}, "todo", ["a", "b"], id="no day between"),
+        pytest.param({"due": 4, "assignee_id": "kim"}, "todo", ["b"], id="a free day between"),
+        pytest.param({"due": 5, "assignee_id": "lee"}, "todo", ["b"], id="another assignee"),
+        pytest.param({"due": 5, "assignee_id": "kim"}, "in_progress", ["b"], id="already started"),
+    ],
+)
+def test_critical_path_follows_an_assignee(first_fields, last_status, expected_ids):
+    forecast = forecast_tasks(
+        create_task("a", 1, **first_fields),
+        create_task("b", 8, 9, assignee_id="kim", status=last_status),
+    )
+    assert forecast.critical_task_ids == expected_ids
+
+
+def test_overdue_task_that_occupies_the_assignee_causes_the_delay():
+    forecast = forecast_tasks(
+        create_task("b", 3, 5, assignee_id="kim"),
+        create_task("a", 1, 2, assignee_id="kim", status="in_progress"),
+        today=4,
+    )
+    assert (forecast.finish_date, forecast.delaying_task_id) == (to_date(8), "a")
+
+
+def test_overdue_task_that_uses_up_its_slack_causes_no_delay():
+    forecast = forecast_tasks(
+        create_task("a", 1, 2, status="in_progress"), create_task("b", 8, 9, "a"), today=5
+    )
+    assert (forecast.critical_task_ids, forecast.delaying_task_id) == (["a", "b"], None)
+
+
 def test_task_planned_past_the_deadline_causes_the_delay():
     forecast = forecast_tasks(create_task("a", 1, 2), create_task("b", 3, 9, "a"), deadline=5)
     assert forecast.delaying_task_id == "b"

@@ -71,6 +71,10 @@ class TestDates:
         plan = build_plan(drafts, create_context({"Tom": "", "Ana": ""}))
         assert [task.is_critical for task in plan.tasks] == [True, False, True]
 
+    def test_independent_tasks_of_the_only_member_are_all_critical(self):
+        plan = build_plan([create_draft("a", 5), create_draft("b", 2)], create_context())
+        assert [task.is_critical for task in plan.tasks] == [True, True]
+
     def test_schedule_past_the_last_supported_date_is_refused(self):
         with pytest.raises(PlanningError) as error:
             build_plan([create_draft("a", 60)], create_context(start_date=date(2100, 12, 1)))
