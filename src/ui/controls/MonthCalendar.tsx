@@ -1,13 +1,13 @@
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { getCalendars, Weekday } from 'expo-localization';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
+import { getFirstWeekdayIndex } from '../../lib/firstWeekday';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../theme';
 import { AppText } from '../foundation/AppText';
 import { triggerHaptic } from '../foundation/haptics';
@@ -18,11 +18,6 @@ import { IconButton } from './IconButton';
 const DATE_FORMAT = 'yyyy-MM-dd';
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-
-/** Returns the index in `WEEKDAY_NAMES` of the day on which the device's week starts. */
-function getFirstWeekdayIndex(): number {
-  return (getCalendars()[0]?.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY;
-}
 
 function WeekdayHeader({ firstDay }: { firstDay: number }) {
   return (

@@ -1,8 +1,9 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { type CalendarDate, formatDatePattern } from '../../../lib/calendarDate';
+import { getFirstWeekdayIndex } from '../../../lib/firstWeekday';
 import { corners } from '../../../theme';
 import { createStyles } from '../../../ui';
 import { convertToDate, convertToDay, getMonthStart } from '../geometry/days';
@@ -63,8 +64,9 @@ function TodayLine({ viewport: { scale, dayDetail, width }, today }: TimeAxisPro
 export const TimeAxis = memo(function TimeAxis(props: TimeAxisProps) {
   const styles = useStyles();
   const { scale, width } = props.viewport;
+  const [firstWeekdayIndex] = useState(getFirstWeekdayIndex);
   const centerWeekStart = useMirroredValue(
-    useDerivedValue(() => getCenterWeekStart(scale.get(), width)),
+    useDerivedValue(() => getCenterWeekStart(scale.get(), width, firstWeekdayIndex)),
   );
   return (
     <>

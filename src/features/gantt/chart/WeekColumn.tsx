@@ -5,21 +5,21 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { type CalendarDate, formatDatePattern } from '../../../lib/calendarDate';
 import { applyOpacity, corners } from '../../../theme';
 import { createStyles } from '../../../ui';
-import { convertToDate, convertToDay, DAYS_PER_WEEK } from '../geometry/days';
+import { convertToDate, convertToDay, DAYS_PER_WEEK, getWeekdayIndex } from '../geometry/days';
 import { AXIS_HEIGHT, DAY_WIDTHS } from '../geometry/dimensions';
 import { getDayX, hasMonthLabel } from '../geometry/timeScale';
 import type { Viewport } from '../gestures/useViewport';
 import { ChartText } from './ChartText';
 
-const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
 const DAY_LABEL_WIDTH = 30;
 
 interface WeekColumnProps {
-  /** A Monday. */
   startDay: number;
   hasDayLabels: boolean;
   viewport: Viewport;
   today: CalendarDate;
+  /** ISO weekday numbers. */
   workingWeekdays: readonly number[];
 }
 
@@ -27,13 +27,22 @@ function getDayOfMonth(date: CalendarDate): number {
   return Number(date.slice(-2));
 }
 
-function DayLabels({ startDay, today, workingWeekdays }: WeekColumnProps) {
+function listDays({ startDay, workingWeekdays }: WeekColumnProps) {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
+    const day = startDay + index;
+    const weekdayIndex = getWeekdayIndex(day);
+    const isWorkingDay = workingWeekdays.includes(weekdayIndex || DAYS_PER_WEEK);
+    return { day, initial: WEEKDAY_INITIALS[weekdayIndex], isWorkingDay };
+  });
+}
+
+function DayLabels(props: WeekColumnProps) {
   const styles = useStyles();
-  return WEEKDAY_INITIALS.map((initial, index) => {
-    const date = convertToDate(startDay + index);
-    const isToday = date === today;
+  return listDays(props).map(({ day, initial, isWorkingDay }, index) => {
+    const date = convertToDate(day);
+    const isToday = date === props.today;
     const isFirstOfMonth = getDayOfMonth(date) === 1;
-    const color = workingWeekdays.includes(index + 1) ? 'foregroundHigh' : 'foregroundLow';
+    const color = isWorkingDay ? 'foregroundHigh' : 'foregroundLow';
     return (
       <View
         key={date}
@@ -57,10 +66,10 @@ function DayLabels({ startDay, today, workingWeekdays }: WeekColumnProps) {
 }
 
 export const WeekColumn = memo(function WeekColumn(props: WeekColumnProps) {
-  const { startDay, hasDayLabels, viewport, today, workingWeekdays } = props;
+  const { startDay, hasDayLabels, viewport, today } = props;
   const { scale, dayDetail, width } = viewport;
   const styles = useStyles();
-  const monday = convertToDate(startDay);
+  const startDate = convertToDate(startDay);
 
   const frame = useAnimatedStyle(() => {
     const left = getDayX(scale.get(), startDay);
@@ -74,22 +83,19 @@ export const WeekColumn = memo(function WeekColumn(props: WeekColumnProps) {
   const weekOpacity = useAnimatedStyle(() => ({ opacity: 1 - dayDetail.get() }));
 
   return (
-    <Animated.View testID={`week-${monday}`} style={[styles.week, frame]}>
+    <Animated.View testID={`week-${startDate}`} style={[styles.week, frame]}>
       <View style={styles.days}>
-        {WEEKDAY_INITIALS.map((_, index) => (
-          <View
-            key={index}
-            style={[styles.column, !workingWeekdays.includes(index + 1) && styles.dayOff]}
-          />
+        {listDays(props).map(({ day, isWorkingDay }) => (
+          <View key={day} style={[styles.column, !isWorkingDay && styles.dayOff]} />
         ))}
         <View style={styles.gridLine} />
       </View>
       <Animated.View style={[styles.weekLabel, weekOpacity]}>
         {hasMonthLabel(startDay, convertToDay(today)) && (
-          <ChartText>{formatDatePattern(monday, 'MMM')}</ChartText>
+          <ChartText>{formatDatePattern(startDate, 'MMM')}</ChartText>
         )}
         <ChartText variant="labelMedium" weight="400" color="foregroundMedium">
-          {getDayOfMonth(monday)}
+          {getDayOfMonth(startDate)}
         </ChartText>
       </Animated.View>
       {hasDayLabels && (

@@ -2,7 +2,6 @@
 import { addDays, type CalendarDate, countDaysBetween } from '../../../lib/calendarDate';
 
 const EPOCH = '1970-01-01';
-const EPOCH_WEEKDAY_INDEX = 3;
 const DAY_MS = 24 * 60 * 60 * 1000;
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const WEEKDAY_NAMES = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
@@ -23,11 +22,16 @@ export function convertToDate(day: number): CalendarDate {
   return addDays(EPOCH, day);
 }
 
-/** Returns the Monday on or before `day`. */
-export function getWeekStart(day: number): number {
+/** Returns 0 for Sunday, up to 6 for Saturday. */
+export function getWeekdayIndex(day: number): number {
   'worklet';
-  const weekIndex = Math.floor((day + EPOCH_WEEKDAY_INDEX) / DAYS_PER_WEEK);
-  return weekIndex * DAYS_PER_WEEK - EPOCH_WEEKDAY_INDEX;
+  return new Date(day * DAY_MS).getUTCDay();
+}
+
+/** Returns the last day on or before `day` whose weekday is `firstWeekdayIndex`. */
+export function getWeekStart(day: number, firstWeekdayIndex: number): number {
+  'worklet';
+  return day - ((getWeekdayIndex(day) - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK);
 }
 
 export function getMonthStart(day: number): number {

@@ -25,8 +25,15 @@ function listLabels({ rows }: ReturnType<typeof buildLayout>) {
 }
 
 describe('days', () => {
-  test('a week starts on Monday and a month on its first', () => {
-    expect(convertToDate(getWeekStart(MARCH_12 + 2))).toBe('2027-03-08');
+  test.each([
+    [0, '2027-03-14'],
+    [1, '2027-03-08'],
+    [6, '2027-03-13'],
+  ])('with first weekday %i, the week of Sunday, March 14 starts on %s', (index, expectedDate) => {
+    expect(convertToDate(getWeekStart(MARCH_12 + 2, index))).toBe(expectedDate);
+  });
+
+  test('a month starts on its first', () => {
     expect(convertToDate(getMonthStart(MARCH_12 + 0.5))).toBe('2027-03-01');
   });
 
@@ -53,7 +60,7 @@ describe('time scale', () => {
     for (let anchorDay = MARCH_12; anchorDay < MARCH_12 + 14; anchorDay++) {
       for (const dayWidth of [DAY_WIDTHS.week, 17, DAY_WIDTHS.day]) {
         const scale = { anchorDay, anchorX: 0, dayWidth };
-        const weeks = listMountedWeeks(getCenterWeekStart(scale, width), width).filter(
+        const weeks = listMountedWeeks(getCenterWeekStart(scale, width, 0), width).filter(
           ({ hasDayLabels }) => hasDayLabels || dayWidth === DAY_WIDTHS.week,
         );
         expect(weeks[0]!.startDay).toBeLessThan(anchorDay);

@@ -53,11 +53,18 @@ export function getScaleName(dayWidth: number): ScaleName {
   return dayWidth < MIN_LABELED_DAY_WIDTH ? 'week' : 'day';
 }
 
-/** Returns the Monday around which weeks are mounted. It changes once per `WINDOW_STEP_DAYS`. */
-export function getCenterWeekStart(scale: TimeScale, timelineWidth: number): number {
+/** Returns the start of the middle mounted week. It changes once per `WINDOW_STEP_DAYS`. */
+export function getCenterWeekStart(
+  scale: TimeScale,
+  timelineWidth: number,
+  firstWeekdayIndex: number,
+): number {
   'worklet';
   const centerDay = getDayAt(scale, timelineWidth / 2);
-  return getWeekStart(Math.round(centerDay / WINDOW_STEP_DAYS) * WINDOW_STEP_DAYS);
+  return getWeekStart(
+    Math.round(centerDay / WINDOW_STEP_DAYS) * WINDOW_STEP_DAYS,
+    firstWeekdayIndex,
+  );
 }
 
 /** Lists enough weeks for the week scale, so that zooming out needs no render to fill the axis. */
@@ -73,7 +80,7 @@ export function listMountedWeeks(centerWeekStart: number, timelineWidth: number)
   }));
 }
 
-/** A month is named above its first Monday, and again after the Today label, which may cover that. */
+/** A month is named above its first week, and again after the Today label, which may cover that. */
 export function hasMonthLabel(weekStart: number, todayDay: number): boolean {
   const labelCenterDay = weekStart + 2;
   const weeksAfterToday = (labelCenterDay - todayDay) / DAYS_PER_WEEK;
