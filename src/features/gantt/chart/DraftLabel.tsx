@@ -31,7 +31,9 @@ export function DraftLabel({ viewport: { scale, scrollY, width }, draft }: Draft
   const styles = useStyles();
   const textProps = useAnimatedProps<TextInputProps & { text: string }>(() => {
     const current = draft.get();
-    return { text: current ? formatSpan(current) : '' };
+    const text = current ? formatSpan(current) : '';
+    // Reanimated passes settled props to React, where TextInput replaces `text` with `defaultValue`.
+    return { text, defaultValue: text };
   });
   const position = useAnimatedStyle(() => {
     const current = draft.get();
