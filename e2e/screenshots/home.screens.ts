@@ -27,6 +27,8 @@ test('a team at work', async ({ page, openApp, captureScreen }) => {
   await page.getByRole('tab', { name: 'Projects' }).tap();
   await tapButton(page, /^Riverside Bike Share/);
   await expect(page.getByText('Forecast finish')).toBeVisible();
+  await captureScreen('overview-push-offer');
+  await tapButton(page, 'Not now');
   await captureScreen('overview');
 
   await page.context().setOffline(true);

@@ -11,6 +11,7 @@ import {
   renderScreen,
   server,
   services,
+  terminateApp,
 } from '../../../tests/render';
 import type { Schemas } from '../../api/types';
 import { clearSession } from '../auth/session';
@@ -18,6 +19,7 @@ import { NotificationBell } from './NotificationBell';
 import { buildRows } from './notificationRows';
 import { NotificationsScreen } from './NotificationsScreen';
 import { NotificationsSection } from './NotificationsSection';
+import { PushOffer } from './PushOffer';
 import { usePushNotifications } from './usePushNotifications';
 
 const TASK_ID = '00000000-0000-4000-8000-000000000042';
@@ -119,6 +121,27 @@ describe('Account', () => {
   });
 });
 
+describe('the offer on Overview', () => {
+  test('accepting it shows the system’s prompt', async () => {
+    await renderScreen(<PushOffer />);
+
+    await pressButton('Allow notifications');
+
+    expect(device.push.permission).toBe('granted');
+  });
+
+  test('after “Not now” it stays hidden through a restart', async () => {
+    await renderScreen(<PushOffer />);
+    await pressButton('Not now');
+
+    await terminateApp();
+    await renderScreen(<PushOffer />, { account: null });
+
+    expect(screen.queryByText('Don’t miss a deadline')).toBeNull();
+    expect(device.push.permission).toBe('undetermined');
+  });
+});
+
 describe('push', () => {
   function arrangeLocalReminders(...offsetsMs: number[]) {
     server.arrange('get', '/notification-preferences', {
@@ -188,6 +211,17 @@ describe('push', () => {
 
     expect(device.push.schedule.map(({ body }) => body)).toEqual(['Task at 3600000']);
     expect(getSentTokens()).toEqual([]);
+  });
+
+  test('a local reminder holds no null, and a tap opens its task', async () => {
+    arrangeLocalReminders(3_600_000);
+    await renderScreen(<PushConnection />);
+    const { data } = device.push.schedule[0]!;
+
+    act(() => device.push.emitTap(data));
+
+    expect(Object.values(data)).not.toContain(null);
+    expect(screen).toHavePathname(`/projects/${PROJECT_ID}/tasks/${TASK_ID}`);
   });
 
   test('local reminders are canceled once the server has a gateway', async () => {

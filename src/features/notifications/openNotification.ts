@@ -11,9 +11,9 @@ import { markRead } from './notificationQueries';
 type Target = Schemas['NotificationTarget'];
 
 const targetSchema = z.object({
-  id: z.int().nullable(),
+  id: z.int().nullable().default(null),
   kind: z.enum(Object.keys(NOTIFICATION_KINDS) as Schemas['NotificationKind'][]),
-  projectId: z.guid().nullable(),
+  projectId: z.guid().nullable().default(null),
   targetId: z.guid(),
 }) satisfies z.ZodType<Target>;
 

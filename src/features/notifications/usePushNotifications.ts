@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 
 import { api } from '../../api/client';
 import { useIsOnline } from '../../api/connectivity';
-import type { PushPermission, PushToken } from '../../services/pushService';
+import type { Schemas } from '../../api/types';
+import type { PushPermission, PushToken, ScheduledNotification } from '../../services/pushService';
 import { useServices } from '../../services/services';
 import { useSessionStore } from '../auth/sessionStore';
 import {
@@ -46,6 +47,13 @@ function useTokenRegistration({ permission, isPushAvailable }: PushState): void 
   }, [isOnline, isPushAvailable, permission, pushService]);
 }
 
+function buildNotification(reminder: Schemas['LocalReminder']): ScheduledNotification {
+  const { remindAt, title, body, target } = reminder;
+  // target.id is null, and iOS accepts only property-list values in a notification's data.
+  const data = { kind: target.kind, projectId: target.projectId, targetId: target.targetId };
+  return { date: new Date(remindAt), title, body, data };
+}
+
 /** Schedules reminders on the device only while the server cannot push them. */
 function useReminderSchedule({ permission, isPushAvailable }: PushState): void {
   const { pushService } = useServices();
@@ -57,7 +65,7 @@ function useReminderSchedule({ permission, isPushAvailable }: PushState): void {
     const reminders = isPushAvailable ? [] : data?.reminders;
     if (permission !== 'granted' || !reminders) return;
     const notifications = reminders
-      .map(({ remindAt, target, ...text }) => ({ ...text, date: new Date(remindAt), data: target }))
+      .map(buildNotification)
       // The cached list can hold reminders that have already been shown.
       .filter(({ date }) => date.getTime() > Date.now());
     pushService.replaceSchedule(notifications).catch(logFailure);

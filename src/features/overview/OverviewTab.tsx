@@ -7,6 +7,7 @@ import { QueryContent } from '../connectivity/QueryContent';
 import { DeliverablesSummaryCard } from '../deliverables/DeliverablesSummaryCard';
 import { useForecast } from '../forecast/useForecast';
 import { useProjectTasks } from '../moves/useProjectTasks';
+import { PushOffer } from '../notifications/PushOffer';
 import { NoTasksView } from '../project/NoTasksView';
 import { CriticalTaskSection } from './CriticalTaskSection';
 import { ForecastCard } from './ForecastCard';
@@ -34,6 +35,7 @@ export function OverviewTab({ projectId }: { projectId: string }) {
             <>
               <ForecastCard {...overview} />
               <StatusCounters tasks={overview.tasks} />
+              {!overview.project.archived && <PushOffer />}
               <OverdueSection project={overview.project} tasks={overview.tasks} />
               <CriticalTaskSection {...overview} />
             </>
