@@ -183,6 +183,7 @@ export function buildProjectListItem(
     overdueTaskCount: 0,
     finishDate: null,
     daysToSpare: null,
+    delayingTaskTitle: null,
     memberCount: 1,
     firstMembers: [{ id: USER_ID, displayName: 'Maya Okafor' }],
     ...overrides,

@@ -14,7 +14,9 @@ from planloom.realtime.schemas import UserTopic
 
 def serialize_finish(forecast: StoredForecast | None) -> str:
     """Return the values that the project list shows of forecast, as a job argument."""
-    return f"{forecast.finish_date}/{forecast.days_to_spare}" if forecast else ""
+    if forecast is None:
+        return ""
+    return f"{forecast.finish_date}/{forecast.days_to_spare}/{forecast.delaying_task_id}"
 
 
 @define_job(QueueName.LONG)

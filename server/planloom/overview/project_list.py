@@ -1,5 +1,5 @@
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from itertools import accumulate
 from uuid import UUID
 
@@ -15,6 +15,7 @@ from planloom.forecast.progress import TaskCounts, count_tasks
 from planloom.forecast.service import is_forecast_current, load_stored_forecasts, refresh_forecasts
 from planloom.overview.schemas import ProjectListItem
 from planloom.projects.models import Member, MemberRole, Project
+from planloom.tasks.models import Task
 
 MAX_LISTED_MEMBER_COUNT = 5
 # One request forecasts at most this many tasks, and leaves the other projects to a job.
@@ -33,6 +34,7 @@ def load_project_list(user: User) -> list[ProjectListItem]:
     project_ids = [project.id for project in projects]
     task_counts = count_tasks(project_ids, get_today(user.time_zone))
     forecasts = _load_forecasts(user, projects, task_counts)
+    delaying_titles = _load_delaying_titles(forecasts.values())
     first_members, member_counts = _load_teams(project_ids)
 
     def build_item(project: Project) -> ProjectListItem:
@@ -50,6 +52,7 @@ def load_project_list(user: User) -> list[ProjectListItem]:
             overdue_task_count=0 if project.archived else counts.overdue,
             finish_date=forecast.finish_date if forecast else None,
             days_to_spare=forecast.days_to_spare if forecast else None,
+            delaying_task_title=delaying_titles.get(project.id),
             member_count=member_counts.get(project.id, 0),
             first_members=first_members[project.id],
         )
@@ -78,6 +81,13 @@ def _load_forecasts(
     if deferred_finishes:
         refresh_listed_forecasts.enqueue(str(user.id), deferred_finishes)
     return forecasts | refresh_forecasts(stale_projects[:immediate_count], user.time_zone)
+
+
+def _load_delaying_titles(forecasts: Iterable[StoredForecast]) -> dict[UUID, str]:
+    """Return the title of the task that causes each delay, by project id."""
+    task_ids = [UUID(item.delaying_task_id) for item in forecasts if item.delaying_task_id]
+    rows = get_session().execute(select(Task.project_id, Task.title).where(Task.id.in_(task_ids)))
+    return {row.project_id: row.title for row in rows}
 
 
 def _load_teams(project_ids: list[UUID]) -> tuple[dict[UUID, list[UserProfile]], dict[UUID, int]]:

@@ -19,6 +19,7 @@ class ProjectListItem(Schema):
     overdue_task_count: int
     finish_date: date | None
     days_to_spare: int | None
+    delaying_task_title: str | None
     member_count: int
     # The owner, then the members who joined first.
     first_members: list[UserProfile]

@@ -73,6 +73,14 @@ def test_a_project_shows_its_forecast(factory, owner):
     assert (item["finishDate"], item["daysToSpare"]) == (get_day(9).isoformat(), -3)
 
 
+def test_a_late_project_names_the_task_that_causes_the_delay(factory, owner):
+    project = factory.create_project(owner.user, deadline=get_day(6))
+    factory.create_task(project, title="Survey the sites", due_date=get_day(1))
+    factory.create_task(project, title="Order the docks", due_date=get_day(9))
+
+    assert list_projects(owner)[0]["delayingTaskTitle"] == "Order the docks"
+
+
 def test_an_archived_project_is_neither_late_nor_overdue(factory, owner):
     project = factory.create_project(owner.user, archived=True, deadline=get_day(-9))
     factory.create_task(project, due_date=get_day(-5))

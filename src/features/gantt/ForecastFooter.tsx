@@ -13,12 +13,15 @@ import {
   Icon,
   PressableButton,
   StatusSymbol,
+  TextLink,
   useBottomPadding,
 } from '../../ui';
 import { useUserId } from '../auth/sessionStore';
 import { requireOnline } from '../connectivity/requireOnline';
 import { ForecastTag } from '../forecast/ForecastTag';
+import { describeDelayCause } from '../forecast/forecastText';
 import { useForecast } from '../forecast/useForecast';
+import { openTask } from '../tasks/openTask';
 
 interface ForecastFooterProps {
   project: Schemas['ProjectDetail'];
@@ -33,42 +36,52 @@ export function ForecastFooter({ project, tasks }: ForecastFooterProps) {
   const openTasks = tasks.filter((task) => task.status !== 'done');
   const criticalTaskIds = new Set(forecast?.criticalTaskIds);
   const criticalCount = openTasks.filter((task) => criticalTaskIds.has(task.id)).length;
+  const delayingTask = openTasks.find((task) => task.id === forecast?.delayingTaskId);
   const canReschedule = project.ownerId === userId && !project.archived && openTasks.length > 0;
   const finishDate = forecast?.finishDate;
   const finishLabel = openTasks.length === 0 ? 'Finished' : 'Forecast finish';
 
   return (
     <BottomBar style={[styles.footer, { paddingBottom }]}>
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Icon icon={Flag} size={14} />
-          <AppText variant="labelLarge" color="foregroundMedium">
-            {finishDate ? finishLabel : 'No forecast yet'}
-          </AppText>
-          {!!finishDate && (
-            <AppText variant="labelLarge" weight="600">
-              {formatDate(finishDate)}
+      <View style={styles.summary}>
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <Icon icon={Flag} size={14} />
+            <AppText variant="labelLarge" color="foregroundMedium">
+              {finishDate ? finishLabel : 'No forecast yet'}
             </AppText>
-          )}
-        </View>
-        <View style={styles.line}>
-          {criticalCount > 0 && (
-            <>
-              <StatusSymbol status="critical" size={14} />
-              <AppText variant="labelMedium" color="foregroundMedium">
-                {`${formatCount(criticalCount, 'critical task')} left`}
+            {!!finishDate && (
+              <AppText variant="labelLarge" weight="600">
+                {formatDate(finishDate)}
               </AppText>
-            </>
-          )}
-          <ForecastTag daysToSpare={forecast?.daysToSpare ?? null} />
+            )}
+          </View>
+          <View style={styles.line}>
+            {criticalCount > 0 && (
+              <>
+                <StatusSymbol status="critical" size={14} />
+                <AppText variant="labelMedium" color="foregroundMedium">
+                  {`${formatCount(criticalCount, 'critical task')} left`}
+                </AppText>
+              </>
+            )}
+            <ForecastTag daysToSpare={forecast?.daysToSpare ?? null} />
+          </View>
         </View>
+        {canReschedule && (
+          <PressableButton
+            compact
+            variant="tonal"
+            label="Reschedule"
+            onPress={requireOnline(() => router.navigate(`/projects/${project.id}/reschedule`))}
+          />
+        )}
       </View>
-      {canReschedule && (
-        <PressableButton
-          compact
-          variant="tonal"
-          label="Reschedule"
-          onPress={requireOnline(() => router.navigate(`/projects/${project.id}/reschedule`))}
+      {delayingTask && (
+        <TextLink
+          variant="labelMedium"
+          label={describeDelayCause(delayingTask.title)}
+          onPress={() => openTask(project.id, delayingTask.id)}
         />
       )}
     </BottomBar>
@@ -77,15 +90,14 @@ export function ForecastFooter({ project, tasks }: ForecastFooterProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
+    gap: 12,
     paddingTop: 10,
     paddingHorizontal: spacing.screenMargin,
     borderTopWidth: 1,
     borderColor: colors.strokeDivider,
     backgroundColor: colors.layer1,
   },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   lines: { flex: 1, justifyContent: 'center', gap: 2, minHeight: 36 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
 }));

@@ -264,6 +264,16 @@ test('the footer gives the forecast and leads the owner to Reschedule', async ()
   expect(screen).toHavePathname(`/projects/${PROJECT_ID}/reschedule`);
 });
 
+test('the footer opens the task that causes the delay', async () => {
+  const forecast = { finishDate: '2027-03-22', delayingTaskId: 'api' };
+  arrangeSchedule([api], buildProject(), buildForecast(forecast));
+  await renderGantt();
+
+  await pressButton('Held up by Dock API');
+
+  expect(screen).toHavePathname(`/projects/${PROJECT_ID}/tasks/api`);
+});
+
 test('a project without dates shows the empty state', async () => {
   arrangeSchedule([buildTaskCard()]);
   await renderGantt();

@@ -5,11 +5,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
-import { formatDate } from '../../lib/calendarDate';
 import { formatCount, formatNumber } from '../../lib/format';
 import { type ColorToken, spacing } from '../../theme';
 import { AppText, AvatarStack, ContentCard, Icon, type IconComponent, ProgressBar } from '../../ui';
-import { describeForecastStatus } from '../forecast/forecastText';
+import { describeDelayCause, describeFinish } from '../forecast/forecastText';
 
 type ProjectListItem = Schemas['ProjectListItem'];
 
@@ -18,12 +17,6 @@ const ROLE_LABELS = { owner: 'Owner', member: 'Member' };
 function describeTasks({ taskCount, doneTaskCount }: ProjectListItem): string {
   if (taskCount === 0) return 'No tasks yet';
   return `${formatNumber(doneTaskCount)} of ${formatCount(taskCount, 'task')}`;
-}
-
-function describeFinish({ finishDate, daysToSpare }: ProjectListItem): string | null {
-  if (!finishDate) return null;
-  const status = daysToSpare === null ? '' : ` · ${describeForecastStatus(daysToSpare)}`;
-  return formatDate(finishDate) + status;
 }
 
 function Detail({ icon, text, color }: { icon: IconComponent; text: string; color: ColorToken }) {
@@ -38,16 +31,18 @@ function Detail({ icon, text, color }: { icon: IconComponent; text: string; colo
 }
 
 export const ProjectCard = memo(function ProjectCard({ project }: { project: ProjectListItem }) {
-  const { name, progress, overdueTaskCount } = project;
+  const { name, progress, overdueTaskCount, delayingTaskTitle } = project;
   const subtitle = `${ROLE_LABELS[project.role]} · ${describeTasks(project)}`;
   const finishText = describeFinish(project);
   const overdueText = overdueTaskCount > 0 && `${formatNumber(overdueTaskCount)} overdue`;
   const isLate = (project.daysToSpare ?? 0) < 0;
+  const delayText = isLate && delayingTaskTitle !== null && describeDelayCause(delayingTaskTitle);
   const labelParts = [
     name,
     subtitle,
     `${progress}% done`,
     finishText && `finish ${finishText}`,
+    delayText,
     overdueText,
     formatCount(project.memberCount, 'member'),
   ];
@@ -92,6 +87,16 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
         </View>
         <AvatarStack users={project.firstMembers} totalCount={project.memberCount} />
       </View>
+      {delayText && (
+        <AppText
+          variant="labelMedium"
+          color="foregroundMedium"
+          numberOfLines={1}
+          style={styles.delay}
+        >
+          {delayText}
+        </AppText>
+      )}
     </ContentCard>
   );
 });
@@ -103,5 +108,6 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
+  delay: { marginTop: -6 },
   detailText: { flexShrink: 1 },
 });

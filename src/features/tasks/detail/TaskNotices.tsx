@@ -5,6 +5,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet } from 'react-native';
 
 import { InlineAlert } from '../../../ui';
+import { DelayNotice } from '../../forecast/DelayNotice';
 import { findAssignee, getFirstName } from '../assignees';
 import { openTask } from '../openTask';
 import { describeDependencyWarning, findWarningDependency } from '../taskRules';
@@ -38,6 +39,7 @@ export function TaskNotices({ view }: { view: TaskView }) {
           style={styles.notice}
         />
       )}
+      <DelayNotice projectId={project.id} taskId={task.id} style={styles.notice} />
       {!canEdit && (
         <InlineAlert
           icon={project.archived ? Archive : Eye}
