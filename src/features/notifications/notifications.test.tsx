@@ -23,6 +23,7 @@ import { PushOffer } from './PushOffer';
 import { usePushNotifications } from './usePushNotifications';
 
 const TASK_ID = '00000000-0000-4000-8000-000000000042';
+const PROJECT_UUID = '00000000-0000-4000-8000-000000000041';
 const THREAD_PATH = `/projects/${PROJECT_ID}/tasks/${TASK_ID}/comments`;
 const TARGET = { id: 7, kind: 'mentioned', projectId: PROJECT_ID, targetId: TASK_ID } as const;
 
@@ -152,7 +153,7 @@ describe('push', () => {
       remindAt: new Date(Date.now() + offsetMs).toISOString(),
       title: 'Due today',
       body: `Task at ${offsetMs}`,
-      target: { ...TARGET, id: null, kind: 'due_today' as const },
+      target: { ...TARGET, id: null, kind: 'due_today' as const, projectId: PROJECT_UUID },
     }));
     server.arrange('get', '/local-reminders', { reminders });
   }
@@ -221,7 +222,7 @@ describe('push', () => {
     act(() => device.push.emitTap(data));
 
     expect(Object.values(data)).not.toContain(null);
-    expect(screen).toHavePathname(`/projects/${PROJECT_ID}/tasks/${TASK_ID}`);
+    expect(screen).toHavePathname(`/projects/${PROJECT_UUID}/tasks/${TASK_ID}`);
   });
 
   test('local reminders are canceled once the server has a gateway', async () => {
