@@ -6,6 +6,7 @@ import sys
 from pathlib import Path
 
 from planloom.analysis.errors import AnalysisError
+from planloom.command_output import print_output
 from planloom.engines import load_command_engines
 
 
@@ -21,7 +22,7 @@ def main() -> None:
     except OSError as error:
         sys.exit(f"file_unreadable: {pdf_path}: {error.strerror}.")
     output = analysis.model_dump(mode="json")
-    print(json.dumps(output.pop("summary") | output, indent=2, ensure_ascii=False))
+    print_output(json.dumps(output.pop("summary") | output, indent=2, ensure_ascii=False))
 
 
 if __name__ == "__main__":

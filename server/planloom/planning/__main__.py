@@ -6,6 +6,7 @@ from datetime import date, datetime
 from pathlib import Path
 
 from planloom.analysis.errors import AnalysisError
+from planloom.command_output import print_output
 from planloom.engines import load_command_engines
 from planloom.planning.drafts import DraftingError, DraftRequest
 from planloom.planning.errors import PlanningError
@@ -65,7 +66,7 @@ def main() -> None:
         sys.exit(f"drafting_failed: {error}")
     except OSError as error:
         sys.exit(f"file_unreadable: {arguments.pdf_path}: {error.strerror}.")
-    print(plan.model_dump_json(indent=2))
+    print_output(plan.model_dump_json(indent=2))
 
 
 if __name__ == "__main__":

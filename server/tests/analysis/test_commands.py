@@ -1,5 +1,7 @@
 import json
 import runpy
+import subprocess
+import sys
 
 import pytest
 
@@ -78,3 +80,12 @@ def test_evaluation_names_the_invalid_input(tmp_path, run_command, file_names, e
         (tmp_path / file_name).write_text("{}")
     with pytest.raises(SystemExit, match=expected_message):
         run_command("planloom.analysis.evaluation", tmp_path)
+
+
+def test_analysis_prints_no_traceback_when_its_reader_has_exited(tmp_path, monkeypatch):
+    monkeypatch.delenv("LLM_BASE_URL", raising=False)
+    (tmp_path / "brief.pdf").write_bytes(build_brief())
+    command = [sys.executable, "-m", "planloom.analysis", tmp_path / "brief.pdf"]
+    with subprocess.Popen(command, stdout=subprocess.PIPE, stderr=subprocess.PIPE) as process:
+        process.stdout.close()
+        assert process.stderr.read() == b""

@@ -11,6 +11,7 @@ from planloom.analysis.evaluation.labels import DocumentLabels
 from planloom.analysis.evaluation.report import format_document, format_totals
 from planloom.analysis.evaluation.scores import score_summary, verify_quotes
 from planloom.analysis.pdf import read_pdf
+from planloom.command_output import print_output
 from planloom.engines import load_command_engines
 
 
@@ -51,8 +52,8 @@ def main() -> None:
         if summary:
             quote_results += verify_quotes(summary, read_pdf(pdf_path))
         scores.append(score_summary(labels, summary))
-        print(format_document(pdf_path.stem, scores[-1]), flush=True)
-    print(format_totals(scores, quote_results))
+        print_output(format_document(pdf_path.stem, scores[-1]))
+    print_output(format_totals(scores, quote_results))
 
 
 if __name__ == "__main__":
