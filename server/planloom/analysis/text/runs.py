@@ -8,6 +8,7 @@ from typing import Any, NamedTuple
 
 from pypdf import PageObject, mult
 
+from planloom.analysis.text.content import simplify_page
 from planloom.analysis.text.fonts import Font, read_font
 
 COLUMN_GAP_EM = 0.9
@@ -69,6 +70,7 @@ class RunExtractor:
         self._runs = []
         self._operations = []
         self._spacing = _Spacing()
+        simplify_page(page)
         page.extract_text(visitor_operand_after=self._record_operation, visitor_text=self._add_text)
         self._check_deadline()
         return self._runs
