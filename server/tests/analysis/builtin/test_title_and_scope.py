@@ -82,3 +82,31 @@ def test_first_goal_names_a_document_without_a_title(analyze_content):
     summary = analyze_content(pdf.build_brief("Project Charter", sections)).summary
 
     assert summary.title == "Ferry timetable for commuters"
+
+
+def test_scope_section_is_not_padded_with_cover_text_or_background(analyze_content):
+    expected = (
+        "The project will replace the playground and the footbridge of the park before the summer. "
+        "Residents will also get two lit paths between the station and the school."
+    )
+    content = pdf.build_pdf(
+        pdf.create_title("Riverside Park"),
+        pdf.create_paragraph("Prepared for the Riverside Park Office. All figures are estimates."),
+        pdf.create_heading("Background"),
+        pdf.create_paragraph("Riverside has 48,000 residents and one park on the east bank."),
+        pdf.create_heading("Scope"),
+        pdf.create_paragraph(expected),
+    )
+
+    assert analyze_content(content).summary.scope == expected
+
+
+def test_title_that_is_one_common_noun_keeps_the_line_above_it(analyze_content):
+    content = pdf.build_pdf(
+        pdf.create_title("Proyecto de fin de curso"),
+        pdf.create_paragraph("&nbsp;"),
+        pdf.create_title("Optimización"),
+        pdf.create_paragraph("El equipo estudiará la optimización de las rutas."),
+    )
+
+    assert analyze_content(content).summary.title == "Proyecto de fin de curso: Optimización"

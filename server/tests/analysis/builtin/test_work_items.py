@@ -49,3 +49,11 @@ def test_activities_out_of_scope_are_not_work_items(analyze_content):
     analysis = analyze_content(pdf.build_brief(sections=sections))
 
     assert get_pairs(analysis) == [("Activities", "Map the trees")]
+
+
+def test_name_of_a_phase_is_not_a_work_item(analyze_content):
+    sections = {"Scope of Work": ["Phase 1", ["Map the trees"], "Phase 2", ["Plant the oaks"]]}
+
+    analysis = analyze_content(pdf.build_brief(sections=sections))
+
+    assert get_pairs(analysis) == [("Phase 1", "Map the trees"), ("Phase 2", "Plant the oaks")]

@@ -23,7 +23,7 @@ from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.schemas import MAX_ITEM_LENGTH, MAX_SCOPE_LENGTH
 
-MAX_SCOPE_WORD_COUNT = 145
+MAX_SCOPE_WORD_COUNT = 95
 
 _TOPIC_WEIGHTS = {
     Topic.SCOPE: 3.0,
@@ -36,6 +36,7 @@ _UNKNOWN_TOPIC_WEIGHT = 1.0
 _CONTINUATION_BONUS = 1.5
 _MIN_RELATIVE_SCORE = 0.55
 _MAX_PASSAGE_COUNT = 4
+_MIN_STATED_WORD_COUNT = 25
 _MAX_SHARED_WORD_RATIO = 0.7
 _MAX_SENTENCE_WORD_COUNT = 60
 _MIN_UNPUNCTUATED_WORD_COUNT = 12
@@ -44,6 +45,7 @@ _MAX_LIST_ITEM_COUNT = 5
 _DESCRIPTION_TERMS = Terms(r"\b<sentences.description>\b")
 _GOAL_TERMS = Terms(r"\b<sentences.stated_goal>\b")
 _CONTINUATION_TERMS = Terms(r"(?!<sentences.description>)<sentences.continuation>\b")
+_COVER_TERMS = Terms(r"<titles.attribution>\b")
 _EXCLUSION_TERMS = Terms(r"\b<lead_ins.excluded>\b|https?:")
 
 
@@ -62,6 +64,7 @@ class _Candidate:
 def extract_scope(sections: Sections, title: str) -> Finding | None:
     """Return the few passages that best say what the project is, in document order."""
     candidates = _score_sentences(_collect_sentences(sections), get_content_words(title))
+    candidates = _remove_background(candidates)
     selected: dict[int, _Candidate] = {}
     while candidate := _select_next(candidates, selected):
         selected[candidate.index] = candidate
@@ -70,6 +73,27 @@ def extract_scope(sections: Sections, title: str) -> Finding | None:
     text = " ".join(selected[index].text for index in sorted(selected))
     best = next(iter(selected.values())).sentence
     return Finding(text[:MAX_SCOPE_LENGTH], best.text, best.node.page)
+
+
+def _remove_background(candidates: list[_Candidate]) -> list[_Candidate]:
+    """Keep only what describes the project when the document's scope section says enough."""
+    topics = [get_topics(candidate.sentence.node) for candidate in candidates]
+    stated_word_count = sum(
+        count_words(candidate.text)
+        for candidate, candidate_topics in zip(candidates, topics, strict=True)
+        if Topic.SCOPE in candidate_topics
+    )
+    if stated_word_count < _MIN_STATED_WORD_COUNT:
+        return candidates
+    return [
+        candidate
+        for candidate, candidate_topics in zip(candidates, topics, strict=True)
+        if candidate_topics - {Topic.BACKGROUND} or _describes_project(candidate.text)
+    ]
+
+
+def _describes_project(text: str) -> bool:
+    return bool(_GOAL_TERMS.search(text) or _DESCRIPTION_TERMS.search(text))
 
 
 def _select_next(
@@ -107,6 +131,8 @@ def _collect_sentences(sections: Sections) -> list[Sentence]:
             for node in (section, *section.children)
             if node.subject.exact_topics == {Topic.SCOPE} and not node.label
         ]
+    cover_nodes = {sentence.node for sentence in sentences if _COVER_TERMS.match(sentence.text)}
+    sentences = [sentence for sentence in sentences if sentence.node not in cover_nodes]
     return sorted(dict.fromkeys(sentences), key=lambda sentence: sentence.node.index)
 
 

@@ -39,6 +39,7 @@ _TRAILING_PHRASE_TERMS = Terms(r",| (?=<titles.prepositions> )")
 _CREATION_TERMS = Terms(r"<titles.creation> <sentences.article> ")
 _OPENING_TOPICS = INTRODUCTORY_TOPICS | {Topic.GOALS, Topic.SCOPE}
 _PRODUCT_TERMS = Terms(r"\b<titles.products>\b")
+_ACTIVITY_NOUN_TERMS = Terms(r"\w{4,}(?:[cst]ion|cao|ung)")
 _SEPARATOR_PATTERN = re.compile(r" ?: | [–—|·-] |—")
 _MAX_CANDIDATE_COUNT = 14
 _MAX_CANDIDATE_WORD_COUNT = 28
@@ -89,7 +90,22 @@ def _find_cover_title(
     is_unrelated = get_content_words(name).isdisjoint(prose_words)
     if is_unrelated and not is_required and not _KIND_TERMS.search(block.text):
         return None
+    if (
+        count_words(name) == 1
+        and negated_index
+        and _is_same_title(cover[-negated_index - 1], block)
+    ):
+        name = f"{cover[-negated_index - 1].text}: {name}"
     return Finding(name, block.text, block.first.page)
+
+
+def _is_same_title(previous: Block, block: Block) -> bool:
+    """Return whether previous is the first line of a title whose second line is a common noun."""
+    return (
+        (previous.first.size, previous.first.font_name) == (block.first.size, block.first.font_name)
+        and bool(_ACTIVITY_NOUN_TERMS.fullmatch(block.text))
+        and not _COVER_TERMS.search(previous.text)
+    )
 
 
 def _find_labelled_names(blocks: list[Block], sections: Sections) -> Iterator[tuple[str, int]]:

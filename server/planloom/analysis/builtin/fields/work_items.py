@@ -35,6 +35,7 @@ _TABLE_RULES = EntryRules(
     frozenset(), Terms(r"\b(?:<headings.activities>|<columns.deliverables>)\b")
 )
 _PART_TERMS = Terms(r"(?:<numbered.phases>|<numbered.other>|<numbered.deliverables>) ?\d")
+_PART_NAME_TERMS = Terms(r"(?:<numbered.phases>|<numbered.periods>|<numbered.other>) [\d.ivx]+")
 _OPENER_TERMS = Terms(r"\b<lead_ins.verbs> ?:$")
 _REQUIREMENT_TERMS = Terms(r"\b<sentences.requirement>\b")
 _MAX_SENTENCES_PER_PARAGRAPH = 3
@@ -48,7 +49,8 @@ def extract_work_items(sections: Sections) -> list[WorkItem]:
         if not _is_work(node):
             continue
         for text, page, parent_text in _read_node(node):
-            if count_words(text) >= _MIN_WORD_COUNT and text != parent_text and "://" not in text:
+            is_name = text == parent_text or _PART_NAME_TERMS.fullmatch(text)
+            if count_words(text) >= _MIN_WORD_COUNT and not is_name and "://" not in text:
                 items.setdefault(
                     (text, parent_text), WorkItem(text=text, page=page, parent_text=parent_text)
                 )
