@@ -7,6 +7,7 @@ from planloom.analysis.schemas import ProjectSummary
 from planloom.language_model.client import ChatClient
 from planloom.language_model.errors import ContextOverflowError, LanguageModelError
 from planloom.language_model.tokens import estimate_data_tokens, group_by_budget
+from planloom.planning.drafting.subtasks import list_remaining_work_items
 from planloom.planning.drafts import DraftingError, DraftRequest, TaskDraft, TechStep
 from planloom.planning.language_model_prompt import (
     MAX_SCOPE_EXCERPT_LENGTH,
@@ -30,6 +31,7 @@ class LanguageModelDrafter:
         self._client = client
 
     def draft_tasks(self, request: DraftRequest) -> list[TaskDraft]:
+        request = request.model_copy(update={"work_items": list_remaining_work_items(request)})
         targets = _list_targets(request)
         try:
             tasks = self._propose_tasks(request, targets)

@@ -182,3 +182,16 @@ def test_fails_when_the_reply_for_one_deliverable_is_cut(model_server, chat_clie
     model_server.replies = [{"tasks": ["word " * 2000]}]
     with pytest.raises(DraftingError, match="finish_reason=length"):
         draft_tasks(chat_client)
+
+
+def test_sends_no_requirement_of_a_deleted_deliverable(model_server, chat_client):
+    model_server.replies = [plan_each_target]
+    work_items = [
+        WorkItem(text="Show free slots", page=2, parent_text="Booking site"),
+        WorkItem(text="Print a ticket", page=2, parent_text="Lobby kiosk"),
+        WorkItem(text="Lock the lobby kiosk at night", page=3, parent_text="Requirements"),
+    ]
+    analyzed_texts = ["Booking site", "Staff manual", "Lobby kiosk"]
+    draft_tasks(chat_client, work_items=work_items, analyzed_deliverables=analyzed_texts)
+    requirements = read_request_data(model_server.requests[0])["requirements"]
+    assert requirements == [{"text": "Show free slots", "under": "Booking site"}]

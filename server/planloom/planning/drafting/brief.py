@@ -14,6 +14,8 @@ SAMPLE_LENGTH = 6000
 TITLE_WEIGHT = 8
 SCOPE_WEIGHT = 3
 ITEM_WEIGHT = 2
+DELIVERABLE_WEIGHT = 2
+MAX_SCORED_DELIVERABLE_COUNT = 20
 MIN_TYPE_SCORE = 3
 MIN_SECONDARY_SCORE_RATIO = 0.5
 
@@ -62,6 +64,9 @@ def rank_project_types(
         (detail_sample, 1),
     ):
         weights.update(dict.fromkeys(list_keywords(text), weight))
+    # What a project delivers outweighs its subject: a website for a festival is software.
+    for item in summary.deliverables[:MAX_SCORED_DELIVERABLE_COUNT]:
+        weights.update(dict.fromkeys(list_keywords(item.text), DELIVERABLE_WEIGHT))
     scores = {
         name: sum(weights[keyword] for keyword in text.keywords)
         for name, text in language.wording.types.items()

@@ -16,6 +16,10 @@ PLAN_KIND_NAME = "plan"
 GENERAL_KIND_NAME = "general"
 FEATURE_KIND_NAME = "feature"
 PRODUCT_KIND_NAME = "application"
+MOBILE_KIND_NAME = "mobile"
+RESEARCH_KIND_NAME = "research"
+EVALUATION_KIND_NAME = "evaluation"
+PRODUCT_KIND_NAMES = (PRODUCT_KIND_NAME, MOBILE_KIND_NAME)
 
 
 class Stage(IntEnum):
@@ -64,6 +68,7 @@ class Kind(DataModel):
     follows_stages: bool = False
     is_feature: bool = False
     is_document: bool = False
+    split_count: int | None = None
 
 
 class ProjectType(DataModel):

@@ -118,4 +118,4 @@ def score_nouns(phrase: Phrase, language: Language) -> Iterator[tuple[str, float
         for end in range(start + 1, min(start + MAX_COMPOUND_LENGTH, len(keys)) + 1):
             noun = " ".join(keys[start:end])
             if noun in language.kinds_by_noun:
-                yield noun, max(scores[start:end]) + COMPOUND_BONUS * (end - start > 1)
+                yield noun, max(scores[start:end]) + COMPOUND_BONUS * (end - start - 1)

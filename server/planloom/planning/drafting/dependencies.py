@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 
 from planloom.planning.drafting.catalog import PLAN_KIND_NAME, PRODUCT_KIND_NAME, Domain, Stage
 from planloom.planning.drafting.matching import TermIndex
-from planloom.planning.drafting.tasks import Origin, Task
+from planloom.planning.drafting.tasks import Origin, Task, get_core
 from planloom.planning.drafts import MAX_DEPENDENCY_COUNT
 
 MIN_RELATED_SCORE = 0.3
@@ -14,7 +14,13 @@ MIN_CONTINUATION_SCORE = 1.0
 
 def sort_tasks(tasks: list[Task]) -> list[Task]:
     """Return tasks by phase and then by kind. A task depends only on tasks that precede it."""
-    return sorted(tasks, key=lambda task: (task.phase_index, task.kind.rank))
+    return sorted(tasks, key=lambda task: (task.phase_index, get_rank(task)))
+
+
+def get_rank(task: Task) -> float:
+    """Return the rank of the kind of task, or for a feature a rank after its product's core."""
+    core = get_core(task)
+    return max(task.kind.rank, core.kind.rank + 0.5) if core else task.kind.rank
 
 
 @dataclass
@@ -40,15 +46,18 @@ def find_dependencies(tasks: list[Task]) -> list[list[int]]:
     term_index = TermIndex(task.terms for task in tasks)
     earlier = EarlierTasks()
     prerequisite_masks = []
+    bits_by_task: dict[Task | None, int] = {}
     for index, task in enumerate(tasks):
         if index and task.phase_index != tasks[index - 1].phase_index:
             earlier.in_earlier_phases = (1 << index) - 1
         mask = find_kind_mask(task, earlier) | find_phase_mask(task, earlier)
+        mask |= bits_by_task.get(get_core(task), 0)
         for other_index, score in term_index.score_matches(task.terms).items():
             if other_index < index and is_related_prerequisite(task, tasks[other_index], score):
                 mask |= 1 << other_index
         prerequisite_masks.append(mask or find_fallback_mask(task, earlier))
         earlier.add_task(task, index)
+        bits_by_task[task] = 1 << index
     return remove_redundant_edges(prerequisite_masks)
 
 

@@ -1,40 +1,68 @@
-"""Writes a task's description: why it exists, when it is done and which goal it serves."""
+"""Writes a task's description: why it exists, when it is done and what the brief says of it."""
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.cleaning import EDGE_CHARACTERS
+from planloom.planning.drafting.catalog import EVALUATION_KIND_NAME, PLAN_KIND_NAME
+from planloom.planning.drafting.cleaning import EDGE_CHARACTERS, split_sentences
 from planloom.planning.drafting.matching import TermIndex
 from planloom.planning.drafting.sizing import MAX_SUBTASKS_PER_TASK
 from planloom.planning.drafting.tasks import Origin, Task
 
 MIN_GOAL_SCORE = 2.0
+MIN_SCOPE_SCORE = 2.0
 MIN_NOTE_WORD_COUNT = 6
 MAX_NOTE_COUNT = 3
 MAX_UNLISTED_COUNT = 10
+MAX_GOAL_COUNT = 5
+MAX_SENTENCE_LENGTH = 300
 
 
 def write_descriptions(tasks: list[Task], brief: Brief) -> list[str]:
-    language, goals = brief.language, brief.summary.goals
-    goal_index = TermIndex(language.extract_terms(goal.text) for goal in goals)
+    language, wording = brief.language, brief.language.wording
+    goals = [trim_text(goal.text) for goal in brief.summary.goals]
+    goal_index = TermIndex(map(language.extract_terms, goals))
+    sentences = list_scope_sentences(brief)
+    sentence_index = TermIndex(map(language.extract_terms, sentences))
     descriptions = []
     for task in tasks:
         paragraphs = [describe_origin(task, brief), language.kinds[task.kind.name].done]
         index = goal_index.find_best_match(task.terms, MIN_GOAL_SCORE)
         if index is not None and task.origin is not Origin.GOAL:
-            paragraphs.append(
-                language.wording.related_goal.format(text=trim_text(goals[index].text))
-            )
-        paragraphs += list_quotations(task, brief)
+            paragraphs.append(wording.related_goal.format(text=goals[index]))
+        if is_measured_by_goals(task):
+            paragraphs += write_list(wording.goals_heading, goals[:MAX_GOAL_COUNT])
+        quotations = list_quotations(task)
+        index = sentence_index.find_best_match(task.terms, MIN_SCOPE_SCORE)
+        if index is not None and task.deliverables and not quotations:
+            quotations = [sentences[index]]
+        paragraphs += write_list(wording.notes_heading, quotations)
         descriptions.append("\n\n".join(paragraphs))
     return descriptions
 
 
-def list_quotations(task: Task, brief: Brief) -> list[str]:
-    """Return a paragraph of what the document says about task beyond its steps, if anything."""
+def list_scope_sentences(brief: Brief) -> list[str]:
+    return [
+        trim_text(sentence)
+        for line in brief.summary.scope.splitlines()
+        for sentence in split_sentences(line)
+        if len(sentence) <= MAX_SENTENCE_LENGTH
+    ]
+
+
+def is_measured_by_goals(task: Task) -> bool:
+    is_supporting = task.origin is Origin.PROJECT_TYPE
+    return is_supporting and task.kind.name in (PLAN_KIND_NAME, EVALUATION_KIND_NAME)
+
+
+def list_quotations(task: Task) -> list[str]:
+    """Return what the document says about task beyond its steps."""
     unlisted_texts = [subtask.source_text for subtask in task.subtasks[MAX_SUBTASKS_PER_TASK:]]
     sentences = [note for note in task.notes if len(note.split()) >= MIN_NOTE_WORD_COUNT]
-    texts = unlisted_texts[:MAX_UNLISTED_COUNT] + sentences[:MAX_NOTE_COUNT]
-    lines = [brief.language.wording.notes_heading, *(f"• {text}" for text in texts)]
-    return ["\n".join(lines)] if texts else []
+    return unlisted_texts[:MAX_UNLISTED_COUNT] + sentences[:MAX_NOTE_COUNT]
+
+
+def write_list(heading: str, texts: list[str]) -> list[str]:
+    """Return one paragraph that lists texts under heading, or none when texts is empty."""
+    return ["\n".join([heading, *(f"• {text}" for text in texts)])] if texts else []
 
 
 def describe_origin(task: Task, brief: Brief) -> str:
@@ -45,11 +73,12 @@ def describe_origin(task: Task, brief: Brief) -> str:
         Origin.GOAL: wording.from_goal,
         Origin.PHASE: wording.from_phase,
         Origin.SCOPE: wording.from_scope,
-        Origin.PROJECT_TYPE: wording.from_project_type,
+        Origin.PROJECT_TYPE: wording.stage_purposes[task.kind.stage],
     }
     return templates[task.origin].format(
         text=trim_text(task.source_text),
         deliverable=trim_text(task.deliverables[0]) if task.deliverables else "",
+        project=trim_text(brief.summary.title),
     )
 
 

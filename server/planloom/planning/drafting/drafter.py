@@ -1,36 +1,31 @@
 """Runs the drafting stages in order and converts their result to drafts."""
 
-from collections import Counter
-
 from planloom.planning.drafting.brief import Brief, read_brief
 from planloom.planning.drafting.coverage import select_uncovered_tasks
 from planloom.planning.drafting.dependencies import find_dependencies, sort_tasks
 from planloom.planning.drafting.descriptions import write_descriptions
+from planloom.planning.drafting.duplicates import resolve_duplicates
+from planloom.planning.drafting.estimates import estimate_days
 from planloom.planning.drafting.phase_assignment import assign_remaining_phases, fill_empty_phases
 from planloom.planning.drafting.phases import list_phase_names, match_named_phases, read_phases
 from planloom.planning.drafting.risks import attach_risks
-from planloom.planning.drafting.shortening import find_longest_prefix
-from planloom.planning.drafting.sizing import estimate_days, split_large_tasks
+from planloom.planning.drafting.sizing import split_large_tasks
 from planloom.planning.drafting.sources import create_deliverable_tasks, create_outline_tasks
 from planloom.planning.drafting.steps import write_steps
 from planloom.planning.drafting.subtasks import group_work_items
 from planloom.planning.drafting.supporting import create_supporting_tasks
-from planloom.planning.drafting.tasks import Task, choose_verb, write_task_title
-from planloom.planning.drafting.titles import write_instruction
+from planloom.planning.drafting.tasks import Task
 from planloom.planning.drafting.work_items import WorkItemRouter
 from planloom.planning.drafts import DraftRequest, TaskDraft, TechStep
 
-MAX_EXTENDED_TITLE_LENGTH = 85
 MIN_STATED_TASK_COUNT = 4
-MAX_QUALIFIER_LENGTH = 30
 
 
 class BuiltinDrafter:
     def draft_tasks(self, request: DraftRequest) -> list[TaskDraft]:
         brief = read_brief(request.summary, request.work_items)
-        tasks = create_tasks(request, brief)
+        tasks = resolve_duplicates(create_tasks(request, brief), brief)
         attach_risks(tasks, brief)
-        write_distinct_titles(tasks, brief)
         if request.existing_tasks:
             tasks = select_uncovered_tasks(tasks, request.existing_tasks, brief)
         return convert_to_drafts(tasks, brief)
@@ -51,30 +46,6 @@ def create_tasks(request: DraftRequest, brief: Brief) -> list[Task]:
     return sort_tasks(tasks)
 
 
-def write_distinct_titles(tasks: list[Task], brief: Brief) -> None:
-    """Lengthen equal titles with more of their text, and number those that remain equal."""
-    titles = [write_task_title(task, brief) for task in tasks]
-    title_counts = Counter(title.casefold() for title in titles)
-    used_titles = set()
-    for task, title in zip(tasks, titles, strict=True):
-        if title_counts[title.casefold()] > 1 and not task.title:
-            title = write_extended_title(task, brief) or title
-        task.title, number = title, 1
-        while task.title.casefold() in used_titles:
-            number += 1
-            task.title = f"{title} ({number})"
-        used_titles.add(task.title.casefold())
-
-
-def write_extended_title(task: Task, brief: Brief) -> str:
-    instruction = write_instruction(task.phrase, choose_verb(task, brief), brief)
-    if task.phrase.explanation:
-        instruction += f": {task.phrase.explanation}"
-    elif task.whole and len(task.whole.phrase.text) <= MAX_QUALIFIER_LENGTH:
-        instruction += f" ({task.whole.phrase.text})"
-    return find_longest_prefix(instruction, brief.language, MAX_EXTENDED_TITLE_LENGTH)
-
-
 def convert_to_drafts(tasks: list[Task], brief: Brief) -> list[TaskDraft]:
     phase_names = list_phase_names(brief)
     descriptions = write_descriptions(tasks, brief)
@@ -89,7 +60,7 @@ def convert_to_drafts(tasks: list[Task], brief: Brief) -> list[TaskDraft]:
             deliverables=task.deliverables,
             risks=task.risks,
             phase=phase_names[task.phase_index or 0],
-            estimate_days=estimate_days(task),
+            estimate_days=estimate_days(task, brief),
             depends_on=[ids[prerequisite] for prerequisite in dependencies[index]],
             source_page=task.page,
             skill_hints=list(task.kind.skills),

@@ -59,6 +59,9 @@ class Grammar(DataModel):
     noun_gerunds: WordSet
     user_verbs: WordSet
     making_verbs: WordSet
+    checking_verbs: WordSet
+    small_words: KeywordSet
+    large_words: KeywordSet
     irregular_forms: WordMap
     gerund_endings: list[tuple[str, str]]
     participle_endings: list[tuple[str, str]]
@@ -75,12 +78,14 @@ class Grammar(DataModel):
     prose: Pattern
     obligation: Pattern
     non_work: Pattern
+    section_name: Pattern
     user_reference: Pattern
     passive: list[Pattern]
     action_noun: list[Pattern]
     statement: Pattern
     exclusion: Pattern
     list_opener: Pattern
+    purpose_opener: Pattern
     list_separator: Pattern
     head_end: Pattern
     boundaries: list[Pattern]
@@ -93,6 +98,11 @@ class Grammar(DataModel):
     statement_rewrites: Rewrites
     articles: list[tuple[Pattern, str]]
     contractions: Rewrites
+
+
+class StepVariant(DataModel):
+    keywords: KeywordSet
+    steps: list[str]
 
 
 class KindText(DataModel):
@@ -108,6 +118,7 @@ class KindText(DataModel):
     subject: str = ""
     done: str
     steps: list[str]
+    variants: list[StepVariant] = []
 
 
 class ProjectTypeText(DataModel):
@@ -129,12 +140,15 @@ class Wording(DataModel):
     notes_heading: str
     phase_title: str
     part_title: str
+    core_title: str
+    purpose_part: str
+    goals_heading: str
     from_deliverable: str
     from_part: str
     from_goal: str
     from_phase: str
     from_scope: str
-    from_project_type: str
+    stage_purposes: list[str]
     related_goal: str
     risk_step: str
     types: dict[str, ProjectTypeText]
@@ -152,6 +166,10 @@ class Language(DataModel):
             for noun in text.nouns | text.weak_nouns:
                 index[noun].append(name)
         return dict(index)
+
+    @cached_property
+    def weak_terms(self) -> frozenset[str]:
+        return frozenset(get_stem(noun) for text in self.kinds.values() for noun in text.weak_nouns)
 
     @cached_property
     def kinds_by_verb(self) -> dict[str, str]:

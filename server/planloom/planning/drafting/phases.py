@@ -47,6 +47,7 @@ def read_phase(phase: Phase, brief: Brief) -> StatedPhase:
         key in language.stages_by_key or key in language.ignored_keys or key.isdigit()
         for key in keys
     )
+    is_general = is_general or bool(language.grammar.section_name.fullmatch(name))
     if stages and (is_general or not task.is_classified):
         stage = stages[0]
     else:
@@ -88,6 +89,11 @@ def match_named_phases(tasks: list[Task], phases: list[StatedPhase]) -> list[Tas
 
 def score_phase(task: Task, phase: StatedPhase) -> float:
     score = measure_similarity(task.terms, phase.task.terms)
-    if task.kind is phase.task.kind and task.is_classified:
+    is_same_kind = task.kind is phase.task.kind and task.is_classified
+    is_same_verb = bool(task.phrase.verb) and task.phrase.verb == phase.task.phrase.verb
+    # "Hardware procurement" names "The specified hardware is procured", however long that is.
+    if (is_same_kind or is_same_verb) and phase.task.terms <= task.terms:
+        return max(score + SAME_KIND_BONUS, MIN_COVERING_SCORE)
+    if is_same_kind:
         return score + SAME_KIND_BONUS
     return score if task.kind.stage is phase.stage else score - OTHER_STAGE_PENALTY

@@ -8,8 +8,9 @@ from planloom.planning.drafting.matching import TermIndex
 from planloom.planning.drafting.tasks import Task
 from planloom.planning.drafting.words import list_keywords
 
-MIN_RISK_SCORE = 0.5
-MIN_PROJECT_WIDE_SCORE = 2.0
+MIN_RISK_SCORE = 0.75
+MIN_PROJECT_WIDE_SCORE = 1.5
+COMMON_TERM_FACTOR = 0.5
 MIN_BEST_SCORE_RATIO = 0.75
 KIND_SCORE = 1.0
 MAX_TASKS_PER_RISK = 3
@@ -22,8 +23,13 @@ def attach_risks(tasks: list[Task], brief: Brief) -> None:
     for index, task in enumerate(tasks):
         indexes_by_kind[task.kind.name].append(index)
     plan_indexes = indexes_by_kind[PLAN_KIND_NAME][:1] or [0]
+    # The project's subject and nouns such as "data" occur in any risk, and so count for less.
+    common_terms = brief.language.extract_terms(brief.summary.title) | brief.language.weak_terms
     for text in dict.fromkeys(risk.text for risk in brief.summary.risks):
-        scores = term_index.score_matches(brief.language.extract_terms(text))
+        terms = brief.language.extract_terms(text)
+        scores = term_index.score_matches(terms - common_terms)
+        for index, score in term_index.score_matches(terms & common_terms).items():
+            scores[index] += COMMON_TERM_FACTOR * score
         keywords = set(list_keywords(text))
         for name, indexes in indexes_by_kind.items():
             kind_text = brief.language.kinds[name]

@@ -1,4 +1,4 @@
-"""Estimates tasks, and splits a task that is too large along the parts that the brief gives it."""
+"""Splits a task that is too large along the parts that the brief gives it."""
 
 import math
 import re
@@ -7,24 +7,26 @@ from dataclasses import replace
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import (
     FEATURE_KIND_NAME,
+    MOBILE_KIND_NAME,
     PRODUCT_KIND_NAME,
+    Kind,
     Stage,
     load_kinds,
 )
-from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, Form
+from planloom.planning.drafting.estimates import MAX_ESTIMATE_DAYS, measure_days
+from planloom.planning.drafting.language import apply_rewrites
+from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, Form, Phrase
 from planloom.planning.drafting.sources import create_entry_tasks
 from planloom.planning.drafting.tasks import Origin, Task, create_task, write_task_title
+from planloom.planning.drafting.titles import add_article
 
-MAX_ESTIMATE_DAYS = 10
-MAX_PART_DAYS = 4
 MAX_SUBTASKS_PER_TASK = 6
 MIN_SPLIT_COUNT = 3
 MAX_SPLIT_COUNT = 36
-DAYS_PER_SUBTASK_RATIO = 0.2
-DAYS_PER_SECTION_RATIO = 0.1
+MAX_CORE_NAME_LENGTH = 45
 
-# A count of things, which excludes years, prices and percentages.
-QUANTITY_PATTERN = re.compile(r"^(?!19\d\d|20\d\d)(?:\d+[-–])?(\d{2,6}) [^\W\d]")
+# A lowercase start excludes a list of technologies.
+BRACKETED_LIST_PATTERN = re.compile(r"\(([a-zà-ÿ][^(),]*,[^()]*)\)")
 
 
 def list_own_subtasks(task: Task, brief: Brief) -> list[Task]:
@@ -43,58 +45,100 @@ def list_own_subtasks(task: Task, brief: Brief) -> list[Task]:
     return entries if forms <= {Form.NOUN, Form.RESULT} else []
 
 
-def measure_days(task: Task) -> int:
-    """Return the working days that task needs, which can exceed MAX_ESTIMATE_DAYS."""
-    is_whole = task.origin is not Origin.PART and (task.is_named_by_head or not task.is_classified)
-    is_full_size = is_whole or task.origin in (Origin.PHASE, Origin.PROJECT_TYPE, Origin.GOAL)
-    base_days = task.kind.days if is_full_size else min(task.kind.days, MAX_PART_DAYS)
-    ratio = DAYS_PER_SECTION_RATIO if task.kind.is_document else DAYS_PER_SUBTASK_RATIO
-    extra_days = max(len(task.subtasks) - 1, 0) * base_days * ratio
-    if match := QUANTITY_PATTERN.search(task.phrase.complement):
-        extra_days += math.log10(max(int(match[1]), 1))
-    return round(base_days + extra_days)
-
-
-def estimate_days(task: Task) -> int:
-    return min(measure_days(task), MAX_ESTIMATE_DAYS)
+def list_product_parts(task: Task, brief: Brief) -> list[Task]:
+    """Return the parts of a product in "app (maps, chat)" or "API for stays, rooms and rates"."""
+    language = brief.language
+    match = BRACKETED_LIST_PATTERN.search(task.source_text)
+    if match and (entries := create_entry_tasks(match[1], task.page, brief)):
+        return entries if all(entry.phrase.form is not Form.PROSE for entry in entries) else []
+    _, *rest = language.grammar.purpose_opener.split(task.phrase.complement, maxsplit=1)
+    texts = [entry.source_text for entry in create_entry_tasks("".join(rest), task.page, brief)]
+    kind = load_kinds()[FEATURE_KIND_NAME] if task.kind.is_feature else task.kind
+    return [
+        Task(
+            origin=Origin.PART,
+            source_text=text,
+            phrase=Phrase(Form.IMPERATIVE, "", language.wording.purpose_part.format(text=text)),
+            kind=kind,
+            is_classified=True,
+            terms=language.extract_terms(text),
+            page=task.page,
+        )
+        # A list of names, as in "for iOS, Android and Windows", gives platforms and not parts.
+        for text in (texts if len(texts) >= MIN_SPLIT_COUNT else [])
+        if text.islower()
+    ]
 
 
 def split_large_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
     for task in tasks:
         task.subtasks = task.subtasks or list_own_subtasks(task, brief)
+        if task.kind.split_count and not task.subtasks:
+            task.subtasks = list_product_parts(task, brief)
     return [part for task in tasks for part in split_task(task, brief)]
 
 
 def split_task(task: Task, brief: Brief) -> list[Task]:
     """Split large production work. A document or a meeting stays one task, however detailed."""
     subtask_count = len(task.subtasks)
-    is_large = measure_days(task) > MAX_ESTIMATE_DAYS or subtask_count > MAX_SUBTASKS_PER_TASK
+    if not subtask_count or task.kind.is_document:
+        return [task]
+    is_large = (
+        subtask_count >= (task.kind.split_count or MAX_SUBTASKS_PER_TASK + 1)
+        or measure_days(task, brief) > MAX_ESTIMATE_DAYS
+    )
     verb_count = sum(bool(subtask.phrase.verb) for subtask in task.subtasks)
     is_production = task.kind.stage is Stage.BUILD or 2 * verb_count > subtask_count
-    if not is_large or not is_production or task.kind.is_document:
+    if not is_large or not is_production:
         return [task]
     if subtask_count > MAX_SPLIT_COUNT:
         return split_evenly(task, brief)
-    return split_by_subtask(task)
+    return split_by_subtask(task, brief)
 
 
-def split_by_subtask(task: Task) -> list[Task]:
-    """Return a task for each subtask that is a piece of work. The conditions remain steps."""
-    conditions = [item for item in task.subtasks if item.phrase.form is Form.STATEMENT]
-    parts = [item for item in task.subtasks if item not in conditions]
-    if len(parts) < MIN_SPLIT_COUNT:
+def split_by_subtask(task: Task, brief: Brief) -> list[Task]:
+    """Return a task for each subtask that is a piece of work. Conditions and checks stay steps."""
+    steps = [item for item in task.subtasks if is_step(item, brief)]
+    parts = [item for item in task.subtasks if item not in steps]
+    if len(parts) < (task.kind.split_count or MIN_SPLIT_COUNT):
         return [task]
     for part in parts:
         part.deliverables = list(task.deliverables)
         part.phase_index = task.phase_index
         part.whole = task
-        if not part.is_classified and task.kind.stage is Stage.BUILD and not task.kind.is_feature:
-            part.kind = task.kind
-        elif part.kind.name == PRODUCT_KIND_NAME:
-            part.kind = load_kinds()[FEATURE_KIND_NAME]
-    # The features of a product still need the product's own skeleton.
-    needs_whole = task.kind.is_feature or conditions
-    return [replace(task, subtasks=conditions), *parts] if needs_whole else parts
+        part.kind = choose_part_kind(part, task)
+    task.subtasks = steps
+    if task.kind.split_count:
+        task.is_core = True
+        task.title = write_core_title(task, brief)
+    return [task, *parts] if task.is_core or task.kind.is_feature or steps else parts
+
+
+def is_step(item: Task, brief: Brief) -> bool:
+    checking_verbs = brief.language.grammar.checking_verbs
+    return item.phrase.form is Form.STATEMENT or item.phrase.verb in checking_verbs
+
+
+def choose_part_kind(part: Task, whole: Task) -> Kind:
+    kind = part.kind
+    if not part.is_classified and whole.kind.stage is Stage.BUILD and not whole.kind.is_feature:
+        return whole.kind
+    if kind.name == PRODUCT_KIND_NAME:
+        kind = load_kinds()[FEATURE_KIND_NAME]
+    if whole.kind.name == MOBILE_KIND_NAME and kind.is_feature:
+        return kind.model_copy(update={"skills": whole.kind.skills})
+    return kind
+
+
+def write_core_title(task: Task, brief: Brief) -> str:
+    """Return a title for a product without its parts, or "" when its text has no short name."""
+    language, phrase = brief.language, task.phrase
+    name = language.grammar.head_end.split(phrase.complement, maxsplit=1)[0]
+    is_made = not phrase.verb or phrase.verb in language.grammar.making_verbs
+    if not is_made or not task.is_named_by_head or not 0 < len(name) <= MAX_CORE_NAME_LENGTH:
+        return ""
+    title = language.wording.core_title.format(subject=add_article(name, brief))
+    return apply_rewrites(title, language.grammar.contractions)
 
 
 def split_evenly(task: Task, brief: Brief) -> list[Task]:

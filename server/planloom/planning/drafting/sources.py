@@ -3,7 +3,9 @@
 from collections import defaultdict
 
 from planloom.planning.drafting.brief import GENERAL_TYPE_NAME, Brief
+from planloom.planning.drafting.catalog import RESEARCH_KIND_NAME
 from planloom.planning.drafting.cleaning import split_name, split_sentences
+from planloom.planning.drafting.matching import measure_similarity
 from planloom.planning.drafting.phrases import Form, split_list
 from planloom.planning.drafting.tasks import Origin, Task, create_task
 from planloom.planning.drafting.words import join_keys
@@ -14,6 +16,7 @@ MAX_ENTRY_WORD_COUNT = 8
 MAX_FIRST_ENTRY_EXCESS = 3
 MIN_BUNDLE_ENTRY_COUNT = 3
 MAX_BUNDLE_ENTRY_COUNT = 10
+MIN_TITLE_SIMILARITY = 0.7
 
 
 def create_deliverable_tasks(brief: Brief) -> list[Task]:
@@ -41,6 +44,9 @@ def split_bundle(text: str, brief: Brief) -> list[Task]:
     tasks = [create_task(entry, Origin.PART, brief) for entry in entries]
     if any(task.phrase.form not in (Form.NOUN, Form.RESULT) for task in tasks):
         return []
+    # In "API for orders, clients and invoices", the entries are the parts of one product.
+    if tasks[0].kind.split_count and brief.language.grammar.purpose_opener.search(entries[0]):
+        return []
     recognized_count = sum(task.is_classified or bool(task.phrase.verb) for task in tasks)
     is_varied = len({task.kind.name for task in tasks if task.is_classified}) > 1
     is_bundle = tasks[0].is_classified and is_varied and 2 * recognized_count > len(tasks)
@@ -53,10 +59,21 @@ def create_outline_tasks(brief: Brief) -> list[Task]:
     # A scope from a PDF is mostly background, so it serves only when nothing else does.
     is_scope_needed = not summary.scope_citation or not (summary.goals or summary.phases)
     tasks = create_scope_tasks(brief) if is_scope_needed else []
-    tasks += [create_task(goal.text, Origin.GOAL, brief, goal.page) for goal in summary.goals]
+    goal_tasks = [create_task(goal.text, Origin.GOAL, brief, goal.page) for goal in summary.goals]
+    tasks += [task for task in goal_tasks if not is_heading(task, brief)]
     if not tasks and brief.project_type.name == GENERAL_TYPE_NAME:
         tasks.append(create_task(summary.title, Origin.SCOPE, brief))
     return merge_duplicates(tasks, brief)
+
+
+def is_heading(task: Task, brief: Brief) -> bool:
+    """Return whether the text of task only names a section, or restates the title as prose."""
+    language = brief.language
+    title_terms = language.extract_terms(brief.summary.title)
+    is_title = measure_similarity(task.terms, title_terms) >= MIN_TITLE_SIMILARITY
+    return bool(language.grammar.section_name.fullmatch(task.source_text)) or (
+        is_title and task.phrase.form is Form.PROSE
+    )
 
 
 def create_scope_tasks(brief: Brief) -> list[Task]:
@@ -74,9 +91,12 @@ def create_scope_tasks(brief: Brief) -> list[Task]:
         opening, *rest = grammar.list_opener.split(sentence, maxsplit=1)
         entry_tasks = create_entry_tasks("".join(rest), page, brief)
         task = create_task(opening if entry_tasks else sentence, Origin.SCOPE, brief, page)
+        entry_tasks = [entry for entry in entry_tasks if entry.phrase.form is not Form.PROSE]
         if task.terms and is_stated_work(task):
             tasks.append(task)
-        tasks += [entry for entry in entry_tasks if entry.phrase.form is not Form.PROSE]
+            if task.kind.split_count:
+                task.subtasks, entry_tasks = entry_tasks, []
+        tasks += entry_tasks
     return tasks[:MAX_SCOPE_TASK_COUNT]
 
 
@@ -97,7 +117,7 @@ def create_entry_tasks(text: str, page: int | None, brief: Brief) -> list[Task]:
 def is_stated_work(task: Task) -> bool:
     """Return whether a sentence of the scope names work, as opposed to giving background."""
     if task.phrase.form is Form.NOUN:
-        return task.is_named_by_head and task.kind.name != "research"
+        return task.is_named_by_head and task.kind.name != RESEARCH_KIND_NAME
     return task.phrase.form is Form.IMPERATIVE
 
 

@@ -1,15 +1,14 @@
 """Writes a task's steps: the brief's own words first, completed with the steps of its kind."""
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import PLAN_KIND_NAME
-from planloom.planning.drafting.cleaning import remove_label
-from planloom.planning.drafting.language import apply_rewrites
+from planloom.planning.drafting.catalog import GENERAL_KIND_NAME, PLAN_KIND_NAME
+from planloom.planning.drafting.language import KindText, apply_rewrites
 from planloom.planning.drafting.phrases import Form
 from planloom.planning.drafting.shortening import shorten_text
 from planloom.planning.drafting.sizing import MAX_SUBTASKS_PER_TASK
 from planloom.planning.drafting.tasks import Task, choose_verb
 from planloom.planning.drafting.titles import add_article, write_instruction
-from planloom.planning.drafting.words import capitalize_first
+from planloom.planning.drafting.words import list_keywords
 
 MAX_STEP_COUNT = 7
 TARGET_STEP_LENGTH = 140
@@ -21,7 +20,9 @@ def write_steps(task: Task, brief: Brief) -> list[str]:
     subtasks = task.subtasks[:MAX_SUBTASKS_PER_TASK]
     stated_steps = list(dict.fromkeys(write_stated_step(item, task, brief) for item in subtasks))
     first_step, *middle_steps, last_step = write_kind_steps(task, brief)
-    if len(stated_steps) >= MIN_SUFFICIENT_STEP_COUNT:
+    # The default steps of work of no known kind add nothing to even one stated step.
+    is_general = task.kind.name == GENERAL_KIND_NAME
+    if len(stated_steps) >= (1 if is_general else MIN_SUFFICIENT_STEP_COUNT):
         middle_steps = []
     if task.risks and task.kind.name == PLAN_KIND_NAME:
         middle_steps.append(brief.language.wording.risk_step)
@@ -38,8 +39,15 @@ def write_kind_steps(task: Task, brief: Brief) -> list[str]:
         apply_rewrites(step.format(subject=subject), language.grammar.contractions)
         if "{" in step
         else step
-        for step in kind_text.steps
+        for step in select_steps(task, kind_text)
     ]
+
+
+def select_steps(task: Task, kind_text: KindText) -> list[str]:
+    """Return the steps of the first variant that the text of task names, or the default steps."""
+    keywords = list_keywords(task.phrase.text) if kind_text.variants else []
+    variants = (entry for entry in kind_text.variants if not entry.keywords.isdisjoint(keywords))
+    return next(variants, kind_text).steps
 
 
 def write_subject(task: Task, brief: Brief) -> str:
@@ -53,12 +61,9 @@ def write_subject(task: Task, brief: Brief) -> str:
 
 def write_stated_step(subtask: Task, task: Task, brief: Brief) -> str:
     language, phrase = brief.language, subtask.phrase
-    if phrase.form is Form.STATEMENT:
-        step = capitalize_first(remove_label(subtask.source_text, language))
-    else:
-        step = write_instruction(phrase, choose_step_verb(subtask, task, brief), brief)
-        if phrase.explanation:
-            step = f"{step}: {phrase.explanation}"
+    step = write_instruction(phrase, choose_step_verb(subtask, task, brief), brief)
+    if phrase.explanation:
+        step = f"{step}: {phrase.explanation}"
     return shorten_text(step, language, TARGET_STEP_LENGTH)
 
 

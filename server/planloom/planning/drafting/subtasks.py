@@ -4,12 +4,13 @@ from collections import defaultdict
 from dataclasses import dataclass
 
 from planloom.analysis.schemas import WorkItem
-from planloom.planning.drafting.brief import Brief
+from planloom.planning.drafting.brief import Brief, read_brief
 from planloom.planning.drafting.cleaning import split_name
 from planloom.planning.drafting.matching import measure_containment, measure_similarity
 from planloom.planning.drafting.phrases import Form
 from planloom.planning.drafting.tasks import Origin, Task, create_task
 from planloom.planning.drafting.words import join_keys
+from planloom.planning.drafts import DraftRequest
 
 MAX_NOUN_WORD_COUNT = 9
 MAX_RESULT_WORD_COUNT = 16
@@ -45,6 +46,18 @@ class WorkItemGroups:
             subtasks.append(subtask)
         return subtasks, notes
 
+    def remove_repeated_items(self, parent_texts: list[str]) -> None:
+        """Remove the items under parent_texts that another parent also lists."""
+        listed_texts = {
+            item.text.casefold()
+            for parent_text, items in self.items_by_parent.items()
+            if parent_text not in parent_texts
+            for item in items
+        }
+        for parent_text in parent_texts:
+            items = self.items_by_parent[parent_text]
+            items[:] = [item for item in items if item.text.casefold() not in listed_texts]
+
     def mentions_deleted_deliverable(self, text: str) -> bool:
         if not self.deleted_terms:
             return False
@@ -67,6 +80,20 @@ def group_work_items(
         items_by_parent.pop(text, None)
     deleted_terms = [extract_name_terms(text, brief) for text in deleted_texts]
     return WorkItemGroups(dict(items_by_parent), deleted_terms, brief)
+
+
+def list_remaining_work_items(request: DraftRequest) -> list[WorkItem]:
+    """Return the work items that neither belong to nor mention a deleted deliverable."""
+    brief = read_brief(request.summary, request.work_items)
+    groups = group_work_items(request.work_items, request.analyzed_deliverables, brief)
+    kept_texts = {item.text for item in request.summary.deliverables}
+    return [
+        item
+        for parent_text, items in groups.items_by_parent.items()
+        if parent_text in kept_texts or not groups.mentions_deleted_deliverable(parent_text)
+        for item in items
+        if not groups.mentions_deleted_deliverable(item.text)
+    ]
 
 
 def find_deleted_deliverables(analyzed_texts: list[str], brief: Brief) -> list[str]:

@@ -5,7 +5,7 @@ from dataclasses import replace
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import load_kinds
 from planloom.planning.drafting.phrases import Form, Phrase
-from planloom.planning.drafting.tasks import Origin, Task
+from planloom.planning.drafting.tasks import Origin, Task, get_core
 
 MIN_DETAILED_TASK_COUNT = 3
 MAX_COVERED_COUNT = 5
@@ -38,7 +38,9 @@ def create_supporting_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
 
 def list_covered_results(task: Task, tasks: list[Task]) -> list[Task]:
     """Return the results that task tests or designs, if they are few and all have short names."""
-    covered_tasks = [other for other in tasks if other.kind.name in task.kind.covers]
+    covered_tasks = [
+        other for other in tasks if other.kind.name in task.kind.covers and not get_core(other)
+    ]
     are_named = all(other.phrase.form in (Form.NOUN, Form.RESULT) for other in covered_tasks)
     if not are_named or len(covered_tasks) > MAX_COVERED_COUNT:
         return []

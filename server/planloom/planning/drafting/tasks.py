@@ -24,7 +24,7 @@ class Task:
     """Subtasks become steps, or tasks of their own when this one is too large.
 
     notes are the document's sentences about the task that state no work. whole is the task that
-    this one was split from.
+    this one was split from, and is_core marks what remains of a product after such a split.
     """
 
     origin: Origin
@@ -34,6 +34,7 @@ class Task:
     is_classified: bool
     terms: frozenset[str]
     is_named_by_head: bool = False
+    is_core: bool = False
     title: str = ""
     whole: "Task | None" = None
     page: int | None = None
@@ -74,3 +75,10 @@ def choose_verb(task: Task, brief: Brief) -> str:
 
 def write_task_title(task: Task, brief: Brief) -> str:
     return task.title or write_title(task.phrase, choose_verb(task, brief), brief)
+
+
+def get_core(task: Task) -> Task | None:
+    """Return the core of the product of which task is a feature, if it is one."""
+    whole = task.whole
+    is_feature = whole and whole.is_core and (task.kind.is_feature or task.kind is whole.kind)
+    return whole if is_feature else None

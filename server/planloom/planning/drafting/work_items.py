@@ -1,7 +1,7 @@
 """Attaches the document's work items to the tasks that they describe, or makes tasks of them."""
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import PRODUCT_KIND_NAME, Stage
+from planloom.planning.drafting.catalog import PRODUCT_KIND_NAMES, RESEARCH_KIND_NAME, Stage
 from planloom.planning.drafting.cleaning import remove_label
 from planloom.planning.drafting.matching import TermIndex, measure_containment, measure_similarity
 from planloom.planning.drafting.phases import StatedPhase
@@ -16,7 +16,6 @@ MIN_NAMED_TERM_RATIO = 0.6
 SAME_KIND_SCORE = 1.0
 MAX_NEW_TASK_COUNT = 40
 MIN_EXHAUSTIVE_TASK_COUNT = 12
-PRODUCT_KIND_NAMES = (PRODUCT_KIND_NAME, "mobile")
 
 
 class WorkItemRouter:
@@ -43,6 +42,8 @@ class WorkItemRouter:
             for text in groups.items_by_parent
             if text in self._tasks_by_text or not groups.mentions_deleted_deliverable(text)
         ]
+        general_texts = [text for text in parent_texts if is_general_heading(text, self._brief)]
+        groups.remove_repeated_items(general_texts)
         for text in parent_texts:
             if task := self._find_named_task(text):
                 subtasks, notes = groups.take_items(text)
@@ -51,9 +52,8 @@ class WorkItemRouter:
         for text in parent_texts:
             if phase := self._find_named_phase(text):
                 self._route_phase_items(phase, *groups.take_items(text))
-        for text in parent_texts:
-            if is_general_heading(text, self._brief):
-                self._route_general_items(groups.take_items(text)[0])
+        for text in general_texts:
+            self._route_general_items(groups.take_items(text)[0])
         self._route_numbered_headings(parent_texts, groups)
         return self._new_tasks
 
@@ -67,6 +67,8 @@ class WorkItemRouter:
                         other.phase_index = phase.task.phase_index
             elif phase.is_general and (item.phrase.verb or item.is_named_by_head):
                 item.phase_index = phase.task.phase_index
+                if phase.task.kind.name == RESEARCH_KIND_NAME and not item.is_classified:
+                    item.kind = phase.task.kind
                 self._add_new_task(item)
             else:
                 phase.task.subtasks.append(item)

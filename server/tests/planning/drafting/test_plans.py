@@ -139,3 +139,115 @@ def test_supporting_test_task_names_what_it_tests(draft_by_title):
 
     steps = [step.text for step in drafts["Test the main workflows end to end"].tech_steps]
     assert {"Test the booking API", "Test card payments"} <= set(steps)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_core", "expected_part"),
+    [
+        ("Mobile app with a floor map and chat", "the mobile app", "Build a floor map"),
+        ("Guest web app (room search, checkout)", "the guest web app", "Implement room search"),
+        ("API for stays, rooms and refunds", "the API", "Add support for refunds"),
+    ],
+)
+def test_product_is_split_into_a_core_and_the_parts_that_it_lists(
+    draft_by_title, text, expected_core, expected_part
+):
+    drafts = draft_by_title(deliverables=[text])
+
+    assert f"Build the core of {expected_core}" in find_ancestor_titles(drafts, expected_part)
+
+
+def test_platforms_of_a_product_are_not_its_parts(draft_plan):
+    drafts = draft_plan(deliverables=["Guest app for iOS, Android and Windows"])
+
+    assert len([draft for draft in drafts if draft.deliverables]) == 1
+
+
+def test_deliverables_that_no_title_tells_apart_share_a_task(draft_plan):
+    texts = [
+        "Provide a monthly report containing the level of effort expended in support of the "
+        "various task elements during the previous month",
+        "Provide a monthly report projecting the distribution of hours remaining during the "
+        "contract period by task element",
+    ]
+
+    drafts = draft_plan(deliverables=texts)
+
+    assert [draft.deliverables for draft in drafts if draft.deliverables] == [texts]
+
+
+def test_phase_that_a_long_deliverable_describes_gets_no_second_task(draft_plan):
+    text = "The specified hardware has been procured and transferred to the Harbor Foundation"
+
+    drafts = draft_plan(deliverables=[text], phases=["Build", "Hardware procurement"])
+
+    assert [draft.phase for draft in drafts if "Procure" in draft.title] == ["Hardware procurement"]
+
+
+def test_heading_among_the_goals_is_not_planned(draft_plan):
+    drafts = draft_plan(goals=["Description of Project"])
+
+    assert not any("description" in draft.title for draft in drafts)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("Conclusion", "Write the conclusion"), ("Risks", "Assess the risks")]
+)
+def test_section_among_the_deliverables_is_not_software(draft_by_title, text, expected):
+    assert "backend" not in draft_by_title(deliverables=[text])[expected].skill_hints
+
+
+def test_pilot_report_follows_the_pilot(draft_by_title):
+    drafts = draft_by_title(deliverables=["Pilot test report", "Booking API", "Run the pilot"])
+
+    assert "Run the pilot" in find_ancestor_titles(drafts, "Write the pilot test report")
+
+
+@pytest.mark.parametrize(
+    ("smaller", "larger"),
+    [
+        ("Short user guide", "User guide"),
+        ("Sales dashboard", "Real-time sales dashboard"),
+        ("Import the bookings", "Import the 12,000 bookings"),
+    ],
+)
+def test_estimate_follows_the_stated_size(draft_plan, smaller, larger):
+    drafts = draft_plan(deliverables=[smaller]) + draft_plan(deliverables=[larger])
+
+    smaller_days, larger_days = (draft.estimate_days for draft in drafts if draft.deliverables)
+    assert smaller_days < larger_days
+
+
+def test_features_of_different_sorts_share_no_step(draft_plan):
+    drafts = draft_plan(deliverables=["Print an invoice", "Scan a barcode"])
+
+    first, second = ({s.text for s in draft.tech_steps} for draft in drafts if draft.deliverables)
+    assert first.isdisjoint(second)
+
+
+def test_kickoff_names_the_project_and_its_goals(draft_by_title):
+    drafts = draft_by_title(deliverables=DELIVERABLES, goals=["Halve the queues"])
+
+    description = drafts["Agree on the scope and priorities"].description
+    assert "“Booking web app”" in description
+    assert "• Halve the queues" in description
+
+
+def test_description_quotes_the_scope_sentence_about_its_deliverable(draft_by_title):
+    scope = "Guests book online. Managers follow sales on a dashboard."
+
+    drafts = draft_by_title(scope=scope, deliverables=DELIVERABLES)
+
+    assert "Managers follow sales" in drafts["Build the sales dashboard"].description
+
+
+def test_risk_that_shares_only_the_subject_of_the_project_goes_to_the_plan(draft_plan):
+    drafts = draft_plan("Bike share app", deliverables=["Bike API"], risks=["Bikes get stolen"])
+
+    assert [draft.title for draft in drafts if draft.risks] == ["Agree on the scope and priorities"]
+
+
+def test_deliverables_outweigh_the_subject_in_the_title(draft_by_title):
+    deliverables = ["Ticket website", "Entrance application", "Visitor database"]
+
+    assert "Run the event" not in draft_by_title("Harbor festival", deliverables=deliverables)

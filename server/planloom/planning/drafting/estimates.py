@@ -1,0 +1,56 @@
+"""Estimates a task from its kind, its subtasks and the words and numbers that give its size."""
+
+import math
+import re
+
+from planloom.planning.drafting.brief import Brief
+from planloom.planning.drafting.phrases import Form
+from planloom.planning.drafting.tasks import Origin, Task
+from planloom.planning.drafting.words import list_keywords
+
+MAX_ESTIMATE_DAYS = 10
+MAX_PART_DAYS = 4
+CORE_RATIO = 0.6
+SMALL_RATIO = 0.55
+LARGE_RATIO = 1.4
+DAYS_PER_SUBTASK_RATIO = 0.2
+DAYS_PER_SECTION_RATIO = 0.1
+MAX_SECTION_COUNT = 8
+
+# A count of things, which excludes years, prices, percentages, durations and versions.
+QUANTITY_PATTERN = re.compile(
+    r"(?:^|(?<=[a-z] ))(?!19\d\d|20\d\d)(?:\d+[-–])?(\d{1,3}(?:,\d{3})+|\d{2,6})"
+    r"(?:-page\b| (?!(?:second|minute|hour|day|week|month|year|percent|ms)s?\b)[a-zà-ÿ]{3})"
+)
+
+
+def estimate_days(task: Task, brief: Brief) -> int:
+    return min(measure_days(task, brief), MAX_ESTIMATE_DAYS)
+
+
+def measure_days(task: Task, brief: Brief) -> int:
+    """Return the working days that task needs, which can exceed MAX_ESTIMATE_DAYS."""
+    is_whole = task.origin is not Origin.PART and (task.is_named_by_head or not task.is_classified)
+    is_full_size = is_whole or task.origin in (Origin.PHASE, Origin.PROJECT_TYPE, Origin.GOAL)
+    base_days = task.kind.days if is_full_size else min(task.kind.days, MAX_PART_DAYS)
+    extra_count = max(len(task.subtasks) - 1, 0)
+    if task.kind.is_document:
+        extra_ratio = min(extra_count, MAX_SECTION_COUNT) * DAYS_PER_SECTION_RATIO
+    else:
+        extra_ratio = extra_count * DAYS_PER_SUBTASK_RATIO
+    days = base_days * (measure_size_ratio(task, brief) + extra_ratio)
+    if match := QUANTITY_PATTERN.search(task.phrase.complement):
+        days += math.log10(max(int(match[1].replace(",", "")), 1))
+    return max(round(days), 1)
+
+
+def measure_size_ratio(task: Task, brief: Brief) -> float:
+    if task.is_core:
+        return CORE_RATIO
+    if task.phrase.form is Form.PROSE:
+        return 1
+    grammar = brief.language.grammar
+    keywords = list_keywords(grammar.head_end.split(task.phrase.complement, maxsplit=1)[0])
+    if not grammar.large_words.isdisjoint(keywords):
+        return LARGE_RATIO
+    return 1 if grammar.small_words.isdisjoint(keywords) else SMALL_RATIO
