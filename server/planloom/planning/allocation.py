@@ -10,7 +10,7 @@ from planloom.planning.reasons import EQUAL_FIT_RATIO, AssignmentExplainer
 from planloom.planning.scheduler import Candidate, Job, Problem, solve_schedule
 from planloom.planning.scheduler.problem import create_day_mask
 from planloom.planning.schemas import Booking, TeamMember
-from planloom.planning.skills import SkillMatcher, TaskMatches
+from planloom.planning.skills import SkillMatcher, TaskMatches, is_management
 from planloom.planning.work_calendar import WorkCalendar
 from planloom.schema import MAX_DATE
 
@@ -68,11 +68,15 @@ def allocate_work(
     ]
     rank_candidates = cache(_rank_candidates)
     jobs = []
-    for request, matches in zip(requests, task_matches, strict=True):
+    for request, matches, predecessors in zip(
+        requests, task_matches, graph.predecessors, strict=True
+    ):
         member = member_indexes[request.assignee_id] if request.assignee_id else None
         if request.is_assignable:
             fits = _rate_members(matches, len(team), matcher.members_without_skills)
             candidates, fallback_candidates = rank_candidates(tuple(fits), request.duration, member)
+            if not predecessors and is_management(request.skill_hints):
+                candidates, fallback_candidates = _select_leads(candidates, fits, member), []
         else:
             candidates, fallback_candidates = [] if member is None else [Candidate(0, member)], []
         previous_date = request.previous_start_date
@@ -140,6 +144,13 @@ def _rank_candidates(
         else:
             fallback_candidates.append(Candidate(base_penalty + mismatch_penalty, member))
     return sorted(candidates), fallback_candidates
+
+
+def _select_leads(
+    candidates: list[Candidate], fits: Sequence[float], current_member: int | None
+) -> list[Candidate]:
+    """Keep the best fits for a kick-off, which is not work to hand to whoever is free."""
+    return [item for item in candidates if fits[item.member] == 1 or item.member == current_member]
 
 
 def _mask_bookings(

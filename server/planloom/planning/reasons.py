@@ -9,7 +9,7 @@ from collections.abc import Sequence
 
 from planloom.planning.scheduler.problem import Schedule, create_day_mask
 from planloom.planning.schemas import TeamMember
-from planloom.planning.skills import SkillMatch, TaskMatches
+from planloom.planning.skills import OWNER_MATCH, SkillMatch, TaskMatches
 from planloom.planning.skills.terms import create_term_key
 
 CHOSEN_BY_OWNER = "Chosen by you"
@@ -66,7 +66,7 @@ class AssignmentExplainer:
 
 
 def _describe_match(match: SkillMatch) -> str:
-    if match.skill.is_job_title:
+    if match.skill.is_job_title or match is OWNER_MATCH:
         return _describe_skill(match)
     if match.is_related:
         return f"{_describe_skill(match)}, which is close to {match.field} work"
@@ -76,6 +76,8 @@ def _describe_match(match: SkillMatch) -> str:
 
 
 def _describe_skill(match: SkillMatch) -> str:
+    if match is OWNER_MATCH:
+        return "Owns the project"
     return f"{'Works as' if match.skill.is_job_title else 'Knows'} {match.skill.label}"
 
 

@@ -21,6 +21,7 @@ class TeamMember(InputSchema):
     display_name: str = Field(min_length=1)
     skills: str = ""
     job_title: str = ""
+    is_owner: bool = False
 
 
 class Booking(InputSchema):

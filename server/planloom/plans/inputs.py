@@ -103,6 +103,7 @@ def list_team_members(project: Project) -> list[TeamMember]:
             display_name=member.display_name,
             skills=member.skills,
             job_title=member.job_title,
+            is_owner=member.user_id == project.owner_id,
         )
         for member in members
     ]

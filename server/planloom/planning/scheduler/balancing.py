@@ -3,6 +3,8 @@
 from planloom.planning.scheduler.problem import Candidate, Problem, Schedule, create_day_mask
 
 _MAX_PASS_COUNT = 3
+# A member is overloaded with more than this multiple of the team's mean load.
+_MAX_LOAD_RATIO = 1.75
 
 
 def balance_assignments(problem: Problem, schedule: Schedule) -> None:
@@ -16,6 +18,24 @@ def balance_assignments(problem: Problem, schedule: Schedule) -> None:
                 has_changed = True
         if not has_changed:
             return
+
+
+def relieve_overloaded_members(problem: Problem, schedule: Schedule) -> None:
+    """Move new jobs from an overloaded member to free members who fit them less well."""
+    loads = schedule.count_busy_days()
+    mean_load = sum(loads) / max(len(loads), 1)
+    for index, job in enumerate(problem.jobs):
+        current = schedule.assignments[index]
+        if current is None or job.previous_member is not None:
+            continue
+        if loads[current.member] <= _MAX_LOAD_RATIO * mean_load:
+            continue
+        day_mask = create_day_mask(schedule.starts[index], job.duration)
+        for candidate in job.candidates:
+            has_capacity = loads[candidate.member] + 2 * job.duration <= loads[current.member]
+            if has_capacity and not schedule.timelines[candidate.member] & day_mask:
+                _move_job(problem, schedule, loads, index, candidate)
+                break
 
 
 def assign_idle_members(problem: Problem, schedule: Schedule) -> None:

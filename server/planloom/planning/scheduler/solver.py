@@ -1,6 +1,10 @@
 """The stages of scheduling, in order."""
 
-from planloom.planning.scheduler.balancing import assign_idle_members, balance_assignments
+from planloom.planning.scheduler.balancing import (
+    assign_idle_members,
+    balance_assignments,
+    relieve_overloaded_members,
+)
 from planloom.planning.scheduler.placement import order_jobs, place_jobs
 from planloom.planning.scheduler.problem import Candidate, Job, Problem, Schedule
 from planloom.planning.scheduler.search import compute_lower_bound, search_schedule
@@ -26,6 +30,7 @@ def solve_schedule(problem: Problem) -> Schedule:
     if any(job.fallback_candidates for job in jobs):
         schedule = _try_fallback_candidates(problem, schedule)
     balance_assignments(problem, schedule)
+    relieve_overloaded_members(problem, schedule)
     assign_idle_members(problem, schedule)
     # A reassignment can leave a gap that a later job now fits into.
     return place_jobs(problem, order_jobs(problem, schedule.starts), schedule.assignments, {})

@@ -1,5 +1,11 @@
 """Matches the skills and job titles that members type to the work that a task needs."""
 
-from planloom.planning.skills.matching import SkillMatch, SkillMatcher, TaskMatches
+from planloom.planning.skills.matching import (
+    OWNER_MATCH,
+    SkillMatch,
+    SkillMatcher,
+    TaskMatches,
+    is_management,
+)
 
-__all__ = ["SkillMatch", "SkillMatcher", "TaskMatches"]
+__all__ = ["OWNER_MATCH", "SkillMatch", "SkillMatcher", "TaskMatches", "is_management"]

@@ -36,6 +36,14 @@ class SkillMatch:
 TaskMatches = dict[int, SkillMatch]
 """The best match of each member who has one, by index in the team."""
 
+_MANAGEMENT_HINT = "project management"
+# The owner ranks below a member who lists management, and above one with a related skill.
+OWNER_MATCH = SkillMatch(0.9, Skill(_MANAGEMENT_HINT, "", is_job_title=False), "management")
+
+
+def is_management(skill_hints: Sequence[str]) -> bool:
+    return bool(skill_hints) and skill_hints[0].casefold() == _MANAGEMENT_HINT
+
 
 class SkillMatcher:
     def __init__(self, team: Sequence[TeamMember]) -> None:
@@ -43,6 +51,7 @@ class SkillMatcher:
         self._skills_by_term: dict[str, list[tuple[int, Skill]]] = {}
         self._skills_by_field: dict[str, dict[int, Skill]] = {}
         self._matches_by_needs: dict[tuple[_Weights, _Weights], TaskMatches] = {}
+        self._owner_indexes = [index for index, member in enumerate(team) if member.is_owner]
         self.members_without_skills = set(range(len(team)))
         for index, member in enumerate(team):
             for skill in parse_skills(member):
@@ -70,7 +79,11 @@ class SkillMatcher:
         needs = (tuple(term_weights.items()), tuple(field_weights.items()))
         if needs not in self._matches_by_needs:
             self._matches_by_needs[needs] = self._select_matches(term_weights, field_weights)
-        return self._matches_by_needs[needs]
+        matches = self._matches_by_needs[needs]
+        for index in self._owner_indexes if is_management(skill_hints) else []:
+            if index not in matches or matches[index].score < OWNER_MATCH.score:
+                matches = matches | {index: OWNER_MATCH}
+        return matches
 
     def _find_task_terms(
         self, title: str, step_texts: Sequence[str], skill_hints: Sequence[str]
