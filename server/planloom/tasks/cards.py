@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, Select, Text, any_, bindparam, cast, func, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Text, Uuid, any_, bindparam, cast, func, select
 
 from planloom.comments.models import Comment
 from planloom.database import get_session
@@ -34,7 +34,9 @@ def _select_cards_json(*conditions: ColumnElement[bool]) -> Select[str]:
 
 
 _SELECT_ALL_CARDS = _select_cards_json()
-_SELECT_CARDS_BY_ID = _select_cards_json(Task.id == any_(bindparam("task_ids")))
+# If PostgreSQL could see the array's length, it would plan the query again at every change.
+_TASK_IDS = cast(select(bindparam("task_ids", type_=ARRAY(Uuid))).scalar_subquery(), ARRAY(Uuid))
+_SELECT_CARDS_BY_ID = _select_cards_json(Task.id == any_(_TASK_IDS))
 
 
 def load_cards_json(project_id: UUID, task_ids: Collection[UUID] | None = None) -> str:
