@@ -140,3 +140,10 @@ class InvalidFieldError(ApiError):
             {"fields": {field_name: message}},
             status=HTTPStatus.UNPROCESSABLE_ENTITY,
         )
+
+
+def require_count_limit(code: ErrorCode, item_name: str, count: int, max_count: int) -> None:
+    """Refuse a change that would result in count items. item_name is a plural."""
+    if count > max_count:
+        message = f"{count} {item_name} would exceed the limit of {max_count}"
+        raise ApiError(code, message, {"maxCount": max_count})

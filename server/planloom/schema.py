@@ -4,8 +4,10 @@ import re
 from datetime import date
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, Field, field_validator
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, field_validator
 from pydantic.alias_generators import to_camel
+
+from planloom.errors import ErrorCode, require_count_limit
 
 MIN_DATE = date(2000, 1, 1)
 MAX_DATE = date(2100, 12, 31)
@@ -26,6 +28,17 @@ def remove_unstorable_characters(value: object) -> object:
             for item in value
         ]
     return value
+
+
+def limit_count(code: ErrorCode, item_name: str, max_count: int) -> BeforeValidator:
+    """Refuse a longer list with code, as the services do, instead of as an invalid field."""
+
+    def check_count(value: object) -> object:
+        if isinstance(value, list):
+            require_count_limit(code, item_name, len(value), max_count)
+        return value
+
+    return BeforeValidator(check_count)
 
 
 class Schema(BaseModel):

@@ -11,7 +11,7 @@ from planloom.database import get_session
 from planloom.deliverables.listing import list_deliverable_rows
 from planloom.deliverables.models import Deliverable
 from planloom.deliverables.schemas import DeliverableCreation
-from planloom.errors import ApiError, ErrorCode
+from planloom.errors import ApiError, ErrorCode, require_count_limit
 from planloom.outputs.files import delete_output_files
 from planloom.outputs.models import Output
 from planloom.projects.models import Project
@@ -24,9 +24,7 @@ def add_deliverable(project: Project, actor: User, creation: DeliverableCreation
             raise ApiError(ErrorCode.ID_CONFLICT, f"id {creation.id} belongs to another project")
         return
     rows = list_deliverable_rows(project)
-    if len(rows) >= MAX_ITEM_COUNT:
-        message = f"Project {project.id} has the maximum of {MAX_ITEM_COUNT} deliverables"
-        raise ApiError(ErrorCode.DELIVERABLE_LIMIT_EXCEEDED, message, {"maxCount": MAX_ITEM_COUNT})
+    require_deliverable_capacity(len(rows) + 1)
     position = rows[-1].position + 1 if rows else 0
     session.add(
         Deliverable(id=creation.id, project_id=project.id, name=creation.name, position=position)
@@ -56,12 +54,16 @@ def remove_deliverable(project: Project, actor: User, deliverable: Deliverable) 
     )
 
 
+def require_deliverable_capacity(count: int) -> None:
+    require_count_limit(ErrorCode.DELIVERABLE_LIMIT_EXCEEDED, "deliverables", count, MAX_ITEM_COUNT)
+
+
 def _update_summary(project: Project, previous_names: dict[str, str] | None = None) -> None:
     """Copy the rows into the summary. previous_names lets a renamed item keep its citation."""
     summary = ProjectSummary.model_validate(project.summary)
     items_by_text = {item.text: item for item in summary.deliverables}
     summary.deliverables = []
-    for row in list_deliverable_rows(project)[:MAX_ITEM_COUNT]:
+    for row in list_deliverable_rows(project):
         stored_text = (previous_names or {}).get(row.name, row.name)
         item = items_by_text.get(stored_text) or SummaryItem(text=row.name)
         summary.deliverables.append(item.model_copy(update={"text": row.name}))

@@ -1,5 +1,7 @@
+import os
 import unicodedata
 from datetime import datetime
+from http import HTTPStatus
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -11,6 +13,7 @@ from planloom.analysis.errors import AnalysisErrorCode
 from planloom.analysis.pdf import MAX_FILE_SIZE_BYTES
 from planloom.analysis.schemas import AnalysisStage, ProjectSummary
 from planloom.documents.models import DocumentStatus
+from planloom.errors import ApiError, ErrorCode
 from planloom.schema import InputSchema, Schema
 
 
@@ -32,6 +35,19 @@ class DocumentUpload(InputSchema):
         if not isinstance(file, datastructures.FileStorage):
             raise ValueError("expected a file part")
         return file
+
+    def measure_file(self, max_bytes: int) -> int:
+        """Return the file's size in bytes, or refuse a file larger than max_bytes."""
+        size_bytes: int = self.file.stream.seek(0, os.SEEK_END)
+        self.file.stream.seek(0)
+        if size_bytes > max_bytes:
+            raise ApiError(
+                ErrorCode.PAYLOAD_TOO_LARGE,
+                f"file has {size_bytes} bytes; the limit is {max_bytes}",
+                {"maxBytes": max_bytes},
+                status=HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+            )
+        return size_bytes
 
 
 class SummarySource(Schema):

@@ -1,6 +1,4 @@
-import os
 from collections.abc import Sequence
-from http import HTTPStatus
 
 from sqlalchemy import select
 
@@ -30,15 +28,7 @@ def add_document(user: User, upload: DocumentUpload) -> SourceDocument:
 
     check_project_quota(user)
     check_summary_quota(user)
-    size_bytes = upload.file.stream.seek(0, os.SEEK_END)
-    upload.file.stream.seek(0)
-    if size_bytes > MAX_FILE_SIZE_BYTES:
-        raise ApiError(
-            ErrorCode.PAYLOAD_TOO_LARGE,
-            f"file has {size_bytes} bytes; the limit is {MAX_FILE_SIZE_BYTES}",
-            {"maxBytes": MAX_FILE_SIZE_BYTES},
-            status=HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
-        )
+    size_bytes = upload.measure_file(MAX_FILE_SIZE_BYTES)
     document = SourceDocument(
         id=upload.id,
         uploader_id=user.id,

@@ -9,7 +9,7 @@ from planloom.accounts.models import User
 from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
 from planloom.database import get_session
-from planloom.errors import ApiError, ErrorCode
+from planloom.errors import ApiError, ErrorCode, require_count_limit
 from planloom.friends.models import FriendshipStatus
 from planloom.friends.service import list_contact_ids
 from planloom.invites.links import revoke_invite
@@ -94,9 +94,12 @@ def _remove_members(project: Project, actor: User, user_ids: Collection[UUID]) -
 def _add_members(project: Project, actor: User, user_ids: Sequence[UUID]) -> None:
     if not user_ids:
         return
-    if len(project.members) + len(user_ids) > MAX_MEMBER_COUNT:
-        message = f"Project {project.id} would exceed the limit of {MAX_MEMBER_COUNT} members"
-        raise ApiError(ErrorCode.MEMBER_LIMIT_EXCEEDED, message, {"maxCount": MAX_MEMBER_COUNT})
+    require_count_limit(
+        ErrorCode.MEMBER_LIMIT_EXCEEDED,
+        "members",
+        len(project.members) + len(user_ids),
+        MAX_MEMBER_COUNT,
+    )
     friend_ids = list_contact_ids(project.owner_id, FriendshipStatus.ACCEPTED)
     for user_id in user_ids:
         if user_id not in friend_ids:

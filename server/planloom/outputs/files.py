@@ -1,16 +1,14 @@
 """Stores, serves and deletes the files of outputs."""
 
-import os
 import re
 from collections.abc import Iterator
 from contextlib import contextmanager
-from http import HTTPStatus
 
 from flask import Response, send_file
 from sqlalchemy import ColumnElement, select
 
 from planloom.database import get_session
-from planloom.errors import ApiError, ErrorCode, NotFoundError
+from planloom.errors import NotFoundError
 from planloom.outputs.models import MAX_OUTPUT_FILE_BYTES, Output
 from planloom.outputs.schemas import OutputUpload
 from planloom.storage import delete_file_after_commit, get_file_path, store_file
@@ -24,17 +22,8 @@ def store_upload(upload: OutputUpload) -> Iterator[Output]:
 
     Take the project's lock inside the block, so that no other change waits for the write.
     """
-    stream = upload.file.stream
-    size_bytes = stream.seek(0, os.SEEK_END)
-    if size_bytes > MAX_OUTPUT_FILE_BYTES:
-        raise ApiError(
-            ErrorCode.PAYLOAD_TOO_LARGE,
-            f"file has {size_bytes} bytes; the limit is {MAX_OUTPUT_FILE_BYTES}",
-            {"maxBytes": MAX_OUTPUT_FILE_BYTES},
-            status=HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
-        )
-    stream.seek(0)
-    storage_key = store_file(stream)
+    size_bytes = upload.measure_file(MAX_OUTPUT_FILE_BYTES)
+    storage_key = store_file(upload.file.stream)
     try:
         yield Output(
             id=upload.id, name=upload.file_name, storage_key=storage_key, size_bytes=size_bytes

@@ -9,7 +9,7 @@ from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
 from planloom.database import get_session
 from planloom.deliverables.models import Deliverable, DeliverableStatus
-from planloom.errors import ApiError, ErrorCode
+from planloom.errors import ApiError, ErrorCode, require_count_limit
 from planloom.outputs.access import OutputParent
 from planloom.outputs.models import MAX_OUTPUT_COUNT, Output
 from planloom.outputs.schemas import LinkCreation
@@ -44,9 +44,9 @@ def add_output(project: Project, parent: OutputParent, author: User | None, outp
 
     _require_unaccepted(parent)
     output_count = session.execute(select(func.count()).where(_match_parent(parent))).scalar_one()
-    if output_count >= MAX_OUTPUT_COUNT:
-        message = f"{parent.id} has {output_count} outputs; the limit is {MAX_OUTPUT_COUNT}"
-        raise ApiError(ErrorCode.OUTPUT_LIMIT_EXCEEDED, message, {"maxCount": MAX_OUTPUT_COUNT})
+    require_count_limit(
+        ErrorCode.OUTPUT_LIMIT_EXCEEDED, "outputs", output_count + 1, MAX_OUTPUT_COUNT
+    )
     output.project_id = project.id
     output.author_id = author.id if author else None
     if isinstance(parent, Task):

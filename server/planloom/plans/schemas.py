@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
+from planloom.errors import ErrorCode
 from planloom.planning.drafts import (
     MAX_STEP_COUNT,
     EstimateDays,
@@ -14,10 +15,14 @@ from planloom.planning.drafts import (
     TaskTitle,
 )
 from planloom.plans.models import PlanStatus
-from planloom.schema import CalendarDate, InputSchema, Schema
+from planloom.schema import CalendarDate, InputSchema, Schema, limit_count
 from planloom.tasks.schemas import DeliverableIds, DependencyIds
 
-StepTexts = Annotated[list[ItemText], Field(max_length=MAX_STEP_COUNT)]
+StepTexts = Annotated[
+    list[ItemText],
+    Field(max_length=MAX_STEP_COUNT),
+    limit_count(ErrorCode.STEP_LIMIT_EXCEEDED, "steps", MAX_STEP_COUNT),
+]
 
 
 class PlanInput(StrEnum):

@@ -23,6 +23,7 @@ from planloom.auth.current_user import get_current_user
 from planloom.database import get_session
 from planloom.deliverables.listing import list_deliverable_rows
 from planloom.deliverables.models import Deliverable, DeliverableStatus
+from planloom.deliverables.service import require_deliverable_capacity
 from planloom.documents.models import SourceDocument
 from planloom.documents.schemas import SummarySource
 from planloom.errors import ApiError, ErrorCode
@@ -177,6 +178,7 @@ def _save_deliverables(project: Project, body: SummaryUpdate) -> None:
         row = remaining_rows.pop(row_id, None) or Deliverable(id=row_id, project_id=project.id)
         row.name = item.text
         rows.append(row)
+    require_deliverable_capacity(len(rows) + len(remaining_rows))
     for position, row in enumerate([*rows, *remaining_rows.values()]):
         row.position = position
     session.add_all(rows)

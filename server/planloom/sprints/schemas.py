@@ -4,8 +4,9 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from planloom.schema import CalendarDate, InputSchema, Schema
-from planloom.sprints.models import SprintState
+from planloom.errors import ErrorCode
+from planloom.schema import CalendarDate, InputSchema, Schema, limit_count
+from planloom.sprints.models import MAX_SPRINT_COUNT, SprintState
 from planloom.tasks.models import MAX_TASK_COUNT
 
 SprintName = Annotated[str, Field(min_length=1, max_length=60)]
@@ -64,4 +65,7 @@ class SprintPlan(Schema):
 
 
 class SprintPlanAcceptance(InputSchema):
-    sprints: list[SprintProposal]
+    sprints: Annotated[
+        list[SprintProposal],
+        limit_count(ErrorCode.SPRINT_LIMIT_EXCEEDED, "sprints", MAX_SPRINT_COUNT),
+    ]

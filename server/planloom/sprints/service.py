@@ -14,7 +14,7 @@ from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
 from planloom.clock import get_today
 from planloom.database import get_session
-from planloom.errors import ApiError, ErrorCode, InvalidFieldError
+from planloom.errors import ApiError, ErrorCode, InvalidFieldError, require_count_limit
 from planloom.projects.models import Project
 from planloom.realtime.events import publish_project_change
 from planloom.realtime.schemas import ProjectChange, ProjectTopic
@@ -106,9 +106,9 @@ def remove_sprint(project: Project, sprint: Sprint, actor: User) -> ProjectChang
 
 
 def insert_sprint(project: Project, values: SprintCreation | SprintProposal) -> Sprint:
-    if len(project.sprints) >= MAX_SPRINT_COUNT:
-        message = f"Project {project.id} has reached the limit of {MAX_SPRINT_COUNT} sprints"
-        raise ApiError(ErrorCode.SPRINT_LIMIT_EXCEEDED, message, {"maxCount": MAX_SPRINT_COUNT})
+    require_count_limit(
+        ErrorCode.SPRINT_LIMIT_EXCEEDED, "sprints", len(project.sprints) + 1, MAX_SPRINT_COUNT
+    )
     if get_session().get(Sprint, values.id) is not None:
         raise ApiError(ErrorCode.ID_CONFLICT, f"id {values.id} belongs to another sprint")
     sprint = Sprint(id=values.id)

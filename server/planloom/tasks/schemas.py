@@ -6,6 +6,7 @@ from pydantic import AwareDatetime, Field, model_validator
 from pydantic.alias_generators import to_camel
 
 from planloom.analysis.schemas import MAX_ITEM_COUNT
+from planloom.errors import ErrorCode
 from planloom.planning.drafts import (
     MAX_DEPENDENCY_COUNT,
     EstimateDays,
@@ -14,12 +15,16 @@ from planloom.planning.drafts import (
     TaskDescription,
     TaskTitle,
 )
-from planloom.schema import CalendarDate, InputSchema, Schema
+from planloom.schema import CalendarDate, InputSchema, Schema, limit_count
 from planloom.tasks.card_schema import TaskCard
 from planloom.tasks.models import TaskStatus
 from planloom.tasks.positions import MAX_POSITION
 
-DependencyIds = Annotated[list[UUID], Field(max_length=MAX_DEPENDENCY_COUNT)]
+DependencyIds = Annotated[
+    list[UUID],
+    Field(max_length=MAX_DEPENDENCY_COUNT),
+    limit_count(ErrorCode.DEPENDENCY_LIMIT_EXCEEDED, "dependencies", MAX_DEPENDENCY_COUNT),
+]
 DeliverableIds = Annotated[list[UUID], Field(max_length=MAX_ITEM_COUNT)]
 Risks = Annotated[list[ItemText], Field(max_length=MAX_ITEM_COUNT)]
 Position = Annotated[float, Field(ge=-MAX_POSITION, le=MAX_POSITION)]

@@ -11,7 +11,13 @@ from planloom.accounts.models import User
 from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
 from planloom.database import get_session
-from planloom.errors import ApiError, ErrorCode, InvalidFieldError, NotFoundError
+from planloom.errors import (
+    ApiError,
+    ErrorCode,
+    InvalidFieldError,
+    NotFoundError,
+    require_count_limit,
+)
 from planloom.notifications.triggers import notify_assignee, notify_unblocked_assignees
 from planloom.outputs.files import delete_output_files
 from planloom.outputs.models import Output
@@ -105,10 +111,11 @@ def remove_task(project: Project, task: Task, actor: User) -> ProjectChange:
 
 
 def require_task_capacity(project: Project, added_count: int) -> None:
-    task_count = get_session().scalar(select(func.count()).where(Task.project_id == project.id))
-    if (task_count or 0) + added_count > MAX_TASK_COUNT:
-        message = f"Project {project.id} would exceed the limit of {MAX_TASK_COUNT} tasks"
-        raise ApiError(ErrorCode.TASK_LIMIT_EXCEEDED, message, {"maxCount": MAX_TASK_COUNT})
+    statement = select(func.count()).where(Task.project_id == project.id)
+    task_count = get_session().scalars(statement).one()
+    require_count_limit(
+        ErrorCode.TASK_LIMIT_EXCEEDED, "tasks", task_count + added_count, MAX_TASK_COUNT
+    )
 
 
 def _insert_task(project: Project, actor: User, creation: TaskCreation) -> Task:

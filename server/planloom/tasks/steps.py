@@ -5,7 +5,7 @@ from uuid import UUID, uuid5
 from planloom.accounts.models import User
 from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
-from planloom.errors import ApiError, ErrorCode, NotFoundError
+from planloom.errors import ErrorCode, NotFoundError, require_count_limit
 from planloom.planning.drafts import MAX_STEP_COUNT
 from planloom.projects.models import Project
 from planloom.realtime.events import publish_project_change
@@ -25,9 +25,7 @@ def list_steps(task: Task) -> list[TaskStep]:
 def add_step(project: Project, task: Task, actor: User, creation: StepCreation) -> ProjectChange:
     steps = list_steps(task)
     if all(step.id != creation.id for step in steps):
-        if len(steps) >= MAX_STEP_COUNT:
-            message = f"Task {task.id} has reached the limit of {MAX_STEP_COUNT} steps"
-            raise ApiError(ErrorCode.STEP_LIMIT_EXCEEDED, message, {"maxCount": MAX_STEP_COUNT})
+        require_count_limit(ErrorCode.STEP_LIMIT_EXCEEDED, "steps", len(steps) + 1, MAX_STEP_COUNT)
         steps.append(TaskStep(id=creation.id, text=creation.text, done=False))
     return _save_steps(project, task, actor, steps)
 
