@@ -3,6 +3,7 @@
 import planloom.apple.jobs
 import planloom.auth.jobs
 import planloom.mail.jobs
+import planloom.notifications.retention
 import planloom.oauth.jobs
 import planloom.storage_cleanup  # noqa: F401
 from planloom.accounts.routes import router as accounts_router

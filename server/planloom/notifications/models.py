@@ -74,7 +74,7 @@ class Notification(Base):
     # A user is notified at most once per value. Null for an event that can recur.
     deduplication_id: Mapped[str | None]
     is_unread: Mapped[bool] = mapped_column(default=True)
-    created_at: Mapped[CreatedAt]
+    created_at: Mapped[CreatedAt] = mapped_column(index=True)
 
     user: Mapped[User] = relationship(foreign_keys=user_id, lazy="raise")
     actor: Mapped[User | None] = relationship(foreign_keys=actor_id, lazy="raise")

@@ -1,6 +1,8 @@
 import pytest
 from sqlalchemy import insert
 
+from planloom.clock import get_now
+from planloom.notifications import retention
 from planloom.notifications.inbox import MAX_UNREAD_COUNT
 from planloom.notifications.models import Notification, NotificationKind
 from planloom.pagination import PAGE_SIZE
@@ -11,13 +13,14 @@ from tests.queries import count_queries
 
 @pytest.fixture
 def add_notifications(session, owner, member, project):
-    def insert_rows(unread_flags):
+    def insert_rows(unread_flags, **fields):
         row = {
             "user_id": member.user.id,
             "kind": NotificationKind.ADDED_TO_PROJECT,
             "project_id": project.id,
             "target_id": project.id,
             "actor_id": owner.user.id,
+            **fields,
         }
         rows = [row | {"is_unread": is_unread} for is_unread in unread_flags]
         ids = session.scalars(insert(Notification).returning(Notification.id), rows).all()
@@ -79,3 +82,16 @@ def test_mark_all_read_keeps_a_later_notification_unread(member, add_notificatio
 )
 def test_malformed_position_is_refused(member, method, path):
     assert get_error(member.send_request(method, path))[0] == 422
+
+
+def test_old_notifications_are_deleted_in_batches(
+    app, member, add_notifications, run_jobs, monkeypatch
+):
+    monkeypatch.setattr(retention, "BATCH_SIZE", 2)
+    add_notifications([True, False, True], created_at=get_now() - retention.RETENTION_PERIOD)
+    recent_ids = add_notifications([False])
+
+    retention.delete_old_notifications.run(app)
+    run_jobs()
+
+    assert [item["id"] for item in list_items(member)] == recent_ids
