@@ -6,7 +6,10 @@ from planloom.schema import InputSchema, Schema
 
 
 class Contact(UserProfile):
-    """The other user of a friendship or a request. An unverified email is null."""
+    """The other user of a friendship or a request.
+
+    email is null if it is unverified, and in an outgoing request.
+    """
 
     email: str | None
     shared_project_count: int

@@ -34,19 +34,23 @@ def load_friend_list(user: User) -> FriendList:
     )
     friend_list = FriendList(friends=[], incoming=[], outgoing=[])
     for friendship, other, project_count in get_session().execute(statement):
+        # A teammate's id is enough to send a request, which must not reveal their address.
+        is_outgoing = (
+            friendship.status is FriendshipStatus.PENDING and friendship.requester_id == user.id
+        )
         contact = Contact(
             id=other.id,
             display_name=other.display_name,
-            email=other.email if other.email_verified else None,
+            email=other.email if other.email_verified and not is_outgoing else None,
             shared_project_count=project_count,
             requested_at=friendship.created_at,
         )
-        if friendship.status is FriendshipStatus.ACCEPTED:
-            friend_list.friends.append(contact)
-        elif friendship.addressee_id == user.id:
+        if is_outgoing:
+            friend_list.outgoing.append(contact)
+        elif friendship.status is FriendshipStatus.PENDING:
             friend_list.incoming.append(contact)
         else:
-            friend_list.outgoing.append(contact)
+            friend_list.friends.append(contact)
     return friend_list
 
 
@@ -62,7 +66,9 @@ def request_friendship(requester: User, addressee_id: UUID) -> None:
     """Send a request. If the addressee's own request is pending, the two become friends."""
     if addressee_id == requester.id:
         raise InvalidFieldError("userId", "expected a user other than the caller")
-    if get_session().get(User, addressee_id) is None:
+    # FOR KEY SHARE waits for a deletion of the account, which the insert would run into.
+    key_share = {"read": True, "key_share": True}
+    if get_session().get(User, addressee_id, with_for_update=key_share) is None:
         raise NotFoundError("User", addressee_id)
     friendship = _lock_or_insert(requester.id, addressee_id)
     if friendship.status is FriendshipStatus.DECLINED:

@@ -151,3 +151,10 @@ def test_query_count_does_not_depend_on_the_friend_count(engine, factory, owner)
         factory.create_friendship(factory.create_user(), owner.user)
 
     assert count_queries(engine, lambda: owner.get("/friends")) == expected_count
+
+
+def test_request_reveals_the_email_of_the_requester_only(owner, member):
+    [outgoing] = send_request(owner, member).json["outgoing"]
+    [incoming] = member.get("/friends").json["incoming"]
+
+    assert (outgoing["email"], incoming["email"]) == (None, owner.user.email)
