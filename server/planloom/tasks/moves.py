@@ -10,6 +10,7 @@ from planloom.clock import get_now
 from planloom.errors import ApiError, ErrorCode
 from planloom.github.outbound import queue_state_change
 from planloom.notifications.triggers import notify_unblocked_assignees
+from planloom.projects.access import is_member
 from planloom.projects.models import Project
 from planloom.tasks.dependencies import require_finished_dependencies
 from planloom.tasks.models import Task, TaskStatus
@@ -54,6 +55,7 @@ def move_task(
     if status is not task.status:
         if TaskStatus.DONE in (task.status, status):
             task.was_reopened = task.status is TaskStatus.DONE
+            _unassign_former_member(task, actor)
             if actor and task.github_issue_number is not None:
                 queue_state_change(project, task)
         record_activity(
@@ -66,3 +68,13 @@ def move_task(
     task.status = status
     task.status_updated_at = moved_at
     return [task.id, *neighbour_ids]
+
+
+def _unassign_former_member(task: Task, actor: User | None) -> None:
+    """A former member keeps only done tasks, so reopening one takes it from them."""
+    assignee_id = task.assignee_id
+    if not task.was_reopened or assignee_id is None or (actor and actor.id == assignee_id):
+        return
+    if not is_member(task.project_id, assignee_id):
+        task.assignee_id = None
+        task.assignment_reason = ""

@@ -203,3 +203,20 @@ def test_task_counts_as_reopened_from_leaving_done_until_it_is_done_again(task, 
     cards = [send_move(member, task, status).json["tasks"][0] for status in statuses]
 
     assert [card["wasReopened"] for card in cards] == [False, False, True, True, False]
+
+
+def test_reopening_a_former_members_task_unassigns_it(project, task, owner, member):
+    send_move(member, task, "done")
+    owner.delete(f"/projects/{project.id}/members/{member.user.id}")
+
+    [card] = send_move(owner, task, "todo").json["tasks"]
+
+    assert card["assigneeId"] is None
+
+
+def test_reopening_a_members_task_keeps_its_assignee(task, owner, member):
+    send_move(member, task, "done")
+
+    [card] = send_move(owner, task, "todo").json["tasks"]
+
+    assert card["assigneeId"] == str(member.user.id)
