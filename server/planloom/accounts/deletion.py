@@ -34,11 +34,14 @@ from planloom.realtime.schemas import ProjectTopic, UserTopic
 def remove_account(user: User) -> None:
     """Delete user, the projects that they own, and their personal data in other projects."""
     session = get_session()
-    # Other requests lock a project and then refer to a user, so taking the user's lock first
-    # could deadlock. That lock blocks new references, which makes the second list complete.
-    _lock_projects(user.id)
-    if session.scalar(select(User.id).where(User.id == user.id).with_for_update()) is None:
+    # A rename takes this lock before those of its projects. It does not block references to user.
+    select_user = select(User.id).where(User.id == user.id)
+    if session.scalar(select_user.with_for_update(key_share=True)) is None:
         return
+    # Other requests lock a project and then refer to a user, so the exclusive lock comes after the
+    # projects'. It blocks new references, which makes the second list complete.
+    _lock_projects(user.id)
+    session.execute(select_user.with_for_update())
     projects = _lock_projects(user.id)
 
     related_ids = list_participant_ids([project.id for project in projects])

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from planloom.accounts.models import AccountPlan, User
 from planloom.database import get_session
-from planloom.errors import ErrorCode, ForbiddenError
+from planloom.errors import ErrorCode, ForbiddenError, NotFoundError
 from planloom.realtime.events import publish_user_change
 from planloom.realtime.schemas import UserTopic
 
@@ -13,10 +13,16 @@ FREE_SUMMARY_LIMIT = 5
 
 
 def lock_user(user_id: UUID) -> User:
-    """Reload the user under a row lock, which makes a check and its increment atomic."""
-    return get_session().get_one(
+    """Reload the user under a row lock, which makes a check and its increment atomic.
+
+    A transaction that also locks a project or a document takes this lock first.
+    """
+    user = get_session().get(
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
+    if user is None:
+        raise NotFoundError("User", user_id)
+    return user
 
 
 def check_project_quota(user: User) -> None:

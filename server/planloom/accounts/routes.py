@@ -1,4 +1,5 @@
 from planloom.accounts.deletion import remove_account
+from planloom.accounts.quota import lock_user
 from planloom.accounts.schemas import Account, AccountUpdate
 from planloom.auth.current_user import get_current_user
 from planloom.http.router import Router
@@ -16,7 +17,7 @@ def get_account() -> Account:
 
 @router.add_route("PATCH", "/account")
 def update_account(body: AccountUpdate) -> Account:
-    user = get_current_user()
+    user = lock_user(get_current_user().id)
     if body.display_name and body.display_name != user.display_name:
         user.display_name = body.display_name
         publish_name_change(user)

@@ -10,7 +10,7 @@ from planloom.clock import get_now
 from planloom.database import commit_transaction
 from planloom.documents.access import lock_document
 from planloom.documents.models import DocumentStatus, SourceDocument
-from planloom.errors import ForbiddenError
+from planloom.errors import ForbiddenError, NotFoundError
 from planloom.realtime.events import publish_user_change
 from planloom.realtime.schemas import UserTopic
 
@@ -52,7 +52,10 @@ def save_stage(attempt: Attempt, stage: AnalysisStage) -> None:
 
 def save_analysis(attempt: Attempt, analysis: DocumentAnalysis) -> None:
     """Save the result and count it in one transaction, so that only a success uses quota."""
-    lock_user(attempt.uploader_id)
+    try:
+        lock_user(attempt.uploader_id)
+    except NotFoundError:
+        raise AttemptCanceledError from None
     document = _lock_running_document(attempt)
     document.pages = analysis.page_count
     try:
