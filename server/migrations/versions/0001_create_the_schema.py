@@ -1037,6 +1037,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
     op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_notifications_project_id_user_id"),
         "notifications",
         ["project_id", "user_id"],
@@ -1354,6 +1357,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_user_id_is_unread_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_user_id_deduplication_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_project_id_user_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(

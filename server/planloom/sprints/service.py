@@ -34,7 +34,10 @@ def add_sprint(project: Project, actor: User, creation: SprintCreation) -> Proje
     else:
         # A retry, whose values the user may have edited since the first request.
         require_open_sprint(sprint)
-        _set_values(project, sprint, creation.name, creation.start_date, creation.end_date)
+        if _set_values(project, sprint, creation.name, creation.start_date, creation.end_date):
+            record_activity(
+                project, actor, ActivityType.SPRINT_UPDATED, sprint.id, {"name": sprint.name}
+            )
     is_chosen = Task.id.in_(creation.task_ids)
     task_ids = assign_tasks(project, sprint, is_chosen)
     task_ids += assign_tasks(project, None, Task.sprint_id == sprint.id, ~is_chosen)

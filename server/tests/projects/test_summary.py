@@ -171,3 +171,11 @@ def test_tasks_follow_their_renamed_phase(factory, owner, outsider, project, pat
 
     phases = session.scalars(select(Task.phase).order_by(Task.position)).all()
     assert phases == ["Design", "Plan", "Pilot", "Build"]
+
+
+def test_saving_cannot_exceed_the_deliverable_limit(owner, path, add_deliverable):
+    add_deliverable("Added on another device")
+
+    response = owner.put(path, create_body({uuid4(): f"Item {index}" for index in range(100)}))
+
+    assert get_error(response) == (409, "deliverable_limit_exceeded")
