@@ -2,13 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import Text, cast, delete, func, select, update
+from sqlalchemy import Text, cast, delete, func, update
 from sqlalchemy.dialects.postgresql import JSONB
 
 from planloom.activity.models import ActivityEvent
 from planloom.comments.models import Comment
 from planloom.database import get_session
-from planloom.planning.reasons import remove_teammate_name
 from planloom.plans.previews import find_preview
 from planloom.projects.models import Project
 from planloom.rescheduling.models import AppliedReschedule
@@ -49,23 +48,12 @@ def _anonymize_mentions(project: Project, user_id: UUID) -> None:
 
 
 def _anonymize_tasks(project: Project, user_id: UUID) -> None:
-    """A reason quotes its assignee's skills, and can name a teammate, possibly by a former name."""
-    session = get_session()
-    session.execute(
+    """A reason quotes its assignee's skills, so it goes with the assignment."""
+    get_session().execute(
         update(Task)
         .where(Task.project_id == project.id, Task.assignee_id == user_id)
         .values(assignee_id=None, assignment_reason="")
     )
-    tasks = session.execute(
-        select(Task.id, Task.assignment_reason).where(Task.project_id == project.id)
-    )
-    changes = [
-        {"id": task_id, "assignment_reason": new_reason}
-        for task_id, reason in tasks
-        if (new_reason := remove_teammate_name(reason)) != reason
-    ]
-    if changes:
-        session.execute(update(Task), changes)
 
 
 def _anonymize_plan_preview(project: Project, user_id: UUID) -> None:
@@ -77,6 +65,6 @@ def _anonymize_plan_preview(project: Project, user_id: UUID) -> None:
     preview.tasks = [
         task | {"assigneeId": None, "assignmentReason": ""}
         if task["assigneeId"] == str(user_id)
-        else task | {"assignmentReason": remove_teammate_name(task["assignmentReason"])}
+        else task
         for task in preview.tasks
     ]

@@ -1,10 +1,9 @@
 """The sentence that tells the owner why a task went to its assignee.
 
 Each claim is read from the skill matches and the final schedule, so it holds in the plan shown.
+A reason names nobody, because it is stored and would outlive a rename or an account's deletion.
 """
 
-import re
-from collections import Counter
 from collections.abc import Sequence
 
 from planloom.planning.scheduler.problem import Schedule, create_day_mask
@@ -13,22 +12,15 @@ from planloom.planning.skills import OWNER_MATCH, SkillMatch, TaskMatches
 from planloom.planning.skills.terms import create_term_key
 
 CHOSEN_BY_OWNER = "Chosen by you"
-_MAX_NAME_LENGTH = 40
 # A member whose score is at least this share of the best one is as good a fit.
 EQUAL_FIT_RATIO = 0.8
-# Every sentence that names a teammate does so in one of these final clauses.
-_TEAMMATE_CLAUSE = re.compile("; (frees up .*|.* is booked)$")
-
-
-def remove_teammate_name(reason: str) -> str:
-    return _TEAMMATE_CLAUSE.sub("", reason)
 
 
 class AssignmentExplainer:
     def __init__(self, team: Sequence[TeamMember], schedule: Schedule) -> None:
         self._schedule = schedule
         self._loads = schedule.count_busy_days()
-        self._names = _shorten_names(team)
+        self._member_count = len(team)
         self._has_skills = any(member.skills or member.job_title for member in team)
 
     def explain_assignment(
@@ -41,20 +33,18 @@ class AssignmentExplainer:
         if match and match.score >= matches[expert].score * EQUAL_FIT_RATIO:
             return _describe_match(match)
 
-        expert_name = self._names[expert]
         is_expert_booked = self._schedule.timelines[expert] & create_day_mask(start, duration)
+        cause = "the best fit is booked" if is_expert_booked else "frees up the best fit"
         if match:
-            cause = f"{expert_name} is booked" if is_expert_booked else f"frees up {expert_name}"
             return f"{_describe_skill(match)}; {cause}"
         if not is_expert_booked:
             is_only_task = self._loads[member] == duration
-            return f"{'Has no other task' if is_only_task else 'Has time'}; frees up {expert_name}"
-        if self._has_lightest_load(member, duration):
-            return f"Has the most free time; {expert_name} is booked"
-        return f"Is free then; {expert_name} is booked"
+            return f"{'Has no other task' if is_only_task else 'Has time'}; {cause}"
+        is_lightest = self._has_lightest_load(member, duration)
+        return f"{'Has the most free time' if is_lightest else 'Is free then'}; {cause}"
 
     def _explain_by_load(self, member: int, duration: int) -> str:
-        if len(self._names) == 1:
+        if self._member_count == 1:
             return "Only member of the team"
         is_lightest = self._has_lightest_load(member, duration)
         cause = "has the lightest load" if is_lightest else "is free on these days"
@@ -79,13 +69,3 @@ def _describe_skill(match: SkillMatch) -> str:
     if match is OWNER_MATCH:
         return "Owns the project"
     return f"{'Works as' if match.skill.is_job_title else 'Knows'} {match.skill.label}"
-
-
-def _shorten_names(team: Sequence[TeamMember]) -> list[str]:
-    """Return each first name, or the whole name when the first name is shared or is a title."""
-    first_names = [member.display_name.partition(" ")[0] for member in team]
-    counts = Counter(first_names)
-    return [
-        (member.display_name if counts[name] > 1 or name.endswith(".") else name)[:_MAX_NAME_LENGTH]
-        for member, name in zip(team, first_names, strict=True)
-    ]

@@ -4,11 +4,12 @@ import io
 from zipfile import ZipFile, is_zipfile
 
 import pytest
-from sqlalchemy import Text, cast, exists, select
+from sqlalchemy import Text, cast, exists, select, update
 
 from planloom.accounts.models import User
 from planloom.billing.purchases import Store
 from planloom.database import Base
+from planloom.tasks.models import Task
 from tests import project_work as work
 from tests.apple.conftest import apple, apple_server, flow  # noqa: F401
 from tests.billing.conftest import shared_stores, stores  # noqa: F401
@@ -50,6 +51,7 @@ def usage(request, files_directory, user, owner, member, outsider, run_jobs, mon
         use_former_project(user, owner, run_jobs),
     ]
     use_account(request, user, member, outsider)
+    quote_job_title_in_reasons(request.getfixturevalue("session"), user)
     for client in (user, owner, member):
         work.create_row(client, "/exports", format="zip")
     for project_id in surviving_ids:
@@ -120,6 +122,13 @@ def use_account(request, user, addressee, requester):
         upload_file(user, b"Private file", fileName="Private file.pdf"),
     ):
         work.require_success(response)
+
+
+def quote_job_title_in_reasons(session, user):
+    """Which skill a generated reason quotes depends on the brief, so this sets a known one."""
+    statement = update(Task).where(Task.assignee_id == user.user.id)
+    session.execute(statement.values(assignment_reason="Works as Glassblower"))
+    session.commit()
 
 
 def read_everything(session, files_directory):

@@ -130,7 +130,7 @@ class TestAssignment:
         plan = build_plan(drafts, create_context({"Tom": "Django", "Ana": "Figma"}))
         assert {task.assignment_reason for task in plan.tasks[:2]} == {
             "Knows Django, which fits backend work",
-            "Has the most free time; Tom is booked",
+            "Has the most free time; the best fit is booked",
         }
 
     def test_member_without_a_matching_skill_is_not_left_idle(self):
@@ -142,7 +142,7 @@ class TestAssignment:
         task = build_plan(drafts, create_context({"Tom": "Django", "Ana": "Figma"})).tasks[1]
         assert (task.assignee_id, task.assignment_reason) == (
             "Ana",
-            "Has no other task; frees up Tom",
+            "Has no other task; frees up the best fit",
         )
 
     def test_equally_skilled_members_share_a_chain(self):

@@ -14,6 +14,7 @@ from planloom.planning.project_state import ProjectState, ProjectTask
 from planloom.planning.reschedule import reschedule_project
 from planloom.planning.scheduler.placement import find_free_start
 from planloom.planning.schemas import Booking, EditedTask, PlanContext, TeamMember
+from planloom.planning.skills import SkillMatcher
 from planloom.planning.work_calendar import WorkCalendar
 
 TODAY = date(2027, 3, 13)
@@ -151,15 +152,20 @@ def test_plan_avoids_bookings(seed):
 
 def test_member_whom_a_reason_calls_booked_is_booked(seed):
     _, context, plan = create_plan(seed)
-    calendar = WorkCalendar(context.working_weekdays)
-    for member in context.team:
-        work = [task for task in plan.tasks if task.assignee_id == member.id]
-        work += [booking for booking in context.bookings if booking.member_id == member.id]
-        assert all(
-            any(count_shared_days(task, other, calendar) for other in work)
-            for task in plan.tasks
-            if task.assignment_reason.endswith(f"{member.display_name} is booked")
-        )
+    calendar, matcher = WorkCalendar(context.working_weekdays), SkillMatcher(context.team)
+    for task in plan.tasks:
+        if task.assignment_reason.endswith("the best fit is booked"):
+            matches = matcher.match_task(task.title, [], task.skill_hints)
+            member = context.team[max(matches, key=lambda index: matches[index].score)]
+            work = [other for other in plan.tasks if other.assignee_id == member.id]
+            work += [booking for booking in context.bookings if booking.member_id == member.id]
+            assert any(count_shared_days(task, other, calendar) for other in work)
+
+
+def test_reason_names_nobody(seed):
+    _, context, plan = create_plan(seed)
+    reasons = " ".join(task.assignment_reason for task in plan.tasks)
+    assert not any(member.display_name in reasons for member in context.team)
 
 
 def test_plan_is_deterministic(seed):
