@@ -7,8 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from planloom.billing.purchases import Store, SubscriptionStatus
 from planloom.database import Base, CreatedAt, PrimaryKey
 
-# Covers the time between a renewal and the lookup that finds it, and a store outage at that time.
-RENEWAL_MARGIN = timedelta(days=1)
+# A renewal at period_end is found by the next lookup: up to SHORT_LOOKUP_INTERVAL later, plus the
+# wait for a worker. Without this margin, a paying user would be on Free in between.
+RENEWAL_MARGIN = timedelta(minutes=10)
 
 
 class Subscription(Base):

@@ -6,6 +6,7 @@ from sqlalchemy import select, update
 from planloom.billing.jobs import enqueue_due_subscription_lookups
 from planloom.billing.models import Subscription
 from planloom.billing.purchases import Store
+from planloom.billing.subscriptions import SHORT_LOOKUP_INTERVAL
 from planloom.clock import get_now
 
 
@@ -62,15 +63,20 @@ def test_a_recovered_payment_restores_premium(stores, store, owner, run_lookups,
 
 
 @pytest.mark.parametrize(
-    ("state", "expected_plan"), [("active", "premium"), ("canceled", "free")], ids=str
+    ("state", "delay", "expected_plan"),
+    [
+        ("active", SHORT_LOOKUP_INTERVAL, "premium"),
+        ("active", timedelta(minutes=11), "free"),
+        ("canceled", timedelta(seconds=1), "free"),
+    ],
+    ids=str,
 )
 def test_only_a_renewing_subscription_outlasts_its_period_until_the_next_lookup(
-    stores, owner, get_plan, monkeypatch, state, expected_plan
+    stores, owner, get_plan, monkeypatch, state, delay, expected_plan
 ):
     purchase = stores.subscribe(Store.APP_STORE, owner, state=state)
 
-    one_hour_late = purchase.expires_at + timedelta(hours=1)
-    monkeypatch.setattr("planloom.accounts.models.get_now", lambda: one_hour_late)
+    monkeypatch.setattr("planloom.accounts.models.get_now", lambda: purchase.expires_at + delay)
 
     assert get_plan(owner) == expected_plan
 
