@@ -52,6 +52,7 @@ export function ConfirmSheet({
           label={confirmLabel}
           busy={busy}
           disabled={confirmDisabled}
+          style={styles.confirmButton}
           onPress={() => {
             triggerHaptic(destructive ? 'destructiveAction' : 'submitAction');
             onConfirm();
@@ -82,4 +83,8 @@ export function ConfirmSheet({
   );
 }
 
-const styles = StyleSheet.create({ message: { paddingHorizontal: 4 } });
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: 4 },
+  // Keeps a two-word label on one line on a 320-point screen.
+  confirmButton: { paddingHorizontal: 8 },
+});
