@@ -2,6 +2,7 @@ import {
   createUser,
   createUserAtProjectQuota,
   expect,
+  pickFile,
   subscribe,
   test,
   type TestUser,
@@ -30,6 +31,21 @@ test('acceptance 10: subscribing at the limit gives Premium and a sixth project'
   await page.getByRole('button', { name: 'Save and create project' }).tap();
   await expect(page).toHaveURL(/\/team/);
   expect(await readAccount(user)).toMatchObject({ plan: 'premium', projectsCreated: 6 });
+});
+
+test('subscribing from Choose PDF continues to the file and its summary', async ({
+  page,
+  openApp,
+  briefPdf,
+}) => {
+  await openApp(await createUserAtProjectQuota(), '/new');
+  await expect(page.getByRole('button', { name: 'Upgrade' })).toBeVisible();
+  await page.getByRole('button', { name: 'Choose PDF' }).tap();
+  await page.getByRole('button', { name: 'Subscribe' }).tap();
+
+  await pickFile(page.getByRole('button', { name: 'Approve payment' }), briefPdf);
+
+  await expect(page.getByText(/From riverside-brief\.pdf/)).toBeVisible();
 });
 
 test('a canceled payment shows nothing, and a declined one says so', async ({ page, openApp }) => {
