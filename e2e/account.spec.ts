@@ -1,5 +1,6 @@
 import {
   createApiClient,
+  createProject,
   createUniqueEmail,
   createUser,
   expect,
@@ -28,6 +29,19 @@ test('Apple sign-in creates an account and keeps its first name', async ({ page,
 
   await expect(page.getByText('Noor Vale')).toBeVisible();
   await expect(page.getByText(email)).toBeVisible();
+});
+
+test('Apple joins an unverified account after its password', async ({ page, openApp }) => {
+  const user = await createUser({ isVerified: false });
+  await createProject(user, { title: 'Harvest Festival' });
+  await openApp(null);
+
+  await signInWithApple(page, user.email);
+  await page.getByRole('textbox', { name: 'Planloom password' }).fill(user.password);
+  await page.getByRole('button', { name: 'Link and sign in' }).tap();
+
+  await expect(page.getByText('Harvest Festival')).toBeVisible();
+  expect((await user.api.GET('/account')).data?.emailVerified).toBe(true);
 });
 
 test('canceling at Apple returns to Sign in without an error', async ({ page, openApp }) => {

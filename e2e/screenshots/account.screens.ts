@@ -32,6 +32,11 @@ test('released email', async ({ page, openApp, captureScreen }) => {
   const user = await createUser({ displayName, isVerified: false });
   await openApp(null);
   await signInWithApple(page, user.email);
+  await expect(page.getByText('Is this your account?')).toBeVisible();
+  await captureScreen('apple-existing-account');
+  await page.getByRole('button', { name: 'This isn’t my account' }).tap();
+  await captureScreen('apple-new-account');
+  await page.getByRole('button', { name: 'Create account' }).tap();
   await expect(page.getByText('No projects yet')).toBeVisible();
 
   await openApp(user, '/account');

@@ -22,6 +22,7 @@ class ErrorCode(StrEnum):
     INVALID_CREDENTIALS = auto()
     WRONG_PASSWORD = auto()
     EMAIL_TAKEN = auto()
+    UNVERIFIED_ACCOUNT_EXISTS = auto()  # email
     INVALID_CODE = auto()
     AUTHORIZATION_FAILED = auto()
     PROJECT_QUOTA_EXCEEDED = auto()

@@ -31,6 +31,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   invalid_credentials: 'Wrong email or password.',
   wrong_password: 'This isn’t your current password.',
   email_taken: 'This email already has an account.',
+  unverified_account_exists: 'This email already has an account.',
   invalid_code: 'This code is wrong or has expired.',
   authorization_failed: 'The authorization didn’t finish. Try again.',
   project_quota_exceeded: 'You’ve created all your free projects.',

@@ -3,15 +3,17 @@ from http import HTTPStatus
 from flask import Response, request
 
 from planloom.apple.client import AppleClient
+from planloom.apple.schemas import AppleSignInRequest
 from planloom.apple.service import authenticate_apple_user
 from planloom.auth.routes import create_sign_in_response
 from planloom.auth.schemas import SignInResponse
+from planloom.auth.tokens import hash_token
 from planloom.errors import NotFoundError
 from planloom.http.rate_limits import limiter
 from planloom.http.router import Router
 from planloom.oauth import handoff
 from planloom.oauth.models import OAuthProvider
-from planloom.oauth.schemas import AuthorizationGrant, AuthorizationQuery
+from planloom.oauth.schemas import AuthorizationQuery
 from planloom.services import get_services, get_settings
 
 CALLBACK_PATH = "/auth/apple/callback"
@@ -50,13 +52,16 @@ def receive_apple_callback() -> Response:
     return handoff.complete_authorization(OAuthProvider.APPLE, request.form)
 
 
+def get_grant_key() -> str:
+    return hash_token(AppleSignInRequest.model_validate(request.get_json()).code)
+
+
 @router.add_route("POST", "/auth/apple", is_public=True)
 @limiter.limit("300 per 10 minutes")
-def sign_in_with_apple(body: AuthorizationGrant) -> SignInResponse:
-    client = _get_client()
-    response = handoff.redeem_authorization(OAuthProvider.APPLE, body)
+@limiter.limit("10 per 10 minutes", key_func=get_grant_key)
+def sign_in_with_apple(body: AppleSignInRequest) -> SignInResponse:
     callback_url = get_settings().get_public_url(CALLBACK_PATH)
-    return create_sign_in_response(authenticate_apple_user(client, response, callback_url))
+    return create_sign_in_response(authenticate_apple_user(_get_client(), body, callback_url))
 
 
 def _get_client() -> AppleClient:

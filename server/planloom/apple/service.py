@@ -8,11 +8,14 @@ from planloom.accounts.models import User
 from planloom.accounts.schemas import MAX_DISPLAY_NAME_LENGTH, Email, normalize_display_name
 from planloom.apple.client import AppleClient, AppleError, IdentityClaims
 from planloom.apple.models import AppleIdentity
+from planloom.apple.schemas import AppleSignInRequest
 from planloom.auth.email_ownership import assign_verified_email, lock_email_holder
+from planloom.auth.passwords import check_password
 from planloom.database import get_session
 from planloom.encryption import encrypt_text
-from planloom.errors import ApiError, ErrorCode
-from planloom.oauth.handoff import ProviderResponse
+from planloom.errors import ApiError, ErrorCode, ForbiddenError
+from planloom.oauth import handoff
+from planloom.oauth.models import OAuthProvider
 from planloom.schema import InputSchema
 
 logger = logging.getLogger(__name__)
@@ -33,11 +36,19 @@ class AppleUser(InputSchema):
 
 
 def authenticate_apple_user(
-    client: AppleClient, response: ProviderResponse, callback_url: str
+    client: AppleClient, request: AppleSignInRequest, callback_url: str
 ) -> User:
+    session = get_session()
+    response = handoff.read_authorization(OAuthProvider.APPLE, request)
     parameters = response.parameters
     try:
         claims = client.verify_identity_token(parameters.get("id_token", ""), response.secret)
+        email = _get_verified_email(claims)
+        is_first_sign_in = session.get(AppleIdentity, claims.sub) is None
+        if email and is_first_sign_in and not request.creates_account:
+            # Both codes are still unused, so the app can repeat the request with the user's answer.
+            _verify_email_holder(email, request.password)
+        handoff.consume_code(request)
         refresh_token = client.exchange_code(parameters["code"], callback_url, claims.sub)
     except AppleError as error:
         logger.warning("Apple sign-in failed: %s", error)
@@ -45,14 +56,32 @@ def authenticate_apple_user(
             ErrorCode.AUTHORIZATION_FAILED, "Apple did not confirm the sign-in"
         ) from error
 
-    session = get_session()
     identity = session.get(AppleIdentity, claims.sub)
     if identity is None:
-        user = _join_or_create_user(_get_verified_email(claims), parameters.get("user", ""))
+        user = _join_or_create_user(email, parameters.get("user", ""))
         identity = AppleIdentity(subject=claims.sub, user_id=user.id)
         session.add(identity)
     identity.encrypted_refresh_token = encrypt_text(refresh_token)
     return session.get_one(User, identity.user_id)
+
+
+def _verify_email_holder(email: str, password: str | None) -> None:
+    """Verify an unverified account that has email: Apple proved the address, password the account.
+
+    Without password, a stranger may have made the account, so it is neither joined nor released.
+    """
+    holder = lock_email_holder(email)
+    if holder is None or holder.email_verified:
+        return
+    if password is None:
+        raise ApiError(
+            ErrorCode.UNVERIFIED_ACCOUNT_EXISTS,
+            "An unverified account has this address; expected password or createsAccount",
+            {"email": email},
+        )
+    if not holder.password_hash or not check_password(holder.password_hash, password):
+        raise ForbiddenError("password is wrong", ErrorCode.WRONG_PASSWORD)
+    assign_verified_email(holder, email)
 
 
 def _join_or_create_user(verified_email: str | None, user_json: str) -> User:

@@ -99,27 +99,47 @@ def complete_authorization(provider: OAuthProvider, parameters: Mapping[str, str
     )
 
 
-def redeem_authorization(provider: OAuthProvider, grant: AuthorizationGrant) -> ProviderResponse:
-    """Use up the code, or raise AUTHORIZATION_FAILED. It commits, so a code has one attempt."""
+def read_authorization(provider: OAuthProvider, grant: AuthorizationGrant) -> ProviderResponse:
+    """Check grant, or raise AUTHORIZATION_FAILED. Only a wrong verifier uses up the code.
+
+    It commits, so that the caller holds no pooled connection while it calls the provider.
+    """
     authorization = get_session().scalar(
-        delete(PendingAuthorization)
-        .where(
+        select(PendingAuthorization).where(
             PendingAuthorization.provider == provider,
             PendingAuthorization.code_hash == hash_token(grant.code),
             PendingAuthorization.expires_at > get_now(),
         )
-        .returning(PendingAuthorization)
     )
-    commit_transaction()
     if authorization is None or authorization.encrypted_parameters is None:
         raise ApiError(ErrorCode.AUTHORIZATION_FAILED, "code is wrong, expired or already used")
     code_challenge = compute_code_challenge(grant.code_verifier)
     if not secrets.compare_digest(code_challenge, authorization.app_code_challenge):
+        consume_code(grant)
         raise ApiError(ErrorCode.AUTHORIZATION_FAILED, "codeVerifier does not match code_challenge")
+    commit_transaction()
     return ProviderResponse(
         parameters=json.loads(decrypt_text(authorization.encrypted_parameters)),
         secret=decrypt_text(authorization.encrypted_secret),
     )
+
+
+def consume_code(grant: AuthorizationGrant) -> None:
+    """Delete the code and commit. Of concurrent requests, all but one get AUTHORIZATION_FAILED."""
+    authorization_id = get_session().scalar(
+        delete(PendingAuthorization)
+        .where(PendingAuthorization.code_hash == hash_token(grant.code))
+        .returning(PendingAuthorization.id)
+    )
+    if authorization_id is None:
+        raise ApiError(ErrorCode.AUTHORIZATION_FAILED, "code is already used")
+    commit_transaction()
+
+
+def redeem_authorization(provider: OAuthProvider, grant: AuthorizationGrant) -> ProviderResponse:
+    response = read_authorization(provider, grant)
+    consume_code(grant)
+    return response
 
 
 def compute_code_challenge(code_verifier: str) -> str:

@@ -42,9 +42,10 @@ class AppleFlow:
     def post_callback(self, form):
         return self.client.post("/auth/apple/callback", data=form)
 
-    def redeem_code(self, callback_response, code_verifier=CODE_VERIFIER):
+    def redeem_code(self, callback_response, code_verifier=CODE_VERIFIER, **fields):
         code = self.parse_redirect(callback_response)["code"]
-        return self.client.post("/auth/apple", {"code": code, "codeVerifier": code_verifier})
+        body = {"code": code, "codeVerifier": code_verifier, **fields}
+        return self.client.post("/auth/apple", body)
 
     def finish_sign_in(self, form):
         return self.redeem_code(self.post_callback(form))

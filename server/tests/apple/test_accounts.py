@@ -79,16 +79,59 @@ def test_unproved_apple_address_is_neither_joined_nor_stored(flow, factory, clai
     assert account["email"] is None
 
 
-def test_unverified_account_loses_the_address_and_is_not_joined(flow, factory, anonymous):
-    holder = factory.create_client(email=EMAIL, email_verified=False)
+class TestUnverifiedAccountWithTheAddress:
+    @pytest.fixture
+    def holder(self, factory):
+        return factory.create_client(email=EMAIL, email_verified=False)
 
-    account = flow.sign_in().json["user"]
+    @pytest.fixture
+    def callback(self, flow, holder):
+        """A first authorization, whose grant the app has sent once."""
+        user = json.dumps({"name": {"firstName": "Robin", "lastName": "Vale"}})
+        callback = flow.post_callback(flow.create_callback_form() | {"user": user})
+        flow.redeem_code(callback)
+        return callback
 
-    assert account["id"] != str(holder.user.id)
-    assert account["email"] == EMAIL
-    assert holder.get("/account").json["email"] is None
-    response = anonymous.post("/auth/login", {"email": EMAIL, "password": PASSWORD})
-    assert get_error(response) == (401, "invalid_credentials")
+    def test_nothing_changes_until_the_user_answers(self, flow, holder):
+        expected_account = holder.get("/account").json
+
+        response = flow.sign_in()
+
+        assert get_error(response) == (409, "unverified_account_exists")
+        assert response.json["details"] == {"email": EMAIL}
+        assert holder.get("/account").json == expected_account
+
+    def test_its_password_verifies_it_and_joins_apple(self, flow, holder, callback):
+        account = flow.redeem_code(callback, password=PASSWORD).json["user"]
+
+        assert (account["id"], account["emailVerified"]) == (str(holder.user.id), True)
+        assert flow.sign_in(email=None).json["user"]["id"] == account["id"]
+
+    def test_wrong_password_is_refused_and_can_be_corrected(self, flow, holder, callback):
+        assert get_error(flow.redeem_code(callback, password="wrong")) == (403, "wrong_password")
+        assert not holder.get("/account").json["emailVerified"]
+        assert flow.redeem_code(callback, password=PASSWORD).status_code == 200
+
+    def test_answered_grant_cannot_be_replayed(self, flow, callback):
+        flow.redeem_code(callback, password=PASSWORD)
+
+        response = flow.redeem_code(callback, password=PASSWORD)
+
+        assert get_error(response) == (409, "authorization_failed")
+
+    def test_new_account_takes_the_address(self, flow, holder, callback, anonymous):
+        account = flow.redeem_code(callback, createsAccount=True).json["user"]
+
+        assert account["id"] != str(holder.user.id)
+        assert (account["email"], account["displayName"]) == (EMAIL, "Robin Vale")
+        assert holder.get("/account").json["email"] is None
+        response = anonymous.post("/auth/login", {"email": EMAIL, "password": PASSWORD})
+        assert get_error(response) == (401, "invalid_credentials")
+
+    def test_returning_apple_user_is_not_asked(self, flow, holder):
+        first_user = flow.sign_in(email="earlier@example.com").json["user"]
+
+        assert flow.sign_in().json["user"]["id"] == first_user["id"]
 
 
 def test_refresh_token_is_stored_encrypted(flow, apple, session):

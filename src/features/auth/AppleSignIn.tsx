@@ -1,13 +1,16 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { hasErrorCode } from '../../api/apiError';
+import { ApiError, hasErrorCode } from '../../api/apiError';
 import { api, buildUrl } from '../../api/client';
 import { useConnectivityStore } from '../../api/connectivity';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useIntegrations } from '../../api/queries';
+import type { AuthorizationGrant } from '../../services/authorizer';
 import { useServices } from '../../services/services';
 import { AppText, Divider, InlineAlert, PressableButton } from '../../ui';
+import { ExistingAccountSheet } from './ExistingAccountSheet';
 import { useSignInMutation } from './useSignInMutation';
 
 const APPLE_LOGO_PATH =
@@ -27,9 +30,21 @@ export function AppleSignIn() {
   const { authorizer } = useServices();
   const { data: integrations } = useIntegrations();
   const hasNetwork = useConnectivityStore((state) => state.hasNetwork);
+  const [conflict, setConflict] = useState<{ email: string; grant: AuthorizationGrant } | null>(
+    null,
+  );
+  const [hasExpired, setHasExpired] = useState(false);
   const signIn = useSignInMutation<void>(async () => {
+    setHasExpired(false);
     const grant = await authorizer.authorize(buildUrl('/auth/apple/authorize', {}));
-    return grant && api.post('/auth/apple', { body: grant });
+    if (!grant) return null;
+    try {
+      return await api.post('/auth/apple', { body: grant });
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.code !== 'unverified_account_exists') throw error;
+      setConflict({ email: String(error.details.email), grant });
+      return null;
+    }
   });
   if (!integrations?.appleSignIn) return null;
 
@@ -42,7 +57,7 @@ export function AppleSignIn() {
         </AppText>
         <Divider style={styles.line} />
       </View>
-      {signIn.isError && (
+      {(signIn.isError || hasExpired) && (
         <InlineAlert
           tone="error"
           message={
@@ -60,6 +75,16 @@ export function AppleSignIn() {
         busy={signIn.isPending}
         onPress={() => signIn.mutate()}
       />
+      {conflict && (
+        <ExistingAccountSheet
+          {...conflict}
+          onExpired={() => {
+            setConflict(null);
+            setHasExpired(true);
+          }}
+          onClose={() => setConflict(null)}
+        />
+      )}
     </>
   );
 }

@@ -183,6 +183,44 @@ describe('Continue with Apple', () => {
 
     expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
   });
+
+  describe('when an unverified account has the address', () => {
+    const PASSWORD_FIELD = { 'Planloom password': 'correct horse' };
+
+    beforeEach(async () => {
+      const details = { email: 'maya@example.com' };
+      server.arrange('post', '/auth/apple', refuseWith(409, 'unverified_account_exists', details));
+      await continueWithApple(GRANT);
+    });
+
+    test('creates a new account only after a confirmation', async () => {
+      server.arrange('post', '/auth/apple', SESSION);
+
+      await pressButton('This isn’t my account');
+      await pressButton('Create account');
+
+      const bodies = server.getRequests('post', '/auth/apple').map(({ body }) => body);
+      expect(bodies).toEqual([GRANT, { ...GRANT, createsAccount: true }]);
+      expect(device.storedToken).toBe('new-token');
+    });
+
+    test('shows a wrong password beside its field', async () => {
+      server.arrange('post', '/auth/apple', refuseWith(403, 'wrong_password'));
+
+      await submitForm('Link and sign in', PASSWORD_FIELD);
+
+      expect(screen.getByText('Wrong password.')).toBeOnTheScreen();
+    });
+
+    test('asks to start again once the grant has expired', async () => {
+      server.arrange('post', '/auth/apple', refuseWith(409, 'authorization_failed'));
+
+      await submitForm('Link and sign in', PASSWORD_FIELD);
+
+      expect(screen.queryByText('Is this your account?')).toBeNull();
+      expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+    });
+  });
 });
 
 test('an account without an email adds one with a mailed code', async () => {
