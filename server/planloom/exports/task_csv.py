@@ -27,7 +27,8 @@ STATUS_LABELS = {
 }
 
 # A spreadsheet whose list separator is a semicolon or a tab also starts a cell after those.
-_FORMULA_START = re.compile(r'^(?=[\s"]*[=+\-@＝＋－＠])|(?<=[;\t])(?="?[=+\-@])')
+# It then misreads the quotes, so a line break inside a cell starts a row.
+_FORMULA_START = re.compile(r'^(?=[\s"]*[=+\-@＝＋－＠])|(?<=[;\t\r\n])(?="?[=+\-@])')
 
 
 def write_task_csv(file: IO[bytes], project: Project) -> None:

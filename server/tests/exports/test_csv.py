@@ -61,6 +61,7 @@ def test_every_column_is_guarded_against_formulas(factory, download_export):
         ("＝1", "'＝1"),
         ("a;=1", "a;'=1"),
         ("a\t=1", "a\t'=1"),
+        ("a\n=1\r\n=2", "a\n'=1\r\n'=2"),
         ("1 + 1 = 2; e-mail @ noon", "1 + 1 = 2; e-mail @ noon"),
     ],
 )
