@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useProject } from '../../api/queries';
 import type { Schemas } from '../../api/types';
-import { formatCount } from '../../lib/format';
+import { formatCount, formatNumber } from '../../lib/format';
 import {
   AppBar,
   GroupedCell,
@@ -67,7 +67,7 @@ export function RescheduleScreen({ projectId }: { projectId: string }) {
               />
               <SectionHeader
                 label="Changes"
-                count={`${changes.length} of ${formatCount(preview.unfinishedTaskCount, 'unfinished task')}`}
+                count={`${formatNumber(changes.length)} of ${formatCount(preview.unfinishedTaskCount, 'unfinished task')}`}
               />
             </>
           }

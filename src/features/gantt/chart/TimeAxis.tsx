@@ -28,10 +28,10 @@ interface TimeAxisProps {
   workingWeekdays: readonly number[];
 }
 
-/** Names the month of the first day in view. */
-function MonthTitle({ viewport: { scale } }: Pick<TimeAxisProps, 'viewport'>) {
+/** Names the month of the day in the middle of the view. */
+function MonthTitle({ viewport: { scale, width } }: Pick<TimeAxisProps, 'viewport'>) {
   const monthStart = useMirroredValue(
-    useDerivedValue(() => getMonthStart(getDayAt(scale.get(), 0) + 0.5)),
+    useDerivedValue(() => getMonthStart(getDayAt(scale.get(), width / 2))),
   );
   return (
     <ChartText variant="labelMedium">
