@@ -148,6 +148,7 @@ export function buildForecast(
     finishDate: null,
     daysToSpare: null,
     delayingTaskId: null,
+    isPlannedLate: false,
     criticalTaskIds: [],
     ...overrides,
   };
@@ -184,6 +185,7 @@ export function buildProjectListItem(
     finishDate: null,
     daysToSpare: null,
     delayingTaskTitle: null,
+    isPlannedLate: false,
     memberCount: 1,
     firstMembers: [{ id: USER_ID, displayName: 'Maya Okafor' }],
     ...overrides,

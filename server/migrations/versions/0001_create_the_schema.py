@@ -548,6 +548,7 @@ def upgrade() -> None:
         sa.Column("finish_date", sa.Date(), nullable=True),
         sa.Column("days_to_spare", sa.Integer(), nullable=True),
         sa.Column("delaying_task_id", sa.Text(), nullable=True),
+        sa.Column("is_planned_late", sa.Boolean(), nullable=False),
         sa.Column("critical_task_ids", sa.ARRAY(sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["project_id"],

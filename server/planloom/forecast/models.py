@@ -21,5 +21,6 @@ class StoredForecast(Base):
     finish_date: Mapped[date | None]
     days_to_spare: Mapped[int | None]
     delaying_task_id: Mapped[str | None]
+    is_planned_late: Mapped[bool]
     # Up to 10,000 ids, which the project list does not read.
     critical_task_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), deferred=True)

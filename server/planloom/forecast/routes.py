@@ -23,5 +23,6 @@ def get_forecast(project_id: UUID) -> ProjectForecast:
         finish_date=forecast.finish_date,
         days_to_spare=forecast.days_to_spare,
         delaying_task_id=forecast.delaying_task_id,
+        is_planned_late=forecast.is_planned_late,
         critical_task_ids=forecast.critical_task_ids,
     )

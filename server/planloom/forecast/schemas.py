@@ -11,4 +11,6 @@ class ProjectForecast(Schema):
     # The percentage of tasks that are done.
     progress: int
     delaying_task_id: UUID | None
+    # The delaying task is on schedule, but its own dates miss the deadline.
+    is_planned_late: bool
     critical_task_ids: list[UUID]

@@ -53,6 +53,7 @@ def load_project_list(user: User) -> list[ProjectListItem]:
             finish_date=forecast.finish_date if forecast else None,
             days_to_spare=forecast.days_to_spare if forecast else None,
             delaying_task_title=delaying_titles.get(project.id),
+            is_planned_late=forecast.is_planned_late if forecast else False,
             member_count=member_counts.get(project.id, 0),
             first_members=first_members[project.id],
         )

@@ -20,6 +20,7 @@ class ProjectListItem(Schema):
     finish_date: date | None
     days_to_spare: int | None
     delaying_task_title: str | None
+    is_planned_late: bool
     member_count: int
     # The owner, then the members who joined first.
     first_members: list[UserProfile]

@@ -21,6 +21,8 @@ class Forecast:
     """The unfinished tasks without slack, earliest first."""
     delaying_task_id: str | None
     """The origin of the delay, when the finish is later than planned or than the deadline."""
+    is_planned_late: bool = False
+    """The delaying task is not behind and pushes no other task: its own dates miss the deadline."""
 
 
 @dataclass(slots=True)
@@ -67,6 +69,7 @@ def compute_forecast(project: ProjectState) -> Forecast:
         days_to_spare,
         [tasks[index].id for index in critical_indexes],
         None if delaying_index is None else tasks[delaying_index].id,
+        delaying_index == critical_indexes[-1] and not projections[critical_indexes[-1]].is_delayed,
     )
 
 

@@ -49,6 +49,7 @@ def test_a_project_without_tasks_has_no_finish(owner, project):
         "finishDate": None,
         "daysToSpare": None,
         "delayingTaskId": None,
+        "isPlannedLate": False,
         "criticalTaskIds": [],
     }
 
@@ -65,6 +66,7 @@ def test_an_overdue_task_delays_its_dependents(factory, member, project):
         "finishDate": get_day(6).isoformat(),
         "daysToSpare": -3,
         "delayingTaskId": str(late.id),
+        "isPlannedLate": False,
         "criticalTaskIds": [str(late.id), str(last.id)],
     }
 

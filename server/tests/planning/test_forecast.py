@@ -129,7 +129,12 @@ def test_overdue_task_that_uses_up_its_slack_causes_no_delay():
 
 def test_task_planned_past_the_deadline_causes_the_delay():
     forecast = forecast_tasks(create_task("a", 1, 2), create_task("b", 3, 9, "a"), deadline=5)
-    assert forecast.delaying_task_id == "b"
+    assert (forecast.delaying_task_id, forecast.is_planned_late) == ("b", True)
+
+
+def test_task_that_pushes_its_dependent_past_the_deadline_is_not_planned_late():
+    forecast = forecast_tasks(create_task("a", 1, 5), create_task("b", 3, 4, "a"), deadline=5)
+    assert (forecast.delaying_task_id, forecast.is_planned_late) == ("a", False)
 
 
 def test_finished_project_ends_on_its_last_completion():

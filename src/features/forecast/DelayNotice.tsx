@@ -19,7 +19,11 @@ export function DelayNotice({ projectId, taskId, style }: DelayNoticeProps) {
     <InlineAlert
       tone="warning"
       icon={Flag}
-      title="This task is holding up the project"
+      title={
+        forecast.isPlannedLate
+          ? 'This task is planned past the deadline'
+          : 'This task is holding up the project'
+      }
       message={`Forecast finish ${describeFinish(forecast)}`}
       style={style}
     />

@@ -17,8 +17,8 @@ export function describeFinish({
   return formatDate(finishDate) + status;
 }
 
-export function describeDelayCause(taskTitle: string): string {
-  return `Held up by ${taskTitle}`;
+export function describeDelayCause(taskTitle: string, isPlannedLate: boolean): string {
+  return isPlannedLate ? `Planned past the deadline: ${taskTitle}` : `Held up by ${taskTitle}`;
 }
 
 /** "7 days to spare", for a `daysToSpare` of zero or more. */

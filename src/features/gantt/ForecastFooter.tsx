@@ -77,10 +77,10 @@ export function ForecastFooter({ project, tasks }: ForecastFooterProps) {
           />
         )}
       </View>
-      {delayingTask && (
+      {forecast && delayingTask && (
         <TextLink
           variant="labelMedium"
-          label={describeDelayCause(delayingTask.title)}
+          label={describeDelayCause(delayingTask.title, forecast.isPlannedLate)}
           onPress={() => openTask(project.id, delayingTask.id)}
         />
       )}

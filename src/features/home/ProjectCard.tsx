@@ -31,12 +31,13 @@ function Detail({ icon, text, color }: { icon: IconComponent; text: string; colo
 }
 
 export const ProjectCard = memo(function ProjectCard({ project }: { project: ProjectListItem }) {
-  const { name, progress, overdueTaskCount, delayingTaskTitle } = project;
+  const { name, progress, overdueTaskCount, delayingTaskTitle, isPlannedLate } = project;
   const subtitle = `${ROLE_LABELS[project.role]} · ${describeTasks(project)}`;
   const finishText = describeFinish(project);
   const overdueText = overdueTaskCount > 0 && `${formatNumber(overdueTaskCount)} overdue`;
   const isLate = (project.daysToSpare ?? 0) < 0;
-  const delayText = isLate && delayingTaskTitle !== null && describeDelayCause(delayingTaskTitle);
+  const delayText =
+    isLate && delayingTaskTitle !== null && describeDelayCause(delayingTaskTitle, isPlannedLate);
   const labelParts = [
     name,
     subtitle,

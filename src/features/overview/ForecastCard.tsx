@@ -62,7 +62,9 @@ export function ForecastCard({ project, forecast, tasks }: ForecastCardProps) {
           <TaskRow
             projectId={project.id}
             task={delayingTask}
-            subtitle="Holding up the finish"
+            subtitle={
+              forecast.isPlannedLate ? 'Planned past the deadline' : 'Holding up the finish'
+            }
             isDueDateHidden
             assignee={findAssignee(project.members, delayingTask.assigneeId)}
           />

@@ -46,6 +46,13 @@ test('a late project names the task that causes the delay', async () => {
   expect(screen.getByRole('button', { name: /Build station map.*Holding up/ })).toBeOnTheScreen();
 });
 
+test('a plan that is too long does not blame its last task for holding it up', async () => {
+  const delay = { daysToSpare: -3, delayingTaskId: buildTaskCard().id, isPlannedLate: true };
+  await renderOverview({ forecast: { finishDate: FINISH_DATE, ...delay } });
+
+  expect(screen.getByText('Planned past the deadline')).toBeOnTheScreen();
+});
+
 test('a project without a deadline has no tag', async () => {
   await renderOverview({ project: { deadline: null }, forecast: { finishDate: FINISH_DATE } });
 
