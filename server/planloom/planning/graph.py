@@ -41,6 +41,9 @@ def build_graph(
             PlanningErrorCode.DUPLICATE_TASK, f"Task id {task_id!r} is not unique.", [task_id]
         )
     predecessors = [_resolve_dependencies(task, index_by_id, satisfied_ids) for task in tasks]
+    # A drafted plan is already in order, which is much cheaper to check than to sort.
+    if all(max(indexes, default=-1) < index for index, indexes in enumerate(predecessors)):
+        return TaskGraph(predecessors, list(range(len(tasks))))
     try:
         order = list(TopologicalSorter(dict(enumerate(predecessors))).static_order())
     except CycleError as error:

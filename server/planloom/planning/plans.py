@@ -20,7 +20,9 @@ _DRAFT_FIELDS = tuple(TaskDraft.model_fields)
 
 def build_plan(drafts: Sequence[TaskDraft], context: PlanContext) -> Plan:
     """Assign and date drafts, or raise PlanningError."""
-    return revise_plan([EditedTask(**_get_draft_fields(draft)) for draft in drafts], context)
+    # The fields of a draft are already validated.
+    tasks = [EditedTask.model_construct(**_get_draft_fields(draft)) for draft in drafts]
+    return revise_plan(tasks, context)
 
 
 def revise_plan(
@@ -122,7 +124,7 @@ def _assemble_plan(
     )
     critical_ids = set(forecast.critical_task_ids)
     planned_tasks = [
-        PlannedTask(
+        PlannedTask.model_construct(
             **_get_draft_fields(task),
             assignee_id=item.assignee_id,
             assignment_reason=_choose_reason(task, item),

@@ -39,7 +39,7 @@ def count_words(text: str) -> int:
 
 def get_content_words(text: str) -> frozenset[str]:
     words = _CONTENT_WORD_PATTERN.findall(fold_text(text))
-    return frozenset(word.removesuffix("s") for word in words if word not in FUNCTION_WORDS)
+    return frozenset([word.removesuffix("s") for word in set(words) - FUNCTION_WORDS])
 
 
 def split_sentences(text: str) -> list[str]:

@@ -30,7 +30,9 @@ def clean_text(text: str) -> str:
     """Return text on one line, with expanded ligatures, composed accents and one bullet glyph."""
     if not (text.isascii() and text.isprintable()) or "`" in text:
         text = _BULLET_PATTERN.sub(BULLET, text.translate(_TRANSLATION))
-        text = _SPACING_ACCENT_PATTERN.sub(_compose_accent, _CONTROL_PATTERN.sub("", text))
+        text = _CONTROL_PATTERN.sub("", text)
+        if any(accent in text for accent in _COMBINING_ACCENTS):
+            text = _SPACING_ACCENT_PATTERN.sub(_compose_accent, text)
         text = unicodedata.normalize("NFC", text)
     return " ".join(text.split())
 

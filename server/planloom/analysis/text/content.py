@@ -4,6 +4,7 @@ With a visitor, pypdf builds objects for every path, color and tag, which most o
 """
 
 import re
+from binascii import hexlify
 from contextlib import suppress
 from typing import Any
 
@@ -18,6 +19,8 @@ _STRING_CONTENT = rb"(?:[^\\()]++|\\.)"
 _OPAQUE_PATTERN = re.compile(
     rb"(\((?:%b|\(%b*+\))*+\)|\(.*|%%.*|BI\s.*)" % (_STRING_CONTENT, _STRING_CONTENT), re.DOTALL
 )
+_PLAIN_STRING_PATTERN = re.compile(rb"\([^\\()]*\)")
+_MIN_CONVERTED_LENGTH = 8
 _PLACEHOLDER = b"("
 _NUMBER = rb"[-+.\d]++\s++"
 _DRAWING_OPERATION = (
@@ -28,15 +31,34 @@ _DRAWING_OPERATION = (
 # A match starts after an operator, so that it never takes only some operands of an operation.
 _DRAWING_PATTERN = re.compile(rb"\s(?<=[A-Za-z*]\s)\s*+(?:%b)++" % _DRAWING_OPERATION)
 _EMPTY_GROUP_PATTERN = re.compile(rb"\sq\s++(?:(?:%b){6}cm\s++)?Q(?=\s)" % _NUMBER)
+_FINAL_MOVE_PATTERN = re.compile(rb"T\*\s++(?:(?:%b){2}Td\s++)?ET(?=\s)" % _NUMBER)
+_TRANSLATION_PATTERN = re.compile(rb"BT\s++1 0 0 1 ((?:%b){2})Tm(?=\s)" % _NUMBER)
+# A move at the end of a text object has no effect, and Td needs fewer operands than Tm.
+_REWRITES = (
+    (_DRAWING_PATTERN, b" "),
+    (_EMPTY_GROUP_PATTERN, b""),
+    (_FINAL_MOVE_PATTERN, b"ET"),
+    (_TRANSLATION_PATTERN, rb"BT \1Td"),
+)
 _PAINTED_NAME_PATTERN = re.compile(rb"(/[\w.-]++)\s++Do\b")
 
 
-def remove_drawing_operations(data: bytes) -> bytes:
-    """Return the content stream data without its paths, colors and marked content."""
+def simplify_content(data: bytes) -> bytes:
+    """Return a content stream that shows the same text as data, and draws nothing else."""
     parts = _OPAQUE_PATTERN.split(data)
-    operations = _DRAWING_PATTERN.sub(b" ", _PLACEHOLDER.join(parts[::2]))
-    parts[::2] = _EMPTY_GROUP_PATTERN.sub(b"", operations).split(_PLACEHOLDER)
+    operations = _PLACEHOLDER.join(parts[::2])
+    for pattern, replacement in _REWRITES:
+        operations = pattern.sub(replacement, operations)
+    parts[::2] = operations.split(_PLACEHOLDER)
+    parts[1::2] = map(_convert_to_hexadecimal, parts[1::2])
     return b"".join(parts)
+
+
+def _convert_to_hexadecimal(part: bytes) -> bytes:
+    """pypdf reads a literal string one byte at a time, and a hexadecimal string in chunks."""
+    if len(part) < _MIN_CONVERTED_LENGTH or not _PLAIN_STRING_PATTERN.fullmatch(part):
+        return part
+    return b"<%b>" % hexlify(part[1:-1])
 
 
 def simplify_page(page: PageObject) -> None:
@@ -50,7 +72,7 @@ def simplify_page(page: PageObject) -> None:
 
 def _create_stream(data: bytes) -> DecodedStreamObject:
     stream = DecodedStreamObject()
-    stream.set_data(remove_drawing_operations(data))
+    stream.set_data(simplify_content(data))
     return stream
 
 

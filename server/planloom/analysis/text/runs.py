@@ -123,10 +123,11 @@ class RunExtractor:
             )
 
     def _get_font(self, resource: Any) -> Font:
-        if id(resource) not in self._fonts:
+        entry = self._fonts.get(id(resource))
+        if entry is None:
             # The reference to resource keeps its id from being reused.
-            self._fonts[id(resource)] = (resource, read_font(resource))
-        return self._fonts[id(resource)][1]
+            entry = self._fonts[id(resource)] = (resource, read_font(resource))
+        return entry[1]
 
 
 def _measure_spans(operations: list[_Operation], font: Font, font_size: float) -> list[_Span]:

@@ -114,8 +114,9 @@ def score_nouns(phrase: Phrase, language: Language) -> Iterator[tuple[str, float
         action = f"{get_key(phrase.verb)} {head_keys[head_index]}"
         if action in language.kinds_by_noun:
             yield action, VERB_SCORE + COMPOUND_BONUS
+    kinds_by_noun = language.kinds_by_noun
     for start in range(len(keys)):
         for end in range(start + 1, min(start + MAX_COMPOUND_LENGTH, len(keys)) + 1):
             noun = " ".join(keys[start:end])
-            if noun in language.kinds_by_noun:
+            if noun in kinds_by_noun:
                 yield noun, max(scores[start:end]) + COMPOUND_BONUS * (end - start - 1)

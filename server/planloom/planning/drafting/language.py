@@ -247,5 +247,7 @@ def detect_language(text: str) -> Language:
 
 def apply_rewrites(text: str, rewrites: Rewrites) -> str:
     for pattern, replacement in rewrites:
-        text = pattern.sub(replacement, text)
+        # sub prepares a replacement with group references even when nothing matches.
+        if pattern.search(text):
+            text = pattern.sub(replacement, text)
     return text

@@ -45,7 +45,7 @@ def write_kind_steps(task: Task, brief: Brief) -> list[str]:
 
 def select_steps(task: Task, kind_text: KindText) -> list[str]:
     """Return the steps of the first variant that the text of task names, or the default steps."""
-    keywords = list_keywords(task.phrase.text) if kind_text.variants else []
+    keywords = set(list_keywords(task.phrase.text) if kind_text.variants else [])
     variants = (entry for entry in kind_text.variants if not entry.keywords.isdisjoint(keywords))
     return next(variants, kind_text).steps
 

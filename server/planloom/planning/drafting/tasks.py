@@ -65,6 +65,8 @@ def create_task(text: str, origin: Origin, brief: Brief, page: int | None = None
 
 def choose_verb(task: Task, brief: Brief) -> str:
     """Return the verb for a noun phrase. A kind's own verb fits only the nouns of that kind."""
+    if task.phrase.verb:
+        return task.phrase.verb
     language = brief.language
     head_key = find_head_key(task.phrase.complement, language)
     if head_key in language.verbs_by_head:

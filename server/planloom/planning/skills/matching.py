@@ -51,6 +51,7 @@ class SkillMatcher:
         self._skills_by_term: dict[str, list[tuple[int, Skill]]] = {}
         self._skills_by_field: dict[str, dict[int, Skill]] = {}
         self._matches_by_needs: dict[tuple[_Weights, _Weights], TaskMatches] = {}
+        self._terms_by_text: dict[str, list[str]] = {}
         self._owner_indexes = [index for index, member in enumerate(team) if member.is_owner]
         self.members_without_skills = set(range(len(team)))
         for index, member in enumerate(team):
@@ -92,7 +93,7 @@ class SkillMatcher:
             for term in self._find_terms(hint):
                 yield term, _LATER_HINT_WEIGHT if position else _FIRST_HINT_WEIGHT
         title_weight = _HINTED_TITLE_WEIGHT if skill_hints else _TITLE_WEIGHT
-        for text, weight in ((title, title_weight), ("\n".join(step_texts), _STEP_WEIGHT)):
+        for text, weight in ((title, title_weight), *((step, _STEP_WEIGHT) for step in step_texts)):
             for term in self._find_terms(text):
                 if term in self._unknown_terms:
                     # A subject outside the vocabulary, such as "kayaks" or "origami", is rare
@@ -111,9 +112,12 @@ class SkillMatcher:
                 yield term, _WEAK_VERB_WEIGHT if is_weak else _VERB_WEIGHT
 
     def _find_terms(self, text: str) -> list[str]:
-        words = split_words(text)
-        terms = [term for term, _, _ in self._vocabulary.index.find_terms(words)]
-        return terms + sorted(self._unknown_terms.intersection(words))
+        """Tasks of one kind repeat their hints and steps, so each text is read once."""
+        if text not in self._terms_by_text:
+            words = split_words(text)
+            terms = [term for term, _, _ in self._vocabulary.index.find_terms(words)]
+            self._terms_by_text[text] = terms + sorted(self._unknown_terms.intersection(words))
+        return self._terms_by_text[text]
 
     def _select_matches(
         self, term_weights: dict[str, float], field_weights: dict[str, float]

@@ -58,8 +58,11 @@ def extract_title(
             return Finding(name, text, page)
     sentences = sections.opening_sentences
     prose = " ".join([*(sentence.text for sentence in sentences), *(goal.text for goal in goals)])
-    named = find_project_name(sentences[:_NAME_SEARCH_SENTENCE_COUNT])
-    title = _find_cover_title(blocks, body, prose, is_required=named is None) or named
+    title = (
+        _find_cover_title(blocks, body, prose, is_required=False)
+        or find_project_name(sentences[:_NAME_SEARCH_SENTENCE_COUNT])
+        or _find_cover_title(blocks, body, prose, is_required=True)
+    )
     if title:
         return replace(title, text=_fit_title(title.text))
     for goal in goals[:1]:

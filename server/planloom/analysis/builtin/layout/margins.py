@@ -1,6 +1,7 @@
 """Removes the lines that repeat keywords without being content: running headers and contents."""
 
 import re
+from bisect import bisect_left, bisect_right
 from collections import Counter
 from statistics import median
 
@@ -77,16 +78,21 @@ def _find_running_text(repeated: list[Line], lines: list[Line]) -> list[Line]:
     if not repeated:
         return []
     max_size = _MAX_RUNNING_SIZE_RATIO * median(line.size for line in lines)
-    baselines = {line.y for line in lines} - {line.y for line in repeated}
+    baselines = sorted({line.y for line in lines} - {line.y for line in repeated})
     return [
         line
         for line in repeated
         if line.size <= max_size
         and not line.text.startswith(BULLET)
-        and not any(
-            0.5 * line.size < abs(y - line.y) < _MIN_MARGIN_GAP_EM * line.size for y in baselines
-        )
+        and not _has_adjacent_baseline(line, baselines)
     ]
+
+
+def _has_adjacent_baseline(line: Line, sorted_baselines: list[float]) -> bool:
+    gap = _MIN_MARGIN_GAP_EM * line.size
+    start = bisect_right(sorted_baselines, line.y - gap)
+    end = bisect_left(sorted_baselines, line.y + gap)
+    return any(abs(y - line.y) > 0.5 * line.size for y in sorted_baselines[start:end])
 
 
 def _remove_titled_contents(lines: list[Line]) -> list[Line]:

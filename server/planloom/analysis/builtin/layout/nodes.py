@@ -38,7 +38,8 @@ class Node:
     def walk_descendants(self) -> Iterator["Node"]:
         for child in self.children:
             yield child
-            yield from child.walk_descendants()
+            if child.children:
+                yield from child.walk_descendants()
 
     def walk_ancestors(self) -> Iterator["Node"]:
         node = self.parent
