@@ -16,6 +16,9 @@ import { findDropIndex, getShiftDirection } from './dragTarget';
 import { moveItem } from './summaryEditorStore';
 import { SummaryRow, type SummaryViewProps } from './SummaryRow';
 
+// Reanimated turns 'none' into undefined, which leaves the previous shadow on a native view.
+const NO_SHADOW = '0 0 0 0 transparent';
+
 interface Drag {
   fromIndex: number;
   toIndex: number;
@@ -95,14 +98,14 @@ function PhaseRow({ keys, index, drag, heightsByKey, onMeasure, ...rowProps }: P
 
   const dragStyle = useAnimatedStyle(() => {
     const current = drag.get();
-    if (!current) return { zIndex: 0, boxShadow: 'none', transform: [{ translateY: 0 }] };
+    if (!current) return { zIndex: 0, boxShadow: NO_SHADOW, transform: [{ translateY: 0 }] };
     if (current.fromIndex === index) {
       return { zIndex: 1, boxShadow: draggedShadow, transform: [{ translateY: current.offsetY }] };
     }
     const draggedHeight = heightsByKey.get()[keys[current.fromIndex] ?? ''] ?? MIN_TARGET_SIZE;
     const shift = getShiftDirection(index, current.fromIndex, current.toIndex) * draggedHeight;
     const translateY = withTiming(shift, motion.crossfade);
-    return { zIndex: 0, boxShadow: 'none', transform: [{ translateY }] };
+    return { zIndex: 0, boxShadow: NO_SHADOW, transform: [{ translateY }] };
   });
 
   function moveByAction(actionName: string) {
