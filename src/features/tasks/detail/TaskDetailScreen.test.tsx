@@ -77,6 +77,16 @@ test.each([
   expect(listUpdates()).toMatchObject([{ status: expectedStatus }]);
 });
 
+test('a double tap on Mark as done does not reopen the task', async () => {
+  await renderTask({ status: 'review' });
+  server.arrange('patch', TASK_PATH, () => createDeferred().promise);
+
+  await pressButton('Mark as done');
+  await pressButton('Reopen');
+
+  expect(screen.getByRole('button', { name: 'Reopen' })).toBeOnTheScreen();
+});
+
 test('the heading marks a late task on the critical path', async () => {
   await renderTask({ dueDate: addDays(getToday(), -2) });
 

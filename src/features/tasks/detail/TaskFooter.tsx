@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import type { Schemas } from '../../../api/types';
 import { PressableButton } from '../../../ui';
 import { useUserId } from '../../auth/sessionStore';
@@ -9,6 +11,8 @@ import { canTakeTask, isTaskLocked } from '../taskRules';
 import type { TaskView } from './taskView';
 
 type TaskStatus = Schemas['TaskStatus'];
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 const NEXT_MOVES: Record<TaskStatus, { label: string; status: TaskStatus }> = {
   todo: { label: 'Start task', status: 'in_progress' },
@@ -22,6 +26,14 @@ export function TaskFooter({ view }: { view: TaskView }) {
   const userId = useUserId();
   const moveTask = useMoveTask(project.id);
   const update = useUpdateTask(task.id);
+  const lastMoveTimeMs = useRef(-Infinity);
+
+  // A move replaces the button's action at once, so a double tap would also run the next one.
+  function moveOnce(status: TaskStatus) {
+    if (performance.now() - lastMoveTimeMs.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastMoveTimeMs.current = performance.now();
+    moveTask(task, status);
+  }
 
   if (canEdit && !isTaskLocked(task, tasksById)) {
     const { label, status } = NEXT_MOVES[task.status];
@@ -30,7 +42,7 @@ export function TaskFooter({ view }: { view: TaskView }) {
         <PressableButton
           label={label}
           variant={task.status === 'done' ? 'tonal' : 'filled'}
-          onPress={() => moveTask(task, status)}
+          onPress={() => moveOnce(status)}
         />
       </CommentsFooter>
     );
