@@ -80,6 +80,7 @@ export function ForecastFooter({ project, tasks }: ForecastFooterProps) {
       {forecast && delayingTask && (
         <TextLink
           variant="labelMedium"
+          numberOfLines={1}
           label={describeDelayCause(delayingTask.title, forecast.isPlannedLate)}
           onPress={() => openTask(project.id, delayingTask.id)}
         />

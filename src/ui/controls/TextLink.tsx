@@ -9,6 +9,7 @@ interface TextLinkProps extends Action {
   variant?: TextVariant;
   color?: ColorToken;
   disabled?: boolean;
+  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +22,7 @@ export function TextLink({
   variant = 'labelLarge',
   color = 'selection',
   disabled = false,
+  numberOfLines,
   style,
 }: TextLinkProps) {
   const foreground = disabled ? 'foregroundLow' : color;
@@ -34,7 +36,13 @@ export function TextLink({
       style={({ pressed }) => [styles.link, pressed && styles.pressed, style]}
     >
       {icon && <Icon icon={icon} size={14} color={foreground} />}
-      <AppText variant={variant} weight="600" color={foreground} style={styles.label}>
+      <AppText
+        variant={variant}
+        weight="600"
+        color={foreground}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Pressable>
