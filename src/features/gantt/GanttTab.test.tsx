@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import {
@@ -22,6 +22,7 @@ import {
   startPinch,
 } from '../../../tests/gantt';
 import { countDaysBetween } from '../../lib/calendarDate';
+import * as firstWeekday from '../../lib/firstWeekday';
 import { DAY_WIDTHS } from './geometry/dimensions';
 
 const DAY_WIDTH = DAY_WIDTHS.day;
@@ -272,6 +273,16 @@ test('the footer opens the task that causes the delay', async () => {
   await pressButton('Held up by Dock API');
 
   expect(screen).toHavePathname(`/projects/${PROJECT_ID}/tasks/api`);
+});
+
+test('weeks start on the locale’s first weekday', async () => {
+  jest.spyOn(firstWeekday, 'getFirstWeekdayIndex').mockReturnValueOnce(0);
+  arrangeSchedule([api]);
+  await renderGantt();
+
+  const week = within(screen.getByTestId('week-2027-03-14', { includeHiddenElements: true }));
+  const initials = week.getAllByText(/^[A-Z]$/, { includeHiddenElements: true });
+  expect(initials.map(({ props }) => props.children).join('')).toBe('SMTWTFS');
 });
 
 test('a project without dates shows the empty state', async () => {
