@@ -30,6 +30,7 @@ export function buildIntegrations(
   return {
     appleSignIn: false,
     billingStores: ['app_store'],
+    github: true,
     ...overrides,
   };
 }

@@ -48,8 +48,7 @@ def revoke_access(client_id: str, target: str) -> ResponseReturnValue:
 
 @blueprint.get("/user")
 def get_user() -> Json:
-    login = _authenticate()
-    return {"id": compute_user_id(login), "login": login}
+    return _describe_user(_authenticate())
 
 
 @blueprint.post("/user/repos")
@@ -125,19 +124,27 @@ def update_reference(repository_id: int) -> Json:
     return get_reference(repository_id)
 
 
+@blueprint.get(f"{REPOSITORY}/hooks")
+def list_hooks(repository_id: int) -> Response:
+    repository = _load_administered_repository(repository_id)
+    return jsonify([_describe_hook(repository, hook_id) for hook_id in repository.hooks])
+
+
 @blueprint.post(f"{REPOSITORY}/hooks")
 def create_hook(repository_id: int) -> ResponseReturnValue:
-    repository = _load_repository(repository_id)
-    if repository.owner != _authenticate():
-        raise ResponseError(404, "Not Found")
+    repository = _load_administered_repository(repository_id)
+    url = request.get_json()["config"]["url"]
+    if any(hook["config"]["url"] == url for hook in repository.hooks.values()):
+        error = {"code": "custom", "message": "Hook already exists on this repository"}
+        raise ResponseError(422, "Validation Failed", errors=[error])
     hook_id = max(repository.hooks, default=0) + 1
     repository.hooks[hook_id] = request.get_json()
-    return {"id": hook_id}, 201
+    return _describe_hook(repository, hook_id), 201
 
 
 @blueprint.delete(f"{REPOSITORY}/hooks/<int:hook_id>")
 def delete_hook(repository_id: int, hook_id: int) -> ResponseReturnValue:
-    if _load_repository(repository_id).hooks.pop(hook_id, None) is None:
+    if _load_administered_repository(repository_id).hooks.pop(hook_id, None) is None:
         raise ResponseError(404, "Not Found")
     return "", 204
 
@@ -184,13 +191,16 @@ def list_issues(repository_id: int) -> Response:
 @blueprint.route(f"{REPOSITORY}/issues/<int:number>", methods=["GET", "PATCH"])
 def handle_issue(repository_id: int, number: int) -> Json:
     repository = _load_repository(repository_id)
+    if not repository.has_issues:
+        raise ResponseError(410, "Issues are disabled for this repo")
     if not 1 <= number <= len(repository.issues):
         raise ResponseError(404, "Not Found")
     issue = repository.issues[number - 1]
     if issue.is_deleted:
         raise ResponseError(410, "This issue was deleted")
     if request.method == "PATCH":
-        get_fake().set_issue_state(repository, issue, request.get_json()["state"])
+        state, reason = request.get_json()["state"], request.get_json().get("state_reason")
+        get_fake().set_issue_state(repository, issue, state, reason, _authenticate())
     return _describe_issue(repository, issue)
 
 
@@ -218,10 +228,25 @@ def _load_repository(repository_id: int) -> Repository:
     raise ResponseError(404, "Not Found")
 
 
+def _load_administered_repository(repository_id: int) -> Repository:
+    repository = _load_repository(repository_id)
+    if repository.owner != _authenticate():
+        raise ResponseError(404, "Not Found")
+    return repository
+
+
+def _describe_hook(repository: Repository, hook_id: int) -> Json:
+    return {"id": hook_id, "config": {**repository.hooks[hook_id]["config"], "secret": "********"}}
+
+
+def _describe_user(login: str) -> Json:
+    return {"id": compute_user_id(login), "login": login}
+
+
 def _describe_repository(repository: Repository) -> Json:
     return {
         **repository.model_dump(
-            mode="json", include={"id", "description", "private", "created_at"}
+            mode="json", include={"id", "description", "private", "has_issues", "created_at"}
         ),
         "full_name": repository.full_name,
         "html_url": f"{get_base_url()}/{repository.full_name}",
@@ -232,8 +257,11 @@ def _describe_repository(repository: Repository) -> Json:
 
 def _describe_issue(repository: Repository, issue: Issue) -> Json:
     kind = "pull" if issue.is_pull_request else "issues"
+    closer = _describe_user(issue.closed_by or repository.owner)
     return {
-        **issue.model_dump(mode="json", exclude={"is_pull_request", "is_deleted"}),
+        **issue.model_dump(mode="json", exclude={"author", "is_pull_request", "is_deleted"}),
+        "user": _describe_user(issue.author or repository.owner),
+        "closed_by": closer if issue.state == "closed" else None,
         **({"pull_request": {"merged_at": None}} if issue.is_pull_request else {}),
         "html_url": f"{get_base_url()}/{repository.full_name}/{kind}/{issue.number}",
     }

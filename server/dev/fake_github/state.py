@@ -61,6 +61,10 @@ class Issue(BaseModel):
     title: str
     body: str | None = None
     state: str = "open"
+    state_reason: str | None = None
+    # Logins. None stands for the repository's owner.
+    author: str | None = None
+    closed_by: str | None = None
     author_association: str = "OWNER"
     is_pull_request: bool = False
     draft: bool = False
@@ -173,8 +177,17 @@ class FakeGitHub:
         self.send_event(repository, issue, "opened")
         return issue
 
-    def set_issue_state(self, repository: Repository, issue: Issue, state: str) -> None:
+    def set_issue_state(
+        self,
+        repository: Repository,
+        issue: Issue,
+        state: str,
+        reason: str | None = None,
+        login: str | None = None,
+    ) -> None:
         if issue.state != state:
+            issue.state_reason = reason or ("completed" if state == "closed" else "reopened")
+            issue.closed_by = login
             issue.state, issue.updated_at = state, get_timestamp()
             self.send_event(repository, issue, "closed" if state == "closed" else "reopened")
 

@@ -81,7 +81,8 @@ def show_issue(owner: str, name: str, _kind: str, number: int) -> str:
         raise ResponseError(404, "Not Found")
     issue = repository.issues[number - 1]
     if "state" in request.form:
-        get_fake().set_issue_state(repository, issue, request.form["state"])
+        state, _, reason = request.form["state"].partition(":")
+        get_fake().set_issue_state(repository, issue, state, reason)
     if "pull_request" in request.form:
         body = f"Closes #{number}"
         get_fake().add_issue(repository, issue.title, body=body, is_pull_request=True)

@@ -18,6 +18,7 @@ from planloom.encryption import encrypt_text
 from planloom.github.issues import format_body
 from planloom.github.models import GitHubConnection, GitHubRepository, IssueLink
 from planloom.github.repositories import COMMIT_MESSAGE, get_webhook_path
+from planloom.github.resources import IssueStatus
 from planloom.github.tree import build_tree, list_planned_tasks
 from planloom.projects.models import Project
 from planloom.services import get_settings
@@ -66,7 +67,8 @@ def seed_github() -> None:
             state = "closed" if is_closed else "open"
             issue = fake.add_issue(remote, task.title, body=format_body(task), state=state)
             task.github_issue_number = issue.number
-            link = IssueLink(task_id=task.id, project_id=project.id, is_closed=is_closed)
+            link = IssueLink(task_id=task.id, project_id=project.id)
+            link.issue_status = IssueStatus.COMPLETED if is_closed else IssueStatus.OPEN
             link.issue_updated_at = issue.updated_at
             session.add(link)
 

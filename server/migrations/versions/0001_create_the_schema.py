@@ -357,6 +357,7 @@ def upgrade() -> None:
                 "task_issue_unlinked",
                 "task_github_moved",
                 "task_github_move_blocked",
+                "task_github_issue_dismissed",
                 "task_github_output_added",
                 "deliverable_created",
                 "deliverable_renamed",
@@ -1176,7 +1177,13 @@ def upgrade() -> None:
         "github_issue_links",
         sa.Column("task_id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
-        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "issue_status",
+            sa.Enum(
+                "open", "completed", "dismissed", name="issuestatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
         sa.Column("issue_updated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("write_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("creation_started_at", sa.DateTime(timezone=True), nullable=True),

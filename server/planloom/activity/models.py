@@ -61,6 +61,7 @@ class ActivityType(StrEnum):
     # GitHub is the actor of these, so actor_id is null.
     TASK_GITHUB_MOVED = auto()  # title, fromStatus, toStatus
     TASK_GITHUB_MOVE_BLOCKED = auto()  # title, toStatus, dependencyTitle
+    TASK_GITHUB_ISSUE_DISMISSED = auto()  # title, issueNumber
     TASK_GITHUB_OUTPUT_ADDED = auto()  # title, assigneeId, outputName
 
     DELIVERABLE_CREATED = auto()  # name

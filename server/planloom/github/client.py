@@ -95,10 +95,15 @@ class GitHubClient:
         self._request("PATCH", f"{path}/refs/heads/{repository.default_branch}", json={"sha": sha})
 
     def create_webhook(self, repository_id: int, url: str, secret: str) -> int:
+        """Replace a webhook to url, which has an older secret. GitHub refuses a second one."""
+        path = f"/repositories/{repository_id}/hooks"
+        response = self._request("GET", path, params={"per_page": PAGE_SIZE})
+        for webhook in parse_response(response, list[Webhook]):
+            if webhook.config.url == url:
+                self.delete_webhook(repository_id, webhook.id)
         config = {"url": url, "content_type": "json", "secret": secret}
         body = {"events": WEBHOOK_EVENTS, "config": config}
-        response = self._request("POST", f"/repositories/{repository_id}/hooks", json=body)
-        return parse_response(response, Webhook).id
+        return parse_response(self._request("POST", path, json=body), Webhook).id
 
     def delete_webhook(self, repository_id: int, webhook_id: int) -> None:
         self._request("DELETE", f"/repositories/{repository_id}/hooks/{webhook_id}")

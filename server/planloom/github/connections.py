@@ -4,17 +4,18 @@ The lock order is the connection's, then a project's. No request to GitHub is se
 is locked or a write is uncommitted, so a slow GitHub delays nobody's move.
 """
 
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import BigInteger, cast, func, select, text
+from sqlalchemy import BigInteger, cast, func, select
 
 from planloom.clock import get_now
 from planloom.database import commit_transaction, db, get_session, roll_back_transaction
 from planloom.errors import NotFoundError
 from planloom.github.client import GitHubClient
-from planloom.github.errors import DisconnectedError, RateLimitedError
+from planloom.github.errors import DisconnectedError, RateLimitedError, UnavailableError
 from planloom.github.models import GitHubConnection, GitHubRepository
 from planloom.github.resources import TokenResponse
 from planloom.github.revocation import queue_github_revocation
@@ -29,18 +30,26 @@ from planloom.projects.models import Project
 from planloom.realtime.events import publish_project_change, publish_user_change
 from planloom.realtime.schemas import ProjectTopic, UserTopic
 
+LOCK_TIMEOUT_SECONDS = 30
+LOCK_RETRY_SECONDS = 0.1
+
 
 @contextmanager
 def lock_connection(user_id: UUID) -> Iterator[None]:
     """Hold the user's lock across commits, and commit at the end. A killed process releases it."""
     commit_transaction()
     key = int.from_bytes(user_id.bytes[:8], signed=True)
-    with db.engine.begin() as lock_holder:
-        lock_holder.execute(text("SET LOCAL lock_timeout = '30s'"))
-        lock_holder.execute(select(func.pg_advisory_xact_lock(cast(key, BigInteger))))
-        get_session().expire_all()
-        yield
-        commit_transaction()
+    deadline = time.monotonic() + LOCK_TIMEOUT_SECONDS
+    # A blocking wait would occupy a pooled connection, and enough waiters would exhaust the pool.
+    while time.monotonic() < deadline:
+        with db.engine.begin() as lock_holder:
+            if lock_holder.scalar(select(func.pg_try_advisory_xact_lock(cast(key, BigInteger)))):
+                get_session().expire_all()
+                yield
+                commit_transaction()
+                return
+        time.sleep(LOCK_RETRY_SECONDS)
+    raise UnavailableError(f"The lock of user {user_id} is held after {LOCK_TIMEOUT_SECONDS} s")
 
 
 @contextmanager

@@ -1,7 +1,7 @@
 """Creates a task's issue, links an existing one, and removes the link."""
 
 import re
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -30,7 +30,7 @@ from planloom.realtime.schemas import ProjectChange, ProjectTopic
 from planloom.tasks.models import Task, TaskStatus
 
 MAX_BODY_LENGTH = 65_536
-# How long before the first attempt the search for its issue starts, to allow for clock skew.
+# How long before an attempt the search for its issue starts, to allow for clock skew.
 SEARCH_MARGIN = timedelta(minutes=5)
 
 _ISSUE_PATTERN = re.compile(
@@ -65,12 +65,10 @@ def create_issue(client: GitHubClient, task: Task, actor: User | None) -> Projec
     link = _get_or_add_link(task)
     issue = None
     if link.creation_started_at:
-        candidates = client.list_issues(github_id, link.creation_started_at - SEARCH_MARGIN)
-        issue = next((item for item in candidates if _get_marker(task) in (item.body or "")), None)
-    else:
+        issue = _find_created_issue(client, github_id, task, link.creation_started_at)
+    if issue is None:
         link.creation_started_at = get_now()
         commit_transaction()
-    if issue is None:
         issue = client.create_issue(github_id, remove_references(task.title), format_body(task))
 
     project = lock_existing_project(project_id)
@@ -123,12 +121,27 @@ def format_body(task: Task) -> str:
         f"Due {task.due_date}." if task.due_date else "",
     )
     footer = join_blocks(
-        "Closing this issue marks its task as done in Planloom.", _get_marker(task)
+        "Closing this issue as completed marks its task as done in Planloom.", _get_marker(task)
     )
     max_content_length = MAX_BODY_LENGTH - len(footer) - 1
     if len(content) > max_content_length:
         content = content[: content.rfind("\n", 0, max_content_length) + 1]
     return f"{content}\n{footer}".lstrip()
+
+
+def _find_created_issue(
+    client: GitHubClient, github_id: int, task: Task, started_at: datetime
+) -> Issue | None:
+    """Return the issue that the attempt at started_at created, unless another task has it."""
+    statement = select(Task.github_issue_number).where(Task.project_id == task.project_id)
+    linked_numbers = set(get_session().scalars(statement))
+    matches = [
+        issue
+        for issue in client.list_issues(github_id, started_at - SEARCH_MARGIN)
+        if _get_marker(task) in (issue.body or "") and issue.number not in linked_numbers
+    ]
+    # A later issue or pull request can quote the marker.
+    return min(matches, key=lambda issue: issue.number, default=None)
 
 
 def _get_marker(task: Task) -> str:
@@ -146,7 +159,7 @@ def _attach_issue(
     project: Project, task: Task, link: IssueLink, issue: Issue, actor: User | None
 ) -> ProjectChange:
     task.github_issue_number = issue.number
-    link.is_closed = issue.is_closed
+    link.issue_status = issue.status
     link.issue_updated_at = issue.updated_at
     if actor:
         payload: dict[str, object] = {"title": task.title, "issueNumber": issue.number}

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from planloom.clock import get_now
 from planloom.database import Base, CreatedAt, PrimaryKey
 from planloom.errors import ErrorCode
+from planloom.github.resources import IssueStatus
 
 
 class TokenColumns:
@@ -78,11 +79,11 @@ class IssueLink(Base):
         ForeignKey("github_repositories.project_id", ondelete="CASCADE"), index=True
     )
     # The issue's last known state. issue_updated_at is null until the issue exists.
-    is_closed: Mapped[bool] = mapped_column(default=False)
+    issue_status: Mapped[IssueStatus] = mapped_column(default=IssueStatus.OPEN)
     issue_updated_at: Mapped[datetime | None]
     # Set while the issue waits to be created, closed or reopened.
     write_due_at: Mapped[datetime | None] = mapped_column(index=True)
-    # Committed before the creating request, so that a retry first looks for the issue.
+    # Committed before each creating request, so that a retry first looks for the issue.
     creation_started_at: Mapped[datetime | None]
 
 

@@ -15,7 +15,7 @@ from planloom.accounts.models import User
 from planloom.activity.models import ActivityType
 from planloom.activity.recording import record_activity
 from planloom.clock import get_now
-from planloom.database import get_session
+from planloom.database import commit_transaction, get_session
 from planloom.errors import ErrorCode
 from planloom.github.client import GitHubClient
 from planloom.github.connections import lock_existing_project, open_client
@@ -137,6 +137,10 @@ def _send_next_write(client: GitHubClient, connection: GitHubConnection) -> None
         elif get_hourly_limit_end(connection.user_id):
             return
         else:
+            # A killed worker's job is redelivered at once, while GitHub may still be processing
+            # its request. This delay makes the search for the issue start after that.
+            connection.next_write_at = get_now() + OUTAGE_DELAY
+            commit_transaction()
             _create_queued_issue(client, task)
     except UnavailableError as error:
         logger.warning("The issue of task %s was not written: %s", task.id, error)
@@ -165,9 +169,7 @@ def _send_state(client: GitHubClient, task: Task, link: IssueLink, number: int) 
     try:
         issue = client.set_issue_state(github_id, number, is_closed=task.status is TaskStatus.DONE)
     except RefusedError as error:
-        # A 404 can also mean that access to the repository is lost, perhaps only for a while.
-        is_missing = error.code is ErrorCode.GITHUB_ISSUE_NOT_FOUND
-        if is_missing and error.github_status != HTTPStatus.NOT_FOUND:
+        if _is_issue_removed(client, github_id, error):
             project = lock_existing_project(task.project_id)
             detach_issue(task)
             publish_project_change(project, ProjectTopic.GITHUB, task_ids=[task.id])
@@ -177,5 +179,16 @@ def _send_state(client: GitHubClient, task: Task, link: IssueLink, number: int) 
     session.execute(finish_write.values(write_due_at=None))
     store_state = update(IssueLink).where(IssueLink.task_id == task.id)
     session.execute(
-        store_state.values(is_closed=issue.is_closed, issue_updated_at=issue.updated_at)
+        store_state.values(issue_status=issue.status, issue_updated_at=issue.updated_at)
     )
+
+
+def _is_issue_removed(client: GitHubClient, github_id: int, error: RefusedError) -> bool:
+    """A 404 can also mean lost access, and a 410 disabled issues. Both can be temporary."""
+    is_missing = error.code is ErrorCode.GITHUB_ISSUE_NOT_FOUND
+    if not is_missing or error.github_status == HTTPStatus.NOT_FOUND:
+        return False
+    try:
+        return client.get_repository(github_id).has_issues
+    except RefusedError:
+        return False

@@ -151,12 +151,18 @@ def _find_created_repository(
     """Return the repository that an interrupted attempt created, if there is one."""
     try:
         if repository.github_id:
-            return client.get_repository(repository.github_id)
-        remote = client.get_repository_by_name(repository.full_name)
+            remote = client.get_repository(repository.github_id)
+        else:
+            remote = client.get_repository_by_name(repository.full_name)
     except RefusedError as error:
         if error.code is ErrorCode.GITHUB_REPOSITORY_NOT_FOUND:
             return None
         raise
+    if not remote.permissions.push:
+        # The attempt was made with another GitHub account, such as the previous owner's.
+        return None
+    if repository.github_id:
+        return remote
     is_new = remote.created_at >= repository.created_at - CLOCK_SKEW
     is_used = get_session().scalar(select(exists().where(GitHubRepository.github_id == remote.id)))
     return remote if is_new and remote.description == DESCRIPTION and not is_used else None

@@ -1,8 +1,12 @@
 """The fields that Planloom reads from GitHub's responses."""
 
 from datetime import datetime
+from enum import StrEnum, auto
 
 from pydantic import BaseModel
+
+COLLABORATOR_ASSOCIATIONS = {"OWNER", "MEMBER", "COLLABORATOR"}
+DISMISSAL_REASONS = {"not_planned", "duplicate"}
 
 
 class TokenResponse(BaseModel):
@@ -30,6 +34,7 @@ class RemoteRepository(BaseModel):
     html_url: str
     description: str | None
     private: bool
+    has_issues: bool = True
     default_branch: str
     created_at: datetime
     permissions: Permissions = Permissions()
@@ -39,6 +44,13 @@ class PullRequestState(BaseModel):
     merged_at: datetime | None = None
 
 
+class IssueStatus(StrEnum):
+    OPEN = auto()
+    COMPLETED = auto()
+    # Closed as not planned or as a duplicate, or by an author who is not a collaborator.
+    DISMISSED = auto()
+
+
 class Issue(BaseModel):
     """An issue, or a pull request if pull_request is set."""
 
@@ -46,6 +58,9 @@ class Issue(BaseModel):
     title: str
     body: str | None = None
     state: str
+    state_reason: str | None = None
+    user: RemoteUser | None = None
+    closed_by: RemoteUser | None = None
     html_url: str
     updated_at: datetime
     author_association: str = "NONE"
@@ -55,6 +70,19 @@ class Issue(BaseModel):
     @property
     def is_closed(self) -> bool:
         return self.state == "closed"
+
+    @property
+    def is_from_collaborator(self) -> bool:
+        return self.author_association in COLLABORATOR_ASSOCIATIONS
+
+    @property
+    def status(self) -> IssueStatus:
+        if not self.is_closed:
+            return IssueStatus.OPEN
+        is_closed_by_author = self.closed_by is not None and self.closed_by == self.user
+        is_withdrawn = is_closed_by_author and not self.is_from_collaborator
+        is_dismissed = is_withdrawn or self.state_reason in DISMISSAL_REASONS
+        return IssueStatus.DISMISSED if is_dismissed else IssueStatus.COMPLETED
 
 
 class GitObject(BaseModel):
@@ -69,8 +97,13 @@ class GitCommit(GitObject):
     tree: GitObject
 
 
+class WebhookConfig(BaseModel):
+    url: str = ""
+
+
 class Webhook(BaseModel):
     id: int
+    config: WebhookConfig
 
 
 class ErrorItem(BaseModel):

@@ -47,7 +47,6 @@ class IssueProgress(Schema):
 
 
 class ProjectGitHub(Schema):
-    is_configured: bool
     login: str | None = Field(description="The caller's GitHub account, if they are connected.")
     repository: RepositoryDetail | None
     issues: IssueProgress

@@ -9,7 +9,6 @@ from planloom.github.models import GitHubConnection, GitHubRepository, IssueLink
 from planloom.github.outbound import get_hourly_limit_end
 from planloom.github.schemas import IssueProgress, ProjectGitHub, RepositoryDetail, RepositoryState
 from planloom.projects.models import Project
-from planloom.services import get_services
 from planloom.tasks.models import Task
 
 
@@ -18,7 +17,6 @@ def load_status(project: Project, user: User) -> ProjectGitHub:
     connection = session.get(GitHubConnection, user.id)
     repository = session.get(GitHubRepository, project.id)
     return ProjectGitHub(
-        is_configured=get_services().github_oauth_app is not None,
         login=connection.login if connection else None,
         repository=_describe_repository(repository) if repository else None,
         issues=_load_progress(project, repository),

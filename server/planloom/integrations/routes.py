@@ -10,6 +10,7 @@ class Integrations(Schema):
     apple_sign_in: bool
     # The stores whose purchases the server can verify.
     billing_stores: list[Store]
+    github: bool
 
 
 @router.add_route("GET", "/integrations", is_public=True)
@@ -17,4 +18,5 @@ def get_integrations() -> Integrations:
     return Integrations(
         apple_sign_in=get_services().apple_client is not None,
         billing_stores=list(get_services().billing.store_clients),
+        github=get_services().github_oauth_app is not None,
     )

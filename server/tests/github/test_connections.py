@@ -5,6 +5,7 @@ from sqlalchemy import select, update
 
 from dev.fake_github.state import Fault
 from planloom.clock import get_now
+from planloom.github import connections
 from planloom.github.models import GitHubConnection
 from planloom.github.revocation import enqueue_pending_github_revocations
 from tests.api_client import get_error
@@ -47,8 +48,26 @@ def test_an_exchange_error_with_status_200_is_a_failure(connect, github, owner):
     assert get_error(connect(owner)) == (409, "authorization_failed")
 
 
-def test_an_unconfigured_server_says_so(owner, path):
-    assert owner.get(path).json["isConfigured"] is False
+def test_an_unconfigured_server_says_so(anonymous):
+    assert anonymous.get("/integrations").json["github"] is False
+
+
+def test_a_configured_server_says_so(github, anonymous):
+    assert anonymous.get("/integrations").json["github"] is True
+
+
+def test_a_request_that_waits_for_the_lock_holds_no_database_connection_and_times_out(
+    app, repository, engine, owner, task, monkeypatch
+):
+    connection_counts = []
+    monkeypatch.setattr(connections, "LOCK_TIMEOUT_SECONDS", 0.2)
+    user_id, url = owner.user.id, f"/tasks/{task.id}/issue"
+    with app.app_context(), connections.lock_connection(user_id), monkeypatch.context() as patch:
+        expected_count = engine.pool.checkedout()
+        patch.setattr("time.sleep", lambda _: connection_counts.append(engine.pool.checkedout()))
+        [response] = run_concurrently([lambda: owner.post(url)])
+    assert get_error(response) == (424, "github_unavailable")
+    assert set(connection_counts) == {expected_count}
 
 
 def test_a_token_near_its_expiry_is_refreshed_once(github, repository, owner, path, session):

@@ -1,10 +1,12 @@
 from datetime import date, timedelta
+from unittest.mock import Mock
 
 import pytest
 
 from dev.fake_github.state import Fault
 from planloom.github import outbound
 from planloom.github.client import GitHubClient
+from planloom.github.issues import format_body
 from tests.api_client import get_error
 from tests.concurrency import run_concurrently
 
@@ -165,6 +167,38 @@ def test_a_worker_killed_after_a_write_creates_no_duplicate(
     resume_queue()
     assert list_titles(repository) == ["First", "Second", "Third"]
     assert owner.get(path).json["issues"]["issueCount"] == 3
+
+
+def test_a_job_that_is_redelivered_during_its_request_sends_nothing(
+    app, github, repository, tasks, owner, path, run_jobs, monkeypatch
+):
+    owner.post(f"{path}/issue-queue")
+    with monkeypatch.context() as patch:
+        patch.setattr(GitHubClient, "create_issue", Mock(side_effect=WorkerKilled))
+        with pytest.raises(WorkerKilled):
+            run_jobs()
+    github.request_log.clear()
+    outbound.send_next_github_write.run(app, owner.user.id)
+    assert github.request_log == []
+
+
+def test_retry_ignores_a_quotation_of_the_marker(github, repository, owner, task, get_task):
+    github.faults.append(Fault("POST", "/issues", 502, is_applied=True))
+    owner.post(f"/tasks/{task.id}/issue")
+    github.add_issue(repository, "Quotation", body=format_body(task), is_pull_request=True)
+    repository.issues[0].updated_at += timedelta(seconds=5)
+    owner.post(f"/tasks/{task.id}/issue")
+    assert get_task(task)["githubIssueNumber"] == 1
+
+
+def test_retry_ignores_a_lost_issue_that_another_task_has(
+    github, repository, factory, owner, project, task, get_task
+):
+    github.faults.append(Fault("POST", "/issues", 502, is_applied=True))
+    owner.post(f"/tasks/{task.id}/issue")
+    owner.put(f"/tasks/{factory.create_task(project).id}/issue", {"issue": "1"})
+    owner.post(f"/tasks/{task.id}/issue")
+    assert get_task(task)["githubIssueNumber"] == 2
 
 
 def test_disabled_issues_stop_the_queue_with_the_cause(repository, tasks, owner, path, run_jobs):

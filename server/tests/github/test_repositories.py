@@ -83,6 +83,26 @@ def test_retry_does_not_adopt_an_older_repository(github, create_repository):
     assert older.get_files() == {}
 
 
+def test_a_new_owner_does_not_continue_in_the_previous_owners_repository(
+    github, create_repository, connect, owner, member, project, path
+):
+    github.faults.append(Fault("POST", "/git/trees", 502))
+    create_repository(isPrivate=False)
+    owner.put(f"/projects/{project.id}/owner", {"userId": member.user.id})
+    connect(member, "tom")
+    body = {"name": "bike-share", "previewDigest": member.get(f"{path}/preview").json["digest"]}
+    response = member.post(f"{path}/repository", body)
+    assert response.json["repository"]["fullName"] == "tom/bike-share"
+
+
+def test_linking_again_replaces_a_webhook_that_remained(github, repository, owner, path):
+    github.faults.append(Fault("DELETE", "/hooks/1", 503))
+    owner.delete(f"{path}/repository")
+    response = owner.put(f"{path}/repository", {"repository": repository.full_name})
+    assert response.json["repository"]["hasWebhook"] is True
+    assert len(repository.hooks) == 1
+
+
 def test_concurrent_requests_create_one_repository(github, create_repository):
     responses = run_concurrently([create_repository] * 3)
     assert [response.status_code for response in responses] == [200] * 3

@@ -75,6 +75,70 @@ def test_closing_and_reopening_an_issue_moves_its_task_as_github(
         assert list_activity()[-1] == ("task_github_moved", None)
 
 
+@pytest.mark.parametrize("reason", ["not_planned", "duplicate"])
+def test_a_dismissed_issue_leaves_its_task_with_one_activity_entry(
+    github, repository, issue, task, send_deliveries, get_task, list_activity, reason
+):
+    github.set_issue_state(repository, issue, "closed", reason)
+    send_deliveries(github.deliveries * 2)
+    assert get_task(task)["status"] == "todo"
+    assert list_activity().count(("task_github_issue_dismissed", None)) == 1
+
+
+def test_a_dismissed_issue_that_is_later_completed_finishes_its_task(
+    github, repository, issue, task, send_deliveries, get_task
+):
+    github.set_issue_state(repository, issue, "closed", "not_planned")
+    send_deliveries()
+    issue.state_reason = "completed"
+    send_deliveries()
+    assert get_task(task)["status"] == "done"
+
+
+@pytest.mark.parametrize(("login", "expected_status"), [("stranger", "todo"), ("maya", "done")])
+def test_a_stranger_who_closes_their_own_issue_moves_no_task(
+    github, repository, owner, task, send_deliveries, get_task, login, expected_status
+):
+    report = github.add_issue(repository, "Crash", author="stranger", author_association="NONE")
+    owner.put(f"/tasks/{task.id}/issue", {"issue": "1"})
+    github.set_issue_state(repository, report, "closed", login=login)
+    send_deliveries()
+    assert get_task(task)["status"] == expected_status
+
+
+def test_a_dependency_that_the_same_poll_finishes_locks_nothing(
+    github, repository, issue, factory, owner, project, task, send_deliveries, get_task
+):
+    blocker = factory.create_task(project, "Design the API schema")
+    factory.save(TaskDependency(project_id=project.id, task_id=task.id, depends_on_id=blocker.id))
+    owner.post(f"/tasks/{blocker.id}/issue")
+    for item in repository.issues:
+        github.set_issue_state(repository, item, "closed")
+    send_deliveries()
+    assert get_task(task)["status"] == "done"
+
+
+def test_a_burst_of_deliveries_causes_one_poll(
+    github, repository, issue, anonymous, project, run_jobs
+):
+    github.set_issue_state(repository, issue, "closed")
+    for delivery in github.deliveries * 5:
+        url = f"/github/webhooks/{project.id}"
+        anonymous.post(url, data=delivery.body, headers=delivery.headers)
+    github.request_log.clear()
+    run_jobs()
+    assert sum(url.endswith("/issues") for _, url in github.request_log) == 1
+
+
+def test_a_failed_poll_is_not_repeated_at_once(app, github, repository, project, run_jobs):
+    github.faults.append(Fault("GET", "/issues", 503))
+    poll_github_repository.run(app, project.id)
+    github.request_log.clear()
+    enqueue_due_github_polls.run(app)
+    run_jobs()
+    assert github.request_log == []
+
+
 def test_closing_an_issue_notifies_the_unblocked_assignee(
     github, repository, issue, factory, project, member, task, send_deliveries
 ):
@@ -163,6 +227,7 @@ def test_a_collaborators_pull_request_is_an_output_and_starts_the_review(
         {"author_association": "CONTRIBUTOR"},
         {"draft": True},
         {"body": "See #12 and acme/app#1 <!-- Closes #1 -->"},
+        {"body": "Logs `dock #1`:\n```\n#1 in main\n```"},
     ],
 )
 def test_other_pull_requests_are_ignored(
@@ -194,6 +259,12 @@ def test_a_write_to_a_deleted_issue_unlinks_its_task(issue, task, move, get_task
     issue.is_deleted = True
     move("done")
     assert get_task(task)["githubIssueNumber"] is None
+
+
+def test_disabled_issues_unlink_no_task(repository, issue, task, move, get_task):
+    repository.has_issues = False
+    move("done")
+    assert get_task(task)["githubIssueNumber"] == 1
 
 
 @pytest.mark.parametrize("signature", ["", "sha256=" + "0" * 64, "sha256=é"])

@@ -169,6 +169,12 @@ const DESCRIBERS: Record<Schemas['ActivityType'], (values: EventValues) => Activ
       cause,
     )`couldn’t move ${title}, which waits on ${dependencyTitle}`;
   },
+  task_github_issue_dismissed: ({ title, issueNumber }) =>
+    describeAs(
+      'output',
+      TASK,
+      'the task didn’t move',
+    )`closed issue ${`#${issueNumber}`} without completing ${title}`,
   task_github_output_added: ({ title, outputName }) =>
     describeAs('output', TASK)`attached pull request ${outputName} to ${title}`,
 

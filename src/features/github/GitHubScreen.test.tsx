@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  buildIntegrations,
   buildProject,
   device,
   pressButton,
@@ -27,7 +28,7 @@ const repository: Schemas['RepositoryDetail'] = {
 
 function buildGitHub(fields: Partial<ProjectGitHub>): ProjectGitHub {
   const issues = { taskCount: 3, issueCount: 1, queuedCount: 0, resumesAt: null, queueError: null };
-  return { isConfigured: true, login: 'maya', repository: null, issues, ...fields };
+  return { login: 'maya', repository: null, issues, ...fields };
 }
 
 function renderGitHub(fields: Partial<ProjectGitHub> = {}, projectFields = {}) {
@@ -84,7 +85,8 @@ test('a member cannot create the repository', async () => {
 });
 
 test('a server without an OAuth app says so', async () => {
-  await renderGitHub({ isConfigured: false });
+  server.arrange('get', '/integrations', buildIntegrations({ github: false }));
+  await renderGitHub();
 
   expect(screen.getByText('GitHub isn’t set up on this server')).toBeOnTheScreen();
 });

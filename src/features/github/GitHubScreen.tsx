@@ -1,4 +1,4 @@
-import { useProject } from '../../api/queries';
+import { useIntegrations, useProject } from '../../api/queries';
 import { AppBar, PlaceholderView, Screen, ScrollBody } from '../../ui';
 import { useUserId } from '../auth/sessionStore';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
@@ -16,12 +16,16 @@ import { SetupView } from './SetupView';
 export function GitHubScreen({ projectId }: { projectId: string }) {
   const projectQuery = useProject(projectId);
   const githubQuery = useProjectGitHub(projectId);
+  const integrationsQuery = useIntegrations();
+  const integrations = integrationsQuery.data;
   const project = projectQuery.data;
   const github = githubQuery.data;
   const query = {
-    data: project && github && { project, github },
-    error: githubQuery.error ?? projectQuery.error,
-    refetch: () => refreshGitHub(projectId),
+    data: project &&
+      github &&
+      integrations && { project, github, isConfigured: integrations.github },
+    error: githubQuery.error ?? projectQuery.error ?? integrationsQuery.error,
+    refetch: () => Promise.all([refreshGitHub(projectId), integrationsQuery.refetch()]),
   };
 
   return (
@@ -36,13 +40,13 @@ export function GitHubScreen({ projectId }: { projectId: string }) {
   );
 }
 
-function GitHubContent(props: GitHubViewProps) {
+function GitHubContent({ isConfigured, ...props }: GitHubViewProps & { isConfigured: boolean }) {
   const { project, github } = props;
   const { repository, login } = github;
   const isOwner = useUserId() === project.ownerId;
   const canEdit = isOwner && !project.archived;
 
-  if (!github.isConfigured) {
+  if (!isConfigured) {
     const message = 'Whoever runs your Planloom server can turn it on.';
     return <NoticeView title="GitHub isn’t set up on this server" message={message} />;
   }

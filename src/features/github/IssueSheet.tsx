@@ -52,7 +52,7 @@ export function IssueSheet({ project, taskId, onClose }: IssueSheetProps) {
 
   function openSetup() {
     onClose();
-    router.push(`/projects/${project.id}/github`);
+    router.navigate(`/projects/${project.id}/github`);
   }
 
   if (isDisconnected) {

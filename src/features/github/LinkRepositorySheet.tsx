@@ -45,7 +45,7 @@ export function LinkRepositorySheet({ projectId, onClose }: LinkRepositorySheetP
     <ModalSheet
       visible
       title="Link a repository"
-      subtitle="Its files stay as they are."
+      subtitle="Its files stay as they are. Members can link and close its issues through your account."
       isDirty={formState.isDirty}
       onClose={onClose}
       footer={

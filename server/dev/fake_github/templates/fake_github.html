@@ -18,6 +18,7 @@
     <form method="post">
       {% if issue.state == "open" %}
       <button name="state" value="closed">Close</button>
+      <button name="state" value="closed:not_planned">Close as not planned</button>
       {% else %}
       <button name="state" value="open">Reopen</button>
       {% endif %}
