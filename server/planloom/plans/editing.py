@@ -34,7 +34,8 @@ def add_task(project: Project, creation: PlanTaskCreation) -> PlanState:
     if task_id not in tasks:
         require_task_capacity(project, len(tasks) - len(preview.deleted_task_ids) + 1)
         task = EditedTask(id=task_id, title=creation.title, estimate_days=creation.estimate_days)
-        tasks[task_id] = _apply_values(task, creation.model_dump(mode="json", by_alias=False))
+        values = creation.model_dump(mode="json", by_alias=False)
+        tasks[task_id] = _apply_values(task, values, inputs)
     return _save_tasks(project, preview, inputs, tasks)
 
 
@@ -46,7 +47,7 @@ def edit_task(project: Project, task_id: UUID, update: PlanTaskUpdate) -> PlanSt
     values = update.model_dump(mode="json", by_alias=False, exclude_none=True)
     if "assignee_id" in update.model_fields_set:
         values.setdefault("assignee_id", None)
-    tasks[key] = _apply_values(tasks[key], values)
+    tasks[key] = _apply_values(tasks[key], values, inputs)
     return _save_tasks(project, preview, inputs, tasks)
 
 
@@ -68,13 +69,14 @@ def _load_tasks(project: Project) -> tuple[PlanPreview, PlanInputs, dict[str, Ed
     return preview, inputs, {task.id: task for task in previews.read_tasks(preview, inputs)}
 
 
-def _apply_values(task: EditedTask, values: dict[str, Any]) -> EditedTask:
+def _apply_values(task: EditedTask, values: dict[str, Any], inputs: PlanInputs) -> EditedTask:
     """Return task with the JSON values of a PlanTaskCreation or a PlanTaskUpdate."""
     update = {name: value for name, value in values.items() if name in EditedTask.model_fields}
     if "steps" in values:
         update["tech_steps"] = [TechStep(text=text) for text in values["steps"]]
     if "deliverable_ids" in values:
-        update["deliverables"] = list(dict.fromkeys(values["deliverable_ids"]))
+        keys = dict.fromkeys(values["deliverable_ids"])
+        update["deliverables"] = [key for key in keys if key in inputs.deliverable_names]
     if "depends_on" in values:
         update["depends_on"] = list(dict.fromkeys(values["depends_on"]))
     if values.get("assignee_id", task.assignee_id) != task.assignee_id:
