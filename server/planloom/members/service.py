@@ -7,7 +7,7 @@ from sqlalchemy import update
 
 from planloom.accounts.models import User
 from planloom.activity.models import ActivityType
-from planloom.activity.recording import record_activity
+from planloom.activity.recording import record_activities, record_activity
 from planloom.database import get_session
 from planloom.errors import ApiError, ErrorCode, require_count_limit
 from planloom.friends.models import FriendshipStatus
@@ -31,9 +31,9 @@ def change_team(project: Project, actor: User, change: TeamUpdate) -> None:
 
     _remove_members(project, actor, removed_ids)
     _add_members(project, actor, added_ids)
-    for user_id in _set_profiles(project, [*change.added, *change.updated]):
-        if user_id in previous_ids:
-            record_activity(project, actor, ActivityType.MEMBER_PROFILE_UPDATED, user_id, {})
+    changed_ids = _set_profiles(project, [*change.added, *change.updated])
+    updated_ids = [user_id for user_id in changed_ids if user_id in previous_ids]
+    record_activities(project, actor, ActivityType.MEMBER_PROFILE_UPDATED, updated_ids, {})
     unassigned_task_ids = _unassign_open_tasks(project, removed_ids)
 
     if removed_ids - {actor.id}:
@@ -85,10 +85,10 @@ def _remove_members(project: Project, actor: User, user_ids: Collection[UUID]) -
         message = f"The owner of project {project.id} must transfer it before leaving"
         raise ApiError(ErrorCode.OWNER_CANNOT_LEAVE, message)
     project.members = [member for member in project.members if member.user_id not in user_ids]
-    for user_id in user_ids:
-        has_left = user_id == actor.id
-        activity_type = ActivityType.MEMBER_LEFT if has_left else ActivityType.MEMBER_REMOVED
-        record_activity(project, actor, activity_type, user_id, {})
+    activity_type = (
+        ActivityType.MEMBER_LEFT if actor.id in user_ids else ActivityType.MEMBER_REMOVED
+    )
+    record_activities(project, actor, activity_type, user_ids, {})
 
 
 def _add_members(project: Project, actor: User, user_ids: Sequence[UUID]) -> None:
@@ -106,9 +106,10 @@ def _add_members(project: Project, actor: User, user_ids: Sequence[UUID]) -> Non
             message = f"User {user_id} is not an accepted friend of the project's owner"
             raise ApiError(ErrorCode.NOT_FRIEND, message, {"userId": str(user_id)})
         project.members.append(Member(user_id=user_id))
-        has_joined = user_id == actor.id
-        activity_type = ActivityType.MEMBER_JOINED if has_joined else ActivityType.MEMBER_ADDED
-        record_activity(project, actor, activity_type, user_id, {})
+    activity_type = (
+        ActivityType.MEMBER_JOINED if actor.id in user_ids else ActivityType.MEMBER_ADDED
+    )
+    record_activities(project, actor, activity_type, user_ids, {})
 
 
 def _set_profiles(project: Project, profiles: Sequence[MemberProfile]) -> list[UUID]:
