@@ -98,7 +98,7 @@ def split_task(task: Task, brief: Brief) -> list[Task]:
 
 def split_by_subtask(task: Task, brief: Brief) -> list[Task]:
     """Return a task for each subtask that is a piece of work. Conditions and checks stay steps."""
-    steps = [item for item in task.subtasks if is_step(item, brief)]
+    steps = [item for item in task.subtasks if is_step(item, task, brief)]
     parts = [item for item in task.subtasks if item not in steps]
     if len(parts) < (task.kind.split_count or MIN_SPLIT_COUNT):
         return [task]
@@ -114,9 +114,11 @@ def split_by_subtask(task: Task, brief: Brief) -> list[Task]:
     return [task, *parts] if task.is_core or task.kind.is_feature or steps else parts
 
 
-def is_step(item: Task, brief: Brief) -> bool:
-    checking_verbs = brief.language.grammar.checking_verbs
-    return item.phrase.form is Form.STATEMENT or item.phrase.verb in checking_verbs
+def is_step(item: Task, whole: Task, brief: Brief) -> bool:
+    """Return whether item is a condition, a check, or the product that whole already is."""
+    is_product = item.kind.name == PRODUCT_KIND_NAME and item.terms <= whole.terms
+    is_check = item.phrase.verb in brief.language.grammar.checking_verbs
+    return item.phrase.form is Form.STATEMENT or is_check or is_product
 
 
 def choose_part_kind(part: Task, whole: Task) -> Kind:

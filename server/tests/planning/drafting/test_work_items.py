@@ -153,3 +153,12 @@ def test_check_stays_a_step_when_its_product_is_split(draft_by_title):
     drafts = draft_by_title(deliverables=["Web app"], work_items=[("Web app", t) for t in texts])
 
     assert "Check all the links" in list_steps(drafts["Build the core of the web app"])
+
+
+def test_item_that_restates_its_product_is_not_a_part_of_it(draft_by_title):
+    name = "Website for hotel guests"
+    texts = ["Create the website", "Export the invoices", "Send a receipt"]
+
+    drafts = draft_by_title(deliverables=[name], work_items=[(name, text) for text in texts])
+
+    assert "Create the website" not in drafts
