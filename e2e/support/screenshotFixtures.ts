@@ -3,6 +3,7 @@ import { basename, join } from 'node:path';
 
 import { variant } from '../harness/screenshotVariant';
 import { test as baseTest } from './fixtures';
+import { applyFontScale, applyYogaTextDefaults } from './textLayout';
 
 // Longer than the slowest transition, a bottom sheet's entrance.
 const TRANSITION_WAIT_MS = 500;
@@ -13,6 +14,12 @@ interface ScreenshotFixtures {
 }
 
 export const screenshotTest = baseTest.extend<ScreenshotFixtures>({
+  page: async ({ page }, use) => {
+    await page.addInitScript(applyYogaTextDefaults);
+    if (variant.fontScale !== 1) await page.addInitScript(applyFontScale, variant.fontScale);
+    await use(page);
+  },
+
   captureScreen: async ({ page }, use, testInfo) => {
     const featureName = basename(testInfo.file, '.screens.ts');
     await use(async (name, device = page) => {
