@@ -26,7 +26,7 @@ export function ProjectSection({ project, canEdit }: SectionProps) {
         <GroupedItem
           icon={FileText}
           title="Summary"
-          value="Scope, goals, risks"
+          value="Scope, goals"
           chevron
           onPress={() => router.navigate(`/projects/${project.id}/summary`)}
         />
