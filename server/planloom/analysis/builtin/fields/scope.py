@@ -23,7 +23,7 @@ from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.schemas import MAX_ITEM_LENGTH, MAX_SCOPE_LENGTH
 
-MAX_SCOPE_WORD_COUNT = 95
+MAX_SCOPE_WORD_COUNT = 130
 
 _TOPIC_WEIGHTS = {
     Topic.SCOPE: 3.0,
