@@ -5,8 +5,9 @@ from http import HTTPStatus
 from typing import Any
 
 from flask import Flask, Response, request
+from psycopg.errors import UniqueViolation
 from pydantic import JsonValue, ValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
@@ -34,6 +35,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(HTTPException, render_http_exception)
     app.register_error_handler(RequestEntityTooLarge, render_oversized_request)
+    app.register_error_handler(IntegrityError, render_duplicate_key)
     app.register_error_handler(OperationalError, render_database_outage)
     app.register_error_handler(PoolTimeoutError, render_database_outage)
 
@@ -71,6 +73,14 @@ def render_oversized_request(_error: RequestEntityTooLarge) -> Response:
             status=HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
         )
     )
+
+
+def render_duplicate_key(error: IntegrityError) -> Response:
+    """Refuse the second of two concurrent requests that create one id under different locks."""
+    if not isinstance(error.orig, UniqueViolation):
+        raise error
+    message = f"A concurrent request took the key of {error.orig.diag.constraint_name}"
+    return render_api_error(ApiError(ErrorCode.ID_CONFLICT, message))
 
 
 def render_database_outage(error: Exception) -> Response:

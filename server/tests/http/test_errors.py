@@ -1,7 +1,11 @@
+from functools import partial
+from uuid import uuid4
+
 import pytest
 
 from planloom.http.router import MAX_JSON_BODY_BYTES
 from tests.api_client import get_error
+from tests.concurrency import run_concurrently
 
 
 def test_authentication_precedes_validation(anonymous):
@@ -23,3 +27,12 @@ def test_oversized_body_names_the_limit(owner):
     response = owner.patch("/account", {"displayName": "a" * MAX_JSON_BODY_BYTES})
 
     assert response.json["details"] == {"maxBytes": MAX_JSON_BODY_BYTES}
+
+
+def test_one_id_sent_to_several_projects_at_once_creates_one_row(factory, owner):
+    body = {"id": uuid4(), "title": "Order the docks"}
+    paths = [f"/projects/{factory.create_project(owner.user).id}/tasks" for _ in range(6)]
+
+    responses = run_concurrently([partial(owner.post, path, body) for path in paths])
+
+    assert sorted(map(get_error, responses)) == [(201, None), *[(409, "id_conflict")] * 5]
