@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { corners } from '../../theme';
 import { AppText } from '../foundation/AppText';
-import { Icon } from '../foundation/Icon';
+import { FirstLineIcon } from '../foundation/FirstLineIcon';
 import { createStyles } from '../foundation/ThemeProvider';
 import { useAnnouncement } from '../foundation/useAnnouncement';
 
@@ -40,9 +40,7 @@ export function FormField({
       {children}
       {!!error && (
         <View accessible role="alert" style={styles.message}>
-          <View style={styles.messageIcon}>
-            <Icon icon={CircleAlert} size={14} color="statusOverdue" />
-          </View>
+          <FirstLineIcon icon={CircleAlert} size={14} color="statusOverdue" />
           <AppText variant="labelLarge" color="statusOverdue" style={styles.messageText}>
             {error}
           </AppText>
@@ -50,11 +48,7 @@ export function FormField({
       )}
       {!error && !!hint && (
         <View style={styles.message}>
-          {isHintSatisfied && (
-            <View style={styles.messageIcon}>
-              <Icon icon={Check} size={14} color="statusDone" />
-            </View>
-          )}
+          {isHintSatisfied && <FirstLineIcon icon={Check} size={14} color="statusDone" />}
           <AppText variant="labelLarge" color="foregroundMedium" style={styles.messageText}>
             {hint}
           </AppText>
@@ -85,6 +79,5 @@ export const useFieldFrameStyles = createStyles(({ colors }) => ({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   message: { flexDirection: 'row', gap: 6 },
-  messageIcon: { paddingTop: 2 },
   messageText: { flex: 1 },
 });

@@ -3,7 +3,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { corners, getTint } from '../../theme';
 import { TextLink } from '../controls/TextLink';
 import { AppText } from '../foundation/AppText';
-import { Icon, type IconComponent } from '../foundation/Icon';
+import { FirstLineIcon } from '../foundation/FirstLineIcon';
+import type { IconComponent } from '../foundation/Icon';
 import { useTheme } from '../foundation/ThemeProvider';
 import { TONES, type Tone } from '../foundation/tones';
 import type { Action } from '../foundation/types';
@@ -37,9 +38,7 @@ export function InlineAlert({
 
   return (
     <View style={[styles.alert, { backgroundColor }, style]}>
-      <View style={styles.icon}>
-        <Icon icon={icon ?? toneIcon} size={16} color={color} />
-      </View>
+      <FirstLineIcon icon={icon ?? toneIcon} size={16} color={color} />
       <View accessible role="alert" style={styles.text}>
         {!!title && (
           <AppText variant="labelLarge" weight="600">
@@ -69,6 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 10,
   },
-  icon: { alignSelf: 'flex-start', paddingTop: 1 },
   text: { flex: 1 },
 });

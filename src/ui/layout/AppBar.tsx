@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { corners, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE_LIMIT, corners, spacing } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { TextLink } from '../controls/TextLink';
 import { AppText } from '../foundation/AppText';
@@ -57,13 +57,14 @@ export function AppBar({
         )}
         {onClose && <IconButton icon={X} size={22} accessibilityLabel="Close" onPress={onClose} />}
         {leading && <View style={styles.leading}>{leading}</View>}
-        <View style={styles.titles}>
+        <View style={[styles.titles, !step && !textAction && !actions && styles.trailingTitles]}>
           {!!title && (
             <AppText
               role="heading"
               variant={subtitle ? 'bodyLarge' : 'titleLarge'}
               weight="600"
               numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
             >
               {title}
             </AppText>
@@ -73,13 +74,19 @@ export function AppBar({
               variant={title ? 'labelMedium' : 'labelLarge'}
               color="foregroundMedium"
               numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
             >
               {subtitle}
             </AppText>
           )}
         </View>
         {step && (
-          <AppText variant="labelMedium" color="foregroundLow" style={styles.trailingText}>
+          <AppText
+            variant="labelMedium"
+            color="foregroundLow"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.trailingText}
+          >
             {`Step ${step.current} of ${step.total}`}
           </AppText>
         )}
@@ -113,6 +120,7 @@ const useStyles = createStyles(({ colors }) => ({
   rowWithoutNavigation: { paddingLeft: 18 },
   leading: { marginRight: 8 },
   titles: { flex: 1 },
+  trailingTitles: { marginRight: 10 },
   trailingText: { marginLeft: 8, marginRight: 10 },
   steps: {
     flexDirection: 'row',

@@ -44,7 +44,13 @@ export function SectionHeader({
       )}
       <View style={styles.spacer} />
       {!!detail && (
-        <AppText variant="labelMedium" weight="500" color="foregroundLow">
+        <AppText
+          variant="labelMedium"
+          weight="500"
+          color="foregroundLow"
+          align="right"
+          style={styles.label}
+        >
           {detail}
         </AppText>
       )}

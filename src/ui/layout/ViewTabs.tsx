@@ -17,7 +17,9 @@ export function ViewTabs<Value extends string>({
 }: SingleChoiceProps<Value>) {
   const styles = useStyles();
   const hasIcons = options.some((option) => option.icon);
-  const isCrowded = useWindowDimensions().width / options.length < MIN_EQUAL_TAB_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const labelScale = Math.min(fontScale, COMPACT_FONT_SCALE_LIMIT);
+  const isCrowded = width / options.length < MIN_EQUAL_TAB_WIDTH * labelScale;
 
   return (
     <View role="tablist" style={[styles.tabs, hasIcons && styles.iconTabs]}>
