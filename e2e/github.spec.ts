@@ -46,7 +46,7 @@ test('a task follows its issue, and the issue follows the task', async ({ page, 
   const issueUrl = `${repositoryUrl}/issues/1`;
   await openApp(owner, `/projects/${projectId}/tasks/${taskId}`);
   await page.getByRole('button', { name: 'GitHub issue, None' }).tap();
-  await page.getByRole('button', { name: 'Create an issue from this task' }).tap();
+  await page.getByRole('button', { name: 'Create an issue' }).tap();
   await expect(page.getByRole('button', { name: 'GitHub issue, #1' })).toBeVisible();
 
   await fetch(issueUrl, { method: 'POST', body: new URLSearchParams({ state: 'closed' }) });

@@ -81,7 +81,7 @@ test('a task and its pull request', async ({ page, openApp, captureScreen }) => 
   await openApp(owner, `/projects/${projectId}/tasks/${taskId}`);
   await tapButton(page, 'GitHub issue, None');
   await captureScreen('issue-sheet');
-  await tapButton(page, 'Create an issue from this task');
+  await tapButton(page, 'Create an issue');
   await expect(page.getByRole('button', { name: 'GitHub issue, #1' })).toBeVisible();
   const body = new URLSearchParams({ pull_request: '' });
   await fetch(`${repositoryUrl}/issues/1`, { method: 'POST', body });

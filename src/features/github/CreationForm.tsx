@@ -99,7 +99,7 @@ export function CreationForm({ projectId, login, preview }: CreationFormProps) {
             />
           </FormField>
         </View>
-        <SectionHeader label="Folder structure" detail="Generated from your plan" />
+        <SectionHeader label="Folder structure" detail="From your plan" />
         <TreePreview name={name} preview={preview} />
         <PressableButton
           variant="outlined"

@@ -78,7 +78,7 @@ export function IssueSheet({ project, taskId, onClose }: IssueSheetProps) {
       {create.error && <InlineAlert tone="error" message={describeGitHubError(create.error)} />}
       <PressableButton
         icon={Plus}
-        label="Create an issue from this task"
+        label="Create an issue"
         busy={create.isPending}
         disabled={link.isPending}
         onPress={() => create.mutate(undefined, { onSuccess: onClose })}
