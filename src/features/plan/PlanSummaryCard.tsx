@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { formatDateWithWeekday } from '../../lib/calendarDate';
 import { formatCount } from '../../lib/format';
-import { spacing } from '../../theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme';
 import {
   AppText,
   ContentCard,
@@ -39,7 +39,12 @@ export function PlanSummaryCard({ plan, onChangeStartDate, onShowCoverage }: Pla
           <AppText variant="labelMedium" weight="500" color="foregroundLow">
             Finishes
           </AppText>
-          <AppText variant="headlineLarge">
+          <AppText
+            variant="headlineLarge"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
             {formatDateWithWeekday(plan.finishDate ?? plan.startDate)}
           </AppText>
         </View>

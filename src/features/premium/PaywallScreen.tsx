@@ -49,7 +49,8 @@ export function PaywallScreen({ reason }: { reason: PaywallReason | undefined })
   useOnUpgrade(() => isFocused && goBack());
 
   // On a short screen the prices come first, so that they are in view with Subscribe.
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height / fontScale < SHORT_SCREEN_HEIGHT;
 
   // After a purchase, the screen keeps its content while it slides away.
   const [wasFree, setWasFree] = useState(false);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
-import { MIN_TARGET_SIZE, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TARGET_SIZE, spacing } from '../../theme';
 import { AppText, GroupedList, Icon } from '../../ui';
 
 interface ComparisonRowProps {
@@ -30,8 +30,16 @@ function LimitRow({ label, limit }: { label: string; limit: number }) {
     <ComparisonRow
       label={label}
       accessibilityLabel={`${label}: ${limit} on Free, unlimited on Premium`}
-      free={<AppText color="foregroundMedium">{limit}</AppText>}
-      premium={<AppText weight="600">Unlimited</AppText>}
+      free={
+        <AppText color="foregroundMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          {limit}
+        </AppText>
+      }
+      premium={
+        <AppText weight="600" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          Unlimited
+        </AppText>
+      }
     />
   );
 }
@@ -42,12 +50,21 @@ export function PlanComparison({ account }: { account: Schemas['Account'] }) {
       <ComparisonRow
         accessibilityLabel="Free and Premium compared"
         free={
-          <AppText variant="labelMedium" weight="600" color="foregroundLow">
+          <AppText
+            variant="labelMedium"
+            weight="600"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            color="foregroundLow"
+          >
             Free
           </AppText>
         }
         premium={
-          <AppText variant="labelMedium" weight="600">
+          <AppText
+            variant="labelMedium"
+            weight="600"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
             Premium
           </AppText>
         }

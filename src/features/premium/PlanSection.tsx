@@ -4,7 +4,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Schemas } from '../../api/types';
-import { spacing } from '../../theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme';
 import {
   AppText,
   GroupedItem,
@@ -100,10 +100,18 @@ function QuotaMeter({ title, usedCount, limit }: QuotaMeterProps) {
   return (
     <View style={styles.quota}>
       <View accessible style={limit !== null && styles.quotaLabels}>
-        <AppText variant="labelMedium" color="foregroundMedium">
+        <AppText
+          variant="labelMedium"
+          color="foregroundMedium"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
           {title}
         </AppText>
-        <AppText variant={limit === null ? 'bodyMedium' : 'labelMedium'} weight="600">
+        <AppText
+          variant={limit === null ? 'bodyMedium' : 'labelMedium'}
+          weight="600"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
           {limit === null ? 'Unlimited' : `${Math.min(usedCount, limit)}/${limit}`}
         </AppText>
       </View>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { formatDateWithWeekday } from '../../lib/calendarDate';
-import { spacing } from '../../theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme';
 import { AppText, ContentCard, Divider } from '../../ui';
 import { ForecastTag } from '../forecast/ForecastTag';
 import { describeShift } from './rescheduleText';
@@ -21,7 +21,14 @@ export function FinishDatesCard({ preview }: { preview: Schemas['ReschedulePrevi
           <AppText variant="labelMedium" weight="500" color="foregroundLow">
             New finish
           </AppText>
-          <AppText variant="headlineLarge">{formatFinish(finishDate)}</AppText>
+          <AppText
+            variant="headlineLarge"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
+            {formatFinish(finishDate)}
+          </AppText>
         </View>
         <View accessible style={styles.previous}>
           <AppText variant="labelMedium" weight="500" color="foregroundLow">

@@ -193,6 +193,6 @@ function OpenQuote({
 
 const styles = StyleSheet.create({
   notices: { gap: 10, marginBottom: -4 },
-  hint: { flexDirection: 'row', gap: 6, paddingHorizontal: 4 },
+  hint: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 4 },
   hintText: { flex: 1 },
 });

@@ -62,7 +62,12 @@ export function TeamFooter({ project, rows, isCreateFlow }: TeamFooterProps) {
     <StickyFooter>
       {isCreateFlow ? (
         <View style={styles.buttons}>
-          <PressableButton variant="tonal" label="Plan later" {...getButtonProps('project')} />
+          <PressableButton
+            variant="tonal"
+            label="Plan later"
+            style={styles.laterButton}
+            {...getButtonProps('project')}
+          />
           <PressableButton
             label="Generate tasks"
             icon={Sparkles}
@@ -96,6 +101,7 @@ export function TeamFooter({ project, rows, isCreateFlow }: TeamFooterProps) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 8 },
-  mainButton: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  laterButton: { flexGrow: 1 },
+  mainButton: { flexGrow: 20, paddingHorizontal: 8 },
 });
