@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { formatRelativeTime } from '../../lib/time';
-import { corners, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE_LIMIT, corners, spacing } from '../../theme';
 import { AppText, createStyles, IconSquare, PressableSurface } from '../../ui';
 import { NOTIFICATION_KINDS } from './notificationKinds';
 import { openNotification } from './openNotification';
@@ -35,7 +35,11 @@ export function NotificationRow({ item }: { item: Schemas['NotificationItem'] })
             {title}
           </AppText>
           <View style={styles.status}>
-            <AppText variant="labelMedium" color="foregroundLow">
+            <AppText
+              variant="labelMedium"
+              color="foregroundLow"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
               {time}
             </AppText>
             {!read && <View style={styles.unreadDot} />}

@@ -10,6 +10,7 @@ interface TextLinkProps extends Action {
   color?: ColorToken;
   disabled?: boolean;
   numberOfLines?: number;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +24,7 @@ export function TextLink({
   color = 'selection',
   disabled = false,
   numberOfLines,
+  maxFontSizeMultiplier,
   style,
 }: TextLinkProps) {
   const foreground = disabled ? 'foregroundLow' : color;
@@ -41,6 +43,7 @@ export function TextLink({
         weight="600"
         color={foreground}
         numberOfLines={numberOfLines}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

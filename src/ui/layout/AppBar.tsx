@@ -91,7 +91,12 @@ export function AppBar({
           </AppText>
         )}
         {textAction && (
-          <TextLink {...textAction} variant="bodyMedium" style={styles.trailingText} />
+          <TextLink
+            {...textAction}
+            variant="bodyMedium"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.trailingText}
+          />
         )}
         {actions}
       </View>
