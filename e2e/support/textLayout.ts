@@ -14,7 +14,9 @@ interface Fiber {
  */
 export function applyYogaTextDefaults(): void {
   const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(':where([dir=auto]) { flex-shrink: 0; min-width: 0; max-width: 100% }');
+  styleSheet.replaceSync(
+    ':where([dir=auto]) { flex-shrink: 0; min-width: 0; max-width: -webkit-fill-available }',
+  );
   document.adoptedStyleSheets = [...document.adoptedStyleSheets, styleSheet];
 }
 
