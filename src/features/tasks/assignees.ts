@@ -10,6 +10,7 @@ export function findAssignee(
   return member ? { id: member.userId, displayName: member.displayName } : null;
 }
 
+/** Returns the first word that has a letter or a digit, so that a leading emoji is skipped. */
 export function getFirstName({ displayName }: { displayName: string }): string {
-  return displayName.split(' ')[0] ?? displayName;
+  return displayName.split(' ').find((word) => /[\p{L}\p{N}]/u.test(word)) ?? displayName;
 }
