@@ -39,4 +39,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // With a cold cache, the first test of a run also transforms the modules that it loads lazily.
   testTimeout: 120_000,
+  // A worker keeps memory from each file that it ran, and would exhaust its heap on two cores.
+  workerIdleMemoryLimit: '1GB',
 };
