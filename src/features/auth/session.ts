@@ -7,6 +7,7 @@ import { startRealtime } from '../../api/realtime';
 import type { Schemas } from '../../api/types';
 import type { Services } from '../../services/services';
 import { deleteUserStorage } from '../../storage/userStorage';
+import { hideSnackbar } from '../../ui';
 import { clearReturnPath, retainCurrentPath } from './returnPath';
 import { useSessionStore } from './sessionStore';
 import { closeUserData, openUserData } from './userData';
@@ -80,6 +81,8 @@ export async function clearSession(services: Services): Promise<void> {
 }
 
 export async function signOut(services: Services): Promise<void> {
+  // An Undo must not outlive the session.
+  hideSnackbar();
   // Signing out must work offline. The server's session then ends when it expires.
   api.post('/auth/logout').catch(() => undefined);
   await clearSession(services);

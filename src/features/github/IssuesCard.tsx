@@ -8,7 +8,6 @@ import {
   AppText,
   ConfirmSheet,
   ContentCard,
-  hideSnackbar,
   InlineAlert,
   PressableButton,
   ProgressBar,
@@ -43,12 +42,6 @@ export function IssuesCard({ projectId, progress, canEdit }: IssuesCardProps) {
   const missingCount = taskCount - issueCount;
   const createLabel = `Create ${formatCount(missingCount, 'issue')}`;
 
-  function openConfirmation() {
-    // "Repository created" would cover the question.
-    hideSnackbar();
-    setIsConfirming(true);
-  }
-
   return (
     <>
       <ContentCard style={styles.card}>
@@ -78,7 +71,7 @@ export function IssuesCard({ projectId, progress, canEdit }: IssuesCardProps) {
           <PressableButton
             variant="tonal"
             label={createLabel}
-            onPress={requireOnline(openConfirmation, GITHUB_OFFLINE_MESSAGE)}
+            onPress={requireOnline(() => setIsConfirming(true), GITHUB_OFFLINE_MESSAGE)}
           />
         )}
       </ContentCard>

@@ -1,9 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { ConfirmSheet } from './ConfirmSheet';
 import { SheetFrame, type SheetContentProps } from './SheetFrame';
 import { SheetPortal } from './SheetHost';
-import { hideSnackbar } from './snackbarStore';
 
 export interface ModalSheetProps extends SheetContentProps {
   visible: boolean;
@@ -23,8 +22,6 @@ export function ModalSheet({ visible, ...props }: ModalSheetProps) {
 
 function OpenSheet({ onClose, isDirty = false, ...content }: Omit<ModalSheetProps, 'visible'>) {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  // An earlier snackbar would cover the sheet's text.
-  useEffect(hideSnackbar, []);
   return (
     <>
       <SheetPortal>

@@ -11,6 +11,7 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { motion } from '../../theme';
+import { hideSnackbar } from './snackbarStore';
 
 interface SheetEntry {
   id: string;
@@ -98,7 +99,9 @@ export function SheetPortal({ children }: { children: ReactNode }) {
     [children, dispatch, id],
   );
   useLayoutEffect(() => {
+    // Both would cover the sheet.
     Keyboard.dismiss();
+    hideSnackbar();
     return () => {
       Keyboard.dismiss();
       dispatch({ type: 'close', id });

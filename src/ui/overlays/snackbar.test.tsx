@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { UiProvider } from '../UiProvider';
+import { ConfirmSheet } from './ConfirmSheet';
 import { ModalSheet } from './ModalSheet';
 import { showSnackbar } from './snackbarStore';
 
@@ -54,4 +55,21 @@ test('opening a sheet hides the snackbar', () => {
     </UiProvider>,
   );
   expect(screen.queryByText('Task deleted')).toBeNull();
+});
+
+test('opening a confirmation hides the snackbar', () => {
+  act(() => showSnackbar({ message: 'Moved to Done' }));
+  screen.rerender(
+    <UiProvider scheme="dark">
+      <ConfirmSheet
+        visible
+        title="Sign out?"
+        message="1 move will be lost."
+        confirmLabel="Sign out"
+        onConfirm={jest.fn()}
+        onClose={jest.fn()}
+      />
+    </UiProvider>,
+  );
+  expect(screen.queryByText('Moved to Done')).toBeNull();
 });
