@@ -6,16 +6,9 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../api/types';
-import {
-  AppText,
-  GroupedItem,
-  GroupedList,
-  InlineAlert,
-  SectionHeader,
-  SwitchItem,
-  TextLink,
-} from '../../ui';
+import { AppText, GroupedItem, GroupedList, SectionHeader, SwitchItem, TextLink } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
+import { UnloadedRow } from '../connectivity/UnloadedRow';
 import { useNotificationPreferences, useUpdatePreference } from './notificationQueries';
 import { usePushPermission } from './usePushPermission';
 
@@ -28,17 +21,16 @@ const SWITCHES = [
 
 interface PreferenceSwitchProps {
   option: (typeof SWITCHES)[number];
-  preferences: Schemas['NotificationPreferences'] | undefined;
+  preferences: Schemas['NotificationPreferences'];
 }
 
 function PreferenceSwitch({ option: { type, title, icon }, preferences }: PreferenceSwitchProps) {
   const { mutate, isPending, variables } = useUpdatePreference();
-  const isSavedOn = !!preferences && !preferences.disabledTypes.includes(type);
+  const isSavedOn = !preferences.disabledTypes.includes(type);
   return (
     <SwitchItem
       title={title}
       icon={icon}
-      disabled={!preferences}
       checked={isPending ? variables.isEnabled : isSavedOn}
       onChange={requireOnline((isEnabled: boolean) => mutate({ type, isEnabled }))}
     />
@@ -47,20 +39,23 @@ function PreferenceSwitch({ option: { type, title, icon }, preferences }: Prefer
 
 /** The section of Account with the push permission and a switch per notification type. */
 export function NotificationsSection() {
-  const { data: preferences, isError, refetch } = useNotificationPreferences();
-  const { permission, enablePush } = usePushPermission();
-
+  const query = useNotificationPreferences();
   return (
     <>
       <SectionHeader label="Notifications" />
-      {isError && !preferences && (
-        <InlineAlert
-          tone="error"
-          title="Couldn’t load your notification settings"
-          action={{ label: 'Retry', onPress: () => void refetch() }}
-          style={styles.alert}
-        />
+      {query.data ? (
+        <PreferenceList preferences={query.data} />
+      ) : (
+        <UnloadedRow query={query} subject="your notification settings" />
       )}
+    </>
+  );
+}
+
+function PreferenceList({ preferences }: { preferences: Schemas['NotificationPreferences'] }) {
+  const { permission, enablePush } = usePushPermission();
+  return (
+    <>
       <GroupedList>
         {permission && permission !== 'granted' && (
           <GroupedItem
@@ -79,7 +74,7 @@ export function NotificationsSection() {
           <PreferenceSwitch key={option.type} option={option} preferences={preferences} />
         ))}
       </GroupedList>
-      {preferences?.isPushAvailable === false && (
+      {!preferences.isPushAvailable && (
         <AppText variant="labelMedium" color="foregroundLow" style={styles.note}>
           Only deadline reminders can appear on your lock screen. The rest arrive in the app and by
           email.
@@ -90,6 +85,5 @@ export function NotificationsSection() {
 }
 
 const styles = StyleSheet.create({
-  alert: { marginBottom: 8 },
   note: { paddingTop: 8, paddingHorizontal: 4 },
 });

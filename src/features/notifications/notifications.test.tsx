@@ -99,6 +99,14 @@ describe('the list', () => {
 });
 
 describe('Account', () => {
+  test('settings that failed to load are not shown as switched off', async () => {
+    server.arrange('get', '/notification-preferences', refuseWith(403, 'forbidden'));
+    await renderScreen(<NotificationsSection />);
+
+    expect(await screen.findByText('Couldn’t load your notification settings')).toBeOnTheScreen();
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+
   test('a switch that fails to save returns to its stored value', async () => {
     server.arrange('patch', '/notification-preferences', refuseWith(500, 'internal_error'));
     await renderScreen(<NotificationsSection />);
