@@ -131,7 +131,7 @@ def quote_job_title_in_reasons(session, user):
     session.commit()
 
 
-def read_everything(session, files_directory):
+def read_stored_data(session, files_directory):
     """Yield the location and the text of every column and of every stored file."""
     for table in Base.metadata.tables.values():
         for column in table.columns:
@@ -148,7 +148,7 @@ def find_personal_data(session, files_directory, user):
     texts = [text.lower() for text in [*PERSONAL_TEXTS, str(user.user.id)]]
     return {
         (location, text)
-        for location, content in read_everything(session, files_directory)
+        for location, content in read_stored_data(session, files_directory)
         for text in texts
         if text in content.lower()
     }

@@ -36,7 +36,7 @@ def test_a_link_is_accepted_as_people_type_it(member, path, list_deliverables, t
     "url",
     ["javascript:alert(1)", "ftp://example.com", "maya@example.com", "the report", "report", ""],
 )
-def test_anything_but_a_web_address_is_refused(member, path, url):
+def test_non_http_url_is_refused(member, path, url):
     response = member.post(f"{path}/link", {"id": uuid4(), "url": url})
 
     assert response.status_code == 422

@@ -42,7 +42,7 @@ def test_account_export_holds_the_user_and_their_friendships(
     assert list_values(export["people"], "displayName") == ["Maya Okafor", "Tom Lindqvist"]
 
 
-def test_account_export_holds_everything_in_an_owned_project(owner, project_id, download_export):
+def test_account_export_holds_an_owned_projects_records(owner, project_id, download_export):
     [project] = download_export(owner).json["projects"]
 
     task = project["tasks"][0]
