@@ -79,11 +79,17 @@ def deliver_notifications() -> None:
 
 
 def _lock_due_notifications() -> Sequence[Notification]:
+    # A mail refers to its recipient, and waiting for their account's deletion would deadlock.
+    lock_recipient = (
+        select(User.id)
+        .where(User.id == Notification.user_id)
+        .with_for_update(read=True, key_share=True, skip_locked=True)
+    )
     statement = (
         select(Notification)
         .join(PendingDelivery)
         .options(*TEXT_SOURCES)
-        .where(PendingDelivery.next_attempt_at <= get_now())
+        .where(PendingDelivery.next_attempt_at <= get_now(), lock_recipient.exists())
         .order_by(PendingDelivery.notification_id)
         .limit(BATCH_SIZE)
         .with_for_update(of=PendingDelivery, skip_locked=True)

@@ -93,6 +93,8 @@ def _list_missing(
             ),
         )
         .limit(BATCH_SIZE)
+        # The job holds no project's lock, so waiting for a deletion of these rows could deadlock.
+        .with_for_update(read=True, key_share=True, of=[Member, User], skip_locked=True)
     )
     return [
         NotificationDraft(
