@@ -24,6 +24,8 @@ class User(Base):
     id: Mapped[PrimaryKey]
     # Null if Apple gave no verified address, or if another user proved that they own it.
     email: Mapped[str | None] = mapped_column(unique=True)
+    # The address that another user proved. It only signs in, until this user proves another.
+    released_email: Mapped[str | None] = mapped_column(index=True)
     email_verified: Mapped[bool] = mapped_column(default=False)
     password_hash: Mapped[str | None]
     display_name: Mapped[str]

@@ -30,10 +30,12 @@ def assign_verified_email(user: User, email: str) -> None:
     if holder is not None and holder.id != user.id:
         _refuse_verified_holder(holder)
         holder.email = None
+        holder.released_email = email
         session.execute(delete(MailedCode).where(MailedCode.user_id == holder.id))
         session.flush()
         publish_user_change([holder.id], UserTopic.ACCOUNT)
     user.email = email
+    user.released_email = None
     user.email_verified = True
     publish_user_change([user.id], UserTopic.ACCOUNT)
 

@@ -2,7 +2,7 @@
 
 from http import HTTPStatus
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from planloom.accounts.models import User
@@ -32,12 +32,17 @@ def register_user(request: SignUpRequest) -> User:
 
 
 def authenticate_user(email: str, password: str) -> User:
-    # The lock makes a concurrent password reset wait, so that it also ends the new session.
-    user = get_session().scalar(select(User).where(User.email == email).with_for_update(read=True))
-    if user is None or not user.password_hash or not check_password(user.password_hash, password):
-        raise ApiError(
-            ErrorCode.INVALID_CREDENTIALS,
-            "email or password is wrong",
-            status=HTTPStatus.UNAUTHORIZED,
-        )
-    return user
+    """Try the account that has email, then those from which it was released."""
+    statement = (
+        select(User)
+        .where(or_(User.email == email, User.released_email == email))
+        .order_by(User.email.nulls_last(), User.created_at)
+        # The lock makes a concurrent password reset wait, so that it also ends the new session.
+        .with_for_update(read=True)
+    )
+    for user in get_session().scalars(statement).all():
+        if user.password_hash and check_password(user.password_hash, password):
+            return user
+    raise ApiError(
+        ErrorCode.INVALID_CREDENTIALS, "email or password is wrong", status=HTTPStatus.UNAUTHORIZED
+    )

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Text
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from planloom.database import Base
@@ -22,5 +22,5 @@ class StoredForecast(Base):
     days_to_spare: Mapped[int | None]
     delaying_task_id: Mapped[str | None]
     is_planned_late: Mapped[bool]
-    # Up to 10,000 ids, which the project list does not read.
-    critical_task_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), deferred=True)
+    # A JSON array of up to 10,000 ids, which is sent unparsed. The project list does not read it.
+    critical_task_ids_json: Mapped[str] = mapped_column(deferred=True)

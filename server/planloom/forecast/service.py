@@ -1,9 +1,9 @@
 """Computes a forecast when it is first read, so that a change to a project never waits for it."""
 
 from collections.abc import Sequence
-from dataclasses import asdict
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -12,6 +12,7 @@ from planloom.database import get_session
 from planloom.forecast.models import StoredForecast
 from planloom.forecast.state import load_project_states
 from planloom.planning.forecast import compute_forecast
+from planloom.planning.project_state import ProjectState
 from planloom.projects.models import Project
 
 
@@ -37,18 +38,24 @@ def refresh_forecasts(projects: Sequence[Project], time_zone: str) -> dict[UUID,
         return {}
     # The tasks are read after the revisions, so a forecast is never older than its revision.
     states = load_project_states(projects, time_zone)
-    rows = {
-        project.id: {
-            "project_id": project.id,
-            "time_zone": time_zone,
-            "revision": project.revision,
-            "computed_date": states[project.id].today,
-            **asdict(compute_forecast(states[project.id])),
-        }
-        for project in projects
-    }
+    rows = {project.id: _compute_row(project, states[project.id], time_zone) for project in projects}
     _store_rows(rows)
     return {project_id: StoredForecast(**row) for project_id, row in rows.items()}
+
+
+def _compute_row(project: Project, state: ProjectState, time_zone: str) -> dict[str, object]:
+    forecast = compute_forecast(state)
+    return {
+        "project_id": project.id,
+        "time_zone": time_zone,
+        "revision": project.revision,
+        "computed_date": state.today,
+        "finish_date": forecast.finish_date,
+        "days_to_spare": forecast.days_to_spare,
+        "delaying_task_id": forecast.delaying_task_id,
+        "is_planned_late": forecast.is_planned_late,
+        "critical_task_ids_json": to_json(forecast.critical_task_ids).decode(),
+    }
 
 
 def _store_rows(rows: dict[UUID, dict[str, object]]) -> None:

@@ -4,13 +4,13 @@ from flask import Flask, request
 from flask_socketio import SocketIO, join_room
 from socketio import Manager
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from planloom.auth.sessions import find_session
-from planloom.database import commit_transaction, get_session
+from planloom.database import get_session
 from planloom.errors import ErrorCode
 from planloom.projects.models import Member, Project
-from planloom.realtime.models import SocketConnection
+from planloom.realtime.leases import acquire_lease, release_lease, renew_leases_forever
 from planloom.realtime.rooms import get_project_room, get_user_room
 
 
@@ -25,6 +25,8 @@ def configure_sockets(app: Flask, manager: Manager, async_mode: str) -> None:
     )
     socketio.on_event("connect", _handle_connect)
     socketio.on_event("disconnect", _handle_disconnect)
+    if async_mode == "gevent":
+        socketio.start_background_task(renew_leases_forever, app)
 
 
 def _handle_connect(auth: object = None) -> None:
@@ -32,16 +34,12 @@ def _handle_connect(auth: object = None) -> None:
     user_session = find_session(token) if isinstance(token, str) else None
     if user_session is None:
         raise SocketRefusedError(ErrorCode.UNAUTHENTICATED.value)
-    session = get_session()
     user_id = user_session.user_id
-    session.add(
-        SocketConnection(socket_id=_get_socket_id(), session_id=user_session.id, user_id=user_id)
-    )
     # Committing first means that a concurrent membership change either sees this socket or is
     # seen by the query below.
-    commit_transaction()
+    acquire_lease(_get_socket_id(), user_session.id)
     join_room(get_user_room(user_id))
-    projects = session.execute(
+    projects = get_session().execute(
         select(Project.id, Project.membership_revision)
         .join(Member)
         .where(Member.user_id == user_id)
@@ -51,10 +49,7 @@ def _handle_connect(auth: object = None) -> None:
 
 
 def _handle_disconnect(_reason: str) -> None:
-    get_session().execute(
-        delete(SocketConnection).where(SocketConnection.socket_id == _get_socket_id())
-    )
-    commit_transaction()
+    release_lease(_get_socket_id())
 
 
 def _get_socket_id() -> str:

@@ -6,6 +6,7 @@ from flask import current_app
 from socketio import Server
 from sqlalchemy import Select, select
 
+from planloom.auth.models import UserSession
 from planloom.database import get_session, run_after_commit
 from planloom.projects.models import Member, Project
 from planloom.realtime.models import SocketConnection
@@ -33,7 +34,8 @@ def replace_project_room(project: Project) -> None:
     room = get_project_room(project.id, project.membership_revision)
     statement = (
         select(SocketConnection.socket_id)
-        .join(Member, Member.user_id == SocketConnection.user_id)
+        .join(UserSession)
+        .join(Member, Member.user_id == UserSession.user_id)
         .join(Project)
         .where(Project.id == project.id, Project.membership_revision == project.membership_revision)
     )

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.api_client import get_error
+from tests.factory import PASSWORD
 
 EMAIL = "robin@example.com"
 
@@ -41,6 +42,42 @@ def test_proof_releases_the_address_and_the_code_of_an_unverified_account(
 
     assert holder.get("/account").json["email"] is None
     assert get_error(verify_code(holder, holder_code)) == (409, "invalid_code")
+
+
+class TestReleasedAccount:
+    @pytest.fixture
+    def holder(self, client, factory, read_code):
+        holder = factory.create_client(email=EMAIL, email_verified=False)
+        request_code(client)
+        verify_code(client, read_code())
+        return holder
+
+    @pytest.fixture
+    def sign_in(self, anonymous):
+        return lambda password: anonymous.post(
+            "/auth/login", {"email": EMAIL, "password": password}
+        )
+
+    def test_still_signs_in_with_its_password(self, holder, sign_in):
+        account = sign_in(PASSWORD).json["user"]
+
+        assert (account["id"], account["email"]) == (str(holder.user.id), None)
+
+    @pytest.mark.usefixtures("holder")
+    def test_password_reset_reaches_only_the_verified_account(
+        self, client, anonymous, read_code, sign_in
+    ):
+        anonymous.post("/auth/password-reset-code", {"email": EMAIL})
+        body = {"email": EMAIL, "code": read_code(), "password": PASSWORD}
+        anonymous.post("/auth/password-reset", body)
+
+        assert sign_in(PASSWORD).json["user"]["id"] == str(client.user.id)
+
+    def test_new_address_replaces_the_released_one(self, holder, read_code, sign_in):
+        holder.post("/auth/email-addition-code", {"email": "vale@example.com"})
+        verify_code(holder, read_code())
+
+        assert get_error(sign_in(PASSWORD)) == (401, "invalid_credentials")
 
 
 def test_verified_address_is_refused(client, factory):
