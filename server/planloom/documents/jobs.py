@@ -15,7 +15,11 @@ from planloom.database import get_session, roll_back_transaction
 from planloom.documents import attempts
 from planloom.documents.attempts import Attempt, AttemptCanceledError
 from planloom.documents.models import DocumentStatus, SourceDocument
-from planloom.jobs import TERMINATION_DELAY_SECONDS, QueueName, define_job
+from planloom.job_recovery import MAX_ATTEMPT_COUNT as MAX_ATTEMPT_COUNT
+from planloom.job_recovery import QUEUE_TIMEOUT as QUEUE_TIMEOUT
+from planloom.job_recovery import RECOVERY_INTERVAL as RECOVERY_INTERVAL
+from planloom.job_recovery import RecoveryAction, choose_recovery, hold_worker_lock
+from planloom.jobs import QueueName, define_job
 from planloom.realtime.events import publish_user_change
 from planloom.realtime.schemas import UserTopic
 from planloom.services import get_services
@@ -23,9 +27,6 @@ from planloom.storage import delete_file_after_commit, get_file_path
 
 logger = logging.getLogger(__name__)
 
-MAX_ATTEMPT_COUNT = 2
-RECOVERY_INTERVAL = timedelta(seconds=30)
-QUEUE_TIMEOUT = timedelta(minutes=30)
 ABANDONED_UPLOAD_AGE = timedelta(days=1)
 
 
@@ -35,8 +36,8 @@ def get_time_limit_seconds() -> int:
 
 @define_job(QueueName.LONG, get_time_limit_seconds=get_time_limit_seconds)
 def run_analysis(document_id: UUID) -> None:
-    if attempt := attempts.start_attempt(document_id):
-        with suppress(AttemptCanceledError):
+    with hold_worker_lock(document_id), suppress(AttemptCanceledError):
+        if attempt := attempts.start_attempt(document_id):
             _run_attempt(attempt)
 
 
@@ -73,22 +74,16 @@ def recover_analyses() -> None:
 
 
 def _recover_analysis(document: SourceDocument) -> None:
-    now = get_now()
-    if document.attempt_started_at is None:
-        if now - document.updated_at > QUEUE_TIMEOUT:
-            attempts.fail_analysis(document, AnalysisErrorCode.ENGINE_FAILED)
-        elif now - document.updated_at > RECOVERY_INTERVAL:
+    match choose_recovery(document.id, document, get_time_limit_seconds()):
+        case RecoveryAction.ENQUEUE:
             run_analysis.enqueue(document.id)
-        return
-
-    hard_time_limit = timedelta(seconds=get_time_limit_seconds() + TERMINATION_DELAY_SECONDS)
-    if now - document.attempt_started_at <= hard_time_limit:
-        return
-    if document.attempt_count >= MAX_ATTEMPT_COUNT:
-        attempts.fail_analysis(document, AnalysisErrorCode.TIMEOUT)
-    else:
-        attempts.end_attempt(document, DocumentStatus.ANALYZING)
-        run_analysis.enqueue(document.id)
+        case RecoveryAction.REPEAT_ATTEMPT:
+            attempts.end_attempt(document, DocumentStatus.ANALYZING)
+            run_analysis.enqueue(document.id)
+        case RecoveryAction.FAIL_UNSTARTED:
+            attempts.fail_analysis(document, AnalysisErrorCode.ENGINE_FAILED)
+        case RecoveryAction.FAIL_EXHAUSTED:
+            attempts.fail_analysis(document, AnalysisErrorCode.TIMEOUT)
 
 
 @define_job(interval=timedelta(hours=1))

@@ -8,34 +8,41 @@ from sqlalchemy import select
 
 from planloom.clock import get_now
 from planloom.database import get_session, roll_back_transaction
-from planloom.documents.jobs import MAX_ATTEMPT_COUNT, QUEUE_TIMEOUT, RECOVERY_INTERVAL
 from planloom.exports import attempts
 from planloom.exports.models import ExportJob, ExportStatus
 from planloom.exports.removal import delete_exports
 from planloom.exports.writing import write_export
-from planloom.jobs import TERMINATION_DELAY_SECONDS, QueueName, define_job
+from planloom.job_recovery import (
+    RECOVERY_INTERVAL,
+    RecoveryAction,
+    choose_recovery,
+    hold_worker_lock,
+)
+from planloom.jobs import QueueName, define_job
 
 logger = logging.getLogger(__name__)
 
 TIME_LIMIT_SECONDS = 600
-HARD_TIME_LIMIT = timedelta(seconds=TIME_LIMIT_SECONDS + TERMINATION_DELAY_SECONDS)
 
 
 @define_job(QueueName.LONG, get_time_limit_seconds=lambda: TIME_LIMIT_SECONDS)
 def run_export(export_id: UUID) -> None:
-    attempt = attempts.start_attempt(export_id)
-    if attempt is None:
-        return
+    with hold_worker_lock(export_id):
+        if attempt := attempts.start_attempt(export_id):
+            _run_attempt(attempt)
+
+
+def _run_attempt(attempt: attempts.Attempt) -> None:
     try:
         file = write_export(attempt)
     except Exception:
-        logger.exception("Writing export %s failed", export_id)
+        logger.exception("Writing export %s failed", attempt.export_id)
         roll_back_transaction()
         attempts.save_failure(attempt)
         return
     needs_attempt = attempts.save_file(attempt, file)
     if needs_attempt:
-        run_export.enqueue(export_id)
+        run_export.enqueue(attempt.export_id)
 
 
 @define_job(interval=RECOVERY_INTERVAL)
@@ -46,18 +53,12 @@ def recover_exports() -> None:
 
 
 def _recover_export(export: ExportJob) -> None:
-    now = get_now()
-    if export.attempt_started_at is None:
-        if now - export.updated_at > QUEUE_TIMEOUT:
-            attempts.set_status(export, ExportStatus.FAILED)
-        elif now - export.updated_at > RECOVERY_INTERVAL:
-            run_export.enqueue(export.id)
-    elif now - export.attempt_started_at > HARD_TIME_LIMIT:
-        if export.attempt_count >= MAX_ATTEMPT_COUNT:
-            attempts.set_status(export, ExportStatus.FAILED)
-        else:
+    match choose_recovery(export.id, export, TIME_LIMIT_SECONDS):
+        case RecoveryAction.ENQUEUE | RecoveryAction.REPEAT_ATTEMPT:
             export.attempt_started_at = None
             run_export.enqueue(export.id)
+        case RecoveryAction.FAIL_UNSTARTED | RecoveryAction.FAIL_EXHAUSTED:
+            attempts.set_status(export, ExportStatus.FAILED)
 
 
 @define_job(interval=timedelta(hours=1))

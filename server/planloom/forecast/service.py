@@ -38,7 +38,9 @@ def refresh_forecasts(projects: Sequence[Project], time_zone: str) -> dict[UUID,
         return {}
     # The tasks are read after the revisions, so a forecast is never older than its revision.
     states = load_project_states(projects, time_zone)
-    rows = {project.id: _compute_row(project, states[project.id], time_zone) for project in projects}
+    rows = {
+        project.id: _compute_row(project, states[project.id], time_zone) for project in projects
+    }
     _store_rows(rows)
     return {project_id: StoredForecast(**row) for project_id, row in rows.items()}
 

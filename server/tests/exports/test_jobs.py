@@ -167,9 +167,8 @@ def test_write_error_fails_the_export_and_leaves_no_file(
     [
         pytest.param("updated_at", timedelta(minutes=1), 0, "ready", id="lost message"),
         pytest.param("updated_at", timedelta(hours=1), 0, "failed", id="no worker"),
-        pytest.param("attempt_started_at", timedelta(minutes=1), 1, "pending", id="running"),
-        pytest.param("attempt_started_at", timedelta(hours=1), 1, "ready", id="lost worker"),
-        pytest.param("attempt_started_at", timedelta(hours=1), 2, "failed", id="lost twice"),
+        pytest.param("attempt_started_at", timedelta(seconds=1), 1, "ready", id="lost worker"),
+        pytest.param("attempt_started_at", timedelta(seconds=1), 2, "failed", id="lost twice"),
     ],
 )
 @pytest.mark.usefixtures("start_lost_export")
@@ -182,6 +181,21 @@ def test_recovery(
     run_jobs()
 
     assert list_statuses(owner) == [expected_status]
+
+
+def test_recovery_leaves_a_running_export_alone(app, owner, create_export, monkeypatch):
+    written_attempts = []
+
+    def recover_and_write(attempt):
+        written_attempts.append(attempt)
+        jobs.recover_exports.run(app)
+        return write_export(attempt)
+
+    monkeypatch.setattr(jobs, "write_export", recover_and_write)
+
+    create_export(owner)
+
+    assert (list_statuses(owner), len(written_attempts)) == (["ready"], 1)
 
 
 def test_export_is_one_snapshot(factory, owner, project, download_export, monkeypatch):
