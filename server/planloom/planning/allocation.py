@@ -1,9 +1,9 @@
 """Assigns and dates work. Generation, preview edits and rescheduling all go through here."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import date
 from functools import cache
+from typing import NamedTuple
 
 from planloom.planning.graph import TaskGraph
 from planloom.planning.reasons import EQUAL_FIT_RATIO, AssignmentExplainer
@@ -22,8 +22,7 @@ _UNKNOWN_SKILLS_FIT = 0.4
 _REASSIGNMENT_PENALTY_DAYS = 0.5
 
 
-@dataclass(frozen=True, slots=True)
-class WorkRequest:
+class WorkRequest(NamedTuple):
     duration: int
     assignee_id: str | None
     is_assignable: bool
@@ -35,8 +34,7 @@ class WorkRequest:
     is_started: bool = False
 
 
-@dataclass(frozen=True, slots=True)
-class Allocation:
+class Allocation(NamedTuple):
     start_date: date
     due_date: date
     assignee_id: str | None

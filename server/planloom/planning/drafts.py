@@ -2,7 +2,7 @@
 
 from typing import Annotated, Protocol
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from planloom.analysis.schemas import (
     MAX_ITEM_COUNT,
@@ -24,6 +24,8 @@ ItemText = Annotated[str, Field(min_length=1, max_length=MAX_ITEM_LENGTH)]
 
 
 class TechStep(InputSchema):
+    model_config = ConfigDict(frozen=True)
+
     text: ItemText
     done: bool = False
 

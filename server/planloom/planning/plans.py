@@ -1,7 +1,7 @@
 """Turns drafts into a plan, and re-dates a preview that the owner has edited."""
 
 from collections import Counter
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from datetime import date
 from typing import Any
 
@@ -15,14 +15,10 @@ from planloom.planning.reasons import CHOSEN_BY_OWNER
 from planloom.planning.schemas import EditedTask, MemberWorkload, Plan, PlanContext, PlannedTask
 from planloom.planning.work_calendar import WorkCalendar
 
-_DRAFT_FIELDS = tuple(TaskDraft.model_fields)
-
 
 def build_plan(drafts: Sequence[TaskDraft], context: PlanContext) -> Plan:
     """Assign and date drafts, or raise PlanningError."""
-    # The fields of a draft are already validated.
-    tasks = [EditedTask.model_construct(**_get_draft_fields(draft)) for draft in drafts]
-    return revise_plan(tasks, context)
+    return _create_plan(drafts, [_create_request(draft) for draft in drafts], {}, context)
 
 
 def revise_plan(
@@ -36,27 +32,25 @@ def revise_plan(
     if deleted_task_ids:
         tasks = _delete_tasks(tasks, set(deleted_task_ids))
     _check_assignees(tasks, context)
-    requests = [
-        WorkRequest(
-            duration=task.estimate_days,
-            assignee_id=task.assignee_id,
-            is_assignable=not task.assignee_id,
-            title=task.title,
-            step_texts=[step.text for step in task.tech_steps],
-            skill_hints=task.skill_hints,
-            previous_start_date=task.start_date,
-        )
-        for task in tasks
-    ]
-    calendar = WorkCalendar(context.working_weekdays)
-    allocations = allocate_work(
-        requests, build_graph(tasks), context.team, calendar, context.start_date, context.bookings
+    requests = [_create_request(task, task.assignee_id, task.start_date) for task in tasks]
+    kept_reasons = {
+        task.id: task.assignment_reason or CHOSEN_BY_OWNER for task in tasks if task.assignee_id
+    }
+    return _create_plan(tasks, requests, kept_reasons, context)
+
+
+def _create_request(
+    task: TaskDraft, assignee_id: str | None = None, start_date: date | None = None
+) -> WorkRequest:
+    return WorkRequest(
+        duration=task.estimate_days,
+        assignee_id=assignee_id,
+        is_assignable=not assignee_id,
+        title=task.title,
+        step_texts=[step.text for step in task.tech_steps],
+        skill_hints=task.skill_hints,
+        previous_start_date=start_date,
     )
-    return _assemble_plan(tasks, allocations, context, calendar)
-
-
-def _get_draft_fields(task: TaskDraft) -> dict[str, Any]:
-    return {name: getattr(task, name) for name in _DRAFT_FIELDS}
 
 
 def _check_assignees(tasks: Sequence[EditedTask], context: PlanContext) -> None:
@@ -97,12 +91,16 @@ def _delete_tasks(tasks: Sequence[EditedTask], deleted_ids: set[str]) -> list[Ed
     ]
 
 
-def _assemble_plan(
-    tasks: Sequence[EditedTask],
-    allocations: Sequence[Allocation],
+def _create_plan(
+    tasks: Sequence[TaskDraft],
+    requests: Sequence[WorkRequest],
+    kept_reasons: Mapping[str, str],
     context: PlanContext,
-    calendar: WorkCalendar,
 ) -> Plan:
+    calendar = WorkCalendar(context.working_weekdays)
+    allocations = allocate_work(
+        requests, build_graph(tasks), context.team, calendar, context.start_date, context.bookings
+    )
     pairs = list(zip(tasks, allocations, strict=True))
     dated_tasks = [
         ProjectTask(
@@ -124,14 +122,7 @@ def _assemble_plan(
     )
     critical_ids = set(forecast.critical_task_ids)
     planned_tasks = [
-        PlannedTask.model_construct(
-            **_get_draft_fields(task),
-            assignee_id=item.assignee_id,
-            assignment_reason=_choose_reason(task, item),
-            start_date=item.start_date,
-            due_date=item.due_date,
-            is_critical=task.id in critical_ids,
-        )
+        _create_planned_task(task, item, kept_reasons.get(task.id), task.id in critical_ids)
         for task, item in pairs
     ]
     start_date = min((item.start_date for item in allocations), default=context.start_date)
@@ -151,10 +142,18 @@ def _assemble_plan(
     )
 
 
-def _choose_reason(task: EditedTask, allocation: Allocation) -> str:
-    if task.assignee_id:
-        return task.assignment_reason or CHOSEN_BY_OWNER
-    return allocation.assignment_reason or ""
+def _create_planned_task(
+    task: TaskDraft, allocation: Allocation, kept_reason: str | None, is_critical: bool
+) -> PlannedTask:
+    fields: dict[str, Any] = vars(task) | {
+        "assignee_id": allocation.assignee_id,
+        "assignment_reason": kept_reason or allocation.assignment_reason or "",
+        "start_date": allocation.start_date,
+        "due_date": allocation.due_date,
+        "is_critical": is_critical,
+    }
+    # The fields of task are already validated.
+    return PlannedTask.model_construct(**fields)
 
 
 def _sum_workload(tasks: Sequence[PlannedTask], context: PlanContext) -> list[MemberWorkload]:

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterator
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import (
@@ -13,10 +13,10 @@ from planloom.planning.drafting.catalog import (
     Stage,
     load_kinds,
 )
+from planloom.planning.drafting.heads import NounGroup
 from planloom.planning.drafting.language import Language
 from planloom.planning.drafting.phrases import Form, Phrase
-from planloom.planning.drafting.verbs import split_head_keys
-from planloom.planning.drafting.words import get_key, split_keys
+from planloom.planning.drafting.words import get_key
 
 VERB_SCORE = 13.0
 WEAK_VERB_SCORE = 5.0
@@ -29,8 +29,7 @@ MAX_COMPOUND_LENGTH = 3
 MAX_SCORED_WORD_COUNT = 14
 
 
-@dataclass(frozen=True)
-class Classification:
+class Classification(NamedTuple):
     kind: Kind
     is_named_by_head: bool
 
@@ -56,8 +55,9 @@ def classify_phrase(phrase: Phrase, brief: Brief) -> Classification | None:
         is_capability = phrase.form is Form.CAPABILITY
         return Classification(kinds[FEATURE_KIND_NAME], False) if is_capability else None
     best_name = max(scores, key=scores.__getitem__)
-    final_name = next((name for name in scores if best_name in kinds[name].overrides), best_name)
-    return Classification(kinds[final_name], best_name in head_kind_names)
+    overriding_names = [name for name in scores if best_name in kinds[name].overrides]
+    kind = kinds[overriding_names[0] if overriding_names else best_name]
+    return Classification(kind, best_name in head_kind_names)
 
 
 def is_plausible(kind: Kind, phrase: Phrase, brief: Brief, score: float, is_weak: bool) -> bool:
@@ -84,39 +84,25 @@ def is_plausible(kind: Kind, phrase: Phrase, brief: Brief, score: float, is_weak
     return kind.stage is Stage.BUILD and not is_weak
 
 
-def find_head_key(text: str, language: Language) -> str:
-    keys = split_head_keys(text, language)
-    return keys[find_head_index(keys, language)] if keys else ""
-
-
-def find_head_index(head_keys: list[str], language: Language) -> int:
-    indexes = range(len(head_keys))
-    candidates = reversed(indexes) if language.grammar.head_is_last else indexes
-    non_heads = language.non_head_keys
-    return next(
-        (i for i in candidates if not (head_keys[i] in non_heads or head_keys[i].isdigit())), 0
-    )
-
-
 def score_nouns(phrase: Phrase, language: Language) -> Iterator[tuple[str, float]]:
     """Yield each known word or compound of phrase, scored by its distance from the head noun."""
-    keys = split_keys(phrase.complement)[:MAX_SCORED_WORD_COUNT]
-    head_keys = split_head_keys(phrase.complement, language)
-    head_index = find_head_index(head_keys, language)
-    scores = [
-        max(HEAD_SCORE - abs(head_index - index), MIN_MODIFIER_SCORE)
-        if index < len(head_keys)
-        else OUTSIDE_HEAD_SCORE
-        for index in range(len(keys))
-    ]
+    verb, group, kinds_by_noun = phrase.verb, phrase.noun_group, language.kinds_by_noun
     # A verb and its object can be listed together, as "train model" is.
-    if phrase.verb and head_keys:
-        action = f"{get_key(phrase.verb)} {head_keys[head_index]}"
-        if action in language.kinds_by_noun:
-            yield action, VERB_SCORE + COMPOUND_BONUS
-    kinds_by_noun = language.kinds_by_noun
-    for start in range(len(keys)):
-        for end in range(start + 1, min(start + MAX_COMPOUND_LENGTH, len(keys)) + 1):
-            noun = " ".join(keys[start:end])
-            if noun in kinds_by_noun:
-                yield noun, max(scores[start:end]) + COMPOUND_BONUS * (end - start - 1)
+    if verb and (action := f"{get_key(verb)} {group.head_key}") in kinds_by_noun:
+        yield action, VERB_SCORE + COMPOUND_BONUS
+    keys = phrase.keys[:MAX_SCORED_WORD_COUNT]
+    for start, key in enumerate(keys):
+        if key in kinds_by_noun:
+            yield key, score_position(start, group)
+        if key in language.compound_first_keys:
+            for end in range(start + 2, min(start + MAX_COMPOUND_LENGTH, len(keys)) + 1):
+                if (noun := " ".join(keys[start:end])) in kinds_by_noun:
+                    nearest_index = min(max(group.head_index, start), end - 1)
+                    bonus = COMPOUND_BONUS * (end - start - 1)
+                    yield noun, score_position(nearest_index, group) + bonus
+
+
+def score_position(index: int, group: NounGroup) -> float:
+    if index >= len(group.keys):
+        return OUTSIDE_HEAD_SCORE
+    return max(HEAD_SCORE - abs(group.head_index - index), MIN_MODIFIER_SCORE)

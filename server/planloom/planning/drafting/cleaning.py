@@ -13,8 +13,11 @@ NUMBERING_PATTERN = re.compile(
     r"^(?:[^\w\"“«'($€£]+|\(?(?:\d{1,2}(?:\.\d+)*[.)]|\d\.\d[.\d]*|\w\))\s)+"
 )
 BRACKETS_PATTERN = re.compile(r"\s*(?:\([^()]*\)?|\[[^\[\]]*\]|https?://\S+)")
-SENTENCE_END_PATTERN = re.compile(r"(?<=[\w)%”]{2})(?<!\bvs)(?<!\b[DMS][rst])[.!?]\s+(?=[A-ZÀ-Ý])")
+SENTENCE_END_PATTERN = re.compile(
+    r"[.!?](?<=[\w)%”]{2}.)(?<!\bvs.)(?<!\b[DMS][rst].)\s+(?=[A-ZÀ-Ý])"
+)
 NAME_CONTINUATION_PATTERN = re.compile(r" [A-Z][a-z]+ [a-z]{4}")
+CLAUSE_PUNCTUATION_PATTERN = re.compile(r"[-.!?:;–—|(\[]")
 NAME_END_PATTERN = re.compile(r"\s*[:;]\s+|\s+[-–—|]+\s+|—")
 CAPITALIZED_WORD_PATTERN = re.compile(
     r"[“\"«][^”\"»]*[”\"»]|(?<![A-Z]/)\b[A-ZÀ-Ý][a-zà-ÿ]*\b(?![.+#&]\S)"
@@ -33,7 +36,10 @@ def remove_label(text: str, language: Language) -> str:
 
 def split_name(text: str, language: Language) -> tuple[str, str]:
     """Return the first clause of text and the explanation that follows it, which can be empty."""
-    sentence = split_sentences(remove_label(text, language))[0]
+    unlabeled = remove_label(text, language)
+    if not CLAUSE_PUNCTUATION_PATTERN.search(unlabeled):
+        return unlabeled.strip(EDGE_CHARACTERS), ""
+    sentence = split_sentences(unlabeled)[0]
     name, *rest = NAME_END_PATTERN.split(BRACKETS_PATTERN.sub("", sentence), maxsplit=1)
     opening, _, last_word = name.rpartition(" ")
     if rest and last_word in language.grammar.function_words:
@@ -44,6 +50,8 @@ def split_name(text: str, language: Language) -> tuple[str, str]:
 def normalize_case(text: str, brief: Brief) -> str:
     """Lowercase the words that are capitalized only as a heading or as the start of a sentence."""
     words = text.split()
+    if words and words[0].istitle() and words[0].isalpha() and text[1:].islower():
+        return text if words[0] in brief.proper_nouns else text.lower()
     if (
         text.isupper()
         and len(words) > 1

@@ -1,7 +1,7 @@
 """Removes the tasks whose work a running project already has."""
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.matching import TermIndex, measure_similarity
+from planloom.planning.drafting.matching import TermIndex
 from planloom.planning.drafting.tasks import Task
 from planloom.planning.drafting.words import join_keys
 from planloom.planning.drafts import ExistingTask
@@ -45,9 +45,8 @@ def remove_namesakes(
 
     def has_namesake(task: Task) -> bool:
         return get_text_key(task.title) in title_keys or any(
-            measure_similarity(terms, title_terms[match]) >= MIN_TITLE_SIMILARITY
+            index.list_similar(terms, MIN_TITLE_SIMILARITY)
             for terms in (extract_terms(task.title), task.terms)
-            for match in index.score_matches(terms)
         )
 
     return [task for task in tasks if not has_namesake(task)]

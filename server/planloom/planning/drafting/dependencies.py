@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from planloom.planning.drafting.catalog import PLAN_KIND_NAME, PRODUCT_KIND_NAME, Domain, Stage
 from planloom.planning.drafting.matching import TermIndex
 from planloom.planning.drafting.tasks import Origin, Task, get_core
+from planloom.planning.drafting.words import get_stem
 from planloom.planning.drafts import MAX_DEPENDENCY_COUNT
 
 MIN_RELATED_SCORE = 0.3
@@ -29,6 +30,7 @@ class EarlierTasks:
 
     by_kind: dict[str, int] = field(default_factory=lambda: defaultdict(int))
     by_stage: list[int] = field(default_factory=lambda: [0] * len(Stage))
+    by_term: dict[str, int] = field(default_factory=lambda: defaultdict(int))
     from_phase_names: int = 0
     software_builds: int = 0
     in_earlier_phases: int = 0
@@ -37,6 +39,8 @@ class EarlierTasks:
         bit = 1 << index
         self.by_kind[task.kind.name] |= bit
         self.by_stage[task.kind.stage] |= bit
+        for term in task.terms:
+            self.by_term[term] |= bit
         self.from_phase_names |= bit if task.origin is Origin.PHASE else 0
         self.software_builds |= bit if is_software_build(task) else 0
 
@@ -44,13 +48,15 @@ class EarlierTasks:
 def find_dependencies(tasks: list[Task]) -> list[list[int]]:
     """Return the indexes of the direct prerequisites of each of the sorted tasks."""
     term_index = TermIndex(task.terms for task in tasks)
+    shared_terms = find_shared_terms(tasks)
     earlier = EarlierTasks()
     prerequisite_masks = []
     bits_by_task: dict[Task | None, int] = {}
     for index, task in enumerate(tasks):
         if index and task.phase_index != tasks[index - 1].phase_index:
             earlier.in_earlier_phases = (1 << index) - 1
-        mask = find_kind_mask(task, earlier) | find_phase_mask(task, earlier)
+        subject_mask = find_subject_mask(task, shared_terms[task.kind.name], earlier)
+        mask = find_kind_mask(task, earlier, subject_mask) | find_phase_mask(task, earlier)
         mask |= bits_by_task.get(get_core(task), 0)
         for other_index, score in term_index.score_matches(task.terms).items():
             if other_index < index and is_related_prerequisite(task, tasks[other_index], score):
@@ -65,10 +71,36 @@ def is_software_build(task: Task) -> bool:
     return task.kind.domain is Domain.SOFTWARE and task.kind.stage is Stage.BUILD
 
 
-def find_kind_mask(task: Task, earlier: EarlierTasks) -> int:
+def find_shared_terms(tasks: list[Task]) -> dict[str, frozenset[str]]:
+    """Return, by kind name, the terms that every task of the kind has."""
+    shared_terms: dict[str, frozenset[str]] = {}
+    for task in tasks:
+        shared_terms[task.kind.name] = shared_terms.get(task.kind.name, task.terms) & task.terms
+    return shared_terms
+
+
+def find_subject_mask(task: Task, shared_terms: frozenset[str], earlier: EarlierTasks) -> int:
+    """Return the earlier tasks that have a term that tells task from the others of its kind."""
+    mask = 0
+    for term in task.terms - shared_terms - {get_stem(task.phrase.noun_group.head_key)}:
+        mask |= earlier.by_term[term]
+    return mask
+
+
+def find_kind_mask(task: Task, earlier: EarlierTasks, subject_mask: int) -> int:
+    """Return the tasks of the kinds and stages that task follows.
+
+    A kind or stage with tasks in subject_mask contributes only those: of two guides, the one on
+    billing follows the billing API and not the booking API.
+    """
     kind = task.kind
-    stage_mask = sum(earlier.by_stage[: kind.stage]) if kind.follows_stages else 0
-    return stage_mask | sum(earlier.by_kind[name] for name in kind.follows)
+    group_masks = [earlier.by_kind[name] for name in kind.follows]
+    if kind.follows_stages:
+        group_masks += earlier.by_stage[: kind.stage]
+    mask = 0
+    for group_mask in group_masks:
+        mask |= group_mask & subject_mask or group_mask
+    return mask
 
 
 def find_phase_mask(task: Task, earlier: EarlierTasks) -> int:

@@ -1,5 +1,7 @@
 """Runs the drafting stages in order and converts their result to drafts."""
 
+from functools import cache
+
 from planloom.planning.drafting.brief import Brief, read_brief
 from planloom.planning.drafting.coverage import select_uncovered_tasks
 from planloom.planning.drafting.dependencies import find_dependencies, sort_tasks
@@ -51,12 +53,14 @@ def convert_to_drafts(tasks: list[Task], brief: Brief) -> list[TaskDraft]:
     descriptions = write_descriptions(tasks, brief)
     dependencies = find_dependencies(tasks)
     ids = [f"task-{number}" for number in range(1, len(tasks) + 1)]
+    # Tasks of one kind share most of their steps, which are validated once.
+    create_step = cache(lambda text: TechStep(text=text))
     return [
         TaskDraft(
             id=ids[index],
             title=task.title,
             description=descriptions[index],
-            tech_steps=[TechStep(text=text) for text in write_steps(task, brief)],
+            tech_steps=list(map(create_step, write_steps(task, brief))),
             deliverables=task.deliverables,
             risks=task.risks,
             phase=phase_names[task.phase_index or 0],

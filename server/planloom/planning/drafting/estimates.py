@@ -6,7 +6,7 @@ import re
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.phrases import Form
 from planloom.planning.drafting.tasks import Origin, Task
-from planloom.planning.drafting.words import list_keywords
+from planloom.planning.drafting.words import add_key_pairs
 
 MAX_ESTIMATE_DAYS = 10
 MAX_PART_DAYS = 4
@@ -17,6 +17,7 @@ DAYS_PER_SUBTASK_RATIO = 0.2
 DAYS_PER_SECTION_RATIO = 0.1
 MAX_SECTION_COUNT = 8
 
+DIGIT_PATTERN = re.compile(r"\d")
 # A count of things, which excludes years, prices, percentages, durations and versions.
 QUANTITY_PATTERN = re.compile(
     r"(?:^|(?<=[a-z] ))(?!19\d\d|20\d\d)(?:\d+[-–])?(\d{1,3}(?:,\d{3})+|\d{2,6})"
@@ -39,7 +40,8 @@ def measure_days(task: Task, brief: Brief) -> int:
     else:
         extra_ratio = extra_count * DAYS_PER_SUBTASK_RATIO
     days = base_days * (measure_size_ratio(task, brief) + extra_ratio)
-    if match := QUANTITY_PATTERN.search(task.phrase.complement):
+    text = task.phrase.complement
+    if DIGIT_PATTERN.search(text) and (match := QUANTITY_PATTERN.search(text)):
         days += math.log10(max(int(match[1].replace(",", "")), 1))
     return max(round(days), 1)
 
@@ -50,7 +52,7 @@ def measure_size_ratio(task: Task, brief: Brief) -> float:
     if task.phrase.form is Form.PROSE:
         return 1
     grammar = brief.language.grammar
-    keywords = list_keywords(grammar.head_end.split(task.phrase.complement, maxsplit=1)[0])
+    keywords = add_key_pairs(task.phrase.noun_group.keys)
     if not grammar.large_words.isdisjoint(keywords):
         return LARGE_RATIO
     return 1 if grammar.small_words.isdisjoint(keywords) else SMALL_RATIO

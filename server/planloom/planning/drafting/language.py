@@ -1,7 +1,8 @@
 """Loads the vocabulary and templates of each language in data/, and detects a text's language."""
 
 import re
-from collections import defaultdict
+from collections import Counter, defaultdict
+from collections.abc import Iterable
 from functools import cache, cached_property
 from typing import Annotated
 
@@ -14,7 +15,7 @@ from planloom.planning.drafting.catalog import (
     read_stage_files,
     split_commas,
 )
-from planloom.planning.drafting.words import WORD_PATTERN, get_stem, join_keys, split_keys
+from planloom.planning.drafting.words import WORD_PATTERN, get_key, get_stem, join_keys, split_keys
 
 LANGUAGE_CODES = ("en", "es", "fr")
 
@@ -168,6 +169,10 @@ class Language(DataModel):
         return dict(index)
 
     @cached_property
+    def compound_first_keys(self) -> frozenset[str]:
+        return frozenset(noun.split()[0] for noun in self.kinds_by_noun if " " in noun)
+
+    @cached_property
     def weak_terms(self) -> frozenset[str]:
         return frozenset(get_stem(noun) for text in self.kinds.values() for noun in text.weak_nouns)
 
@@ -213,11 +218,12 @@ class Language(DataModel):
 
     def extract_terms(self, text: str) -> frozenset[str]:
         """Return the stems of the words that say what text is about."""
-        ignored_keys = self.ignored_keys
+        return self.select_terms(split_keys(text))
+
+    def select_terms(self, keys: Iterable[str]) -> frozenset[str]:
+        content_keys = set(keys) - self.ignored_keys
         return frozenset(
-            get_stem(key)
-            for key in split_keys(text)
-            if len(key) > 1 and key not in ignored_keys and not key.isdigit()
+            [get_stem(key) for key in content_keys if len(key) > 1 and not key.isdigit()]
         )
 
 
@@ -234,13 +240,14 @@ def load_language(code: str) -> Language:
 
 def detect_language(text: str) -> Language:
     """Return the language that knows the most words of text, or English on a tie."""
-    words = WORD_PATTERN.findall(text.lower())
-    keys = split_keys(text)
+    word_counts = Counter(WORD_PATTERN.findall(text.lower()))
 
     def count_known_words(language: Language) -> int:
         function_words, nouns = language.grammar.function_words, language.kinds_by_noun
-        function_word_count = sum(word in function_words for word in words)
-        return 2 * function_word_count + sum(key in nouns for key in keys)
+        return sum(
+            count * (2 * (word in function_words) + (get_key(word) in nouns))
+            for word, count in word_counts.items()
+        )
 
     return max(map(load_language, LANGUAGE_CODES), key=count_known_words)
 

@@ -1,11 +1,13 @@
 """Parses an item, however it is worded, into an optional verb and the words that follow it."""
 
-from dataclasses import dataclass
-from enum import Enum, auto
+from collections.abc import Sequence
+from enum import StrEnum, auto
+from typing import NamedTuple
 
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import Domain
 from planloom.planning.drafting.cleaning import normalize_case, split_name
+from planloom.planning.drafting.heads import EMPTY_NOUN_GROUP, NounGroup, find_noun_group
 from planloom.planning.drafting.language import Language, apply_rewrites
 from planloom.planning.drafting.verbs import (
     find_participle_verb,
@@ -14,11 +16,12 @@ from planloom.planning.drafting.verbs import (
     parse_opened_clause,
     parse_passive,
 )
+from planloom.planning.drafting.words import split_keys
 
 MAX_PARSED_LENGTH = 400
 
 
-class Form(Enum):
+class Form(StrEnum):
     IMPERATIVE = auto()  # "Build the app", "Building the app", "The vendor shall build the app"
     CAPABILITY = auto()  # "Users can save a search"
     RESULT = auto()  # "Server installed", "Updated form", "Data migration"
@@ -30,14 +33,16 @@ class Form(Enum):
 INSTRUCTION_FORMS = frozenset({Form.IMPERATIVE, Form.CAPABILITY})
 
 
-@dataclass(frozen=True)
-class Phrase:
+class Phrase(NamedTuple):
     """Only IMPERATIVE, CAPABILITY and RESULT phrases have a verb."""
 
     form: Form
     verb: str
     complement: str
     explanation: str = ""
+    noun_group: NounGroup = EMPTY_NOUN_GROUP
+    keys: Sequence[str] = ()
+    """The keys of the words of complement."""
 
     @property
     def text(self) -> str:
@@ -45,28 +50,35 @@ class Phrase:
 
 
 def parse_phrase(text: str, brief: Brief) -> Phrase:
+    name, explanation = split_name(text[:MAX_PARSED_LENGTH], brief.language)
+    form, verb, complement = parse_clause(normalize_case(name or text, brief), brief)
+    group = find_noun_group(complement, brief.language)
+    keys = group.keys + split_keys(complement[len(group.text) :])
+    return Phrase(form, verb, complement, explanation, group, keys)
+
+
+def parse_clause(original_clause: str, brief: Brief) -> tuple[Form, str, str]:
+    """Return the form, the verb and the complement of original_clause."""
     language, grammar = brief.language, brief.language.grammar
-    name, explanation = split_name(text[:MAX_PARSED_LENGTH], language)
-    original_clause = normalize_case(name or text, brief)
     clause = apply_rewrites(original_clause, grammar.rewrites).strip() or original_clause
     imperative = parse_opened_clause(clause, language) or parse_imperative(clause, language)
     if Domain.SOFTWARE in brief.domains and (action := find_action(clause, imperative, language)):
         verb, _, complement = language.wording.capability.format(action=action).partition(" ")
-        return Phrase(Form.CAPABILITY, verb, complement, explanation)
+        return Form.CAPABILITY, verb, complement
     if imperative:
         is_capability = language.wording.capability.startswith(f"{imperative[0]} ")
         is_feature = is_capability and Domain.SOFTWARE in brief.domains
-        return Phrase(Form.CAPABILITY if is_feature else Form.IMPERATIVE, *imperative, explanation)
+        return Form.CAPABILITY if is_feature else Form.IMPERATIVE, *imperative
     if grammar.prose.search(clause):
-        return Phrase(Form.PROSE, "", original_clause, explanation)
+        return Form.PROSE, "", original_clause
     if passive := parse_passive(clause, language):
-        return Phrase(Form.RESULT, *passive, explanation)
+        return Form.RESULT, *passive
     if grammar.statement.match(clause):
-        return Phrase(Form.STATEMENT, "", clause, explanation)
+        return Form.STATEMENT, "", clause
     if has_finite_verb(clause, language):
-        return Phrase(Form.PROSE, "", original_clause, explanation)
+        return Form.PROSE, "", original_clause
     verb, noun_phrase = parse_noun_phrase(clause, language)
-    return Phrase(Form.RESULT if verb else Form.NOUN, verb, noun_phrase, explanation)
+    return Form.RESULT if verb else Form.NOUN, verb, noun_phrase
 
 
 def find_action(clause: str, imperative: tuple[str, str] | None, language: Language) -> str:
@@ -89,6 +101,8 @@ def parse_noun_phrase(clause: str, language: Language) -> tuple[str, str]:
     first_word, _, rest = clause.partition(" ")
     if rest and first_word in grammar.leading_participles:
         return find_participle_verb(first_word, language), rest
+    if grammar.action_nouns.keys().isdisjoint(clause.split()):
+        return "", clause
     for pattern in grammar.action_noun:
         match = pattern.match(clause)
         if match and (verb := grammar.action_nouns.get(match["action"])):

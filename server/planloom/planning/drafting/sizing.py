@@ -135,7 +135,7 @@ def choose_part_kind(part: Task, whole: Task) -> Kind:
 def write_core_title(task: Task, brief: Brief) -> str:
     """Return a title for a product without its parts, or "" when its text has no short name."""
     language, phrase = brief.language, task.phrase
-    name = language.grammar.head_end.split(phrase.complement, maxsplit=1)[0]
+    name = phrase.noun_group.text
     is_made = not phrase.verb or phrase.verb in language.grammar.making_verbs
     if not is_made or not task.is_named_by_head or not 0 < len(name) <= MAX_CORE_NAME_LENGTH:
         return ""

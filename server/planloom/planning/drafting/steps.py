@@ -32,15 +32,17 @@ def write_steps(task: Task, brief: Brief) -> list[str]:
 
 
 def write_kind_steps(task: Task, brief: Brief) -> list[str]:
-    language = brief.language
-    kind_text = language.kinds[task.kind.name]
-    subject = write_subject(task, brief) or kind_text.subject
+    kind_text = brief.language.kinds[task.kind.name]
     return [
-        apply_rewrites(step.format(subject=subject), language.grammar.contractions)
-        if "{" in step
-        else step
+        insert_subject(step, task, brief) if "{" in step else step
         for step in select_steps(task, kind_text)
     ]
+
+
+def insert_subject(step: str, task: Task, brief: Brief) -> str:
+    language = brief.language
+    subject = write_subject(task, brief) or language.kinds[task.kind.name].subject
+    return apply_rewrites(step.format(subject=subject), language.grammar.contractions)
 
 
 def select_steps(task: Task, kind_text: KindText) -> list[str]:

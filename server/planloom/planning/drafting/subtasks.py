@@ -99,6 +99,8 @@ def list_remaining_work_items(request: DraftRequest) -> list[WorkItem]:
 def find_deleted_deliverables(analyzed_texts: list[str], brief: Brief) -> list[str]:
     """Return the analyzed deliverables that the summary neither keeps nor rewords."""
     current_texts = {item.text for item in brief.summary.deliverables}
+    if current_texts.issuperset(analyzed_texts):
+        return []
     new_terms = [extract_name_terms(text, brief) for text in current_texts - set(analyzed_texts)]
     return [
         text

@@ -45,7 +45,7 @@ def list_covered_results(task: Task, tasks: list[Task]) -> list[Task]:
     if not are_named or len(covered_tasks) > MAX_COVERED_COUNT:
         return []
     return [
-        replace(other, phrase=Phrase(Form.NOUN, "", other.phrase.complement))
+        replace(other, phrase=other.phrase._replace(form=Form.NOUN, verb="", explanation=""))
         for other in covered_tasks
     ]
 

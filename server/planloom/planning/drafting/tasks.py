@@ -1,16 +1,16 @@
 """The task that the drafting stages pass to one another and complete."""
 
 from dataclasses import dataclass, field
-from enum import Enum, auto
+from enum import StrEnum, auto
 
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import GENERAL_KIND_NAME, Domain, Kind, load_kinds
-from planloom.planning.drafting.classification import classify_phrase, find_head_key
+from planloom.planning.drafting.classification import classify_phrase
 from planloom.planning.drafting.phrases import Form, Phrase, parse_phrase
 from planloom.planning.drafting.titles import write_title
 
 
-class Origin(Enum):
+class Origin(StrEnum):
     DELIVERABLE = auto()
     PART = auto()
     GOAL = auto()
@@ -19,7 +19,7 @@ class Origin(Enum):
     PROJECT_TYPE = auto()
 
 
-@dataclass(eq=False)
+@dataclass(eq=False, slots=True)
 class Task:
     """Subtasks become steps, or tasks of their own when this one is too large.
 
@@ -48,19 +48,22 @@ class Task:
 def create_task(text: str, origin: Origin, brief: Brief, page: int | None = None) -> Task:
     phrase = parse_phrase(text, brief)
     classification = classify_phrase(phrase, brief)
-    default_kind = load_kinds()[brief.project_type.default_kind]
-    if not default_kind.is_feature and phrase.form is not Form.IMPERATIVE:
-        default_kind = load_kinds()[GENERAL_KIND_NAME]
     return Task(
         origin=origin,
         source_text=text,
         phrase=phrase,
-        kind=classification.kind if classification else default_kind,
+        kind=classification.kind if classification else choose_default_kind(phrase, brief),
         is_classified=classification is not None,
         is_named_by_head=classification is not None and classification.is_named_by_head,
-        terms=brief.language.extract_terms(phrase.complement),
+        terms=brief.language.select_terms(phrase.keys),
         page=page,
     )
+
+
+def choose_default_kind(phrase: Phrase, brief: Brief) -> Kind:
+    kind = load_kinds()[brief.project_type.default_kind]
+    is_applicable = kind.is_feature or phrase.form is Form.IMPERATIVE
+    return kind if is_applicable else load_kinds()[GENERAL_KIND_NAME]
 
 
 def choose_verb(task: Task, brief: Brief) -> str:
@@ -68,9 +71,8 @@ def choose_verb(task: Task, brief: Brief) -> str:
     if task.phrase.verb:
         return task.phrase.verb
     language = brief.language
-    head_key = find_head_key(task.phrase.complement, language)
-    if head_key in language.verbs_by_head:
-        return language.verbs_by_head[head_key]
+    if verb := language.verbs_by_head.get(task.phrase.noun_group.head_key):
+        return verb
     is_verb_safe = task.is_named_by_head or task.kind.domain is Domain.SOFTWARE
     return language.kinds[task.kind.name if is_verb_safe else GENERAL_KIND_NAME].title_verb
 

@@ -1,7 +1,8 @@
 """Recognizes the verbs of a clause from word lists and endings, and finds their infinitives."""
 
+from planloom.planning.drafting.heads import find_noun_group
 from planloom.planning.drafting.language import Language, apply_rewrites
-from planloom.planning.drafting.words import get_key, split_keys
+from planloom.planning.drafting.words import get_key
 
 MAX_COMPOUND_LENGTH = 2
 
@@ -82,7 +83,7 @@ def is_noun_before(rest: str, heads: frozenset[str], language: Language) -> bool
     if grammar.list_separator.fullmatch(f" {next_word} "):
         second_word, _, second_rest = remainder.partition(" ")
         return second_word not in language.verbs or not second_rest
-    head_keys = split_head_keys(f"_ {rest}", language)
+    head_keys = find_noun_group(f"_ {rest}", language).keys
     if not head_keys or grammar.statement.match(rest) or ends_with_participle(rest, language):
         return True
     is_compound = len(head_keys) <= MAX_COMPOUND_LENGTH and head_keys[-1] in heads
@@ -111,8 +112,3 @@ def has_finite_verb(clause: str, language: Language) -> bool:
         find_infinitive(word, grammar.present_endings, language)
         for word in grammar.finite_verb.findall(main_clause)
     )
-
-
-def split_head_keys(text: str, language: Language) -> list[str]:
-    """Return the keys of the words of text that precede its first preposition or subclause."""
-    return split_keys(language.grammar.head_end.split(text, maxsplit=1)[0])

@@ -39,8 +39,14 @@ def get_stem(key: str) -> str:
     return SUFFIX_PATTERN.sub("", key).removesuffix("e")[:STEM_LENGTH]
 
 
+@lru_cache(maxsize=CACHE_SIZE)
+def get_token_keys(token: str) -> tuple[str, ...]:
+    """Return the keys of the words in token, which can contain punctuation but no white space."""
+    return tuple(map(get_key, WORD_PATTERN.findall(token)))
+
+
 def split_keys(text: str) -> list[str]:
-    return list(map(get_key, WORD_PATTERN.findall(text)))
+    return [key for token in text.split() for key in get_token_keys(token)]
 
 
 def join_keys(text: str) -> str:
@@ -50,7 +56,10 @@ def join_keys(text: str) -> str:
 
 def list_keywords(text: str) -> list[str]:
     """Return the keys of every word and of every pair of adjacent words in text."""
-    keys = split_keys(text)
+    return add_key_pairs(split_keys(text))
+
+
+def add_key_pairs(keys: list[str]) -> list[str]:
     return keys + [f"{first} {second}" for first, second in pairwise(keys)]
 
 

@@ -3,10 +3,14 @@
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import PRODUCT_KIND_NAMES, RESEARCH_KIND_NAME, Stage
 from planloom.planning.drafting.cleaning import remove_label
-from planloom.planning.drafting.matching import TermIndex, measure_containment, measure_similarity
+from planloom.planning.drafting.matching import TermIndex, measure_containment
 from planloom.planning.drafting.phases import StatedPhase
 from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, Form
-from planloom.planning.drafting.subtasks import WorkItemGroups, extract_name_terms, is_restatement
+from planloom.planning.drafting.subtasks import (
+    MIN_RESTATEMENT_SIMILARITY,
+    WorkItemGroups,
+    extract_name_terms,
+)
 from planloom.planning.drafting.tasks import Origin, Task, create_task
 from planloom.planning.drafting.words import join_keys, list_keywords
 
@@ -111,17 +115,12 @@ class WorkItemRouter:
         if len(self._new_tasks) < MAX_NEW_TASK_COUNT:
             self._new_tasks.append(item)
 
-    def _list_candidates(self, terms: frozenset[str]) -> list[Task]:
-        return [self._tasks[index] for index in sorted(self._index.score_matches(terms))]
-
     def _find_named_task(self, parent_text: str) -> Task | None:
         if parent_text in self._tasks_by_text:
             return self._tasks_by_text[parent_text]
         terms = extract_name_terms(parent_text, self._brief)
-        candidates = self._list_candidates(terms)
-        similarities = {task: measure_similarity(terms, task.terms) for task in candidates}
-        best = max(similarities, key=similarities.__getitem__, default=None)
-        return best if best and similarities[best] >= MIN_PARENT_SIMILARITY else None
+        indexes = self._index.list_similar(terms, MIN_PARENT_SIMILARITY)
+        return self._tasks[indexes[0]] if indexes else None
 
     def _find_named_phase(self, parent_text: str) -> StatedPhase | None:
         keys = (join_keys(parent_text), join_keys(remove_label(parent_text, self._brief.language)))
@@ -134,8 +133,8 @@ class WorkItemRouter:
         """Return the task that item repeats, as each entry of a list of deliverables does."""
         if item.source_text in self._tasks_by_text:
             return self._tasks_by_text[item.source_text]
-        candidates = self._list_candidates(item.terms)
-        return next((task for task in candidates if is_restatement(item, task)), None)
+        indexes = self._index.list_similar(item.terms, MIN_RESTATEMENT_SIMILARITY)
+        return self._tasks[indexes[0]] if indexes else None
 
     def _find_described_task(self, item: Task) -> Task | None:
         default_kind_name = self._brief.project_type.default_kind

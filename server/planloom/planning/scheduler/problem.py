@@ -14,8 +14,7 @@ class Candidate(NamedTuple):
     member: int
 
 
-@dataclass(frozen=True, slots=True)
-class Job:
+class Job(NamedTuple):
     duration: int
     candidates: Sequence[Candidate]
     """In ascending order of penalty. A job without candidates stays unassigned."""
@@ -56,7 +55,7 @@ class Problem:
         """For each job, the length of the longest dependency chain that starts with it."""
         lengths = [0] * len(self.jobs)
         for index in reversed(self.graph.topological_order):
-            successor_lengths = (lengths[successor] for successor in self.successors[index])
+            successor_lengths = map(lengths.__getitem__, self.successors[index])
             lengths[index] = self.durations[index] + max(successor_lengths, default=0)
         return lengths
 

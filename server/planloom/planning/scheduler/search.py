@@ -9,8 +9,6 @@ from planloom.planning.scheduler.problem import Candidate, Problem, Schedule
 # Divided by the cubed job count: an iteration costs more, and gains less, in a large problem.
 _ITERATION_BUDGET = 6_000_000
 _MAX_ITERATION_COUNT = 400
-# Above this many pairs of job and candidate, only one schedule is constructed.
-_MAX_PAIR_COUNT = 10_000
 _MAX_REOPENED_JOB_COUNT = 12
 # Continuing from a slightly worse schedule lets the search leave a local minimum.
 _ACCEPTED_LOSS_DAYS = 1
@@ -27,7 +25,7 @@ def search_schedule(problem: Problem, choices: Choices, initial: Schedule | None
     best_cost = best.cost
     flexible_indexes = [index for index, candidates in enumerate(choices) if len(candidates) > 1]
     random = Random(0)
-    for _ in range(min(_ITERATION_BUDGET // len(choices) ** 3, _MAX_ITERATION_COUNT)):
+    for _ in range(_count_iterations(len(choices))):
         if best_cost <= lower_bound:
             break
         neighbor = _create_neighbor(problem, current, choices, flexible_indexes, random)
@@ -37,6 +35,10 @@ def search_schedule(problem: Problem, choices: Choices, initial: Schedule | None
         if cost < best_cost:
             best, best_cost = neighbor, cost
     return best
+
+
+def _count_iterations(job_count: int) -> int:
+    return min(_ITERATION_BUDGET // job_count**3, _MAX_ITERATION_COUNT)
 
 
 def compute_lower_bound(problem: Problem, choices: Choices) -> int:
@@ -58,7 +60,8 @@ def _construct_schedules(problem: Problem, choices: Choices, lower_bound: int) -
     assignments = [_get_clear_choice(candidates) for candidates in choices]
     open_choices = {index: item for index, item in enumerate(choices) if len(item) > 1}
     schedules = [place_jobs(problem, order, assignments, open_choices, lower_bound)]
-    if open_choices and sum(map(len, choices)) <= _MAX_PAIR_COUNT:
+    # In a problem too large for the search, the other targets seldom give a shorter schedule.
+    if open_choices and _count_iterations(len(choices)):
         for target_length in (0, schedules[0].length):
             schedules.append(place_jobs(problem, order, assignments, open_choices, target_length))
     return [compact_schedule(problem, schedule) for schedule in schedules]

@@ -9,7 +9,6 @@ from functools import lru_cache
 WORD_PATTERN = re.compile(r"(?:(?<!\w)\.(?=(?i:net)\b))?[^\W_]+(?:\+\+|#)?")
 
 
-@lru_cache(maxsize=20_000)
 def normalize_word(word: str) -> str:
     letters = unicodedata.normalize("NFKD", word.casefold())
     stem = "".join(letter for letter in letters if not unicodedata.combining(letter))
@@ -20,8 +19,13 @@ def normalize_word(word: str) -> str:
     return stem[:-1] if len(stem) > 5 and stem.endswith("e") else stem
 
 
+@lru_cache(maxsize=20_000)
+def _split_token(token: str) -> tuple[str, ...]:
+    return tuple(map(normalize_word, WORD_PATTERN.findall(unicodedata.normalize("NFC", token))))
+
+
 def split_words(text: str) -> list[str]:
-    return list(map(normalize_word, WORD_PATTERN.findall(unicodedata.normalize("NFC", text))))
+    return [word for token in text.split() for word in _split_token(token)]
 
 
 @lru_cache(maxsize=2_000)

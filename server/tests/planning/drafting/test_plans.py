@@ -251,3 +251,11 @@ def test_deliverables_outweigh_the_subject_in_the_title(draft_by_title):
     deliverables = ["Ticket website", "Entrance application", "Visitor database"]
 
     assert "Run the event" not in draft_by_title("Harbor festival", deliverables=deliverables)
+
+
+def test_one_of_several_guides_follows_only_the_work_on_its_subject(draft_by_title):
+    drafts = draft_by_title(deliverables=["Invoice API", "Room API", "Invoice guide", "Room guide"])
+
+    ancestor_titles = find_ancestor_titles(drafts, "Write the invoice guide")
+    assert "Build the invoice API" in ancestor_titles
+    assert "Build the room API" not in ancestor_titles
