@@ -76,7 +76,7 @@ def _analyze_pages(document: PdfDocument, report_stage: StageCallback) -> Docume
                 name=phase.text,
                 start_date=phase.start_date,
                 end_date=phase.end_date,
-                **dict(citation),
+                **vars(citation),
             )
             for phase in phases
             if (citation := _cite_finding(phase, finder))
@@ -94,7 +94,7 @@ def _analyze_pages(document: PdfDocument, report_stage: StageCallback) -> Docume
 
 def _create_items(findings: list[Finding], finder: CitationFinder) -> list[SummaryItem]:
     return [
-        SummaryItem(text=finding.text, **dict(citation))
+        SummaryItem(text=finding.text, **vars(citation))
         for finding in findings
         if (citation := _cite_finding(finding, finder))
     ]

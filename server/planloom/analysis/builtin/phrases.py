@@ -24,22 +24,28 @@ _CONJUNCTION_TERMS = Terms(
     r", (?:<sentences.conjunction> )?| <sentences.conjunction> (?=<sentences.article> )"
 )
 _ARTICLE_TERMS = Terms(r"<sentences.article> ")
-_TRAILING_CONJUNCTION_TERMS = Terms(r"[;,] <sentences.conjunction>$")
+_BARE_CONJUNCTION_TERMS = Terms(r"<sentences.conjunction>")
 _COMMA_TERMS = Terms(r", ")
 _NOISE_PATTERN = re.compile(r" ?\[\d[\d, –-]*\]|\*\*|[\U0001f000-\U0001faff☀-➿•]|_{3,}")
-_SPACE_BEFORE_PUNCTUATION_PATTERN = re.compile(r" (?=[,.)](?: |$))|(?<=\() ")
+_STRAY_SPACE_PATTERN = re.compile(r" (?:(?=[,.)](?: |$))|(?<=\( ))")
 _CONTENT_WORD_PATTERN = re.compile(r"[^\W_]+")
 _MIN_CLAUSE_WORD_COUNT = 5
 _MAX_ACRONYM_LENGTH = 4
 
 
 def count_words(text: str) -> int:
-    return len(text.split())
+    """Count the words of a text that has single spaces, as every line of a page does."""
+    return text.strip().count(" ") + 1 if text else 0
 
 
 def get_content_words(text: str) -> frozenset[str]:
-    words = _CONTENT_WORD_PATTERN.findall(fold_text(text))
-    return frozenset([word.removesuffix("s") for word in set(words) - FUNCTION_WORDS])
+    return frozenset([word.removesuffix("s") for word in _find_words(text) - FUNCTION_WORDS])
+
+
+def _find_words(text: str) -> set[str]:
+    tokens = set(fold_text(text).split())
+    words = set(filter(str.isalnum, tokens))
+    return words.union(_CONTENT_WORD_PATTERN.findall(" ".join(tokens - words)))
 
 
 def split_sentences(text: str) -> list[str]:
@@ -63,11 +69,7 @@ def shorten_phrase(text: str, max_word_count: int) -> str:
     # A rhetorical question only introduces the statement.
     if sentence.endswith("?") and following and count_words(sentence) < 8:
         sentence = following[0]
-    if ":" in sentence and (
-        attribute := _ATTRIBUTE_TERMS.search(
-            sentence,
-        )
-    ):
+    if ":" in sentence and (attribute := _ATTRIBUTE_TERMS.search(sentence)):
         sentence = sentence[: attribute.start()]
     if count_words(sentence) <= max_word_count:
         return sentence
@@ -99,7 +101,9 @@ def _find_prefixes(sentence: str, boundaries: Terms) -> list[str]:
 
 def remove_noise(text: str) -> str:
     """Remove reference marks, emoji and stray spaces."""
-    return _SPACE_BEFORE_PUNCTUATION_PATTERN.sub("", " ".join(_NOISE_PATTERN.sub("", text).split()))
+    if not text.isascii() or "[" in text or "**" in text or "___" in text:
+        text = " ".join(_NOISE_PATTERN.sub("", text).split())
+    return _STRAY_SPACE_PATTERN.sub("", text.strip())
 
 
 def polish_phrase(text: str, max_length: int) -> str:
@@ -110,17 +114,18 @@ def polish_phrase(text: str, max_length: int) -> str:
         text = text[: max_length + 1].rpartition(" ")[0] or text[:max_length]
     if text.count("(") > text.count(")"):
         text = text[: text.rfind("(")]
-    words = text.rstrip(":;,.–—-|/& ").split()
-    while is_cut and len(words) > 1 and words[-1] in _DANGLING_WORDS:
-        words.pop()
-    text = " ".join(words).rstrip(":;, ")
-    if conjunction := _TRAILING_CONJUNCTION_TERMS.search(text):
-        text = text[: conjunction.start()]
+    text = text.rstrip(":;,.–—-|/& ")
+    while is_cut and " " in text and text.rpartition(" ")[2] in _DANGLING_WORDS:
+        text = text.rpartition(" ")[0]
+    text = text.rstrip(":;, ")
+    separator_index = max(text.rfind(", "), text.rfind("; "))
+    if separator_index >= 0 and _BARE_CONJUNCTION_TERMS.fullmatch(text[separator_index + 2 :]):
+        text = text[:separator_index]
     if text[:1] in '“"' and text[-1:] in '”"' and not re.search('[“”"]', text[1:-1]):
         text = text[1:-1]
     elif text.count("“") != text.count("”"):
         text = text.replace("“", "").replace("”", "")
-    if text.isupper() and len(words) > 1:
+    if text.isupper() and " " in text:
         text = " ".join(map(_recase_word, text.split()))
     is_plain_word = text.partition(" ")[0].replace("-", "").replace("'", "").rstrip(",").isalpha()
     return text[0].upper() + text[1:] if is_plain_word and not text[1:2].isupper() else text
@@ -144,7 +149,7 @@ def starts_with_verb(text: str) -> bool:
 
 def is_category(text: str) -> bool:
     """Return whether text only names a kind of item, as "Budget" does in a list of risks."""
-    return set(_CONTENT_WORD_PATTERN.findall(fold_text(text))) <= _CATEGORY_WORDS
+    return _find_words(text) <= _CATEGORY_WORDS
 
 
 def split_enumeration(text: str, splits_phrases: bool) -> list[str]:

@@ -21,6 +21,7 @@ _MAX_SECTION_COUNT = 50
 _MAX_SECTION_DISTANCE = 3
 _MAX_SENTENCE_COUNT = 70
 INTRODUCTORY_TOPICS = frozenset([Topic.OVERVIEW, Topic.BACKGROUND, Topic.PURPOSE])
+_EXCLUDED_TOPICS = frozenset([Topic.EXCLUDED])
 _UNRELATED_TOPICS = frozenset([Topic.EXCLUDED, Topic.OTHER])
 
 
@@ -36,12 +37,13 @@ class Sentence:
 class Sections:
     def __init__(self, root: Node) -> None:
         self.root = root
-        self.nodes = [node for node in root.walk_descendants() if not _is_excluded(node)]
+        self.nodes = _collect_included(root, is_excluded=False)
+        self._classified_nodes = [node for node in self.nodes if node.subject.topics]
 
     def find_sections(self, *topics: Topic, is_exact: bool = True) -> list[Node]:
         """Return the outermost headings, labels and lead-ins that name one of topics."""
         sections: list[Node] = []
-        for node in self.nodes:
+        for node in self._classified_nodes:
             if (
                 node.subject.is_exact == is_exact
                 and not node.subject.topics.isdisjoint(topics)
@@ -71,7 +73,8 @@ class Sections:
         """The first sentences of prose, where a document says what it is about."""
         sentences: list[Sentence] = []
         for node in self.nodes:
-            if not get_topics(node) or not get_topics(node) <= _UNRELATED_TOPICS:
+            topics = get_topics(node)
+            if not topics or not topics <= _UNRELATED_TOPICS:
                 sentences += _split_prose(node)
             if len(sentences) >= _MAX_SENTENCE_COUNT:
                 break
@@ -117,14 +120,18 @@ def _split_prose(node: Node, is_section: bool = False) -> list[Sentence]:
     ]
 
 
-def _is_excluded(node: Node) -> bool:
-    """Return whether node is, or is content of, a section such as "Out of scope"."""
-    for candidate in (node, *node.walk_ancestors()):
-        if candidate.subject.topics == {Topic.EXCLUDED}:
-            return True
-        if candidate.kind == NodeKind.HEADING:
-            return False
-    return False
+def _collect_included(parent: Node, is_excluded: bool) -> list[Node]:
+    """Return the descendants of parent, without sections such as "Out of scope" and their text."""
+    nodes = []
+    for node in parent.children:
+        is_node_excluded = node.subject.topics == _EXCLUDED_TOPICS or (
+            is_excluded and node.kind != NodeKind.HEADING
+        )
+        if not is_node_excluded:
+            nodes.append(node)
+        if node.children:
+            nodes += _collect_included(node, is_node_excluded)
+    return nodes
 
 
 def select_project_level(sections: list[Node]) -> list[Node]:

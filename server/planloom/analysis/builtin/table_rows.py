@@ -38,11 +38,16 @@ class TableRow:
 
 def get_headers(node: Node) -> list[str]:
     """Return the column names of a table node, or an empty list if it has no header row."""
-    if not node.table or len(node.table.rows) < 2:
+    if not node.table:
         return []
-    first_row, *rows = node.table.rows
+    if node.table.headers is None:
+        node.table.headers = _find_headers(*node.table.rows)
+    return node.table.headers
+
+
+def _find_headers(first_row: Row, *rows: Row) -> list[str]:
     cells = [cell for cell in first_row if cell.blocks]
-    if any(count_words(cell.text) > 2 * _MAX_HEADER_WORD_COUNT for cell in cells):
+    if not rows or any(count_words(cell.text) > 2 * _MAX_HEADER_WORD_COUNT for cell in cells):
         return []
     known_count = sum(
         count_words(cell.text) <= _MAX_HEADER_WORD_COUNT

@@ -47,7 +47,7 @@ NO_SUBJECT = Subject()
 _MAX_UNKNOWN_WORD_COUNT = 3
 _MAX_UNKNOWN_LEAD_IN_WORD_COUNT = 8
 _TOPIC_TERMS = Terms(
-    r"\b(?:" + "|".join(f"(?P<{topic}><headings.{topic}>)" for topic in Topic) + r")\b"
+    r"\b(?:" + "|".join(f"<headings.{topic}>(?P<{topic}>)" for topic in Topic) + r")\b"
 )
 _LEAD_IN_TERMS = {
     topic: Terms(rf"\b<lead_ins.{topic}>\b")

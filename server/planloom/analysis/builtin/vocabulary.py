@@ -8,7 +8,10 @@ import tomllib
 import unicodedata
 from collections import defaultdict
 from collections.abc import Iterator
+from functools import cache
 from pathlib import Path
+
+from planloom.analysis.builtin.alternations import join_alternatives
 
 LANGUAGE_DIRECTORY = Path(__file__).with_name("languages")
 
@@ -21,7 +24,9 @@ def fold_text(text: str) -> str:
         return text.lower()
     # "İ" is the only character whose lowercase form is longer.
     lowercase = text.replace("İ", "i").replace("’", "'").lower()
-    return _ACCENTED_PATTERN.sub(lambda match: unicodedata.normalize("NFD", match[0])[0], lowercase)
+    for letter in set(_ACCENTED_PATTERN.findall(lowercase)):
+        lowercase = lowercase.replace(letter, unicodedata.normalize("NFD", letter)[0])
+    return lowercase
 
 
 def _load_terms() -> dict[str, list[str]]:
@@ -46,6 +51,11 @@ def get_words(key: str) -> frozenset[str]:
     return frozenset(" ".join(_TERMS[key]).split())
 
 
+@cache
+def _get_expression(key: str) -> str:
+    return join_alternatives(_TERMS[key])
+
+
 class Terms:
     """A pattern that ignores case and accents. Match offsets apply to the original text.
 
@@ -53,10 +63,9 @@ class Terms:
     """
 
     def __init__(self, template: str) -> None:
-        expression = re.sub(
-            r"<(\w+\.\w+)>", lambda match: f"(?:{'|'.join(_TERMS[match[1]])})", template
-        )
-        self._pattern = re.compile(expression)
+        expression = re.sub(r"<(\w+\.\w+)>", lambda match: _get_expression(match[1]), template)
+        # Terms start with a letter or a digit, so a search need not try them at the end of a word.
+        self._pattern = re.compile(re.sub(r"^\\b", r"\\b(?=\\w)", expression))
 
     def search(self, text: str) -> re.Match[str] | None:
         return self._pattern.search(fold_text(text))

@@ -1,6 +1,7 @@
 """Extracts the requirements, features and activities that planning turns into steps."""
 
 from collections.abc import Iterator
+from functools import cache
 
 from planloom.analysis.builtin.entries import Entry, EntryRules, create_entry, read_entries
 from planloom.analysis.builtin.fields.findings import convert_entry, create_finding
@@ -45,10 +46,12 @@ _MAX_NAME_WORD_COUNT = 4
 
 def extract_work_items(sections: Sections) -> list[WorkItem]:
     items: dict[tuple[str, str], WorkItem] = {}
+    # Siblings share these results.
+    contains_work, get_parent_text = cache(_contains_work), cache(_get_parent_text)
     for node in sections.nodes:
-        if not _is_work(node):
+        if _is_section(node) or not contains_work(node.parent):
             continue
-        for text, page, parent_text in _read_node(node):
+        for text, page, parent_text in _read_node(node, get_parent_text(node.parent)):
             is_name = text == parent_text or _PART_NAME_TERMS.fullmatch(text)
             if count_words(text) >= _MIN_WORD_COUNT and not is_name and "://" not in text:
                 items.setdefault(
@@ -59,21 +62,21 @@ def extract_work_items(sections: Sections) -> list[WorkItem]:
     return list(items.values())[:MAX_WORK_ITEM_COUNT]
 
 
-def _is_work(node: Node) -> bool:
+def _is_section(node: Node) -> bool:
+    return node.subject.is_exact and (bool(node.children) or Topic.OTHER in node.subject.topics)
+
+
+def _contains_work(node: Node | None) -> bool:
     """Return whether the nearest section with a known subject is about the work to be done."""
-    if node.subject.is_exact and (node.children or Topic.OTHER in node.subject.topics):
+    if node is None:
         return False
-    for ancestor in node.walk_ancestors():
-        if ancestor.subject.topics & _WORK_TOPICS or _PART_TERMS.match(ancestor.text):
-            return True
-        if ancestor.subject.is_exact:
-            return False
-    return False
+    if node.subject.topics & _WORK_TOPICS or _PART_TERMS.match(node.text):
+        return True
+    return not node.subject.is_exact and _contains_work(node.parent)
 
 
-def _read_node(node: Node) -> Iterator[tuple[str, int, str]]:
+def _read_node(node: Node, parent_text: str) -> Iterator[tuple[str, int, str]]:
     """Yield the text, the page and the parent text of each work item in node."""
-    parent_text = _get_parent_text(node)
     if node.table:
         for entry in read_entries(node, _TABLE_RULES):
             row_name = _get_row_name(entry)
@@ -98,19 +101,18 @@ def _read_node(node: Node) -> Iterator[tuple[str, int, str]]:
             yield name, node.page, parent_text
 
 
-def _get_parent_text(node: Node) -> str:
-    """Return the nearest name above node. A lead-in such as "This includes:" is not a name."""
-    for ancestor in node.walk_ancestors():
-        is_lead_in = ancestor.kind == NodeKind.PARAGRAPH and (
-            count_words(ancestor.text) > _MAX_NAME_WORD_COUNT or _OPENER_TERMS.search(ancestor.text)
-        )
-        is_generic = bool(ancestor.subject.topics) and ancestor.kind != NodeKind.HEADING
-        if not is_generic and (ancestor.label or not is_lead_in):
-            text = (
-                ancestor.text if ancestor.kind == NodeKind.HEADING else create_entry(ancestor).name
-            )
-            return polish_phrase(text, MAX_ITEM_LENGTH)
-    return ""
+def _get_parent_text(node: Node | None) -> str:
+    """Return the name of node or of its nearest named ancestor. "This includes:" is not a name."""
+    if node is None:
+        return ""
+    is_lead_in = node.kind == NodeKind.PARAGRAPH and (
+        count_words(node.text) > _MAX_NAME_WORD_COUNT or _OPENER_TERMS.search(node.text)
+    )
+    is_generic = bool(node.subject.topics) and node.kind != NodeKind.HEADING
+    if is_generic or (is_lead_in and not node.label):
+        return _get_parent_text(node.parent)
+    text = node.text if node.kind == NodeKind.HEADING else create_entry(node).name
+    return polish_phrase(text, MAX_ITEM_LENGTH)
 
 
 def _get_row_name(entry: Entry) -> str:

@@ -1,8 +1,8 @@
 """Joins wrapped lines into blocks: paragraphs, headings, list items and the text of cells."""
 
 import re
-from collections import Counter
-from dataclasses import dataclass
+from collections import defaultdict
+from dataclasses import dataclass, field
 from itertools import pairwise
 
 from planloom.analysis.builtin.vocabulary import FUNCTION_WORDS, get_words
@@ -38,14 +38,18 @@ class Block:
     lines: list[Line]
     left: float
     right: float
+    first: Line = field(init=False)
+    last: Line = field(init=False)
 
-    @property
-    def first(self) -> Line:
-        return self.lines[0]
+    def __post_init__(self) -> None:
+        self.first, self.last = self.lines[0], self.lines[-1]
 
-    @property
-    def last(self) -> Line:
-        return self.lines[-1]
+    def add_line(self, line: Line, is_hyphenated: bool) -> None:
+        self.text = join_text(self.text, line.text, is_hyphenated)
+        self.lines.append(line)
+        self.last = line
+        self.left = min(self.left, line.left)
+        self.right = max(self.right, line.right)
 
     @property
     def is_bold(self) -> bool:
@@ -58,6 +62,8 @@ class Block:
     @property
     def bold_prefix(self) -> str:
         """The bold text at the start of a block that is not bold throughout."""
+        if not (self.first.is_bold or self.first.bold_prefix):
+            return ""
         prefix = ""
         for line in self.lines:
             prefix = join_text(prefix, line.text if line.is_bold else line.bold_prefix)
@@ -76,24 +82,25 @@ class BodyStyle:
 
 
 def measure_body_style(pages: list[list[Line]]) -> BodyStyle:
-    sizes: Counter[float] = Counter()
-    font_names: Counter[str] = Counter()
-    spacings: Counter[float] = Counter()
+    sizes: defaultdict[float, int] = defaultdict(int)
+    font_names: defaultdict[str, int] = defaultdict(int)
+    spacings: defaultdict[float, int] = defaultdict(int)
     for lines in pages:
         for line in lines:
             sizes[line.size] += len(line.text)
             font_names[line.font_name] += len(line.text)
         for previous, line in pairwise(lines):
-            spacing = round((line.y - previous.y) / (line.size or 1), 2)
-            if line.text[0].islower() and 0.8 < spacing < 3:
-                spacings[spacing] += len(previous.text)
+            if line.text[0].islower():
+                spacing = round((line.y - previous.y) / (line.size or 1), 2)
+                if 0.8 < spacing < 3:
+                    spacings[spacing] += len(previous.text)
     all_lines = [line for lines in pages for line in lines]
     long_lines = [line for line in all_lines if len(line.text) > _LONG_LINE_LENGTH]
     rights = sorted(line.right for line in long_lines or all_lines)
     hyphen_count = sum(line.text.endswith("-") for line in long_lines)
     common_size = max(sizes, key=sizes.__getitem__, default=0.0)
     # Tables in a smaller font can hold more text than the paragraphs do.
-    min_count = _MIN_BODY_SIZE_SHARE * sizes.total()
+    min_count = _MIN_BODY_SIZE_SHARE * sum(sizes.values())
     body_sizes = (size for size in sizes if sizes[size] >= min_count and size < 1.25 * common_size)
     return BodyStyle(
         size=max(body_sizes, default=common_size),
@@ -111,10 +118,7 @@ def build_blocks(pages: list[list[Line]], body: BodyStyle) -> list[Block]:
             marker, text = split_marker(line.text)
             block = blocks[-1] if blocks else None
             if block and _continues_block(block, marker, lines[index : index + 8], body):
-                block.text = join_text(block.text, line.text, body.is_hyphenated)
-                block.lines.append(line)
-                block.left = min(block.left, line.left)
-                block.right = max(block.right, line.right)
+                block.add_line(line, body.is_hyphenated)
             else:
                 blocks.append(Block(text, marker, [line], line.left, line.right))
     return [block for block in blocks if block.text or block.is_numbered]
@@ -228,11 +232,11 @@ def _is_aligned(block: Block, line: Line) -> bool:
 
 def _starts_row(block: Block, next_lines: list[Line]) -> bool:
     """Return whether the next line has a cell beside it that block's last line overlaps."""
-    line, *following = next_lines
-    return bool(
-        following
-        and following[0].shares_baseline(line)
-        and line.right + 2 * line.size < following[0].left < block.last.right
+    line = next_lines[0]
+    return (
+        len(next_lines) > 1
+        and line.right + 2 * line.size < next_lines[1].left < block.last.right
+        and next_lines[1].shares_baseline(line)
         and not line.text[0].islower()
     )
 

@@ -116,7 +116,8 @@ def split_label(text: str, bold_prefix: str) -> tuple[str, str]:
         is_separated = bold_prefix[-1] in ":.–—-?" or rest[:1] in ":–—-." or rest[:1].isupper()
         if is_separated and bold_prefix.count(" ") < 2 * MAX_LABEL_WORD_COUNT:
             return bold_prefix.rstrip(":.–—- "), rest.lstrip(":.–—- ")
-    match = _LABEL_PATTERN.match(text)
+    has_separator = ": " in text or "- " in text or "– " in text or "— " in text
+    match = _LABEL_PATTERN.match(text) if has_separator else None
     if match and match["label"].count(" ") < MAX_LABEL_WORD_COUNT:
         label = match["label"]
         if label.count("(") == label.count(")"):

@@ -18,7 +18,7 @@ _MAX_PAGE_NUMBER_OFFSET = 8
 _MIN_CONTENTS_ENTRY_COUNT = 4
 _MAX_CONTENTS_ENTRY_DISTANCE = 4
 
-_DIGITS_PATTERN = re.compile(r"\d{1,3}")
+_DIGITS_PATTERN = re.compile(r"\d\d{0,2}")
 _PAGE_NUMBER_PATTERN = re.compile(
     r"[-–| ]*(?:(?:p ?a ?g ?e|p[aá]g(?:ina)?\.?|seite) ?)?(?:\d{1,3}|[ivx]{1,4})"
     r"(?: ?(?:of|de|sur|von|/) ?\d+| ?\| ?p ?a ?g ?e)?[-–| ]*",

@@ -4,7 +4,9 @@ PDF producers write a table one cell after another, so a row is a sequence of bl
 right without moving down.
 """
 
-from dataclasses import dataclass, field
+from collections.abc import Iterable
+from dataclasses import dataclass
+from math import inf
 
 from planloom.analysis.builtin.layout.blocks import Block, join_text
 
@@ -13,24 +15,26 @@ _MAX_ROW_GAP_EM = 7
 _TOLERANCE = 2.0
 
 
-@dataclass(slots=True)
 class Cell:
-    blocks: list[Block] = field(default_factory=list)
+    """text, left and right follow blocks, which is changed only through add_blocks."""
 
-    @property
-    def text(self) -> str:
-        text = ""
-        for block in self.blocks:
-            text = join_text(text, block.text or block.marker)
-        return text
+    __slots__ = ("blocks", "left", "right", "text")
 
-    @property
-    def left(self) -> float:
-        return min(block.left for block in self.blocks)
+    def __init__(self, blocks: Iterable[Block] = ()) -> None:
+        self.blocks: list[Block] = []
+        self.text = ""
+        self.left, self.right = inf, -inf
+        self.add_blocks(blocks)
 
-    @property
-    def right(self) -> float:
-        return max(block.right for block in self.blocks)
+    def add_blocks(self, blocks: Iterable[Block]) -> None:
+        for block in blocks:
+            text = block.text or block.marker
+            self.text = join_text(self.text, text) if self.text else text
+            self.blocks.append(block)
+            if block.left < self.left:
+                self.left = block.left
+            if block.right > self.right:
+                self.right = block.right
 
 
 Row = list[Cell]
@@ -38,9 +42,13 @@ Row = list[Cell]
 
 @dataclass(slots=True)
 class Table:
-    """Every row has one cell for each column. A cell with no text has no blocks."""
+    """Every row has one cell for each column. A cell with no text has no blocks.
+
+    headers caches the result of table_rows.get_headers.
+    """
 
     rows: list[Row]
+    headers: list[str] | None = None
 
 
 def find_tables(blocks: list[Block]) -> list[Block | Table]:
@@ -67,7 +75,7 @@ def _group_rows(blocks: list[Block]) -> list[Row]:
                 _extend_first_cell(rows, block)
             row.append(Cell([block]))
         elif len(row) > 1 and _continues_cell(row, block):
-            row[-1].blocks.append(block)
+            row[-1].add_blocks([block])
         else:
             rows.append([Cell([block])])
     return [part for row in rows for part in _split_page_columns(row)]
@@ -98,7 +106,7 @@ def _extend_first_cell(rows: list[Row], neighbor: Block) -> None:
         )
         if block.last.page != neighbor.first.page or not is_level or block.right > neighbor.left:
             return
-        rows[-1][0].blocks.insert(0, block)
+        rows[-1][0] = Cell([block, *rows[-1][0].blocks])
         del rows[-2]
 
 
@@ -158,7 +166,7 @@ def _build_table(rows: list[Row]) -> list[Block | Table]:
         aligned = row if len(row) == column_count else _align_row(row, columns)
         if table.rows and _continues_row(row, aligned):
             for cell, continuation in zip(table.rows[-1], aligned, strict=True):
-                cell.blocks += continuation.blocks
+                cell.add_blocks(continuation.blocks)
         else:
             table.rows.append(aligned)
     return [table]
@@ -169,7 +177,7 @@ def _align_row(row: Row, columns: list[tuple[float, float]]) -> Row:
     for cell in row:
         left = cell.blocks[0].first.text_left
         overlaps = [min(cell.right, left + 80, end) - max(left, start) for start, end in columns]
-        aligned[overlaps.index(max(overlaps))].blocks += cell.blocks
+        aligned[overlaps.index(max(overlaps))].add_blocks(cell.blocks)
     return aligned
 
 
