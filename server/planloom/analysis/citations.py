@@ -10,7 +10,7 @@ from planloom.analysis.schemas import MAX_QUOTE_LENGTH, Citation
 
 CONTEXT_LENGTH = 160
 
-_IGNORED_PATTERN = re.compile(r"[^\w ]")
+_IGNORED_PATTERN = re.compile(r"[\W_]")
 
 
 class CitationFinder:
@@ -26,7 +26,7 @@ class CitationFinder:
 
         The pages are searched in order of their distance from page_number.
         """
-        key = _normalize_text(quote).replace(" ", "")
+        key = "".join(map(_normalize_word, quote.split()))
         if not key:
             return None
         for page in sorted(self._pages, key=lambda page: abs(page.number - (page_number or 1))):
@@ -41,7 +41,7 @@ class _PageIndex:
     def __init__(self, page: PdfPage) -> None:
         self._page_number = page.number
         self._words = page.text.split()
-        keys = _normalize_text(page.text).split(" ")
+        keys = list(map(_normalize_word, self._words))
         self._key = "".join(keys)
         self._word_ends = list(accumulate(map(len, keys)))
 
@@ -72,11 +72,8 @@ class _PageIndex:
         return first_start if start < 0 else start
 
 
-def _normalize_text(text: str) -> str:
-    """Return the letters and digits of each word of text, with one space after each word."""
-    # Some characters decompose to a space and a mark, which would split a word.
-    words = [
-        word if word.isascii() else unicodedata.normalize("NFKD", word).replace(" ", "")
-        for word in text.split()
-    ]
-    return _IGNORED_PATTERN.sub("", " ".join(words).casefold()).replace("_", "")
+def _normalize_word(word: str) -> str:
+    """Return the letters and digits of word, in lowercase and without accents."""
+    if word.isascii() and word.isalnum():
+        return word.lower()
+    return _IGNORED_PATTERN.sub("", unicodedata.normalize("NFKD", word).casefold())

@@ -5,6 +5,7 @@ import logging
 import time
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import chain
 from pathlib import Path
 
 from pypdf import PasswordType, PdfReader
@@ -115,8 +116,8 @@ def _extract_document(content: bytes, deadline: float) -> PdfDocument:
 def _has_text_layer(document: PdfDocument) -> bool:
     """Return False when the only text is a few words, or a stamp repeated on each page."""
     words: set[str] = set()
-    for page in document.pages:
-        words.update(word for word in page.text.split() if any(map(str.isalpha, word)))
+    for line in chain.from_iterable(page.lines for page in document.pages):
+        words.update(word for word in line.text.split() if any(map(str.isalpha, word)))
         if len(words) >= _MIN_DOCUMENT_WORD_COUNT:
             return True
     return False
