@@ -248,6 +248,7 @@ def _describe_repository(repository: Repository) -> Json:
         **repository.model_dump(
             mode="json", include={"id", "description", "private", "has_issues", "created_at"}
         ),
+        "owner": _describe_user(repository.owner),
         "full_name": repository.full_name,
         "html_url": f"{get_base_url()}/{repository.full_name}",
         "default_branch": DEFAULT_BRANCH,

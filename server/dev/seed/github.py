@@ -49,6 +49,7 @@ def seed_github() -> None:
     repository = GitHubRepository(
         project_id=project.id,
         connected_user_id=project.owner_id,
+        personal_owner_id=project.owner_id,
         github_id=remote.id,
         url=settings.get_public_url(f"{URL_PREFIX}/{remote.full_name}"),
         full_name=remote.full_name,

@@ -1,6 +1,6 @@
 """Records a change in the transaction that makes it."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
@@ -20,7 +20,7 @@ def record_activity(
     actor: User | None,
     activity_type: ActivityType,
     target_id: UUID,
-    payload: dict[str, object],
+    payload: Mapping[str, object],
 ) -> None:
     """Add an event. payload refers to users by id only, so that it outlives no deleted name."""
     record_activities(project, actor, activity_type, [target_id], payload)
@@ -31,7 +31,7 @@ def record_activities(
     actor: User | None,
     activity_type: ActivityType,
     target_ids: Collection[UUID],
-    payload: dict[str, object],
+    payload: Mapping[str, object],
 ) -> None:
     """Add one event per target, in one statement."""
     values = {

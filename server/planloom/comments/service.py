@@ -46,7 +46,7 @@ def add_comment(project: Project, task: Task, author: User, creation: CommentCre
     mentioned_ids = set(creation.mentions)
     _require_members(project, mentioned_ids)
     session.add(Comment(task_id=task.id, author_id=author.id, **dict(creation)))
-    payload: dict[str, object] = {"title": task.title, "commentId": creation.id}
+    payload = {"title": task.title, "commentId": creation.id}
     record_activity(project, author, ActivityType.TASK_COMMENTED, task.id, payload)
     notify_mentioned_users(author, task, creation.id, mentioned_ids)
 

@@ -41,7 +41,7 @@ def rename_deliverable(project: Project, actor: User, deliverable: Deliverable, 
         return
     deliverable.name = name
     _update_summary(project, previous_names={name: previous_name})
-    payload: dict[str, object] = {"name": name, "previousName": previous_name}
+    payload = {"name": name, "previousName": previous_name}
     record_activity(project, actor, ActivityType.DELIVERABLE_RENAMED, deliverable.id, payload)
 
 

@@ -7,6 +7,7 @@ is locked or a write is uncommitted, so a slow GitHub delays nobody's move.
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import BigInteger, cast, func, select
@@ -25,6 +26,7 @@ from planloom.github.tokens import (
     refresh_access_token,
     store_tokens,
 )
+from planloom.github.transport import MIN_RATE_LIMIT_DELAY
 from planloom.projects.access import lock_project
 from planloom.projects.models import Project
 from planloom.realtime.events import publish_project_change, publish_user_change
@@ -32,6 +34,8 @@ from planloom.realtime.schemas import ProjectTopic, UserTopic
 
 LOCK_TIMEOUT_SECONDS = 30
 LOCK_RETRY_SECONDS = 0.1
+MAX_BACKOFF_DELAY = timedelta(hours=1)
+BACKOFF_RESET_PERIOD = timedelta(minutes=15)
 
 
 @contextmanager
@@ -74,10 +78,11 @@ def open_client(user_id: UUID) -> Iterator[GitHubClient]:
             raise
         except RateLimitedError as error:
             roll_back_transaction()
-            connection.rate_limited_until = error.retry_at
+            retry_at = _extend_backoff(connection) if error.is_estimate else error.retry_at
+            connection.rate_limited_until = retry_at
             _publish_to_linked_projects(user_id)
             commit_transaction()
-            raise
+            raise RateLimitedError(retry_at) from error
 
 
 def save_connection(user_id: UUID, tokens: TokenResponse) -> None:
@@ -106,6 +111,19 @@ def lock_existing_project(project_id: UUID) -> Project:
     if project is None:
         raise NotFoundError("Project", project_id)
     return project
+
+
+def _extend_backoff(connection: GitHubConnection) -> datetime:
+    """Double the delay of a recent rate limit, and return when the new delay ends.
+
+    Only time resets the delay, because reads succeed while GitHub still limits writes.
+    """
+    now, previous_end = get_now(), connection.rate_limited_until
+    if connection.backoff_delay and previous_end and now - previous_end < BACKOFF_RESET_PERIOD:
+        connection.backoff_delay = min(2 * connection.backoff_delay, MAX_BACKOFF_DELAY)
+    else:
+        connection.backoff_delay = MIN_RATE_LIMIT_DELAY
+    return now + connection.backoff_delay
 
 
 def _delete_connection(connection: GitHubConnection) -> None:

@@ -23,7 +23,9 @@ class UnavailableError(GitHubError):
 
 
 class RateLimitedError(GitHubError):
-    def __init__(self, retry_at: datetime) -> None:
+    """is_estimate is true if GitHub named no end, so that retry_at is only the earliest one."""
+
+    def __init__(self, retry_at: datetime, *, is_estimate: bool = False) -> None:
         super().__init__(
             ErrorCode.GITHUB_RATE_LIMITED,
             f"GitHub's rate limit is exceeded until {retry_at}",
@@ -31,6 +33,7 @@ class RateLimitedError(GitHubError):
             status=HTTPStatus.FAILED_DEPENDENCY,
         )
         self.retry_at = retry_at
+        self.is_estimate = is_estimate
 
 
 class RefusedError(GitHubError):

@@ -167,7 +167,7 @@ def _apply_issue_state(project: Project, task: Task, link: IssueLink, issue: Iss
     if issue.status is previous_status or is_in_step or link.write_due_at:
         return []
     if issue.status is IssueStatus.DISMISSED:
-        payload: dict[str, object] = {"title": task.title, "issueNumber": issue.number}
+        payload = {"title": task.title, "issueNumber": issue.number}
         record_activity(project, None, ActivityType.TASK_GITHUB_ISSUE_DISMISSED, task.id, payload)
         return [task.id]
     status = TaskStatus.DONE if issue.is_closed else TaskStatus.IN_PROGRESS
@@ -205,7 +205,7 @@ def _move_task(project: Project, task: Task, status: TaskStatus, cause: Issue) -
     except ApiError as error:
         if error.code is not ErrorCode.TASK_LOCKED:
             raise
-        payload: dict[str, object] = {
+        payload = {
             "title": task.title,
             "toStatus": status,
             "dependencyTitle": error.details["title"],

@@ -101,7 +101,7 @@ def link_issue(client: GitHubClient, task: Task, actor: User, reference: str) ->
 
 def unlink_issue(project: Project, task: Task, actor: User) -> ProjectChange:
     if task.github_issue_number is not None:
-        payload: dict[str, object] = {"title": task.title, "issueNumber": task.github_issue_number}
+        payload = {"title": task.title, "issueNumber": task.github_issue_number}
         record_activity(project, actor, ActivityType.TASK_ISSUE_UNLINKED, task.id, payload)
         detach_issue(task)
     return publish_project_change(project, ProjectTopic.GITHUB, task_ids=[task.id])
@@ -162,7 +162,7 @@ def _attach_issue(
     link.issue_status = issue.status
     link.issue_updated_at = issue.updated_at
     if actor:
-        payload: dict[str, object] = {"title": task.title, "issueNumber": issue.number}
+        payload = {"title": task.title, "issueNumber": issue.number}
         record_activity(project, actor, ActivityType.TASK_ISSUE_LINKED, task.id, payload)
     return publish_project_change(project, ProjectTopic.GITHUB, task_ids=[task.id])
 

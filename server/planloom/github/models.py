@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey
@@ -27,6 +27,8 @@ class GitHubConnection(TokenColumns, Base):
     )
     login: Mapped[str]
     rate_limited_until: Mapped[datetime | None]
+    # The latest delay after a rate limit for which GitHub named no end.
+    backoff_delay: Mapped[timedelta | None]
     next_write_at: Mapped[datetime] = mapped_column(insert_default=get_now)
 
 
@@ -49,6 +51,10 @@ class GitHubRepository(Base):
     connected_user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("github_connections.user_id", ondelete="SET NULL"), index=True
     )
+    # The user who linked it last, if full_name and url contain their GitHub login.
+    personal_owner_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     # Both are null until GitHub has confirmed the creation.
     github_id: Mapped[int | None] = mapped_column(BigInteger, index=True)
     url: Mapped[str | None]
@@ -65,6 +71,10 @@ class GitHubRepository(Base):
     poll_error: Mapped[ErrorCode | None]
     queue_error: Mapped[ErrorCode | None]
     created_at: Mapped[CreatedAt]
+
+    @property
+    def name(self) -> str:
+        return self.full_name.partition("/")[2]
 
 
 class IssueLink(Base):
@@ -84,6 +94,21 @@ class IssueLink(Base):
     # Set while the issue waits to be created, closed or reopened.
     write_due_at: Mapped[datetime | None] = mapped_column(index=True)
     # Committed before each creating request, so that a retry first looks for the issue.
+    creation_started_at: Mapped[datetime | None]
+
+
+class FormerIssueLink(Base):
+    """An IssueLink of a removed repository, which returns if that repository is linked again."""
+
+    __tablename__ = "github_former_issue_links"
+
+    task_id: Mapped[UUID] = mapped_column(
+        ForeignKey("tasks.id", ondelete="CASCADE"), primary_key=True
+    )
+    github_id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    issue_number: Mapped[int | None]
+    issue_status: Mapped[IssueStatus]
+    issue_updated_at: Mapped[datetime | None]
     creation_started_at: Mapped[datetime | None]
 
 

@@ -67,7 +67,7 @@ def queue_missing_issues(project: Project, owner: User) -> None:
         get_session().execute(
             statement.on_conflict_do_update(index_elements=["task_id"], set_=changes), rows
         )
-        payload: dict[str, object] = {"taskCount": len(tasks)}
+        payload = {"taskCount": len(tasks)}
         record_activity(project, owner, ActivityType.PROJECT_ISSUES_QUEUED, project.id, payload)
         send_next_github_write.enqueue(owner.id)
     publish_project_change(project, ProjectTopic.GITHUB)

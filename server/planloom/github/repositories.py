@@ -4,7 +4,7 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import exists, select
 
 from planloom.accounts.models import User
 from planloom.activity.models import ActivityType
@@ -17,7 +17,8 @@ from planloom.errors import ApiError, ErrorCode, NotFoundError
 from planloom.github.client import GitHubClient
 from planloom.github.connections import lock_connection, open_client
 from planloom.github.errors import GitHubError, RateLimitedError, RefusedError
-from planloom.github.models import GitHubRepository
+from planloom.github.models import GitHubConnection, GitHubRepository
+from planloom.github.removal import STALE_TOPICS, detach_repository, restore_issue_links
 from planloom.github.resources import RemoteRepository
 from planloom.github.schemas import RepositoryCreation
 from planloom.github.tree import build_tree
@@ -26,7 +27,6 @@ from planloom.projects.models import Project
 from planloom.realtime.events import publish_project_change
 from planloom.realtime.schemas import ProjectTopic
 from planloom.services import get_settings
-from planloom.tasks.models import Task
 
 logger = logging.getLogger(__name__)
 
@@ -41,7 +41,7 @@ def create_repository(project: Project, owner: User, creation: RepositoryCreatio
     with open_client(owner.id) as client:
         repository = get_session().get(GitHubRepository, project.id)
         if repository and repository.url and repository.pending_files is None:
-            if repository.full_name.partition("/")[2] == creation.name:
+            if repository.name == creation.name:
                 return
             raise _create_conflict(project)
         remote = _find_created_repository(client, repository) if repository else None
@@ -71,6 +71,7 @@ def link_repository(project: Project, owner: User, full_name: str) -> None:
             raise _create_conflict(project)
         repository = _add_repository(project, owner, remote.full_name, remote.private)
         _store_remote(repository, remote, owner)
+        restore_issue_links(repository)
         _record_change(project, owner, ActivityType.PROJECT_REPOSITORY_LINKED, repository)
         commit_transaction()
         _install_webhook(client, repository, remote)
@@ -79,36 +80,30 @@ def link_repository(project: Project, owner: User, full_name: str) -> None:
 def relink_repository(project: Project, owner: User) -> None:
     """Resume the synchronization of an unlinked project with the owner's connection."""
     with open_client(owner.id) as client:
-        repository = get_session().get(GitHubRepository, project.id)
-        if repository is None or repository.github_id is None:
-            raise NotFoundError("Repository of project", project.id)
-        remote = client.get_repository(repository.github_id)
+        _, github_id = _load_created_repository(project)
+        remote = client.get_repository(github_id)
         _require_write_access(remote)
-        _install_webhook(client, repository, remote)
         _lock_owned_project(project, owner)
+        # The repository is detached if the previous owner left during the request.
+        repository, _ = _load_created_repository(project)
         _store_remote(repository, remote, owner)
         repository.poll_error = None
         repository.next_poll_at = get_now()
         publish_project_change(project, ProjectTopic.GITHUB, ProjectTopic.PROJECT)
+        commit_transaction()
+        _install_webhook(client, repository, remote)
 
 
 def remove_repository(project: Project, owner: User) -> None:
-    """Forget the repository and its issues. On GitHub, only the webhook is deleted."""
-    session = get_session()
+    """On GitHub, only the webhook is deleted."""
     with lock_connection(owner.id):
         _lock_owned_project(project, owner)
-        repository = session.get(GitHubRepository, project.id)
+        repository = get_session().get(GitHubRepository, project.id)
         if repository is None:
             return
         github_id, webhook_id = repository.github_id, repository.webhook_id
-        session.execute(
-            update(Task)
-            .where(Task.project_id == project.id, Task.github_issue_number.is_not(None))
-            .values(github_issue_number=None)
-        )
-        session.delete(repository)
-        topics = (ProjectTopic.BOARD, ProjectTopic.TASK)
-        _record_change(project, owner, ActivityType.PROJECT_REPOSITORY_REMOVED, repository, *topics)
+        detach_repository(project, owner, repository)
+        publish_project_change(project, *STALE_TOPICS)
     if github_id and webhook_id:
         try:
             with open_client(owner.id) as client:
@@ -119,6 +114,13 @@ def remove_repository(project: Project, owner: User) -> None:
 
 def get_webhook_path(project_id: UUID) -> str:
     return f"/github/webhooks/{project_id}"
+
+
+def _load_created_repository(project: Project) -> tuple[GitHubRepository, int]:
+    repository = get_session().get(GitHubRepository, project.id, populate_existing=True)
+    if repository is None or repository.github_id is None:
+        raise NotFoundError("Repository of project", project.id)
+    return repository, repository.github_id
 
 
 def _start_creation(
@@ -174,6 +176,7 @@ def _add_repository(
     repository = GitHubRepository(
         project_id=project.id,
         connected_user_id=owner.id,
+        personal_owner_id=owner.id,
         full_name=full_name,
         is_private=is_private,
         poll_cursor=get_now() - CLOCK_SKEW,
@@ -183,7 +186,11 @@ def _add_repository(
 
 
 def _store_remote(repository: GitHubRepository, remote: RemoteRepository, owner: User) -> None:
+    connection = get_session().get_one(GitHubConnection, owner.id)
     repository.connected_user_id = owner.id
+    repository.personal_owner_id = (
+        owner.id if remote.owner.id == connection.github_user_id else None
+    )
     repository.github_id = remote.id
     repository.full_name = remote.full_name
     repository.url = remote.html_url
@@ -224,12 +231,7 @@ def _create_conflict(project: Project) -> ApiError:
 
 
 def _record_change(
-    project: Project,
-    owner: User,
-    activity_type: ActivityType,
-    repository: GitHubRepository,
-    *stale_topics: ProjectTopic,
+    project: Project, owner: User, activity_type: ActivityType, repository: GitHubRepository
 ) -> None:
-    name = repository.full_name.partition("/")[2]
-    record_activity(project, owner, activity_type, project.id, {"name": name})
-    publish_project_change(project, ProjectTopic.GITHUB, ProjectTopic.PROJECT, *stale_topics)
+    record_activity(project, owner, activity_type, project.id, {"name": repository.name})
+    publish_project_change(project, *STALE_TOPICS)

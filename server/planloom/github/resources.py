@@ -30,6 +30,7 @@ class Permissions(BaseModel):
 
 class RemoteRepository(BaseModel):
     id: int
+    owner: RemoteUser
     full_name: str
     html_url: str
     description: str | None

@@ -16,10 +16,11 @@ from planloom.github.status import load_status
 from planloom.github.tree import build_tree
 from planloom.http.rate_limits import get_account_key, limiter
 from planloom.http.router import Router
-from planloom.projects.access import load_project
+from planloom.projects.access import load_project, load_project_row
 from planloom.projects.models import Project
 from planloom.realtime.schemas import ProjectChange
 from planloom.tasks.access import lock_editable_task
+from planloom.tasks.models import Task
 
 router = Router()
 limit_github_requests = limiter.shared_limit("30 per minute", "github", key_func=get_account_key)
@@ -107,8 +108,9 @@ def create_task_issue(task_id: UUID) -> ProjectChange:
 @router.add_route("PUT", "/tasks/<uuid:task_id>/issue")
 @limit_github_requests
 def link_task_issue(task_id: UUID, body: IssueChoice) -> ProjectChange:
+    """Only the owner may, because a link lets the assignee close the issue as the owner."""
     user = get_current_user()
-    project, task = lock_editable_task(user, task_id)
+    project, task = load_project_row(user, Task, task_id, owner_only=True, for_update=True)
     issues.load_linked_repository(project.id)
     with open_client(project.owner_id) as client:
         return issues.link_issue(client, task, user, body.issue)

@@ -37,8 +37,8 @@ def send_request(
         raise UnavailableError(f"{method} {url} raised {type(error).__name__}") from error
     if response.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
         raise UnavailableError(f"{method} {url} returned {response.status_code}")
-    if retry_at := _get_retry_time(response):
-        raise RateLimitedError(retry_at)
+    if response.status_code in (HTTPStatus.FORBIDDEN, HTTPStatus.TOO_MANY_REQUESTS):
+        _raise_on_rate_limit(response)
     return response
 
 
@@ -63,15 +63,12 @@ def parse_error(response: requests.Response) -> ErrorBody:
         return ErrorBody(message=response.reason)
 
 
-def _get_retry_time(response: requests.Response) -> datetime | None:
+def _raise_on_rate_limit(response: requests.Response) -> None:
     status, headers = response.status_code, response.headers
-    if status not in (HTTPStatus.FORBIDDEN, HTTPStatus.TOO_MANY_REQUESTS):
-        return None
     if headers.get("retry-after", "").isdecimal():
-        return get_now() + timedelta(seconds=int(headers["retry-after"]))
+        raise RateLimitedError(get_now() + timedelta(seconds=int(headers["retry-after"])))
     if headers.get("x-ratelimit-remaining") == "0":
-        return datetime.fromtimestamp(int(headers["x-ratelimit-reset"]), UTC)
+        raise RateLimitedError(datetime.fromtimestamp(int(headers["x-ratelimit-reset"]), UTC))
     # A secondary limit without these headers differs from a missing permission only in its text.
     if status == HTTPStatus.TOO_MANY_REQUESTS or "secondary rate" in parse_error(response).message:
-        return get_now() + MIN_RATE_LIMIT_DELAY
-    return None
+        raise RateLimitedError(get_now() + MIN_RATE_LIMIT_DELAY, is_estimate=True)

@@ -12,6 +12,7 @@ from planloom.database import get_session
 from planloom.errors import ApiError, ErrorCode, require_count_limit
 from planloom.friends.models import FriendshipStatus
 from planloom.friends.service import list_contact_ids
+from planloom.github import removal as repository_removal
 from planloom.invites.links import revoke_invite
 from planloom.members.schemas import MemberProfile, TeamUpdate
 from planloom.notifications.triggers import notify_added_members
@@ -39,6 +40,10 @@ def change_team(project: Project, actor: User, change: TeamUpdate) -> None:
     if removed_ids - {actor.id}:
         # Otherwise a removed member could join again with the link that they were sent.
         revoke_invite(project)
+    stale_topics = {ProjectTopic.PROJECT, ProjectTopic.PLAN}
+    # An account's deletion passes here too, so no project keeps a deleted user's GitHub login.
+    if removed_ids and repository_removal.detach_personal_repository(project, actor, removed_ids):
+        stale_topics.update(repository_removal.STALE_TOPICS)
     if added_ids or removed_ids:
         replace_project_room(project)
         publish_user_change(project.member_ids, UserTopic.PROJECTS, UserTopic.FRIENDS)
@@ -47,9 +52,7 @@ def change_team(project: Project, actor: User, change: TeamUpdate) -> None:
     get_session().flush()
     get_session().expire(project, ["members"])
     notify_added_members(project, actor, added_ids)
-    publish_project_change(
-        project, ProjectTopic.PROJECT, ProjectTopic.PLAN, task_ids=unassigned_task_ids
-    )
+    publish_project_change(project, *sorted(stale_topics), task_ids=unassigned_task_ids)
 
 
 def remove_member(project: Project, actor: User, user_id: UUID) -> None:

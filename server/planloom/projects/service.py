@@ -59,7 +59,7 @@ def remove_project(project: Project) -> None:
 
 
 def _rename_project(project: Project, actor: User, name: str) -> None:
-    payload: dict[str, object] = {"name": name, "previousName": project.name}
+    payload = {"name": name, "previousName": project.name}
     record_activity(project, actor, ActivityType.PROJECT_RENAMED, project.id, payload)
     project.name = name
     project.summary = project.summary | {"title": name}
@@ -75,7 +75,7 @@ def _change_schedule(project: Project, actor: User, values: dict[str, Any]) -> N
             raise InvalidFieldError("deadline", message)
         deadline = project.deadline.isoformat() if project.deadline else None
         project.summary = project.summary | {"deadline": deadline, "deadlineCitation": None}
-    payload: dict[str, object] = {"name": project.name, "fields": list(map(to_camel, values))}
+    payload = {"name": project.name, "fields": list(map(to_camel, values))}
     record_activity(project, actor, ActivityType.PROJECT_SCHEDULE_CHANGED, project.id, payload)
 
 

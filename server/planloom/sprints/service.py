@@ -96,7 +96,7 @@ def finish_sprint(
         project, next_sprint, Task.sprint_id == sprint.id, Task.status != TaskStatus.DONE
     )
     sprint.carried_over_count = len(task_ids)
-    payload: dict[str, object] = {"name": sprint.name, "carriedOverCount": len(task_ids)}
+    payload = {"name": sprint.name, "carriedOverCount": len(task_ids)}
     record_activity(project, actor, ActivityType.SPRINT_CLOSED, sprint.id, payload)
     return publish_sprint_change(project, task_ids)
 

@@ -171,12 +171,12 @@ def _edit_task(project: Project, task: Task, actor: User, values: dict[str, Any]
     if "assignee_id" in columns:
         # The reason explained the plan's choice of the previous assignee.
         task.assignment_reason = ""
-        assignment: dict[str, object] = {"title": task.title, "assigneeId": task.assignee_id}
+        assignment = {"title": task.title, "assigneeId": task.assignee_id}
         record_activity(project, actor, ActivityType.TASK_ASSIGNED, task.id, assignment)
         notify_assignee(actor, task)
     if changed_fields:
         fields = [to_camel(name) for name in changed_fields]
-        edit: dict[str, object] = {"title": task.title, "fields": fields}
+        edit = {"title": task.title, "fields": fields}
         record_activity(project, actor, ActivityType.TASK_UPDATED, task.id, edit)
 
 

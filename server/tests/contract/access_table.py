@@ -281,6 +281,6 @@ ACCESS_TABLE = {
     "queue_missing_issues": Entry(OWNER, error="github_not_linked"),
     "clear_issue_queue": Entry(OWNER),
     "create_task_issue": Entry(ASSIGNEE, error="github_not_linked"),
-    "link_task_issue": Entry(ASSIGNEE, {"issue": "12"}, error="github_not_linked"),
+    "link_task_issue": Entry(OWNER, {"issue": "12"}, error="github_not_linked"),
     "unlink_task_issue": Entry(ASSIGNEE),
 }

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 from sqlalchemy import select, update
@@ -187,3 +187,27 @@ def test_deleting_the_account_revokes_the_grant(github, issue, owner, run_jobs):
     assert owner.delete("/account").status_code == 204
     run_jobs()
     assert github.state.tokens == {}
+
+
+@pytest.fixture
+def trigger_secondary_limit(github, repository, owner, task, session):
+    """Return the delay in minutes after a limit that comes elapsed after the previous one's end."""
+
+    def trigger_limit(elapsed=timedelta(0)):
+        session.execute(update(GitHubConnection).values(rate_limited_until=get_now() - elapsed))
+        session.commit()
+        github.faults.append(Fault("POST", "/issues", 403, SECONDARY_LIMIT))
+        retry_at = owner.post(f"/tasks/{task.id}/issue").json["details"]["retryAt"]
+        return round((datetime.fromisoformat(retry_at) - get_now()) / timedelta(minutes=1))
+
+    return trigger_limit
+
+
+def test_repeated_secondary_limits_double_the_delay_up_to_an_hour(trigger_secondary_limit):
+    assert [trigger_secondary_limit() for _ in range(8)] == [1, 2, 4, 8, 16, 32, 60, 60]
+
+
+def test_a_period_without_limits_resets_the_delay(trigger_secondary_limit):
+    trigger_secondary_limit()
+
+    assert trigger_secondary_limit(connections.BACKOFF_RESET_PERIOD) == 1

@@ -214,3 +214,14 @@ def test_the_owner_can_stop_the_queue(repository, tasks, owner, path, run_jobs):
     owner.delete(f"{path}/issue-queue")
     run_jobs()
     assert repository.issues == []
+
+
+def test_the_assignee_cannot_link_an_existing_issue(github, repository, member, task, run_jobs):
+    report = github.add_issue(repository, "Rotate the signing keys")
+
+    response = member.put(f"/tasks/{task.id}/issue", {"issue": "1"})
+    member.patch(f"/tasks/{task.id}", {"status": "done"})
+    run_jobs()
+
+    assert get_error(response) == (403, "forbidden")
+    assert report.state == "open"
