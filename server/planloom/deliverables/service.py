@@ -22,6 +22,8 @@ def add_deliverable(project: Project, actor: User, creation: DeliverableCreation
     if existing := session.get(Deliverable, creation.id):
         if existing.project_id != project.id:
             raise ApiError(ErrorCode.ID_CONFLICT, f"id {creation.id} belongs to another project")
+        # The name may have changed before the retry.
+        rename_deliverable(project, actor, existing, creation.name)
         return
     rows = list_deliverable_rows(project)
     require_deliverable_capacity(len(rows) + 1)

@@ -29,13 +29,14 @@ def change_start_date(project: Project, start_date: date) -> PlanState:
 
 
 def add_task(project: Project, creation: PlanTaskCreation) -> PlanState:
+    """Repeating an id replaces the values, because they may have changed before the retry."""
     preview, inputs, tasks = _load_tasks(project)
-    task_id = str(creation.id)
-    if task_id not in tasks:
+    key = str(creation.id)
+    if key not in tasks:
         require_task_capacity(project, len(tasks) - len(preview.deleted_task_ids) + 1)
-        task = EditedTask(id=task_id, title=creation.title, estimate_days=creation.estimate_days)
-        values = creation.model_dump(mode="json", by_alias=False)
-        tasks[task_id] = _apply_values(task, values, inputs)
+        tasks[key] = EditedTask(id=key, title=creation.title, estimate_days=creation.estimate_days)
+    values = creation.model_dump(mode="json", by_alias=False, exclude_none=True)
+    tasks[key] = _apply_values(tasks[key], values, inputs)
     return _save_tasks(project, preview, inputs, tasks)
 
 

@@ -66,9 +66,11 @@ def add_task(project: Project, actor: User, creation: TaskCreation) -> ProjectCh
         task = _insert_task(project, actor, creation)
     elif (task.project_id, task.creator_id) != (project.id, actor.id):
         raise ApiError(ErrorCode.ID_CONFLICT, f"id {creation.id} belongs to another task")
-    else:
-        # The creator may delete the task and create it again, so this needs no right to edit.
-        _edit_task(project, task, actor, creation.get_edited_values())
+    elif values := creation.get_edited_values():
+        # Until the task is moved or has an issue, its creator could as well delete and recreate it.
+        if task.status_updated_at or task.github_issue_number:
+            require_editor(project, task, actor)
+        _edit_task(project, task, actor, values)
     stale_topics = [ProjectTopic.DELIVERABLES] if creation.deliverable_ids else []
     return publish_project_change(project, *stale_topics, task_ids=[task.id])
 

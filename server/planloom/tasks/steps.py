@@ -23,10 +23,12 @@ def list_steps(task: Task) -> list[TaskStep]:
 
 
 def add_step(project: Project, task: Task, actor: User, creation: StepCreation) -> ProjectChange:
+    """Repeating an id replaces the text, because it may have changed before the retry."""
     steps = list_steps(task)
-    if all(step.id != creation.id for step in steps):
-        require_count_limit(ErrorCode.STEP_LIMIT_EXCEEDED, "steps", len(steps) + 1, MAX_STEP_COUNT)
-        steps.append(TaskStep(id=creation.id, text=creation.text, done=False))
+    if any(step.id == creation.id for step in steps):
+        return edit_step(project, task, actor, creation.id, StepUpdate(text=creation.text))
+    require_count_limit(ErrorCode.STEP_LIMIT_EXCEEDED, "steps", len(steps) + 1, MAX_STEP_COUNT)
+    steps.append(TaskStep(id=creation.id, text=creation.text, done=False))
     return _save_steps(project, task, actor, steps)
 
 

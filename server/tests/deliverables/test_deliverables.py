@@ -158,3 +158,12 @@ def test_a_submission_reaches_the_open_sockets(owner, member, path):
 
     [change] = receive_events(socket, "project.changed")
     assert "deliverables" in change["staleTopics"]
+
+
+def test_a_retry_with_an_edited_name_keeps_the_edit(owner, project):
+    deliverable_id = uuid4()
+
+    for name in ("Dock mpa", "Dock map"):
+        owner.post(f"/projects/{project.id}/deliverables", {"id": deliverable_id, "name": name})
+
+    assert [item["text"] for item in get_summary_items(owner, project)] == ["Dock map"]

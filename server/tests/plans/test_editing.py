@@ -134,3 +134,13 @@ def test_removed_deliverable_leaves_its_tasks(session, owner, plan, plan_path, d
     session.commit()
 
     assert owner.get(plan_path).json["plan"]["tasks"][1]["deliverableIds"] == []
+
+
+def test_retry_with_an_edited_title_keeps_the_edit(owner, plan, plan_path):
+    task_id = str(uuid4())
+    owner.post(f"{plan_path}/tasks", {"id": task_id, "title": "Order sings"})
+
+    response = owner.post(f"{plan_path}/tasks", {"id": task_id, "title": "Order signs"})
+
+    tasks = response.json["plan"]["tasks"]
+    assert [task["title"] for task in tasks if task["id"] == task_id] == ["Order signs"]

@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 
+from planloom.clock import get_now
 from planloom.deliverables.models import Deliverable
 from tests.api_client import get_error
 from tests.concurrency import run_concurrently
@@ -155,3 +156,18 @@ def test_retried_creation_keeps_a_teammates_edit_of_another_field(project, membe
     response = create_task(member, project, id=task_id, title="Order signs", editedFields=["title"])
 
     assert response.json["tasks"][0]["phase"] == "Pilot"
+
+
+@pytest.mark.parametrize("fields", [{"status_updated_at": get_now()}, {"github_issue_number": 7}])
+def test_retried_creation_cannot_take_a_moved_or_linked_task(
+    factory, project, member, owner, fields
+):
+    task = factory.create_task(
+        project, creator_id=member.user.id, assignee_id=owner.user.id, **fields
+    )
+
+    response = create_task(
+        member, project, id=task.id, assigneeId=member.user.id, editedFields=["assigneeId"]
+    )
+
+    assert get_error(response) == (403, "forbidden")

@@ -79,3 +79,12 @@ def test_step_101_is_refused(factory, project, owner):
     response = owner.post(f"/tasks/{task.id}/steps", {"text": "One more"})
 
     assert get_error(response) == (409, "step_limit_exceeded")
+
+
+def test_retry_with_edited_text_keeps_the_edit(task, member):
+    step_id = uuid4()
+
+    for text in ("Retrun", "Return"):
+        member.post(f"/tasks/{task.id}/steps", {"id": step_id, "text": text})
+
+    assert list_steps(member, task)[3:] == [("Return", False)]
