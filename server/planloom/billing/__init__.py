@@ -1,0 +1,1 @@
+"""Premium subscriptions, verified with the App Store and Google Play."""

@@ -31,7 +31,7 @@ def add_deliverable(project: Project, actor: User, creation: DeliverableCreation
     session.add(
         Deliverable(id=creation.id, project_id=project.id, name=creation.name, position=position)
     )
-    _update_summary(project)
+    copy_rows_to_summary(project)
     record_activity(
         project, actor, ActivityType.DELIVERABLE_CREATED, creation.id, {"name": creation.name}
     )
@@ -42,7 +42,7 @@ def rename_deliverable(project: Project, actor: User, deliverable: Deliverable, 
     if name == previous_name:
         return
     deliverable.name = name
-    _update_summary(project, previous_names={name: previous_name})
+    copy_rows_to_summary(project, previous_names={name: previous_name})
     payload = {"name": name, "previousName": previous_name}
     record_activity(project, actor, ActivityType.DELIVERABLE_RENAMED, deliverable.id, payload)
 
@@ -50,7 +50,7 @@ def rename_deliverable(project: Project, actor: User, deliverable: Deliverable, 
 def remove_deliverable(project: Project, actor: User, deliverable: Deliverable) -> None:
     delete_output_files(Output.deliverable_id == deliverable.id)
     get_session().delete(deliverable)
-    _update_summary(project)
+    copy_rows_to_summary(project)
     record_activity(
         project, actor, ActivityType.DELIVERABLE_DELETED, deliverable.id, {"name": deliverable.name}
     )
@@ -60,8 +60,8 @@ def require_deliverable_capacity(count: int) -> None:
     require_count_limit(ErrorCode.DELIVERABLE_LIMIT_EXCEEDED, "deliverables", count, MAX_ITEM_COUNT)
 
 
-def _update_summary(project: Project, previous_names: dict[str, str] | None = None) -> None:
-    """Copy the rows into the summary. previous_names lets a renamed item keep its citation."""
+def copy_rows_to_summary(project: Project, previous_names: dict[str, str] | None = None) -> None:
+    """previous_names, by current name, lets a renamed item keep its citation."""
     summary = ProjectSummary.model_validate(project.summary)
     items_by_text = {item.text: item for item in summary.deliverables}
     summary.deliverables = []

@@ -20,20 +20,13 @@ from planloom.errors import ApiError, ErrorCode, InvalidFieldError
 from planloom.http.router import Router
 from planloom.projects.access import load_project
 from planloom.projects.models import Member, MemberRole, Project
-from planloom.projects.schemas import ProjectDetail
-from planloom.projects.summary import replace_summary
+from planloom.projects.schemas import ProjectCreation, ProjectDetail
+from planloom.projects.summary_saving import replace_summary
 from planloom.realtime.events import publish_user_change
 from planloom.realtime.rooms import replace_project_room
 from planloom.realtime.schemas import UserTopic
-from planloom.schema import InputSchema
 
 router = Router()
-
-
-class ProjectCreation(InputSchema):
-    id: UUID
-    summary: ProjectSummary
-    document_id: UUID | None = None
 
 
 @router.add_route("POST", "/projects", status=HTTPStatus.CREATED)

@@ -1,10 +1,16 @@
 from datetime import date, datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, model_validator
 
-from planloom.analysis.schemas import MAX_TITLE_LENGTH, ProjectSummary
+from planloom.analysis.schemas import (
+    MAX_ITEM_COUNT,
+    MAX_PHASE_NAME_LENGTH,
+    MAX_TITLE_LENGTH,
+    ProjectSummary,
+)
+from planloom.documents.schemas import SummarySource
 from planloom.projects.models import MemberRole
 from planloom.schema import CalendarDate, InputSchema, Schema
 from planloom.sprints.schemas import ProjectSprint
@@ -53,3 +59,43 @@ class ProjectUpdate(InputSchema):
 
 class ArchivedUpdate(InputSchema):
     archived: bool
+
+
+class ProjectCreation(InputSchema):
+    id: UUID
+    summary: ProjectSummary
+    document_id: UUID | None = None
+
+
+class SavedSummary(Schema):
+    summary: ProjectSummary
+    deliverable_ids: list[UUID] = Field(description="The id of each item of summary.deliverables.")
+    protected_deliverable_ids: list[UUID] = Field(
+        description="The deliverables that have an output or a status, and cannot be removed."
+    )
+    source: SummarySource | None
+
+
+class PhaseRename(InputSchema):
+    old_name: str = Field(min_length=1, max_length=MAX_PHASE_NAME_LENGTH)
+    new_name: str = Field(min_length=1, max_length=MAX_PHASE_NAME_LENGTH)
+
+
+class SummaryUpdate(InputSchema):
+    summary: ProjectSummary
+    deliverable_ids: list[UUID] = Field(
+        description="The id of each item of summary.deliverables. A new id adds a deliverable."
+    )
+    removed_deliverable_ids: list[UUID] = Field(default=[], max_length=MAX_ITEM_COUNT)
+    renamed_phases: list[PhaseRename] = Field(
+        default=[], max_length=MAX_ITEM_COUNT, description="Applied to the project's tasks."
+    )
+
+    @model_validator(mode="after")
+    def check_deliverable_ids(self) -> Self:
+        ids = self.deliverable_ids + self.removed_deliverable_ids
+        if len(set(ids)) != len(ids):
+            raise ValueError("deliverableIds and removedDeliverableIds must not repeat an id")
+        if len(self.deliverable_ids) != len(self.summary.deliverables):
+            raise ValueError("deliverableIds must have one id per item of summary.deliverables")
+        return self

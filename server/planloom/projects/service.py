@@ -51,7 +51,8 @@ def remove_project(project: Project) -> None:
     publish_user_change(
         project.member_ids, UserTopic.PROJECTS, UserTopic.FRIENDS, revoked_project_ids=[project.id]
     )
-    for storage_key in _list_storage_keys(project):
+    storage_keys = select(SourceDocument.storage_key).where(SourceDocument.project_id == project.id)
+    for storage_key in get_session().scalars(storage_keys):
         delete_file_after_commit(storage_key)
     delete_output_files(Output.project_id == project.id)
     delete_exports(ExportJob.project_id == project.id)
@@ -77,8 +78,3 @@ def _change_schedule(project: Project, actor: User, values: dict[str, Any]) -> N
         project.summary = project.summary | {"deadline": deadline, "deadlineCitation": None}
     payload = {"name": project.name, "fields": list(map(to_camel, values))}
     record_activity(project, actor, ActivityType.PROJECT_SCHEDULE_CHANGED, project.id, payload)
-
-
-def _list_storage_keys(project: Project) -> list[str]:
-    statement = select(SourceDocument.storage_key).where(SourceDocument.project_id == project.id)
-    return list(get_session().scalars(statement))

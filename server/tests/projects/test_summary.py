@@ -127,6 +127,17 @@ def test_deliverable_that_the_editor_never_saw_is_kept(owner, path, add_delivera
     assert texts == ["Map", "Added on another device"]
 
 
+def test_project_lists_a_deliverable_that_the_editor_never_saw(
+    owner, project, path, add_deliverable
+):
+    add_deliverable("Added on another device")
+
+    owner.put(path, create_body({}))
+
+    [item] = owner.get(f"/projects/{project.id}").json["summary"]["deliverables"]
+    assert item["text"] == "Added on another device"
+
+
 def test_deliverable_of_another_project_is_untouched(
     factory, owner, outsider, path, add_deliverable, session
 ):
