@@ -19,10 +19,10 @@ from planloom.github.issues import format_body
 from planloom.github.models import GitHubConnection, GitHubRepository, IssueLink
 from planloom.github.repositories import COMMIT_MESSAGE, get_webhook_path
 from planloom.github.resources import IssueStatus
-from planloom.github.tree import build_tree, list_planned_tasks
+from planloom.github.tree import PLAN_ORDER, build_tree
 from planloom.projects.models import Project
 from planloom.services import get_settings
-from planloom.tasks.models import TaskStatus
+from planloom.tasks.models import Task, TaskStatus
 
 LOGIN = "maya-okafor"
 WEBHOOK_ID = 1
@@ -62,16 +62,16 @@ def seed_github() -> None:
         session.add(row)
         session.flush()
 
-    for task in list_planned_tasks(project.id):
-        if task.phase == "Build":
-            is_closed = task.status is TaskStatus.DONE
-            state = "closed" if is_closed else "open"
-            issue = fake.add_issue(remote, task.title, body=format_body(task), state=state)
-            task.github_issue_number = issue.number
-            link = IssueLink(task_id=task.id, project_id=project.id)
-            link.issue_status = IssueStatus.COMPLETED if is_closed else IssueStatus.OPEN
-            link.issue_updated_at = issue.updated_at
-            session.add(link)
+    tasks = select(Task).filter_by(project_id=project.id, phase="Build").order_by(*PLAN_ORDER)
+    for task in session.scalars(tasks).all():
+        is_closed = task.status is TaskStatus.DONE
+        state = "closed" if is_closed else "open"
+        issue = fake.add_issue(remote, task.title, body=format_body(task), state=state)
+        task.github_issue_number = issue.number
+        link = IssueLink(task_id=task.id, project_id=project.id)
+        link.issue_status = IssueStatus.COMPLETED if is_closed else IssueStatus.OPEN
+        link.issue_updated_at = issue.updated_at
+        session.add(link)
 
     config = {
         "url": settings.get_public_url(get_webhook_path(project.id)),

@@ -22,7 +22,7 @@ from planloom.github.connections import lock_existing_project, open_client
 from planloom.github.errors import GitHubError, RefusedError, UnavailableError
 from planloom.github.issues import create_issue, detach_issue, load_linked_repository
 from planloom.github.models import GitHubConnection, GitHubRepository, IssueLink
-from planloom.github.tree import list_planned_tasks
+from planloom.github.tree import PLAN_ORDER
 from planloom.jobs import QueueName, define_job
 from planloom.projects.models import Project
 from planloom.realtime.events import publish_project_change
@@ -51,23 +51,24 @@ def queue_missing_issues(project: Project, owner: User) -> None:
     """Queue an issue for every task that has none, in the order of the plan."""
     repository, _ = load_linked_repository(project.id)
     repository.queue_error = None
-    tasks = [task for task in list_planned_tasks(project.id) if task.github_issue_number is None]
-    if tasks:
-        first_due_at = get_now() - timedelta(microseconds=len(tasks))
+    missing = select(Task.id).filter_by(project_id=project.id, github_issue_number=None)
+    task_ids = get_session().scalars(missing.order_by(*PLAN_ORDER)).all()
+    if task_ids:
+        first_due_at = get_now() - timedelta(microseconds=len(task_ids))
         rows = [
             {
-                "task_id": task.id,
+                "task_id": task_id,
                 "project_id": project.id,
                 "write_due_at": first_due_at + timedelta(microseconds=index),
             }
-            for index, task in enumerate(tasks)
+            for index, task_id in enumerate(task_ids)
         ]
         statement = insert(IssueLink)
         changes = {"write_due_at": statement.excluded.write_due_at}
         get_session().execute(
             statement.on_conflict_do_update(index_elements=["task_id"], set_=changes), rows
         )
-        payload = {"taskCount": len(tasks)}
+        payload = {"taskCount": len(task_ids)}
         record_activity(project, owner, ActivityType.PROJECT_ISSUES_QUEUED, project.id, payload)
         send_next_github_write.enqueue(owner.id)
     publish_project_change(project, ProjectTopic.GITHUB)

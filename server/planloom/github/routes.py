@@ -40,7 +40,9 @@ def get_repository_preview(project_id: UUID) -> RepositoryPreview:
     return RepositoryPreview(
         suggested_name=name if name and name.isascii() else "project",
         file_paths=sorted(tree.files),
-        task_counts_by_directory={path: len(item.tasks) for path, item in tree.directories.items()},
+        task_counts_by_directory={
+            path: len(item.task_lines) for path, item in tree.directories.items()
+        },
         digest=tree.compute_digest(),
     )
 

@@ -1,12 +1,10 @@
 """Builds a repository's first files from the project's summary, deliverables and tasks."""
 
-import hashlib
 from collections import defaultdict
-from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from planloom.analysis.schemas import ProjectSummary
 from planloom.database import get_session
@@ -23,9 +21,11 @@ from planloom.github.markdown import (
 )
 from planloom.planning.drafting.brief import Brief, read_brief
 from planloom.planning.drafting.catalog import Domain
+from planloom.plans.digests import compute_digest
 from planloom.projects.models import Project
 from planloom.tasks.models import Task, TaskStatus
 
+PLAN_ORDER = (Task.start_date, Task.position, Task.id)
 MAX_PHASE_DIRECTORY_COUNT = 100
 IGNORED_FILES = ".DS_Store\nThumbs.db\n~$*\n"
 IGNORED_SOFTWARE_FILES = ".env\n*.log\n.venv/\n__pycache__/\nnode_modules/\nbuild/\ndist/\n"
@@ -34,7 +34,7 @@ IGNORED_SOFTWARE_FILES = ".env\n*.log\n.venv/\n__pycache__/\nnode_modules/\nbuil
 @dataclass(frozen=True)
 class Directory:
     title: str
-    tasks: list[Task]
+    task_lines: list[str]
 
 
 @dataclass(frozen=True)
@@ -45,23 +45,15 @@ class RepositoryTree:
 
     def compute_digest(self) -> str:
         """Return a hash of the paths, which are what the preview shows."""
-        return hashlib.sha256("\n".join(sorted(self.files)).encode()).hexdigest()
-
-
-def list_planned_tasks(project_id: UUID) -> Sequence[Task]:
-    statement = select(Task).where(Task.project_id == project_id)
-    return get_session().scalars(statement.order_by(Task.start_date, Task.position, Task.id)).all()
+        return compute_digest(sorted(self.files))
 
 
 def build_tree(project: Project) -> RepositoryTree:
     summary = ProjectSummary.model_validate(project.summary)
     brief = read_brief(summary, [])
-    tasks = list_planned_tasks(project.id)
-    tasks_by_phase: dict[str, list[Task]] = defaultdict(list)
-    for task in tasks:
-        tasks_by_phase[task.phase].append(task)
-    deliverables = _create_deliverable_directories(project, brief, tasks)
-    directories = deliverables or _create_phase_directories(tasks_by_phase)
+    lines_by_phase, lines_by_deliverable = _load_task_lines(project)
+    deliverables = _create_deliverable_directories(project, brief, lines_by_deliverable)
+    directories = deliverables or _create_phase_directories(lines_by_phase)
 
     documents = {
         "summary": join_blocks(
@@ -73,10 +65,10 @@ def build_tree(project: Project) -> RepositoryTree:
             format_section("Dates", _format_dates(project)),
         )
     }
-    if tasks:
+    if lines_by_phase:
         sections = [
-            format_section(phase or "Tasks", _format_tasks(phase_tasks))
-            for phase, phase_tasks in tasks_by_phase.items()
+            format_section(phase or "Tasks", "\n".join(lines))
+            for phase, lines in lines_by_phase.items()
         ]
         documents["plan"] = join_blocks("# Plan", *sections)
     if summary.risks:
@@ -86,7 +78,7 @@ def build_tree(project: Project) -> RepositoryTree:
     for path, directory in directories.items():
         files[f"{path}/README.md"] = join_blocks(
             f"# {escape_line(directory.title)}",
-            format_section("Tasks", _format_tasks(directory.tasks)),
+            format_section("Tasks", "\n".join(directory.task_lines)),
         )
     is_software = Domain.SOFTWARE in brief.domains
     files[".gitignore"] = IGNORED_FILES + (IGNORED_SOFTWARE_FILES if is_software else "")
@@ -102,40 +94,44 @@ def build_tree(project: Project) -> RepositoryTree:
     return RepositoryTree(files, directories)
 
 
+def _load_task_lines(project: Project) -> tuple[dict[str, list[str]], dict[UUID, list[str]]]:
+    """Return each task's checklist item in the plan's order, by phase and by deliverable id."""
+    links = select(TaskDeliverable.deliverable_id).where(TaskDeliverable.task_id == Task.id)
+    linked_ids = func.array(links.scalar_subquery())
+    statement = (
+        select(Task.title, Task.due_date, Task.status, Task.phase, linked_ids)
+        .where(Task.project_id == project.id)
+        .order_by(*PLAN_ORDER)
+    )
+    lines_by_phase, lines_by_deliverable = defaultdict(list), defaultdict(list)
+    for title, due_date, status, phase, deliverable_ids in get_session().execute(statement):
+        text = f"{title} (due {due_date})" if due_date else title
+        line = format_checklist([(text, status is TaskStatus.DONE)])
+        lines_by_phase[phase].append(line)
+        for deliverable_id in deliverable_ids:
+            lines_by_deliverable[deliverable_id].append(line)
+    return lines_by_phase, lines_by_deliverable
+
+
 def _create_deliverable_directories(
-    project: Project, brief: Brief, tasks: Sequence[Task]
+    project: Project, brief: Brief, lines_by_deliverable: dict[UUID, list[str]]
 ) -> dict[str, Directory]:
-    links = select(TaskDeliverable).join(Task).where(Task.project_id == project.id)
-    task_ids: dict[UUID, set[UUID]] = defaultdict(set)
-    for link in get_session().scalars(links):
-        task_ids[link.deliverable_id].add(link.task_id)
     directories: dict[str, Directory] = {}
     for row in list_deliverable_rows(project):
         slug = create_slug(row.name, brief.language.grammar.function_words)
         path = create_unique_path(choose_parent(row.name, brief), slug, directories)
-        linked_ids = task_ids[row.id]
-        directories[path] = Directory(row.name, [task for task in tasks if task.id in linked_ids])
+        directories[path] = Directory(row.name, lines_by_deliverable.get(row.id, []))
     return directories
 
 
-def _create_phase_directories(tasks_by_phase: dict[str, list[Task]]) -> dict[str, Directory]:
-    phases = [phase for phase in tasks_by_phase if phase][:MAX_PHASE_DIRECTORY_COUNT]
+def _create_phase_directories(lines_by_phase: dict[str, list[str]]) -> dict[str, Directory]:
+    phases = [phase for phase in lines_by_phase if phase][:MAX_PHASE_DIRECTORY_COUNT]
     return {
         f"phases/{number:02}-{create_slug(phase) or 'phase'}": Directory(
-            phase, tasks_by_phase[phase]
+            phase, lines_by_phase[phase]
         )
         for number, phase in enumerate(phases, start=1)
     }
-
-
-def _format_tasks(tasks: Sequence[Task]) -> str:
-    return format_checklist(
-        (
-            f"{task.title} (due {task.due_date})" if task.due_date else task.title,
-            task.status is TaskStatus.DONE,
-        )
-        for task in tasks
-    )
 
 
 def _format_dates(project: Project) -> str:

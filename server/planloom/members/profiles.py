@@ -1,6 +1,7 @@
 """What other users know about a user: the name, and the job title and skills in a project."""
 
 from sqlalchemy import or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from planloom.accounts.models import User
 from planloom.database import get_session
@@ -18,10 +19,10 @@ def list_known_profiles(user: User) -> list[KnownProfile]:
         select(Member.user_id, Member.job_title, Member.skills)
         .where(Member.project_id.in_(select(Member.project_id).where(Member.user_id == user.id)))
         .where(or_(Member.job_title != "", Member.skills != ""))
-        .order_by(Member.created_at)
+        .order_by(Member.user_id, Member.created_at.desc())
+        .ext(distinct_on(Member.user_id))
     )
-    latest_rows = {row.user_id: row for row in get_session().execute(statement)}
-    return [KnownProfile.model_validate(row) for row in latest_rows.values()]
+    return [KnownProfile.model_validate(row) for row in get_session().execute(statement)]
 
 
 def publish_name_change(user: User) -> None:
@@ -43,7 +44,7 @@ def publish_name_change(user: User) -> None:
             ProjectTopic.ANNOUNCEMENTS,
             ProjectTopic.TASK,
         )
-    teammate_ids = session.scalars(select(Member.user_id).where(Member.project_id.in_(project_ids)))
-    publish_user_change(set(teammate_ids), UserTopic.PROJECTS, UserTopic.WORK)
+    teammate_ids = select(Member.user_id).where(Member.project_id.in_(project_ids)).distinct()
+    publish_user_change(session.scalars(teammate_ids), UserTopic.PROJECTS, UserTopic.WORK)
     contact_ids = list_contact_ids(user.id, FriendshipStatus.ACCEPTED, FriendshipStatus.PENDING)
     publish_user_change(contact_ids, UserTopic.FRIENDS)

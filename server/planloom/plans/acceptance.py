@@ -56,7 +56,7 @@ def accept_preview(project: Project, owner: User, version: str) -> ProjectChange
     require_task_capacity(project, len(plan.tasks))
 
     task_ids = _insert_tasks(project, sorted(plan.tasks, key=lambda task: task.start_date))
-    if not inputs.existing_tasks or plan.start_date < project.start_date:
+    if not inputs.existing_task_ids or plan.start_date < project.start_date:
         project.start_date = plan.start_date
     preview.status = PlanStatus.ACCEPTED
     preview.tasks = []

@@ -3,11 +3,12 @@
 from dataclasses import dataclass
 from datetime import date
 
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, cast, exists, func, select
 
 from planloom.accounts.models import User
 from planloom.analysis.schemas import ProjectSummary, WorkItem
 from planloom.database import get_session
+from planloom.deliverables.listing import list_deliverable_rows
 from planloom.deliverables.models import Deliverable, TaskDeliverable
 from planloom.documents.models import SourceDocument
 from planloom.forecast.state import load_project_state
@@ -26,7 +27,7 @@ class PlanInputs:
     summary: ProjectSummary
     deliverable_names: dict[str, str]
     """By Deliverable id, in the project's order."""
-    existing_tasks: list[ExistingTask]
+    existing_task_ids: list[str]
     context: PlanContext
     """Its deliverables are ids, so that a renamed deliverable keeps its tasks."""
 
@@ -38,7 +39,7 @@ class PlanInputs:
             PlanInput.TEAM: compute_digest(
                 [(member.id, member.job_title, member.skills) for member in self.context.team]
             ),
-            PlanInput.TASKS: compute_digest([task.id for task in self.existing_tasks]),
+            PlanInput.TASKS: compute_digest(self.existing_task_ids),
         }
 
 
@@ -46,39 +47,22 @@ def load_plan_inputs(project: Project, chosen_start_date: date | None) -> PlanIn
     """The plan starts on chosen_start_date or the project's start, and never before today."""
     session = get_session()
     state = load_project_state(project, session.get_one(User, project.owner_id).time_zone)
-    deliverables = session.execute(
-        select(Deliverable.id, Deliverable.name)
-        .where(Deliverable.project_id == project.id)
-        .order_by(Deliverable.position)
+    names = {str(row.id): row.name for row in list_deliverable_rows(project)}
+    covered_ids = select(cast(Deliverable.id, Text)).where(
+        Deliverable.project_id == project.id,
+        exists().where(TaskDeliverable.deliverable_id == Deliverable.id),
     )
-    names = {str(row.id): row.name for row in deliverables}
-    linked_ids = select(cast(TaskDeliverable.deliverable_id, Text)).where(
-        TaskDeliverable.task_id == Task.id
-    )
-    tasks = session.execute(
-        select(Task.id, Task.title, func.array(linked_ids.scalar_subquery()).label("linked_ids"))
-        .where(Task.project_id == project.id)
-        .order_by(Task.id)
-    ).all()
-    existing_tasks = [
-        ExistingTask(
-            id=str(task.id),
-            title=task.title,
-            deliverables=[name for key in task.linked_ids if (name := names.get(key))],
-        )
-        for task in tasks
-    ]
     context = PlanContext(
         team=list_team_members(project),
         start_date=max(state.today, chosen_start_date or project.start_date),
         deadline=project.deadline,
         working_weekdays=project.working_weekdays,
         deliverables=list(names),
-        covered_deliverables=list({key for task in tasks for key in task.linked_ids}),
+        covered_deliverables=list(session.scalars(covered_ids)),
         bookings=list_bookings(state),
     )
     summary = build_current_summary(project, list(names.values()))
-    return PlanInputs(summary, names, existing_tasks, context)
+    return PlanInputs(summary, names, sorted(task.id for task in state.tasks), context)
 
 
 def load_draft_request(project: Project, inputs: PlanInputs) -> DraftRequest:
@@ -90,13 +74,11 @@ def load_draft_request(project: Project, inputs: PlanInputs) -> DraftRequest:
         summary=inputs.summary,
         work_items=[WorkItem.model_validate(item) for item in project.work_items],
         analyzed_deliverables=[item["text"] for item in analyzed_items],
-        existing_tasks=inputs.existing_tasks,
+        existing_tasks=_load_existing_tasks(project),
     )
 
 
 def list_team_members(project: Project) -> list[TeamMember]:
-    # The scheduler breaks ties by order, and members that were added together have no other.
-    members = sorted(project.members, key=lambda member: (member.created_at, member.user_id))
     return [
         TeamMember(
             id=str(member.user_id),
@@ -105,5 +87,17 @@ def list_team_members(project: Project) -> list[TeamMember]:
             job_title=member.job_title,
             is_owner=member.user_id == project.owner_id,
         )
-        for member in members
+        for member in project.members
+    ]
+
+
+def _load_existing_tasks(project: Project) -> list[ExistingTask]:
+    names = select(Deliverable.name).join(TaskDeliverable).where(TaskDeliverable.task_id == Task.id)
+    rows = get_session().execute(
+        select(Task.id, Task.title, func.array(names.scalar_subquery()).label("deliverables"))
+        .where(Task.project_id == project.id)
+        .order_by(Task.id)
+    )
+    return [
+        ExistingTask(id=str(row.id), title=row.title, deliverables=row.deliverables) for row in rows
     ]

@@ -84,7 +84,7 @@ def build_ready_state(preview: PlanPreview, inputs: PlanInputs) -> PlanState:
         finish_date=plan.finish_date,
         days_to_spare=plan.days_to_spare,
         working_day_count=plan.working_day_count,
-        existing_task_count=len(inputs.existing_tasks),
+        existing_task_count=len(inputs.existing_task_ids),
         is_edited=preview.is_edited,
         changed_inputs=[name for name in PlanInput if digests[name] != preview.input_digests[name]],
     )

@@ -1,6 +1,7 @@
 """Computes what a reschedule would change."""
 
 from dataclasses import replace
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
@@ -22,7 +23,7 @@ from planloom.rescheduling.schemas import (
     TaskSchedule,
     UndoableReschedule,
 )
-from planloom.tasks.models import Task
+from planloom.tasks.models import Task, TaskStatus
 
 
 def build_preview(project: Project, owner: User, *, rebalance: bool) -> ReschedulePreview:
@@ -54,20 +55,20 @@ def build_preview(project: Project, owner: User, *, rebalance: bool) -> Reschedu
 
 
 def _add_skill_texts(project: Project, state: ProjectState) -> ProjectState:
-    statement = select(Task.id, Task.tech_steps, Task.skill_hints)
-    rows = get_session().execute(statement.where(Task.project_id == project.id))
-    texts = {
-        str(row.id): {
-            "step_texts": [step["text"] for step in row.tech_steps],
-            "skill_hints": row.skill_hints,
-        }
-        for row in rows
+    statement = select(Task.id, Task.tech_steps, Task.skill_hints).where(
+        Task.project_id == project.id, Task.status != TaskStatus.DONE
+    )
+    texts: dict[str, dict[str, Any]] = {
+        str(task_id): {"step_texts": [step["text"] for step in steps], "skill_hints": skill_hints}
+        for task_id, steps, skill_hints in get_session().execute(statement)
     }
     return replace(state, tasks=[replace(task, **texts.get(task.id, {})) for task in state.tasks])
 
 
 def _load_reasons(project: Project) -> dict[str, str]:
-    statement = select(Task.id, Task.assignment_reason).where(Task.project_id == project.id)
+    statement = select(Task.id, Task.assignment_reason).where(
+        Task.project_id == project.id, Task.assignment_reason != ""
+    )
     return {str(task_id): reason for task_id, reason in get_session().execute(statement)}
 
 

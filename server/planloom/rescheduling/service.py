@@ -3,7 +3,8 @@
 from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import select, update
+from pydantic_core import to_json
+from sqlalchemy import JSON, cast, func, literal, literal_column, select, update
 
 from planloom.accounts.models import User
 from planloom.activity.models import ActivityType
@@ -76,7 +77,7 @@ def _list_reversals(project: Project, changes: list[RescheduledTask]) -> list[Re
         Task.project_id == project.id, Task.status != TaskStatus.DONE
     )
     rows = {row.id: row for row in get_session().execute(statement)}
-    assignable_ids = {None, *(member.user_id for member in project.members)}
+    assignable_ids = {None, *project.member_ids}
 
     def is_reversible(change: RescheduledTask) -> bool:
         row = rows.get(change.id)
@@ -97,8 +98,7 @@ def _write_changes(
     project: Project, owner: User, activity_type: ActivityType, changes: list[RescheduledTask]
 ) -> ProjectChange:
     if changes:
-        rows = [{"id": change.id, **dict(change.after)} for change in changes]
-        get_session().execute(update(Task), rows)
+        _write_schedules(changes)
         assigned_counts = Counter(
             change.after.assignee_id
             for change in changes
@@ -117,3 +117,13 @@ def _write_changes(
         ProjectTopic.DELIVERABLES,
         task_ids=[change.id for change in changes],
     )
+
+
+def _write_schedules(changes: list[RescheduledTask]) -> None:
+    """One statement that joins a JSON array is quicker than one statement per task."""
+    records = to_json([{"id": change.id, **vars(change.after)} for change in changes]).decode()
+    rows = func.json_populate_recordset(literal_column("NULL::tasks"), cast(literal(records), JSON))
+    columns = rows.table_valued("id", *TaskSchedule.model_fields).columns
+    values = {name: columns[name] for name in TaskSchedule.model_fields}
+    statement = update(Task).where(Task.id == columns.id).values(values)
+    get_session().execute(statement, execution_options={"synchronize_session": False})
