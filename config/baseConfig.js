@@ -1,4 +1,5 @@
 const { version } = require('../package.json');
+const { blockedPermissions } = require('./blockedPermissions');
 const { privacyManifest } = require('./privacyManifest');
 const { withAsyncStorageSize } = require('./withAsyncStorageSize');
 
@@ -12,11 +13,18 @@ const ACCENT_COLOR = '#6AA6FF';
  * @param {object} options
  * @param {string} options.name The name under the app's icon.
  * @param {string} options.applicationId The iOS bundle identifier and the Android package.
+ * @param {number} [options.buildNumber] The stores require a higher one for each upload.
  * @param {string} options.assetDirectory The path of assets/ from the Expo project root.
  * @param {boolean} options.allowsLocalHttp Whether the app may reach a server without TLS.
  * @returns {import('expo/config').ExpoConfig}
  */
-exports.createBaseConfig = ({ name, applicationId, assetDirectory, allowsLocalHttp }) =>
+exports.createBaseConfig = ({
+  name,
+  applicationId,
+  buildNumber = 1,
+  assetDirectory,
+  allowsLocalHttp,
+}) =>
   withAsyncStorageSize({
     name,
     slug: 'planloom',
@@ -26,29 +34,31 @@ exports.createBaseConfig = ({ name, applicationId, assetDirectory, allowsLocalHt
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     backgroundColor: BACKGROUND_COLOR,
+    primaryColor: BACKGROUND_COLOR,
     icon: `${assetDirectory}/icon.png`,
     ios: {
       bundleIdentifier: applicationId,
+      buildNumber: String(buildNumber),
       config: { usesNonExemptEncryption: false },
       infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: allowsLocalHttp } },
       privacyManifests: privacyManifest,
     },
     android: {
       package: applicationId,
+      versionCode: buildNumber,
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetDirectory}/monochrome-icon.png`,
         backgroundColor: BACKGROUND_COLOR,
       },
-      // The system picker and the share sheet grant access to single files.
-      blockedPermissions: [
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
-      ],
+      blockedPermissions,
+      // A backup would hold the scheduled reminders, with their task titles, past a sign-out.
+      allowBackup: false,
     },
     plugins: [
       'expo-router',
-      'expo-localization',
+      // The app is in English. Android would mirror it on a phone set to Arabic or Hebrew.
+      ['expo-localization', { supportsRTL: false }],
       'expo-web-browser',
       ['expo-secure-store', { faceIDPermission: false }],
       [
