@@ -36,7 +36,7 @@ export const browserFileTransfer: FileTransfer = {
     link.click();
   },
 
-  deleteDownloads() {
+  deleteCachedFiles() {
     for (const uri of downloadUris.splice(0)) URL.revokeObjectURL(uri);
   },
 };

@@ -17,6 +17,7 @@ export class FakeDevice {
   authorizationResult: AuthorizationGrant | Error | null = null;
   /** What the file picker returns. Null cancels it. */
   pickedFile: PickedFile | null = null;
+  cachedFileNames: string[] = [];
   reportedErrors: Error[] = [];
   sharedFileNames: string[] = [];
   sharedTexts: string[] = [];
@@ -47,6 +48,7 @@ export class FakeDevice {
     this.billing.reset();
     this.authorizationResult = null;
     this.pickedFile = null;
+    this.cachedFileNames = [];
     this.reportedErrors = [];
     this.sharedFileNames = [];
     this.sharedTexts = [];
@@ -108,10 +110,11 @@ export class FakeDevice {
         download: async ({ url, headers, fileName }) => {
           const { status } = await this.transferFile('get', url, headers);
           if (status >= 400) throw new Error(`The download failed with status ${status}`);
+          this.cachedFileNames.push(fileName);
           return `file:///downloads/${fileName}`;
         },
         share: async ({ name }) => void this.sharedFileNames.push(name),
-        deleteDownloads: () => undefined,
+        deleteCachedFiles: () => void (this.cachedFileNames = []),
       },
     };
   }

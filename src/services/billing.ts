@@ -22,7 +22,7 @@ export type PurchaseResult =
   /** The payment waits for something outside the app, such as a parent's approval. */
   | { outcome: 'pending' };
 
-export interface BillingStatus {
+interface BillingStatus {
   /** Null if this device cannot make purchases. */
   store: Schemas['Store'] | null;
   /** The store account's current subscriptions, including one that `purchase` just returned. */

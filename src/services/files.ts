@@ -11,7 +11,7 @@ export interface FilePicker {
   pickFile(mimeType?: string): Promise<PickedFile | null>;
 }
 
-export interface UploadRequest {
+interface UploadRequest {
   url: string;
   headers: Record<string, string>;
   /** Sent as the multipart part named `file`. */
@@ -21,7 +21,7 @@ export interface UploadRequest {
   onProgress(sentFraction: number): void;
 }
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
   fileName: string;
@@ -34,6 +34,6 @@ export interface FileTransfer {
   /** Resolves to the local file's URI, and rejects on any failure. */
   download(request: DownloadRequest): Promise<string>;
   share(file: { uri: string; name: string; mimeType?: string }): Promise<void>;
-  /** Deletes the files that `download` saved. */
-  deleteDownloads(): void;
+  /** Deletes the files that `download` saved, and the copies that `FilePicker` made. */
+  deleteCachedFiles(): void;
 }

@@ -12,7 +12,7 @@ export interface RealtimeOptions {
   onUserChange(change: Schemas['UserChange']): void;
 }
 
-export interface RealtimeConnection {
+interface RealtimeConnection {
   /** Skips the remaining backoff delay. Does nothing while connected. */
   reconnect(): void;
   close(): void;

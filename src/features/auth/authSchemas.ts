@@ -17,7 +17,7 @@ export const emailSchema = z
   // Deliberately loose: addresses may be international, and the server has the last word.
   .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, INVALID_EMAIL_MESSAGE);
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
   .max(limits.password.maxLength, passwordLengthMessage);
@@ -32,7 +32,7 @@ export const displayNameSchema = z
   );
 
 /** A mailed code, which may be pasted with spaces or a hyphen. */
-export const codeSchema = z
+const codeSchema = z
   .string()
   .overwrite((text) => text.replace(/\D/g, ''))
   .length(CODE_LENGTH, `Enter the ${CODE_LENGTH}-digit code.`);

@@ -5,11 +5,6 @@ export function recordCurrentPath(path: string): void {
   currentPath = path;
 }
 
-/** Opens `path` after the next sign-in, as for a link that was opened while signed out. */
-export function setReturnPath(path: string): void {
-  returnPath = path;
-}
-
 /** Makes the signed-in screen that is now open the return path. */
 export function retainCurrentPath(): void {
   returnPath = currentPath;

@@ -122,6 +122,19 @@ test('a different user gets nothing of an expired session', async () => {
   expect((await AsyncStorage.getAllKeys()).join()).not.toContain(USER_ID);
 });
 
+test.each([
+  ['signing out', () => signOut(services)],
+  ['an expired session', expireToken],
+])('%s deletes the cached files', async (_name, endSession) => {
+  server.arrange('post', '/auth/logout');
+  device.cachedFileNames = ['planloom-export.json'];
+
+  await endSession();
+  await advanceTime();
+
+  expect(device.cachedFileNames).toEqual([]);
+});
+
 test('a late 401 for an earlier token does not end the new session', async () => {
   const response = createDeferred();
   server.arrange('get', '/health', () => response.promise.then(refuseWith(401, 'unauthenticated')));

@@ -34,6 +34,8 @@ async function expireSession(services: Services): Promise<void> {
   retainCurrentPath();
   useSessionStore.setState({ status: 'expired' });
   await services.tokenStore.deleteToken();
+  // These are not kept per user, and the next sign-in may be another user's.
+  services.fileTransfer.deleteCachedFiles();
 }
 
 /** Resumes the stored session, if there is one, without any request. */
@@ -77,7 +79,7 @@ export async function clearSession(services: Services): Promise<void> {
   await AsyncStorage.removeItem(USER_ID_KEY);
   await closeUserData();
   await Promise.all([services.tokenStore.deleteToken(), deleteUserStorage()]);
-  services.fileTransfer.deleteDownloads();
+  services.fileTransfer.deleteCachedFiles();
 }
 
 export async function signOut(services: Services): Promise<void> {

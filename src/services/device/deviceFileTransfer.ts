@@ -3,9 +3,9 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileTransfer } from '../files';
 
-function getDownloadDirectory(): Directory {
-  return new Directory(Paths.cache, 'downloads');
-}
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+// expo-document-picker copies each picked file to this directory, on both platforms.
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 export const deviceFileTransfer: FileTransfer = {
   upload: ({ url, headers, file, fields, signal, onProgress }) =>
@@ -22,7 +22,7 @@ export const deviceFileTransfer: FileTransfer = {
     }),
 
   async download({ url, headers, fileName }) {
-    const directory = getDownloadDirectory();
+    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
     directory.create({ idempotent: true });
     const destination = new File(directory, fileName);
     const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
@@ -31,8 +31,10 @@ export const deviceFileTransfer: FileTransfer = {
 
   share: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
 
-  deleteDownloads() {
-    const directory = getDownloadDirectory();
-    if (directory.exists) directory.delete();
+  deleteCachedFiles() {
+    for (const name of [DOWNLOAD_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };
