@@ -1,14 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
 
-import {
-  GroupedCell,
-  InlineAlert,
-  SectionHeader,
-  Spinner,
-  useContentPadding,
-  useRefreshControl,
-} from '../../ui';
+import { GroupedCell, SectionHeader, useContentPadding, useRefreshControl } from '../../ui';
+import { getPagingProps } from '../messages/messagePages';
+import { PagingFooter } from '../messages/PagingFooter';
 import { refreshNotifications, type useNotificationPages } from './notificationQueries';
 import { NotificationRow } from './NotificationRow';
 import type { ListRow } from './notificationRows';
@@ -26,11 +20,7 @@ export function NotificationList({ rows, unreadCount, query }: NotificationListP
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(refreshNotifications);
   const countText = unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount;
-
-  function loadNextPage() {
-    // Canceling a refresh in flight would lose the change that caused it.
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  }
+  const { onEndReached, footerProps } = getPagingProps(query);
 
   function renderRow({ item: row, index }: { item: ListRow; index: number }) {
     if (row.type === 'item') {
@@ -52,24 +42,11 @@ export function NotificationList({ rows, unreadCount, query }: NotificationListP
       getItemType={(row) => row.type}
       // A new notification must appear at the top, not above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadNextPage}
+      onEndReached={onEndReached}
       ListHeaderComponent={<PushPrompt />}
-      ListFooterComponent={
-        <View style={styles.footer}>
-          {query.isFetchingNextPage && <Spinner />}
-          {query.isFetchNextPageError && !query.isFetching && (
-            <InlineAlert
-              tone="error"
-              title="Couldn’t load older notifications"
-              action={{ label: 'Retry', onPress: loadNextPage }}
-            />
-          )}
-        </View>
-      }
+      ListFooterComponent={<PagingFooter subject="notifications" {...footerProps} />}
       contentContainerStyle={contentPadding}
       refreshControl={refreshControl}
     />
   );
 }
-
-const styles = StyleSheet.create({ footer: { paddingTop: 12 } });

@@ -7,6 +7,11 @@ import { AppText, createStyles, IconSquare, PressableSurface } from '../../ui';
 import { NOTIFICATION_KINDS } from './notificationKinds';
 import { openNotification } from './openNotification';
 
+/** Shortens each word of over 15 characters, so that a long name leaves room for the event. */
+function truncateLongWords(text: string): string {
+  return text.replace(/(\S{14})\S{2,}/gu, '$1…');
+}
+
 export function NotificationRow({ item }: { item: Schemas['NotificationItem'] }) {
   const styles = useStyles();
   const { title, body, projectName, read } = item;
@@ -32,7 +37,7 @@ export function NotificationRow({ item }: { item: Schemas['NotificationItem'] })
             color={read ? 'foregroundMedium' : 'foregroundHigh'}
             style={styles.title}
           >
-            {title}
+            {truncateLongWords(title)}
           </AppText>
           <View style={styles.status}>
             <AppText

@@ -76,8 +76,8 @@ function PreferenceList({ preferences }: { preferences: Schemas['NotificationPre
       </GroupedList>
       {!preferences.isPushAvailable && (
         <AppText variant="labelMedium" color="foregroundLow" style={styles.note}>
-          Only deadline reminders can appear on your lock screen. The rest arrive in the app and by
-          email.
+          Only deadline reminders can appear on your lock screen. Everything arrives in the app, and
+          by email if your address is verified.
         </AppText>
       )}
     </>

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   advanceTime,
@@ -64,6 +65,27 @@ describe('the list', () => {
     expect(screen).toHavePathname(THREAD_PATH);
     const [request] = server.getRequests('post', '/notifications/{notification_id}/read');
     expect(request?.path.notification_id).toBe('7');
+  });
+
+  test('a double tap opens the item once', async () => {
+    arrangeItems(buildItem());
+    await renderScreen(<NotificationsScreen />);
+    const row = screen.getByRole('button', { name: /^Unread/ });
+
+    fireEvent.press(row);
+    fireEvent.press(row);
+    await advanceTime();
+    act(() => router.back());
+
+    expect(screen).toHavePathname('/');
+  });
+
+  test('a long name is shortened in the title', async () => {
+    arrangeItems(buildItem({ title: 'Wolfeschlegelsteinhausenbergerdorff mentioned you' }));
+
+    await renderScreen(<NotificationsScreen />);
+
+    expect(screen.getByText('Wolfeschlegels… mentioned you')).toBeOnTheScreen();
   });
 
   test('a deleted deliverable says so', async () => {

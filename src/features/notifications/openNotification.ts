@@ -39,9 +39,12 @@ async function reportDeletedDeliverable(projectId: string, deliverableId: string
   }
 }
 
-export function openNotification(target: Target & { read?: boolean }): void {
+export function openNotification(
+  target: Target & { read?: boolean },
+  openPath = router.navigate,
+): void {
   const { destination } = NOTIFICATION_KINDS[target.kind];
-  router.push(getPath(destination, target));
+  openPath(getPath(destination, target));
   // After a failure the notification stays unread, and the opened screen explains the rest.
   if (target.id !== null && !target.read) markRead(target.id).catch(() => undefined);
   if (destination === 'deliverable' && target.projectId) {
@@ -52,6 +55,7 @@ export function openNotification(target: Target & { read?: boolean }): void {
 /** Opens the item of a tapped push, or the list if `data` does not name one. */
 export function openPush(data: unknown): void {
   const target = targetSchema.safeParse(data);
-  if (target.success) openNotification(target.data);
+  // `navigate` would replace an open screen of the same route, such as another task.
+  if (target.success) openNotification(target.data, router.push);
   else router.navigate('/notifications');
 }
