@@ -22,9 +22,10 @@ import { goBack } from '../shell/navigation';
 import { openJoinedProject, useAcceptInvite, useInvitePreview } from './inviteQueries';
 import { clearPendingInvite, savePendingInvite } from './pendingInvite';
 
-function dismissInvite(): void {
+function dismissPendingInvite(): void {
   void clearPendingInvite();
-  goBack();
+  // `goBack` falls back to Projects, which needs a session.
+  router.dismissTo('/sign-in');
 }
 
 /** The screen that an invite link opens, with or without a session. */
@@ -32,7 +33,7 @@ export function JoinScreen({ code }: { code: string }) {
   const isSignedIn = useSessionStore((session) => session.status === 'signedIn');
   return (
     <Screen>
-      <AppBar onClose={dismissInvite} />
+      <AppBar onClose={isSignedIn ? goBack : dismissPendingInvite} />
       <ScrollBody>
         {isSignedIn ? <SignedInInvite code={code} /> : <SignedOutInvite code={code} />}
       </ScrollBody>
@@ -107,7 +108,7 @@ function InviteDetails({ code, preview }: { code: string; preview: Schemas['Invi
           busy: acceptInvite.isPending,
           onPress: () => acceptInvite.mutate({ code }),
         }}
-        secondaryAction={{ label: 'Not now', onPress: dismissInvite }}
+        secondaryAction={{ label: 'Not now', onPress: goBack }}
       />
     </>
   );

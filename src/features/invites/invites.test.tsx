@@ -6,6 +6,7 @@ import {
   pressButton,
   PROJECT_ID,
   refuseWith,
+  renderApp,
   renderScreen,
   server,
   terminateApp,
@@ -99,6 +100,30 @@ describe('an opened link', () => {
 
     expect(screen.getByText('This invite no longer works')).toBeOnTheScreen();
   });
+
+  test.each([
+    ['Close', '/sign-in'],
+    ['Sign in', '/sign-in'],
+    ['Create account', '/sign-up'],
+  ])('that launches the app without a session leads from %s to %s', async (name, expectedPath) => {
+    await renderApp(`/join/${CODE}`, { account: null });
+
+    await pressButton(name);
+
+    expect(screen).toHavePathname(expectedPath);
+  });
+
+  test.each(['Close', 'Back to projects'])(
+    'that launches the app with a session leads from %s to Projects',
+    async (name) => {
+      server.arrange('post', '/invites/preview', refuseWith(404, 'invalid_invite'));
+      await renderApp(`/join/${CODE}`);
+
+      await pressButton(name);
+
+      expect(screen).toHavePathname('/');
+    },
+  );
 
   test('reopens once after a restart and a sign-in', async () => {
     await renderScreen(<JoinScreen code={CODE} />, { account: null });
