@@ -13,8 +13,15 @@ export function ProfileHeader({ account }: { account: Schemas['Account'] }) {
     <View style={styles.header}>
       <UserAvatar user={account} size={48} />
       <View style={styles.text}>
-        <AppText variant="titleLarge">{account.displayName}</AppText>
-        <AppText variant="labelLarge" color="foregroundMedium">
+        <AppText variant="titleLarge" numberOfLines={2}>
+          {account.displayName}
+        </AppText>
+        <AppText
+          variant="labelLarge"
+          color="foregroundMedium"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {account.email ?? 'No email'}
         </AppText>
       </View>

@@ -24,7 +24,7 @@ import { OwnedProjectItem } from './OwnedProjectItem';
 import { useDeleteAccount } from './useDeleteAccount';
 
 const BILLING_WARNING =
-  'Deleting your account doesn’t cancel a Premium subscription. Cancel it in the App Store or Google Play to stop being charged.';
+  'Deleting your account doesn’t cancel a Premium subscription. Cancel it in your store account to stop being charged.';
 
 type NewOwners = Record<string, Schemas['ProjectMember'] | undefined>;
 

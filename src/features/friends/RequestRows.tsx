@@ -27,7 +27,7 @@ export function IncomingRequestRow({ contact, isPrimary }: IncomingRequestRowPro
           </AppText>
         }
       />
-      <View style={styles.answers}>
+      <View style={styles.buttons}>
         <ButtonRow>
           <PressableButton
             variant="tonal"
@@ -72,6 +72,26 @@ export function OutgoingRequestRow({ contact }: { contact: Schemas['Contact'] })
   );
 }
 
+export function NewRequestRow({ user, email }: { user: Schemas['UserProfile']; email: string }) {
+  const sendRequest = useFriendMutation('send');
+  return (
+    <View>
+      <GroupedItem
+        leading={<UserAvatar user={user} size={34} />}
+        title={user.displayName}
+        subtitle={email}
+      />
+      <View style={styles.buttons}>
+        <PressableButton
+          label="Send request"
+          busy={sendRequest.isPending}
+          onPress={() => sendRequest.mutate(user.id)}
+        />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  answers: { paddingHorizontal: spacing.cardPadding, paddingBottom: spacing.cardPadding },
+  buttons: { paddingHorizontal: spacing.cardPadding, paddingBottom: spacing.cardPadding },
 });

@@ -9,15 +9,14 @@ import {
   GroupedItem,
   GroupedList,
   InlineAlert,
-  PressableButton,
   Skeleton,
   SkeletonRows,
   UserAvatar,
 } from '../../ui';
 import { emailSchema, INVALID_EMAIL_MESSAGE } from '../auth/authSchemas';
 import { useUserId } from '../auth/sessionStore';
-import { useFriendMutation, useUserSearch } from './friendQueries';
-import { IncomingRequestRow, OutgoingRequestRow } from './RequestRows';
+import { useUserSearch } from './friendQueries';
+import { IncomingRequestRow, NewRequestRow, OutgoingRequestRow } from './RequestRows';
 
 /** Searches are rate-limited, so none is sent while the user is still typing. */
 export const SEARCH_DELAY_MS = 500;
@@ -84,29 +83,18 @@ interface FoundUserRowProps {
 }
 
 function FoundUserRow({ user, email, friendList }: FoundUserRowProps) {
-  const sendRequest = useFriendMutation('send');
   const findContact = (contacts: Schemas['Contact'][]) => contacts.find(({ id }) => id === user.id);
 
   const incoming = findContact(friendList.incoming);
   if (incoming) return <IncomingRequestRow contact={incoming} isPrimary />;
   const outgoing = findContact(friendList.outgoing);
   if (outgoing) return <OutgoingRequestRow contact={outgoing} />;
-  const isFriend = !!findContact(friendList.friends);
+  if (!findContact(friendList.friends)) return <NewRequestRow user={user} email={email} />;
   return (
     <GroupedItem
       leading={<UserAvatar user={user} size={34} />}
       title={user.displayName}
-      subtitle={isFriend ? 'You’re already friends.' : email}
-      control={
-        !isFriend && (
-          <PressableButton
-            compact
-            label="Send request"
-            busy={sendRequest.isPending}
-            onPress={() => sendRequest.mutate(user.id)}
-          />
-        )
-      }
+      subtitle="You’re already friends."
     />
   );
 }

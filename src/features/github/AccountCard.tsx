@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
 import { AppText, GroupedItem, GroupedList, Icon, TextLink } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
 import { DisconnectSheet } from './DisconnectSheet';
@@ -21,7 +19,6 @@ export function AccountCard({ projectId, login }: { projectId: string; login: st
           control={
             <TextLink
               label="Disconnect"
-              style={styles.link}
               onPress={requireOnline(() => setIsConfirming(true), GITHUB_OFFLINE_MESSAGE)}
             />
           }
@@ -36,5 +33,3 @@ export function AccountCard({ projectId, login }: { projectId: string; login: st
     </>
   );
 }
-
-const styles = StyleSheet.create({ link: { marginRight: spacing.cardPadding } });

@@ -10,7 +10,7 @@ interface CreationFooterProps {
 
 export function CreationFooter({ isPending, error, isRetry, onSubmit }: CreationFooterProps) {
   return (
-    <StickyFooter hasDivider>
+    <StickyFooter>
       {isPending && <InlineAlert message="Creating repository…" />}
       {error && <InlineAlert tone="error" message={describeGitHubError(error)} />}
       <PressableButton

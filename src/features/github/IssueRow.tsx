@@ -10,10 +10,10 @@ import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
 import { ActionsSheet, GroupedItem, Icon, IconButton } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
+import { openLink } from '../links/openLink';
 import { PropertyRow } from '../tasks/properties/PropertyRow';
 import { GITHUB_OFFLINE_MESSAGE } from './githubText';
 import { IssueSheet } from './IssueSheet';
-import { openGitHub } from './openGitHub';
 
 interface IssueRowProps {
   project: Schemas['ProjectDetail'];
@@ -45,7 +45,7 @@ export function IssueRow({ project, task, canEdit }: IssueRowProps) {
   }
 
   const value = `#${task.githubIssueNumber}`;
-  const openIssue = () => openGitHub(`${project.repoUrl}/issues/${task.githubIssueNumber}`);
+  const openIssue = () => openLink(`${project.repoUrl}/issues/${task.githubIssueNumber}`);
   return (
     <>
       <GroupedItem

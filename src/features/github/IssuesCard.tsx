@@ -83,7 +83,10 @@ export function IssuesCard({ projectId, progress, canEdit }: IssuesCardProps) {
         busy={start.isPending}
         error={start.error ? describeGitHubError(start.error) : undefined}
         onConfirm={() => start.mutate()}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => {
+          start.reset();
+          setIsConfirming(false);
+        }}
       />
     </>
   );

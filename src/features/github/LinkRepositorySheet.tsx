@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { hasInvalidField } from '../../api/apiError';
 import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
-import { ModalSheet, PressableButton, showSnackbar } from '../../ui';
+import { AppText, ModalSheet, PressableButton, showSnackbar } from '../../ui';
 import { FormTextField } from '../forms/FormTextField';
 import { useGitHubMutation } from './githubQueries';
 import { describeGitHubError } from './githubText';
@@ -45,13 +45,15 @@ export function LinkRepositorySheet({ projectId, onClose }: LinkRepositorySheetP
     <ModalSheet
       visible
       title="Link a repository"
-      subtitle="Its files stay as they are. Members can link and close its issues through your account."
       isDirty={formState.isDirty}
       onClose={onClose}
       footer={
         <PressableButton label="Link repository" busy={link.isPending} onPress={submitForm} />
       }
     >
+      <AppText color="foregroundMedium">
+        Its files stay as they are. Members can link and close its issues through your account.
+      </AppText>
       <FormTextField
         autoFocus
         control={control}

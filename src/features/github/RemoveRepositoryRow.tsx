@@ -39,7 +39,10 @@ export function RemoveRepositoryRow({ projectId }: { projectId: string }) {
         busy={remove.isPending}
         error={remove.error ? describeGitHubError(remove.error) : undefined}
         onConfirm={() => remove.mutate()}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => {
+          remove.reset();
+          setIsConfirming(false);
+        }}
       />
     </>
   );

@@ -18,12 +18,12 @@ import {
   SectionHeader,
   StickyFooter,
 } from '../../ui';
+import { openLink } from '../links/openLink';
 import { AccountCard } from './AccountCard';
 import { ConnectFooter } from './ConnectFooter';
 import { type GitHubViewProps, refreshGitHub } from './githubQueries';
 import { getRepositoryName } from './githubText';
 import { IssuesCard } from './IssuesCard';
-import { openGitHub } from './openGitHub';
 import { RemoveRepositoryRow } from './RemoveRepositoryRow';
 
 interface RepositoryViewProps extends GitHubViewProps {
@@ -47,7 +47,7 @@ export function RepositoryView({ project, github, repository, url, canEdit }: Re
               title={getRepositoryName(repository.fullName)}
               subtitle={`${repository.isPrivate ? 'Private' : 'Public'} · ${ownerLogin}`}
               trailing={<Icon icon={ArrowUpRight} size={16} color="foregroundLow" />}
-              onPress={() => openGitHub(url)}
+              onPress={() => openLink(url)}
             />
           </GroupedList>
         </View>
@@ -82,7 +82,7 @@ export function RepositoryView({ project, github, repository, url, canEdit }: Re
           <PressableButton
             icon={ArrowUpRight}
             label="Open on GitHub"
-            onPress={() => openGitHub(url)}
+            onPress={() => openLink(url)}
           />
         </StickyFooter>
       )}

@@ -5,9 +5,9 @@ import { useIsOnline } from '../../api/connectivity';
 import type { Offer } from '../../services/billing';
 import { useServices } from '../../services/services';
 import { AppText, InlineAlert, PressableButton, StickyFooter, TextLink } from '../../ui';
+import { openLink } from '../links/openLink';
 import { goBack } from '../shell/navigation';
 import { describeRenewal } from './offers';
-import { openLink } from './openLink';
 import type { Checkout } from './useCheckout';
 import type { OffersState } from './useOffers';
 
@@ -24,7 +24,7 @@ export function PaywallFooter({ isPremium, offersState, offer, checkout }: Paywa
 
   if (isPremium) {
     return (
-      <StickyFooter hasDivider={false}>
+      <StickyFooter>
         <InlineAlert tone="success" title="You already have Premium" />
         <PressableButton label="Done" onPress={goBack} />
       </StickyFooter>
@@ -32,7 +32,7 @@ export function PaywallFooter({ isPremium, offersState, offer, checkout }: Paywa
   }
   if (checkout.hasUnconfirmedPurchase) {
     return (
-      <StickyFooter hasDivider={false}>
+      <StickyFooter>
         <InlineAlert
           tone="info"
           title="We’re confirming your purchase"
@@ -51,7 +51,7 @@ export function PaywallFooter({ isPremium, offersState, offer, checkout }: Paywa
   }
   if (offersState.status === 'unavailable') {
     return (
-      <StickyFooter hasDivider={false}>
+      <StickyFooter>
         <InlineAlert
           title="Subscriptions aren’t available right now"
           message="Your projects keep working, and you can still join other people’s."
@@ -61,7 +61,7 @@ export function PaywallFooter({ isPremium, offersState, offer, checkout }: Paywa
     );
   }
   return (
-    <StickyFooter hasDivider={false}>
+    <StickyFooter>
       {!isOnline && <InlineAlert tone="warning" icon={WifiOff} title="Reconnect to subscribe." />}
       {isOnline && checkout.notice && <InlineAlert {...checkout.notice} />}
       <PressableButton

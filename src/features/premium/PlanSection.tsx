@@ -16,7 +16,7 @@ import {
   showSnackbar,
 } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
-import { openLink } from './openLink';
+import { openLink } from '../links/openLink';
 import { subscriptionQueryOptions } from './purchases';
 import { describePlan } from './subscriptionState';
 import { usePaywall } from './usePaywall';
@@ -34,7 +34,7 @@ export function PlanSection({ account, style }: PlanSectionProps) {
 
   function manageSubscription() {
     if (subscription?.managementUrl) openLink(subscription.managementUrl);
-    else if (isPremium) showSnackbar({ message: 'Manage it in your App Store or Play account.' });
+    else if (isPremium) showSnackbar({ message: 'Manage it in your store account.' });
     // With nothing to manage, the paywall offers both subscribing and restoring.
     else openPaywall('upgrade');
   }

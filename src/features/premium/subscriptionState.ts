@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api/types';
 import { formatDate, getToday, toCalendarDate } from '../../lib/calendarDate';
 
-export interface PlanDescription {
+interface PlanDescription {
   title: string;
   subtitle?: string;
   /** What the user should do about a failed payment. */

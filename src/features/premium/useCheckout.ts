@@ -16,7 +16,7 @@ import {
   useStoreSync,
 } from './purchases';
 
-export interface CheckoutNotice {
+interface CheckoutNotice {
   tone: Tone;
   title: string;
   message?: string;

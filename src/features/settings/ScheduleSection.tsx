@@ -3,7 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 
-import { formatDateWithWeekday } from '../../lib/calendarDate';
+import { formatDate } from '../../lib/calendarDate';
 import { DateSheet, GroupedItem, GroupedList, SectionHeader } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
 import type { SectionProps } from './sectionProps';
@@ -32,14 +32,14 @@ export function ScheduleSection({ project, canEdit }: SectionProps) {
         <GroupedItem
           icon={Calendar}
           title="Start date"
-          value={formatDateWithWeekday(startDate)}
+          value={formatDate(startDate)}
           {...getRowProps('startDate')}
         />
         <GroupedItem
           icon={Flag}
           title="Deadline"
           subtitle={!!deadline && deadline < startDate && 'Before the start date'}
-          value={deadline ? formatDateWithWeekday(deadline) : 'None'}
+          value={deadline ? formatDate(deadline) : 'None'}
           {...getRowProps('deadline')}
         />
         <GroupedItem
