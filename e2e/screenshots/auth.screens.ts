@@ -9,6 +9,11 @@ test('sign in', async ({ page, openApp, captureScreen }) => {
   await page.getByRole('button', { name: 'Sign in' }).tap();
   await expect(page.getByText('Wrong email or password.')).toBeVisible();
   await captureScreen('sign-in-wrong-password');
+
+  await page.route('**/auth/login', (route) => route.abort());
+  await page.getByRole('button', { name: 'Sign in' }).tap();
+  await expect(page.getByText('Couldn’t reach Planloom.')).toBeVisible();
+  await captureScreen('sign-in-unreachable');
 });
 
 test('sign in while offline', async ({ page, openApp, captureScreen }) => {
@@ -21,6 +26,10 @@ test('sign in while offline', async ({ page, openApp, captureScreen }) => {
 
 test('sign up', async ({ page, openApp, captureScreen }) => {
   await openApp(null, '/sign-up');
+  await page.getByRole('button', { name: 'Create account' }).tap();
+  await expect(page.getByText('Enter your name.')).toBeVisible();
+  await captureScreen('sign-up-invalid');
+
   await page.getByRole('textbox', { name: 'Display name' }).fill('Maya Chen');
   await page.getByRole('textbox', { name: 'Email' }).fill('maya@example.com');
   await page.getByRole('textbox', { name: 'Password' }).fill('correct horse');
@@ -53,4 +62,18 @@ test('reset password', async ({ page, openApp, captureScreen }) => {
   await page.getByRole('button', { name: 'Reset password' }).tap();
   await expect(page.getByText('wrong or has expired')).toBeVisible();
   await captureScreen('reset-password-wrong-code');
+});
+
+test('an expired session', async ({ page, openApp, captureScreen }) => {
+  const user = await createUser();
+  await user.api.POST('/auth/logout');
+  await openApp(user);
+  await expect(page.getByText('You were signed out.')).toBeVisible();
+  await captureScreen('session-expired');
+});
+
+test('an unknown link', async ({ page, openApp, captureScreen }) => {
+  await openApp(null, '/unknown');
+  await expect(page.getByText('This link doesn’t work')).toBeVisible();
+  await captureScreen('unknown-link');
 });

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Schemas } from '../../src/api/types';
 import {
   addMembers,
+  captureQueryStates,
   createProject,
   createTask,
   createUser,
@@ -100,4 +101,17 @@ test('deletion of a Premium account', async ({ page, openApp, captureScreen }) =
   await page.getByRole('button', { name: 'Delete account' }).tap();
   await expect(page.getByText('you own will be deleted')).toBeVisible();
   await captureScreen('deletion-premium');
+});
+
+test('deletion without the list of projects', async ({ page, openApp, captureScreen }) => {
+  await captureQueryStates({
+    page,
+    captureScreen,
+    name: 'deletion-projects',
+    apiPath: '/projects',
+    async openScreen() {
+      await openApp(await createUser(), '/account');
+      await page.getByRole('button', { name: 'Delete account' }).tap();
+    },
+  });
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
+  captureQueryStates,
   connectGitHub,
   createDeliverable,
   createLinkedProject,
@@ -127,4 +128,17 @@ test('an interrupted creation', async ({ page, openApp, captureScreen }) => {
   await tapButton(page, 'Disconnect');
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'GitHub, Connected' })).toBeHidden();
+});
+
+test('without data, and on a server without GitHub', async ({ page, openApp, captureScreen }) => {
+  const owner = await createUser();
+  const path = `/projects/${await createProject(owner)}/github`;
+  const openScreen = () => openApp(owner, path);
+  await page.route('**/integrations', (route) =>
+    route.fulfill({ json: { appleSignIn: false, billingStores: [], github: false } }),
+  );
+  await captureQueryStates({ page, captureScreen, name: 'setup', apiPath: path, openScreen });
+
+  await expect(page.getByText('GitHub isn’t set up on this server')).toBeVisible();
+  await captureScreen('not-configured');
 });

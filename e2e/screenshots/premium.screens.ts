@@ -51,6 +51,19 @@ test('paywall with no store', async ({ page, openApp, captureScreen }) => {
   await captureScreen('paywall-unavailable');
 });
 
+test('paywall without prices', async ({ page, openApp, captureScreen }) => {
+  await page.route('**/integrations', () => undefined);
+  const user = await createUser();
+  await openApp(user, '/paywall');
+  await expect(page.getByText('Every view and GitHub')).toBeVisible();
+  await captureScreen('paywall-loading');
+
+  await page.route('**/integrations', (route) => route.fulfill({ status: 500 }));
+  await openApp(user, '/paywall');
+  await expect(page.getByText('Couldn’t load prices')).toBeVisible();
+  await captureScreen('paywall-prices-failed');
+});
+
 const SUBSCRIPTION_CASES = [
   { state: 'active', dayCount: 30, text: /^Renews/ },
   { state: 'canceled', dayCount: 12, text: /^Canceled/ },

@@ -12,6 +12,7 @@ export { readMail, readMailedCode } from './mail';
 export { createUnplannedProject } from './plans';
 export { createSubscription, createUserAtProjectQuota, subscribe } from './premium';
 export { createProject } from './projects';
+export { captureQueryStates } from './queryStates';
 export { screenshotTest } from './screenshotFixtures';
 export { createSprint } from './sprints';
 export { createTask } from './tasks';
