@@ -10,8 +10,9 @@ from planloom.analysis.text.characters import clean_text, repair_ligatures
         ("\uf0b7\u200b Cycle path", "• Cycle path"),
         ("planificaci´on", "planificación"),
         ("Cycle\x00 path\ud800", "Cycle path"),
+        ("Tra\u6600\u6600\u6900c \u6600\u6c00ow", "Traffic flow"),
     ],
-    ids=["ligatures", "private-use bullet", "TeX accent", "unstorable"],
+    ids=["ligatures", "private-use bullet", "TeX accent", "unstorable", "swapped bytes"],
 )
 def test_extracted_text_is_cleaned(text, expected):
     assert clean_text(text) == expected

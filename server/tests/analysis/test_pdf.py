@@ -85,13 +85,39 @@ def test_table_cells_are_separate_lines(read_content):
     assert [line.text for line in lines] == ["Risk", "Owner", "Late permits", "Site manager"]
 
 
-def test_cells_drawn_by_one_operator_are_separate_lines(read_content):
+def build_page(operations):
     output = io.BytesIO()
     canvas = Canvas(output)
     canvas.drawString(72, 720, "Risks of the project")
-    canvas.addLiteral("BT /F1 10 Tf 72 700 Td [(Late permits) -9000 (Site manager)] TJ ET")
+    canvas.addLiteral(operations)
     canvas.save()
+    return output.getvalue()
 
-    lines = read_content(output.getvalue()).pages[0].lines
+
+def test_cells_drawn_by_one_operator_are_separate_lines(read_content):
+    content = build_page("BT /F1 10 Tf 72 700 Td [(Late permits) -9000 (Site manager)] TJ ET")
+
+    lines = read_content(content).pages[0].lines
 
     assert [line.text for line in lines[1:]] == ["Late permits", "Site manager"]
+
+
+def test_font_change_continues_at_the_end_of_the_shown_text(read_content):
+    content = build_page(
+        "BT /F1 10 Tf 72 700 Td (Permits for the) Tj /F1 10 Tf ( site are) Tj "
+        "114 0 Td (Overdue) Tj ET"
+    )
+
+    lines = read_content(content).pages[0].lines
+
+    assert [line.text for line in lines[1:]] == ["Permits for the site are Overdue"]
+
+
+def test_cells_of_a_sideways_table_are_separate_lines(read_content):
+    content = build_page(
+        "BT /F1 10 Tf 0 -1 1 0 300 700 Tm (Late building permits) Tj 200 0 Td (Site manager) Tj ET"
+    )
+
+    lines = read_content(content).pages[0].lines
+
+    assert [line.text for line in lines[1:]] == ["Late building permits", "Site manager"]

@@ -18,6 +18,8 @@ _TRANSLATION: dict[int, str | None] = {
 }
 # Symbol fonts map their bullets to the private use area, and ReportLab maps them to DEL.
 _BULLET_PATTERN = re.compile("[\ue000-\uf8ff\x7f\x95●○◦▪▫■□◆◇❖➢➤►▶▸‣⁃∙⦁✓✔☐☑❑➔➜✦★]")
+# Ghostscript 10.00 swaps the bytes of each letter of a ligature that starts with "f" or "t".
+_SWAPPED_LIGATURE_PATTERN = re.compile("[\u6600\u7400][\u6600\u6900\u6c00\u7400]{1,2}")
 _CONTROL_PATTERN = re.compile("[\x01-\x08\x0e-\x1f\x80-\x9f\ud800-\udfff\ufffd]")
 # TeX draws an accent as a separate glyph before its letter.
 _COMBINING_ACCENTS = {"´": "\u0301", "¨": "\u0308", "˜": "\u0303", "ˆ": "\u0302", "`": "\u0300"}
@@ -31,6 +33,7 @@ def clean_text(text: str) -> str:
     if not (text.isascii() and text.isprintable()) or "`" in text:
         text = _BULLET_PATTERN.sub(BULLET, text.translate(_TRANSLATION))
         text = _CONTROL_PATTERN.sub("", text)
+        text = _SWAPPED_LIGATURE_PATTERN.sub(_swap_bytes, text)
         if any(accent in text for accent in _COMBINING_ACCENTS):
             text = _SPACING_ACCENT_PATTERN.sub(_compose_accent, text)
         text = unicodedata.normalize("NFC", text)
@@ -48,6 +51,10 @@ def repair_ligatures(lines: list[str]) -> list[str]:
             pattern = re.compile(f"(?<=[^\\W\\d_]){re.escape(character)}(?=[a-zé])")
             lines = [pattern.sub("ti", line) for line in lines]
     return lines
+
+
+def _swap_bytes(match: re.Match[str]) -> str:
+    return match[0].encode("utf-16-be").decode("utf-16-le")
 
 
 def _compose_accent(match: re.Match[str]) -> str:

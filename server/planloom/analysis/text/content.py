@@ -1,7 +1,7 @@
 """Reduces a page to its text operations, before pypdf extracts the text."""
 
 from contextlib import suppress
-from typing import Any
+from typing import Any, cast
 
 from pypdf import PageObject
 from pypdf.errors import PyPdfError
@@ -20,6 +20,11 @@ def simplify_page(page: PageObject) -> None:
         stream = _create_stream(content.get_data())
         page[NameObject("/Contents")] = stream
         _simplify_forms(stream, page.get_inherited("/Resources"), _MAX_FORM_DEPTH)
+
+
+def transform_page(page: PageObject, matrix: list[float]) -> None:
+    """Apply matrix to the content of a page that simplify_page has replaced."""
+    cast(ContentStream, page["/Contents"]).operations.insert(0, (matrix, b"cm"))
 
 
 def _create_stream(data: bytes) -> ContentStream:

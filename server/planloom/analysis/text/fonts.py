@@ -7,12 +7,20 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
+from pypdf.generic import StreamObject
+
 DEFAULT_GLYPH_WIDTH_EM = 0.47
 MAX_GLYPH_CODE = 0xFFFF
 
 _BOLD_NAME_PATTERN = re.compile(r"bold|black|heavy|demi|-medi\b|-mediital|cmbx|sfbx|sfsx|tb$", re.I)
 _ITALIC_NAME_PATTERN = re.compile(r"ital|oblique|cmti|sfti|-it$", re.I)
 _MIN_BOLD_WEIGHT = 600
+# Microsoft Print to PDF numbers its fonts, and leaves their style in the embedded TrueType file.
+_ANONYMOUS_NAME_PATTERN = re.compile(r"F\d+")
+_HEAD_TABLE_ENTRY_PATTERN = re.compile(rb".{12}(?:.{16})*?head.{4}(.{4})", re.DOTALL)
+_MAC_STYLE_OFFSET = 44
+_MAC_STYLE_BOLD = 1
+_MAC_STYLE_ITALIC = 2
 
 
 @dataclass(frozen=True, slots=True)
@@ -37,11 +45,12 @@ def read_font(resource: Any) -> Font:
     descriptor = _get_entry(resource, "/FontDescriptor", {})
     name = str(_get_entry(resource, "/BaseFont", "") or _get_entry(descriptor, "/FontName", ""))
     name = name.rpartition("+")[2].lstrip("/")
+    mac_style = _read_mac_style(descriptor) if _ANONYMOUS_NAME_PATTERN.fullmatch(name) else 0
     return Font(
         name=name,
-        is_bold=bool(_BOLD_NAME_PATTERN.search(name))
+        is_bold=bool(_BOLD_NAME_PATTERN.search(name) or mac_style & _MAC_STYLE_BOLD)
         or _get_entry(descriptor, "/FontWeight", 0) >= _MIN_BOLD_WEIGHT,
-        is_italic=bool(_ITALIC_NAME_PATTERN.search(name)),
+        is_italic=bool(_ITALIC_NAME_PATTERN.search(name) or mac_style & _MAC_STYLE_ITALIC),
         is_composite=is_composite,
         widths_em=_read_composite_widths(resource) if is_composite else _read_widths(resource),
     )
@@ -51,6 +60,17 @@ def _get_entry(dictionary: Any, key: str, default: Any) -> Any:
     # Subscription resolves an indirect reference, and dict.get does not.
     value = dictionary[key] if key in dictionary else None
     return value if isinstance(value, int | float | str | list | dict) else default
+
+
+def _read_mac_style(descriptor: Any) -> int:
+    """Return the macStyle bits of the embedded TrueType file's head table, or 0 without one."""
+    font_file = _get_entry(descriptor, "/FontFile2", None)
+    data = font_file.get_data() if isinstance(font_file, StreamObject) else b""
+    entry = _HEAD_TABLE_ENTRY_PATTERN.match(data)
+    if entry is None:
+        return 0
+    offset = int.from_bytes(entry[1]) + _MAC_STYLE_OFFSET
+    return int.from_bytes(data[offset : offset + 2])
 
 
 def _read_widths(resource: Any) -> defaultdict[int, float]:

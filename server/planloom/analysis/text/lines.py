@@ -6,8 +6,10 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from planloom.analysis.text.characters import clean_text, repair_ligatures
-from planloom.analysis.text.runs import COLUMN_GAP_EM, SPACE_WIDTH_EM, Run
+from planloom.analysis.text.runs import Run
+from planloom.analysis.text.spans import COLUMN_GAP_EM
 
+_SPACE_WIDTH_EM = 0.25
 _MAX_BASELINE_SHIFT_EM = 0.55
 _ALIGNED_COLUMN_GAP_EM = 0.52
 _MAX_JUSTIFIED_GAP_EM = 3.0
@@ -64,7 +66,7 @@ def _continues_line(group: list[Run], run: Run, start_counts: Counter[int]) -> b
         return False
     gap = run.left - previous.right
     if previous.text.endswith(" "):
-        gap += SPACE_WIDTH_EM * size / 2
+        gap += _SPACE_WIDTH_EM * size / 2
     if gap <= _ALIGNED_COLUMN_GAP_EM * size:
         return True
     # A narrow gap separates cells only if other text starts at the same position.
@@ -92,7 +94,7 @@ def _build_line(runs: list[Run], page_number: int) -> Line:
         is_bold = is_bold and (run.font.is_bold or not _WORD_PATTERN.search(run.text))
         is_italic = is_italic and run.font.is_italic
         bold_count += is_bold
-    left = first.left + (len(first.text) - len(first.text.lstrip())) * SPACE_WIDTH_EM * first.size
+    left = first.left + (len(first.text) - len(first.text.lstrip())) * _SPACE_WIDTH_EM * first.size
     return Line(
         text=_join_runs(runs),
         page=page_number,
