@@ -5,7 +5,12 @@ from collections import Counter
 from dataclasses import dataclass
 
 from planloom.analysis.schemas import ProjectSummary, WorkItem
-from planloom.planning.drafting.catalog import Domain, ProjectType, load_project_types
+from planloom.planning.drafting.catalog import (
+    FEATURE_KIND_NAME,
+    Domain,
+    ProjectType,
+    load_project_types,
+)
 from planloom.planning.drafting.language import Language, detect_language
 from planloom.planning.drafting.words import get_key, list_keywords
 
@@ -16,7 +21,7 @@ SCOPE_WEIGHT = 3
 ITEM_WEIGHT = 2
 DELIVERABLE_WEIGHT = 2
 MAX_SCORED_DELIVERABLE_COUNT = 20
-MIN_TYPE_SCORE = 3
+MIN_TYPE_SCORE = 4
 MIN_SECONDARY_SCORE_RATIO = 0.5
 
 # A capitalized word in running text, as opposed to a heading.
@@ -32,6 +37,10 @@ class Brief:
     project_type: ProjectType
     domains: frozenset[Domain]
     proper_nouns: frozenset[str]
+
+    @property
+    def is_software_product(self) -> bool:
+        return self.project_type.default_kind == FEATURE_KIND_NAME
 
 
 def read_brief(summary: ProjectSummary, work_items: list[WorkItem]) -> Brief:
@@ -80,7 +89,7 @@ def rank_project_types(
 
 def find_proper_nouns(prose: str, language: Language) -> frozenset[str]:
     lowercase_words = set(prose.split())
-    return language.grammar.proper_nouns.union(
+    return language.proper_nouns.union(
         word
         for word in PROPER_NOUN_PATTERN.findall(prose)
         if word.lower() not in lowercase_words

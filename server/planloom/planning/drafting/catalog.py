@@ -7,7 +7,7 @@ from functools import cache
 from pathlib import Path
 from typing import Annotated, Any
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict
+from pydantic import BaseModel, BeforeValidator, ConfigDict, TypeAdapter
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -19,6 +19,9 @@ PRODUCT_KIND_NAME = "application"
 MOBILE_KIND_NAME = "mobile"
 RESEARCH_KIND_NAME = "research"
 EVALUATION_KIND_NAME = "evaluation"
+IMPROVEMENT_KIND_NAME = "improvement"
+DELIVERED_WORK_KIND_NAME = "delivered_work"
+MILESTONE_KIND_NAME = "milestone"
 PRODUCT_KIND_NAMES = (PRODUCT_KIND_NAME, MOBILE_KIND_NAME)
 
 
@@ -71,6 +74,13 @@ class Kind(DataModel):
     split_count: int | None = None
 
 
+class Variant(DataModel):
+    """A narrower sort of a kind of work. Empty skills leave those of the kind."""
+
+    days: int
+    skills: NameList = ()
+
+
 class ProjectType(DataModel):
     """A type of project. data/project_types.toml documents the fields."""
 
@@ -98,6 +108,14 @@ def load_kinds() -> dict[str, Kind]:
         name: Kind(name=name, rank=rank, stage=stage, **table)
         for rank, (stage, name, table) in enumerate(read_stage_files("kinds"))
     }
+
+
+@cache
+def load_variants() -> dict[str, dict[str, Variant]]:
+    """Return the variants by kind name and then by variant name."""
+    return TypeAdapter(dict[str, dict[str, Variant]]).validate_python(
+        read_data_file("variants.toml")
+    )
 
 
 @cache

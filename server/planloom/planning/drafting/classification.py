@@ -21,6 +21,7 @@ from planloom.planning.drafting.words import get_key
 VERB_SCORE = 13.0
 WEAK_VERB_SCORE = 5.0
 HEAD_SCORE = 10.0
+ADJACENT_SCORE = HEAD_SCORE - 1
 MIN_MODIFIER_SCORE = 6.0
 OUTSIDE_HEAD_SCORE = 2.0
 COMPOUND_BONUS = 0.5
@@ -54,7 +55,9 @@ def classify_phrase(phrase: Phrase, brief: Brief) -> Classification | None:
     if not scores:
         is_capability = phrase.form is Form.CAPABILITY
         return Classification(kinds[FEATURE_KIND_NAME], False) if is_capability else None
-    best_name = max(scores, key=scores.__getitem__)
+    # "Prototype" is a noun of both hardware and software, so the type of project breaks a tie.
+    domain = brief.project_type.domain
+    best_name = max(scores, key=lambda name: (scores[name], kinds[name].domain is domain))
     overriding_names = [name for name in scores if best_name in kinds[name].overrides]
     kind = kinds[overriding_names[0] if overriding_names else best_name]
     return Classification(kind, best_name in head_kind_names)
@@ -69,19 +72,24 @@ def is_plausible(kind: Kind, phrase: Phrase, brief: Brief, score: float, is_weak
         return kind.is_feature
     if kind.domain not in brief.domains:
         return is_head and not is_weak and not (phrase.verb and kind.domain is Domain.PHYSICAL)
-    if brief.project_type.default_kind == FEATURE_KIND_NAME and kind.domain is not Domain.SOFTWARE:
+    if brief.is_software_product and kind.domain is not Domain.SOFTWARE:
         # In a software project, "export the photos" is a feature and not photography.
         is_made = not phrase.verb or phrase.verb in brief.language.grammar.making_verbs
         if kind.stage is Stage.BUILD:
             return is_head and is_made and not is_weak
         if is_weak and not is_made:
             return False
+        # "Donation history page" is a page and not fundraising.
+        head_kind_names = brief.language.kinds_by_noun.get(phrase.noun_group.head_key, ())
+        if not is_head and any(load_kinds()[name].is_feature for name in head_kind_names):
+            return False
     if is_head:
         return True
     # A modifier says what the work is about, and seldom that it comes first or last.
-    if score > OUTSIDE_HEAD_SCORE:
-        return kind.stage is Stage.BUILD or not is_weak
-    return kind.stage is Stage.BUILD and not is_weak
+    if kind.stage is Stage.BUILD:
+        return score > OUTSIDE_HEAD_SCORE or not is_weak
+    is_near = score >= ADJACENT_SCORE if kind.stage is Stage.CLOSE else score > OUTSIDE_HEAD_SCORE
+    return is_near and not is_weak
 
 
 def score_nouns(phrase: Phrase, language: Language) -> Iterator[tuple[str, float]]:

@@ -3,7 +3,14 @@
 from collections import defaultdict
 from dataclasses import dataclass, field
 
-from planloom.planning.drafting.catalog import PLAN_KIND_NAME, PRODUCT_KIND_NAME, Domain, Stage
+from planloom.planning.drafting.catalog import (
+    GENERAL_KIND_NAME,
+    IMPROVEMENT_KIND_NAME,
+    PLAN_KIND_NAME,
+    PRODUCT_KIND_NAME,
+    Domain,
+    Stage,
+)
 from planloom.planning.drafting.matching import TermIndex
 from planloom.planning.drafting.tasks import Origin, Task, get_core
 from planloom.planning.drafting.words import get_stem
@@ -107,13 +114,28 @@ def find_phase_mask(task: Task, earlier: EarlierTasks) -> int:
     """Return the prerequisites that the order of the summary's phases implies."""
     is_milestone = task.origin is Origin.PHASE
     if not is_software_build(task):
-        return earlier.from_phase_names if is_milestone else 0
+        return find_stated_order_mask(task, earlier) & earlier.in_earlier_phases
     # Software builds on the product of an earlier phase, but unrelated features stay parallel.
     is_product = task.kind.name == PRODUCT_KIND_NAME
     mask = earlier.software_builds if is_product else earlier.by_kind[PRODUCT_KIND_NAME]
     if is_milestone:
         mask |= earlier.by_kind[task.kind.name] & earlier.from_phase_names
     return mask & earlier.in_earlier_phases
+
+
+def find_stated_order_mask(task: Task, earlier: EarlierTasks) -> int:
+    """Return the tasks that task follows if the summary puts them in an earlier phase."""
+    kind = task.kind
+    # Work of no particular kind has no other order than that of the phases.
+    is_unordered = kind.name in (GENERAL_KIND_NAME, IMPROVEMENT_KIND_NAME)
+    mask = earlier.from_phase_names if task.origin is Origin.PHASE or is_unordered else 0
+    if kind.is_document:
+        # A detailed specification builds on the outline that precedes it.
+        return mask | (earlier.by_kind[kind.name] if kind.stage < Stage.BUILD else 0)
+    # A decision or an analysis that is planned after a pilot needs its results.
+    return mask | (
+        earlier.by_stage[Stage.LAUNCH] if kind.stage in (Stage.DEFINE, Stage.BUILD) else 0
+    )
 
 
 def is_related_prerequisite(task: Task, other: Task, score: float) -> bool:

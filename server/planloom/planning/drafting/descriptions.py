@@ -6,6 +6,7 @@ from planloom.planning.drafting.cleaning import EDGE_CHARACTERS, split_sentences
 from planloom.planning.drafting.matching import TermIndex
 from planloom.planning.drafting.sizing import MAX_SUBTASKS_PER_TASK
 from planloom.planning.drafting.tasks import Origin, Task
+from planloom.planning.drafting.variants import get_step_texts
 
 MIN_GOAL_SCORE = 2.0
 MIN_SCOPE_SCORE = 2.0
@@ -24,9 +25,11 @@ def write_descriptions(tasks: list[Task], brief: Brief) -> list[str]:
     sentence_index = TermIndex(map(language.extract_terms, sentences))
     descriptions = []
     for task in tasks:
-        paragraphs = [describe_origin(task, brief), language.kinds[task.kind.name].done]
+        done_text = get_step_texts(task, brief).done or language.kinds[task.kind.name].done
+        paragraphs = [describe_origin(task, brief), done_text]
         index = goal_index.find_best_match(task.terms, MIN_GOAL_SCORE)
-        if index is not None and task.origin is not Origin.GOAL:
+        # Every task supports a project's only goal.
+        if index is not None and task.origin is not Origin.GOAL and len(goals) > 1:
             paragraphs.append(wording.related_goal.format(text=goals[index]))
         if is_measured_by_goals(task):
             paragraphs += write_list(wording.goals_heading, goals[:MAX_GOAL_COUNT])
@@ -55,6 +58,8 @@ def is_measured_by_goals(task: Task) -> bool:
 
 def list_quotations(task: Task) -> list[str]:
     """Return what the document says about task beyond its steps."""
+    if task.origin is Origin.PROJECT_TYPE:
+        return []
     unlisted_texts = [subtask.source_text for subtask in task.subtasks[MAX_SUBTASKS_PER_TASK:]]
     sentences = [note for note in task.notes if len(note.split()) >= MIN_NOTE_WORD_COUNT]
     return unlisted_texts[:MAX_UNLISTED_COUNT] + sentences[:MAX_NOTE_COUNT]
@@ -73,6 +78,7 @@ def describe_origin(task: Task, brief: Brief) -> str:
         Origin.GOAL: wording.from_goal,
         Origin.PHASE: wording.from_phase,
         Origin.SCOPE: wording.from_scope,
+        Origin.DELIVERED_WORK: wording.from_delivered,
         Origin.PROJECT_TYPE: wording.stage_purposes[task.kind.stage],
     }
     return templates[task.origin].format(

@@ -4,10 +4,12 @@ from functools import cache
 
 from planloom.planning.drafting.brief import Brief, read_brief
 from planloom.planning.drafting.coverage import select_uncovered_tasks
+from planloom.planning.drafting.delivered import mark_delivered_tasks, replace_delivered_tasks
 from planloom.planning.drafting.dependencies import find_dependencies, sort_tasks
 from planloom.planning.drafting.descriptions import write_descriptions
 from planloom.planning.drafting.duplicates import resolve_duplicates
 from planloom.planning.drafting.estimates import estimate_days
+from planloom.planning.drafting.overlaps import merge_overlapping_tasks
 from planloom.planning.drafting.phase_assignment import assign_remaining_phases, fill_empty_phases
 from planloom.planning.drafting.phases import list_phase_names, match_named_phases, read_phases
 from planloom.planning.drafting.risks import attach_risks
@@ -17,6 +19,7 @@ from planloom.planning.drafting.steps import write_steps
 from planloom.planning.drafting.subtasks import group_work_items
 from planloom.planning.drafting.supporting import create_supporting_tasks
 from planloom.planning.drafting.tasks import Task
+from planloom.planning.drafting.variants import list_skill_hints, select_variants
 from planloom.planning.drafting.work_items import WorkItemRouter
 from planloom.planning.drafts import DraftRequest, TaskDraft, TechStep
 
@@ -41,10 +44,13 @@ def create_tasks(request: DraftRequest, brief: Brief) -> list[Task]:
     if not brief.summary.deliverables and len(tasks) < MIN_STATED_TASK_COUNT:
         tasks += create_outline_tasks(brief)
     tasks += match_named_phases(tasks, phases)
-    tasks = split_large_tasks(tasks, brief)
-    tasks += create_supporting_tasks(tasks, brief)
-    assign_remaining_phases(tasks, phases)
-    tasks += fill_empty_phases(tasks, phases, brief)
+    tasks = merge_overlapping_tasks(split_large_tasks(tasks, brief))
+    mark_delivered_tasks(tasks, phases)
+    tasks = replace_delivered_tasks(tasks + create_supporting_tasks(tasks, brief), brief)
+    open_phases = [phase for phase in phases if not phase.task.is_delivered]
+    assign_remaining_phases(tasks, open_phases or phases)
+    tasks += fill_empty_phases(tasks, open_phases, brief)
+    select_variants(tasks, brief)
     return sort_tasks(tasks)
 
 
@@ -67,7 +73,7 @@ def convert_to_drafts(tasks: list[Task], brief: Brief) -> list[TaskDraft]:
             estimate_days=estimate_days(task, brief),
             depends_on=[ids[prerequisite] for prerequisite in dependencies[index]],
             source_page=task.page,
-            skill_hints=list(task.kind.skills),
+            skill_hints=list_skill_hints(task),
         )
         for index, task in enumerate(tasks)
     ]

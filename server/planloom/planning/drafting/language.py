@@ -80,6 +80,10 @@ class Grammar(DataModel):
     obligation: Pattern
     non_work: Pattern
     section_name: Pattern
+    delivered_marker: Pattern
+    milestone_name: Pattern
+    vague_object: Pattern
+    stated_duration: Pattern
     user_reference: Pattern
     passive: list[Pattern]
     action_noun: list[Pattern]
@@ -93,6 +97,7 @@ class Grammar(DataModel):
     weak_boundaries: list[Pattern]
     incomplete_ending: Pattern
     rewrites: Rewrites
+    feature_rewrites: Rewrites
     verb_opener: Pattern
     capability: Pattern
     capability_rewrites: Rewrites
@@ -101,8 +106,11 @@ class Grammar(DataModel):
     contractions: Rewrites
 
 
-class StepVariant(DataModel):
+class VariantText(DataModel):
+    """docs/task-drafting.md documents the fields."""
+
     keywords: KeywordSet
+    done: str = ""
     steps: list[str]
 
 
@@ -119,7 +127,6 @@ class KindText(DataModel):
     subject: str = ""
     done: str
     steps: list[str]
-    variants: list[StepVariant] = []
 
 
 class ProjectTypeText(DataModel):
@@ -139,7 +146,10 @@ class Wording(DataModel):
     statement: str
     prose_title: str
     notes_heading: str
-    phase_title: str
+    feature_title: str
+    milestone_title: str
+    delivered_title: str
+    quotation: str
     part_title: str
     core_title: str
     purpose_part: str
@@ -149,6 +159,7 @@ class Wording(DataModel):
     from_goal: str
     from_phase: str
     from_scope: str
+    from_delivered: str
     stage_purposes: list[str]
     related_goal: str
     risk_step: str
@@ -158,7 +169,16 @@ class Wording(DataModel):
 class Language(DataModel):
     grammar: Grammar
     kinds: dict[str, KindText]
+    variants: dict[str, dict[str, VariantText]]
     wording: Wording
+
+    @cached_property
+    def variant_names_by_kind(self) -> dict[str, dict[str, str]]:
+        """For each kind that has variants, the name of the variant of each keyword."""
+        return {
+            kind_name: {keyword: name for name, text in texts.items() for keyword in text.keywords}
+            for kind_name, texts in self.variants.items()
+        }
 
     @cached_property
     def kinds_by_noun(self) -> dict[str, list[str]]:
@@ -194,6 +214,11 @@ class Language(DataModel):
     def verbs(self) -> frozenset[str]:
         grammar = self.grammar
         return grammar.verbs.union(self.heads_by_modifier, grammar.user_verbs, self.kinds_by_verb)
+
+    @cached_property
+    def proper_nouns(self) -> frozenset[str]:
+        product_names = read_data_file("product_names.toml")["names"]
+        return self.grammar.proper_nouns.union(split_commas(product_names))
 
     @cached_property
     def ignored_keys(self) -> frozenset[str]:
@@ -233,6 +258,8 @@ def load_language(code: str) -> Language:
         {
             "grammar": read_data_file(f"{code}/grammar.toml"),
             "kinds": {name: table for _, name, table in read_stage_files(f"{code}/kinds")},
+            "variants": read_data_file(f"{code}/variants/features.toml")
+            | read_data_file(f"{code}/variants/other.toml"),
             "wording": read_data_file(f"{code}/projects.toml"),
         }
     )

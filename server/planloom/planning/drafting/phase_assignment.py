@@ -1,15 +1,12 @@
-"""Gives a phase to each task that no phase names, and a task to each phase that has none."""
+"""Gives a phase to each task that no phase names, and outline tasks to empty phases."""
 
 from collections import defaultdict
-from dataclasses import replace
 
 from planloom.planning.drafting.brief import GENERAL_TYPE_NAME, Brief
-from planloom.planning.drafting.catalog import GENERAL_KIND_NAME, Stage, load_kinds
+from planloom.planning.drafting.catalog import Stage
 from planloom.planning.drafting.phases import StatedPhase
 from planloom.planning.drafting.supporting import create_type_tasks
 from planloom.planning.drafting.tasks import Origin, Task
-
-MAX_QUOTED_NAME_LENGTH = 80
 
 
 def assign_remaining_phases(tasks: list[Task], phases: list[StatedPhase]) -> None:
@@ -28,7 +25,9 @@ def assign_remaining_phases(tasks: list[Task], phases: list[StatedPhase]) -> Non
         tasks_by_indexes[indexes].append(task)
     for indexes, group in tasks_by_indexes.items():
         for position, task in enumerate(group):
-            task.phase_index = indexes[position * len(indexes) // len(group)]
+            task.phase_index = phases[
+                indexes[position * len(indexes) // len(group)]
+            ].task.phase_index
     restore_stage_order(unassigned_tasks, tasks)
 
 
@@ -57,56 +56,43 @@ def select_closest_phases(
 
 
 def restore_stage_order(movable_tasks: list[Task], tasks: list[Task]) -> None:
-    """Move setup before the work that needs it, and checks and launches after what they follow."""
+    """Move checks and launches after what they follow, and outline tasks before what needs them."""
     indexes_by_kind = defaultdict(list)
     first_follower_indexes: dict[str, int] = {}
+    movable_task_set = set(movable_tasks)
     for task in tasks:
         index = task.phase_index or 0
         indexes_by_kind[task.kind.name].append(index)
-        for name in task.kind.follows:
+        is_moved_later = task in movable_task_set and task.kind.stage > Stage.BUILD
+        for name in () if is_moved_later else task.kind.follows:
             first_follower_indexes[name] = min(first_follower_indexes.get(name, index), index)
     for task in movable_tasks:
         index = task.phase_index or 0
-        if task.origin is Origin.PROJECT_TYPE and task.kind.stage < Stage.BUILD:
-            task.phase_index = min(index, first_follower_indexes.get(task.kind.name, index))
-        elif task.kind.stage > Stage.BUILD:
+        if task.kind.stage > Stage.BUILD:
             followed = (max(indexes_by_kind[name], default=0) for name in task.kind.follows)
-            task.phase_index = max(index, *followed, 0)
-            indexes_by_kind[task.kind.name].append(task.phase_index)
+            index = max(index, *followed, 0)
+        if task.origin is Origin.PROJECT_TYPE and task.kind.stage is not Stage.BUILD:
+            index = min(index, first_follower_indexes.get(task.kind.name, index))
+        task.phase_index = index
+        indexes_by_kind[task.kind.name].append(index)
 
 
 def fill_empty_phases(tasks: list[Task], phases: list[StatedPhase], brief: Brief) -> list[Task]:
-    """Return a task for each phase that has none, from the type's outline where one fits."""
+    """Return a task from the type's outline for each empty general phase that one fits."""
     used_indexes = {task.phase_index for task in tasks}
     present_names = {task.kind.name for task in tasks}
-    outline = {
-        task.kind.name: task
-        for type_name in (GENERAL_TYPE_NAME, brief.project_type.name)
-        for task in create_type_tasks(type_name, brief)
-    }
+    general_tasks = create_type_tasks(GENERAL_TYPE_NAME, brief)
+    closing_tasks = [task for task in general_tasks if task.kind.stage > Stage.BUILD]
+    own_tasks = create_type_tasks(brief.project_type.name, brief)
+    outline = {task.kind.name: task for task in closing_tasks + own_tasks}
     spare_tasks = [task for name, task in reversed(outline.items()) if name not in present_names]
     new_tasks = []
-    for index, phase in enumerate(phases):
-        if index in used_indexes:
+    for phase in phases:
+        if phase.task.phase_index in used_indexes or not phase.is_general:
             continue
         spare_task = next((task for task in spare_tasks if task.kind.stage is phase.stage), None)
         if spare_task and phase.stage is not Stage.BUILD:
             spare_tasks.remove(spare_task)
-            new_tasks.append(replace(spare_task, phase_index=index))
-        else:
-            new_tasks.append(create_phase_task(phase, brief))
+            spare_task.phase_index = phase.task.phase_index
+            new_tasks.append(spare_task)
     return new_tasks
-
-
-def create_phase_task(phase: StatedPhase, brief: Brief) -> Task:
-    task = phase.task
-    name = task.source_text[:MAX_QUOTED_NAME_LENGTH]
-    is_own_kind = task.is_classified and task.kind.stage is phase.stage
-    general_kind = load_kinds()[GENERAL_KIND_NAME].model_copy(
-        update={"stage": phase.stage, "follows_stages": phase.stage > Stage.BUILD}
-    )
-    return replace(
-        task,
-        kind=task.kind if is_own_kind else general_kind,
-        title=brief.language.wording.phase_title.format(name=name),
-    )

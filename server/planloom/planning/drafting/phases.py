@@ -5,16 +5,23 @@ from dataclasses import dataclass
 
 from planloom.analysis.schemas import Phase
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import Stage
+from planloom.planning.drafting.catalog import MILESTONE_KIND_NAME, Stage, load_kinds
 from planloom.planning.drafting.cleaning import split_name
-from planloom.planning.drafting.matching import measure_similarity
+from planloom.planning.drafting.language import Language
+from planloom.planning.drafting.matching import measure_containment, measure_similarity
+from planloom.planning.drafting.phrases import Form
+from planloom.planning.drafting.shortening import shorten_text
 from planloom.planning.drafting.tasks import Origin, Task, create_task
+from planloom.planning.drafting.titles import TARGET_QUOTATION_LENGTH
 from planloom.planning.drafting.words import join_keys, split_keys
 
 MIN_NAME_SCORE = 0.5
 MIN_COVERING_SCORE = 0.6
 SAME_KIND_BONUS = 0.3
 OTHER_STAGE_PENALTY = 0.2
+LATER_WORK_PENALTY = 0.6
+MIN_LISTED_TERM_RATIO = 0.5
+MIN_COVERED_TERM_RATIO = 0.6
 
 
 @dataclass(frozen=True)
@@ -43,48 +50,102 @@ def read_phase(phase: Phase, brief: Brief) -> StatedPhase:
     name, _ = split_name(phase.name, language)
     keys = split_keys(name)
     stages = [language.stages_by_key[key] for key in keys if key in language.stages_by_key]
-    is_general = (len(keys) == 1 and not task.is_classified) or all(
-        key in language.stages_by_key or key in language.ignored_keys or key.isdigit()
-        for key in keys
-    )
-    is_general = is_general or bool(language.grammar.section_name.fullmatch(name))
+    is_milestone = names_no_work(name, task, language)
+    is_general = not is_milestone and is_general_name(name, task, bool(stages), language)
     if stages and (is_general or not task.is_classified):
         stage = stages[0]
     else:
         stage = Stage.BUILD if is_general else task.kind.stage
+    if is_milestone:
+        task.kind = load_kinds()[MILESTONE_KIND_NAME]
+        text = shorten_text(name, language, TARGET_QUOTATION_LENGTH)
+        task.title = language.wording.milestone_title.format(text=text)
     return StatedPhase(task, join_keys(name), stage, is_general)
+
+
+def is_general_name(name: str, task: Task, has_stage_word: bool, language: Language) -> bool:
+    keys = split_keys(name)
+    is_unrecognized = not task.is_classified and not task.phrase.verb
+    return (
+        (len(keys) == 1 and not task.is_classified)
+        or (has_stage_word and is_unrecognized)
+        or bool(language.grammar.section_name.fullmatch(name))
+        or all(
+            key in language.stages_by_key or key in language.ignored_keys or key.isdigit()
+            for key in split_keys(task.phrase.complement if is_unrecognized else name)
+        )
+    )
+
+
+def names_no_work(name: str, task: Task, language: Language) -> bool:
+    """Return whether name is a state or a moment, such as "Registration opens"."""
+    is_sentence = task.phrase.form in (Form.STATEMENT, Form.PROSE)
+    return is_sentence or bool(language.grammar.milestone_name.search(name))
 
 
 def match_named_phases(tasks: list[Task], phases: list[StatedPhase]) -> list[Task]:
     """Put tasks in the phases that name them. Return a task for each specific phase left over."""
+    indexes_by_name = {phase.task.source_text: phase.task.phase_index for phase in phases}
     specific_phases = [phase for phase in phases if not phase.is_general]
+    listed_indexes = {task.phase_index for task in tasks}
+    for task in tasks:
+        task.phase_index = indexes_by_name.get(task.source_text, task.phase_index)
+    named_tasks = assign_named_phases(tasks, specific_phases)
+    phase_tasks: list[Task] = []
+    for phase in specific_phases:
+        task = phase.task
+        if covering_tasks := list_covering_tasks(phase, named_tasks[task.phase_index]):
+            covering_tasks[0].subtasks = covering_tasks[0].subtasks or task.subtasks
+        elif task.phase_index in listed_indexes and not task.phrase.verb and not task.subtasks:
+            continue  # The name is the heading of the deliverables that the document lists.
+        elif not is_repeated_document(task, tasks + phase_tasks):
+            phase_tasks.append(task)
+    return phase_tasks
+
+
+def assign_named_phases(
+    tasks: list[Task], phases: list[StatedPhase]
+) -> dict[int | None, list[Task]]:
+    """Give each task the phase that names it best. Return the named tasks by phase index."""
     indexes_by_term = defaultdict(list)
-    for index, phase in enumerate(specific_phases):
+    for index, phase in enumerate(phases):
         for term in phase.task.terms:
             indexes_by_term[term].append(index)
-    covered_indexes = set()
-    phase_tasks_by_text = {phase.task.source_text: phase.task for phase in phases}
+    indexes_by_text = {phase.task.source_text: index for index, phase in enumerate(phases)}
+    named_tasks = defaultdict(list)
     for task in tasks:
-        if task.source_text in phase_tasks_by_text:
-            task.phase_index = phase_tasks_by_text[task.source_text].phase_index
         candidates = sorted({index for term in task.terms for index in indexes_by_term[term]})
-        scores = {index: score_phase(task, specific_phases[index]) for index in candidates}
+        scores = {index: score_phase(task, phases[index]) for index in candidates}
+        if task.source_text in indexes_by_text:
+            scores = {indexes_by_text[task.source_text]: MIN_NAME_SCORE}
         best_index = max(scores, key=scores.__getitem__, default=None)
-        if best_index is None or scores[best_index] < MIN_NAME_SCORE:
-            continue
-        phase_task = specific_phases[best_index].task
-        if task.phase_index is None:
-            task.phase_index = phase_task.phase_index
-        if scores[best_index] >= MIN_COVERING_SCORE and task.phase_index == phase_task.phase_index:
-            if best_index not in covered_indexes:
-                task.subtasks = task.subtasks or phase_task.subtasks
-            covered_indexes.add(best_index)
-    task_texts = {task.source_text for task in tasks}
-    return [
-        phase.task
-        for index, phase in enumerate(specific_phases)
-        if index not in covered_indexes and phase.task.source_text not in task_texts
+        if best_index is not None and scores[best_index] >= MIN_NAME_SCORE:
+            phase_index = phases[best_index].task.phase_index
+            if task.phase_index in (None, phase_index):
+                task.phase_index = phase_index
+                named_tasks[phase_index].append(task)
+    return named_tasks
+
+
+def list_covering_tasks(phase: StatedPhase, named_tasks: list[Task]) -> list[Task]:
+    """Return those of named_tasks that do the work of phase, each alone or else all together."""
+    covering_tasks = [
+        task
+        for task in named_tasks
+        if task.source_text == phase.task.source_text
+        or score_phase(task, phase) >= MIN_COVERING_SCORE
     ]
+    terms = frozenset().union(*(task.terms for task in named_tasks))
+    is_covered = measure_containment(phase.task.terms, terms) >= MIN_COVERED_TERM_RATIO
+    return covering_tasks or (named_tasks if is_covered else [])
+
+
+def is_repeated_document(phase_task: Task, tasks: list[Task]) -> bool:
+    """Return whether another task writes what a milestone such as "Report complete" names."""
+    keys = set(phase_task.phrase.keys)
+    return phase_task.kind.is_document and any(
+        task.kind is phase_task.kind and keys.issubset(task.phrase.keys) for task in tasks
+    )
 
 
 def score_phase(task: Task, phase: StatedPhase) -> float:
@@ -96,4 +157,12 @@ def score_phase(task: Task, phase: StatedPhase) -> float:
         return max(score + SAME_KIND_BONUS, MIN_COVERING_SCORE)
     if is_same_kind:
         return score + SAME_KIND_BONUS
-    return score if task.kind.stage is phase.stage else score - OTHER_STAGE_PENALTY
+    if task.kind.stage is not phase.stage:
+        # Fixing or deploying the code does not belong to the phase that writes it.
+        is_later_work = (
+            task.kind.stage > phase.stage and phase.task.is_classified and bool(task.phrase.verb)
+        )
+        return score - (LATER_WORK_PENALTY if is_later_work else OTHER_STAGE_PENALTY)
+    # A phase that lists several things names a task that is only one of them.
+    is_listed = measure_containment(task.terms, phase.task.terms) >= MIN_LISTED_TERM_RATIO
+    return max(score, MIN_NAME_SCORE) if is_listed else score

@@ -31,6 +31,7 @@ class Form(StrEnum):
 
 
 INSTRUCTION_FORMS = frozenset({Form.IMPERATIVE, Form.CAPABILITY})
+NOUN_FORMS = frozenset({Form.NOUN, Form.RESULT})
 
 
 class Phrase(NamedTuple):
@@ -61,6 +62,8 @@ def parse_clause(original_clause: str, brief: Brief) -> tuple[Form, str, str]:
     """Return the form, the verb and the complement of original_clause."""
     language, grammar = brief.language, brief.language.grammar
     clause = apply_rewrites(original_clause, grammar.rewrites).strip() or original_clause
+    if brief.is_software_product:
+        clause = apply_rewrites(clause, grammar.feature_rewrites)
     imperative = parse_opened_clause(clause, language) or parse_imperative(clause, language)
     if Domain.SOFTWARE in brief.domains and (action := find_action(clause, imperative, language)):
         verb, _, complement = language.wording.capability.format(action=action).partition(" ")

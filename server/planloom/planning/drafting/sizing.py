@@ -7,7 +7,6 @@ from dataclasses import replace
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import (
     FEATURE_KIND_NAME,
-    MOBILE_KIND_NAME,
     PRODUCT_KIND_NAME,
     Kind,
     Stage,
@@ -15,7 +14,7 @@ from planloom.planning.drafting.catalog import (
 )
 from planloom.planning.drafting.estimates import MAX_ESTIMATE_DAYS, measure_days
 from planloom.planning.drafting.language import apply_rewrites
-from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, Form, Phrase
+from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, NOUN_FORMS, Form, Phrase
 from planloom.planning.drafting.sources import create_entry_tasks
 from planloom.planning.drafting.tasks import Origin, Task, create_task, write_task_title
 from planloom.planning.drafting.titles import add_article
@@ -42,7 +41,7 @@ def list_own_subtasks(task: Task, brief: Brief) -> list[Task]:
         explanation = create_task(task.phrase.explanation, Origin.PART, brief, task.page)
         if explanation.phrase.form in INSTRUCTION_FORMS:
             return [explanation]
-    return entries if forms <= {Form.NOUN, Form.RESULT} else []
+    return entries if forms <= NOUN_FORMS else []
 
 
 def list_product_parts(task: Task, brief: Brief) -> list[Task]:
@@ -52,7 +51,10 @@ def list_product_parts(task: Task, brief: Brief) -> list[Task]:
     if match and (entries := create_entry_tasks(match[1], task.page, brief)):
         return entries if all(entry.phrase.form is not Form.PROSE for entry in entries) else []
     _, *rest = language.grammar.purpose_opener.split(task.phrase.complement, maxsplit=1)
-    texts = [entry.source_text for entry in create_entry_tasks("".join(rest), task.page, brief)]
+    entries = create_entry_tasks("".join(rest), task.page, brief)
+    if any(entry.phrase.form in INSTRUCTION_FORMS for entry in entries):
+        return [entry for entry in entries if entry.phrase.form in INSTRUCTION_FORMS]
+    texts = [entry.source_text for entry in entries]
     kind = load_kinds()[FEATURE_KIND_NAME] if task.kind.is_feature else task.kind
     return [
         Task(
@@ -116,20 +118,20 @@ def split_by_subtask(task: Task, brief: Brief) -> list[Task]:
 
 def is_step(item: Task, whole: Task, brief: Brief) -> bool:
     """Return whether item is a condition, a check, or the product that whole already is."""
-    is_product = item.kind.name == PRODUCT_KIND_NAME and item.terms <= whole.terms
+    group = item.phrase.noun_group
+    is_unqualified = bool(item.phrase.verb) and group.text == item.phrase.complement
+    has_same_name = is_unqualified and group.head_key == whole.phrase.noun_group.head_key
+    is_product = item.kind.name == PRODUCT_KIND_NAME and (
+        has_same_name or item.terms <= whole.terms
+    )
     is_check = item.phrase.verb in brief.language.grammar.checking_verbs
     return item.phrase.form is Form.STATEMENT or is_check or is_product
 
 
 def choose_part_kind(part: Task, whole: Task) -> Kind:
-    kind = part.kind
     if not part.is_classified and whole.kind.stage is Stage.BUILD and not whole.kind.is_feature:
         return whole.kind
-    if kind.name == PRODUCT_KIND_NAME:
-        kind = load_kinds()[FEATURE_KIND_NAME]
-    if whole.kind.name == MOBILE_KIND_NAME and kind.is_feature:
-        return kind.model_copy(update={"skills": whole.kind.skills})
-    return kind
+    return load_kinds()[FEATURE_KIND_NAME] if part.kind.name == PRODUCT_KIND_NAME else part.kind
 
 
 def write_core_title(task: Task, brief: Brief) -> str:

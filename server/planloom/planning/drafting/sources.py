@@ -3,10 +3,9 @@
 from collections import defaultdict
 
 from planloom.planning.drafting.brief import GENERAL_TYPE_NAME, Brief
-from planloom.planning.drafting.catalog import RESEARCH_KIND_NAME
+from planloom.planning.drafting.catalog import IMPROVEMENT_KIND_NAME, RESEARCH_KIND_NAME
 from planloom.planning.drafting.cleaning import split_name, split_sentences
-from planloom.planning.drafting.matching import measure_similarity
-from planloom.planning.drafting.phrases import Form, split_list
+from planloom.planning.drafting.phrases import NOUN_FORMS, Form, split_list
 from planloom.planning.drafting.tasks import Origin, Task, create_task
 from planloom.planning.drafting.words import join_keys
 
@@ -16,7 +15,6 @@ MAX_ENTRY_WORD_COUNT = 8
 MAX_FIRST_ENTRY_EXCESS = 3
 MIN_BUNDLE_ENTRY_COUNT = 3
 MAX_BUNDLE_ENTRY_COUNT = 10
-MIN_TITLE_SIMILARITY = 0.7
 
 
 def create_deliverable_tasks(brief: Brief) -> list[Task]:
@@ -25,6 +23,7 @@ def create_deliverable_tasks(brief: Brief) -> list[Task]:
         bundled_tasks = split_bundle(item.text, brief)
         for task in bundled_tasks or [create_task(item.text, Origin.DELIVERABLE, brief)]:
             task.page = item.page
+            task.is_delivered = bool(brief.language.grammar.delivered_marker.search(item.text))
             task.deliverables = [item.text]
             tasks.append(task)
     return merge_duplicates(tasks, brief)
@@ -42,7 +41,7 @@ def split_bundle(text: str, brief: Brief) -> list[Task]:
     if any(len(entry.split()) > MAX_ENTRY_WORD_COUNT for entry in entries):
         return []
     tasks = [create_task(entry, Origin.PART, brief) for entry in entries]
-    if any(task.phrase.form not in (Form.NOUN, Form.RESULT) for task in tasks):
+    if any(task.phrase.form not in NOUN_FORMS for task in tasks):
         return []
     # In "API for orders, clients and invoices", the entries are the parts of one product.
     if tasks[0].kind.split_count and brief.language.grammar.purpose_opener.search(entries[0]):
@@ -56,24 +55,28 @@ def split_bundle(text: str, brief: Brief) -> list[Task]:
 def create_outline_tasks(brief: Brief) -> list[Task]:
     """Return tasks from the scope and the goals, or else from the title."""
     summary = brief.summary
-    # A scope from a PDF is mostly background, so it serves only when nothing else does.
-    is_scope_needed = not summary.scope_citation or not (summary.goals or summary.phases)
-    tasks = create_scope_tasks(brief) if is_scope_needed else []
     goal_tasks = [create_task(goal.text, Origin.GOAL, brief, goal.page) for goal in summary.goals]
-    tasks += [task for task in goal_tasks if not is_heading(task, brief)]
+    goal_tasks = [task for task in goal_tasks if is_goal_work(task, brief)]
+    # A scope from a PDF is mostly background, so it serves only when nothing else does.
+    is_scope_needed = not summary.scope_citation or not (goal_tasks or summary.phases)
+    tasks = (create_scope_tasks(brief) if is_scope_needed else []) + goal_tasks
     if not tasks and brief.project_type.name == GENERAL_TYPE_NAME:
         tasks.append(create_task(summary.title, Origin.SCOPE, brief))
     return merge_duplicates(tasks, brief)
 
 
-def is_heading(task: Task, brief: Brief) -> bool:
-    """Return whether the text of task only names a section, or restates the title as prose."""
-    language = brief.language
-    title_terms = language.extract_terms(brief.summary.title)
-    is_title = measure_similarity(task.terms, title_terms) >= MIN_TITLE_SIMILARITY
-    return bool(language.grammar.section_name.fullmatch(task.source_text)) or (
-        is_title and task.phrase.form is Form.PROSE
-    )
+def is_goal_work(task: Task, brief: Brief) -> bool:
+    """Return whether a goal names work, as opposed to an outcome such as "500 subscribers".
+
+    An improvement is the outcome of a type's outline, so it is work only where there is none.
+    """
+    if brief.language.grammar.section_name.fullmatch(task.source_text):
+        return False
+    if task.kind.name == IMPROVEMENT_KIND_NAME:
+        return brief.project_type.name == GENERAL_TYPE_NAME
+    if task.phrase.form is Form.NOUN:
+        return task.is_classified and not task.phrase.complement[:1].isdigit()
+    return bool(task.phrase.verb)
 
 
 def create_scope_tasks(brief: Brief) -> list[Task]:
@@ -111,6 +114,12 @@ def create_entry_tasks(text: str, page: int | None, brief: Brief) -> list[Task]:
     if word_counts[0] > word_counts[1] + MAX_FIRST_ENTRY_EXCESS:
         return []
     tasks = [create_task(entry, Origin.PART, brief, page) for entry in entries]
+    # In "a detailed yet balanced, readable guide", the comma separates adjectives.
+    first_phrase = tasks[0].phrase
+    if first_phrase.form is Form.NOUN and brief.language.grammar.incomplete_ending.search(
+        entries[0]
+    ):
+        return []
     return [task for task in tasks if task.terms]
 
 

@@ -1,14 +1,14 @@
 """Writes a task's steps: the brief's own words first, completed with the steps of its kind."""
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import GENERAL_KIND_NAME, PLAN_KIND_NAME
-from planloom.planning.drafting.language import KindText, apply_rewrites
-from planloom.planning.drafting.phrases import Form
+from planloom.planning.drafting.catalog import FEATURE_KIND_NAME, GENERAL_KIND_NAME, PLAN_KIND_NAME
+from planloom.planning.drafting.language import apply_rewrites
+from planloom.planning.drafting.phrases import NOUN_FORMS, Form
 from planloom.planning.drafting.shortening import shorten_text
 from planloom.planning.drafting.sizing import MAX_SUBTASKS_PER_TASK
 from planloom.planning.drafting.tasks import Task, choose_verb
 from planloom.planning.drafting.titles import add_article, write_instruction
-from planloom.planning.drafting.words import list_keywords
+from planloom.planning.drafting.variants import get_step_texts
 
 MAX_STEP_COUNT = 7
 TARGET_STEP_LENGTH = 140
@@ -21,7 +21,7 @@ def write_steps(task: Task, brief: Brief) -> list[str]:
     stated_steps = list(dict.fromkeys(write_stated_step(item, task, brief) for item in subtasks))
     first_step, *middle_steps, last_step = write_kind_steps(task, brief)
     # The default steps of work of no known kind add nothing to even one stated step.
-    is_general = task.kind.name == GENERAL_KIND_NAME
+    is_general = task.kind.name == GENERAL_KIND_NAME and not task.variant_name
     if len(stated_steps) >= (1 if is_general else MIN_SUFFICIENT_STEP_COUNT):
         middle_steps = []
     if task.risks and task.kind.name == PLAN_KIND_NAME:
@@ -32,31 +32,26 @@ def write_steps(task: Task, brief: Brief) -> list[str]:
 
 
 def write_kind_steps(task: Task, brief: Brief) -> list[str]:
-    kind_text = brief.language.kinds[task.kind.name]
-    return [
-        insert_subject(step, task, brief) if "{" in step else step
-        for step in select_steps(task, kind_text)
-    ]
-
-
-def insert_subject(step: str, task: Task, brief: Brief) -> str:
     language = brief.language
+    steps = get_step_texts(task, brief).steps
+    if "{" not in "".join(steps):
+        return steps
     subject = write_subject(task, brief) or language.kinds[task.kind.name].subject
-    return apply_rewrites(step.format(subject=subject), language.grammar.contractions)
-
-
-def select_steps(task: Task, kind_text: KindText) -> list[str]:
-    """Return the steps of the first variant that the text of task names, or the default steps."""
-    keywords = set(list_keywords(task.phrase.text) if kind_text.variants else [])
-    variants = (entry for entry in kind_text.variants if not entry.keywords.isdisjoint(keywords))
-    return next(variants, kind_text).steps
+    contractions = language.grammar.contractions
+    return [apply_rewrites(step.format(subject=subject), contractions) for step in steps]
 
 
 def write_subject(task: Task, brief: Brief) -> str:
     """Return a short name of the result of task, or "" when its text has none."""
-    if task.phrase.form not in (Form.NOUN, Form.RESULT) or not task.is_named_by_head:
+    phrase = task.phrase
+    if phrase.form is Form.IMPERATIVE and phrase.verb in brief.language.grammar.making_verbs:
+        noun_phrase = phrase.complement
+    elif phrase.form in NOUN_FORMS:
+        noun_phrase = add_article(phrase.complement, brief)
+    else:
         return ""
-    noun_phrase = add_article(task.phrase.complement, brief)
+    if not task.is_named_by_head and task.kind.name not in (FEATURE_KIND_NAME, GENERAL_KIND_NAME):
+        return ""
     subject = shorten_text(noun_phrase, brief.language, MAX_SUBJECT_LENGTH)
     return subject if len(subject) <= MAX_SUBJECT_LENGTH else ""
 

@@ -126,7 +126,7 @@ def is_restatement(item: Task, task: Task) -> bool:
 
 def is_actionable(subtask: Task, brief: Brief) -> bool:
     grammar, phrase = brief.language.grammar, subtask.phrase
-    if not subtask.terms or grammar.non_work.search(subtask.source_text):
+    if not subtask.terms or subtask.is_delivered or grammar.non_work.search(subtask.source_text):
         return False
     word_count = len(phrase.complement.split())
     match phrase.form:

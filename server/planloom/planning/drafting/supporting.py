@@ -3,20 +3,27 @@
 from dataclasses import replace
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import load_kinds
-from planloom.planning.drafting.phrases import Form, Phrase
-from planloom.planning.drafting.tasks import Origin, Task, get_core
+from planloom.planning.drafting.catalog import PLAN_KIND_NAME, load_kinds
+from planloom.planning.drafting.phrases import NOUN_FORMS, Form, Phrase
+from planloom.planning.drafting.tasks import Origin, Task, create_titled_task
+from planloom.planning.drafting.titles import write_title
 
 MIN_DETAILED_TASK_COUNT = 3
-MAX_COVERED_COUNT = 5
+MAX_COVERED_COUNT = 16
+MAX_RESULT_NAME_LENGTH = 45
 
 
 def create_supporting_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
     """Return the essential tasks of the type's outline, or all of it when the brief is sparse.
 
-    An entry is omitted when one of tasks is already of its kind.
+    An entry is omitted when one of tasks is already of its kind. A delivered plan does not
+    replace the kick-off of the remaining work.
     """
-    present_names = {task.kind.name for task in tasks if task.is_classified}
+    present_names = {
+        task.kind.name
+        for task in tasks
+        if task.is_classified and not (task.is_delivered and task.kind.name == PLAN_KIND_NAME)
+    }
     all_names = {task.kind.name for task in tasks}
     stated_count = sum(bool(task.deliverables or task.page) for task in tasks)
     has_features = any(task.kind.is_feature for task in tasks)
@@ -32,35 +39,34 @@ def create_supporting_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
     outline = create_type_tasks(brief.project_type.name, brief)
     supporting_tasks = [task for task in outline if is_needed(task.kind.name)]
     for task in supporting_tasks:
-        task.subtasks = list_covered_results(task, tasks)
+        task.subtasks = list_covered_results(task, tasks, brief)
     return supporting_tasks
 
 
-def list_covered_results(task: Task, tasks: list[Task]) -> list[Task]:
-    """Return the results that task tests or designs, if they are few and all have short names."""
+def list_covered_results(task: Task, tasks: list[Task], brief: Brief) -> list[Task]:
+    """Return the results that task tests or designs."""
     covered_tasks = [
-        other for other in tasks if other.kind.name in task.kind.covers and not get_core(other)
+        other for other in tasks if other.kind.name in task.kind.covers and not other.is_delivered
     ]
-    are_named = all(other.phrase.form in (Form.NOUN, Form.RESULT) for other in covered_tasks)
-    if not are_named or len(covered_tasks) > MAX_COVERED_COUNT:
-        return []
-    return [
-        replace(other, phrase=other.phrase._replace(form=Form.NOUN, verb="", explanation=""))
-        for other in covered_tasks
-    ]
+    return [convert_to_result(other, brief) for other in covered_tasks[:MAX_COVERED_COUNT]]
+
+
+def convert_to_result(task: Task, brief: Brief) -> Task:
+    """Return task as a short noun phrase, which can follow the step verb of another task."""
+    language, phrase = brief.language, task.phrase
+    is_made = phrase.form is Form.IMPERATIVE and phrase.verb in language.grammar.making_verbs
+    if phrase.form not in NOUN_FORMS and not is_made:
+        name = language.wording.quotation.format(text=write_title(phrase, "", brief))
+    elif len(phrase.complement) > MAX_RESULT_NAME_LENGTH and phrase.noun_group.text:
+        name = phrase.noun_group.text
+    else:
+        name = phrase.complement
+    return replace(task, phrase=Phrase(Form.NOUN, "", name))
 
 
 def create_type_tasks(type_name: str, brief: Brief) -> list[Task]:
     """Return every task of the outline of a type of project."""
     return [
-        Task(
-            origin=Origin.PROJECT_TYPE,
-            source_text=title,
-            phrase=Phrase(Form.IMPERATIVE, "", title),
-            kind=load_kinds()[kind_name],
-            is_classified=True,
-            terms=frozenset(),
-            title=title,
-        )
+        create_titled_task(title, Origin.PROJECT_TYPE, kind_name)
         for kind_name, title in brief.language.wording.types[type_name].tasks
     ]

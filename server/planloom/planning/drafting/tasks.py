@@ -4,7 +4,13 @@ from dataclasses import dataclass, field
 from enum import StrEnum, auto
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import GENERAL_KIND_NAME, Domain, Kind, load_kinds
+from planloom.planning.drafting.catalog import (
+    FEATURE_KIND_NAME,
+    GENERAL_KIND_NAME,
+    Domain,
+    Kind,
+    load_kinds,
+)
 from planloom.planning.drafting.classification import classify_phrase
 from planloom.planning.drafting.phrases import Form, Phrase, parse_phrase
 from planloom.planning.drafting.titles import write_title
@@ -17,6 +23,7 @@ class Origin(StrEnum):
     PHASE = auto()
     SCOPE = auto()
     PROJECT_TYPE = auto()
+    DELIVERED_WORK = auto()
 
 
 @dataclass(eq=False, slots=True)
@@ -25,6 +32,7 @@ class Task:
 
     notes are the document's sentences about the task that state no work. whole is the task that
     this one was split from, and is_core marks what remains of a product after such a split.
+    is_delivered marks work that the brief reports as done.
     """
 
     origin: Origin
@@ -35,6 +43,8 @@ class Task:
     terms: frozenset[str]
     is_named_by_head: bool = False
     is_core: bool = False
+    is_delivered: bool = False
+    variant_name: str = ""
     title: str = ""
     whole: "Task | None" = None
     page: int | None = None
@@ -56,8 +66,16 @@ def create_task(text: str, origin: Origin, brief: Brief, page: int | None = None
         is_classified=classification is not None,
         is_named_by_head=classification is not None and classification.is_named_by_head,
         terms=brief.language.select_terms(phrase.keys),
+        is_delivered=bool(brief.language.grammar.delivered_marker.search(text)),
         page=page,
     )
+
+
+def create_titled_task(title: str, origin: Origin, kind_name: str) -> Task:
+    """Return a task whose title comes from the drafter's wording and not from the brief."""
+    phrase = Phrase(Form.IMPERATIVE, "", title)
+    kind = load_kinds()[kind_name]
+    return Task(origin, title, phrase, kind, is_classified=True, terms=frozenset(), title=title)
 
 
 def choose_default_kind(phrase: Phrase, brief: Brief) -> Kind:
@@ -78,7 +96,14 @@ def choose_verb(task: Task, brief: Brief) -> str:
 
 
 def write_task_title(task: Task, brief: Brief) -> str:
-    return task.title or write_title(task.phrase, choose_verb(task, brief), brief)
+    if task.title:
+        return task.title
+    language, phrase = brief.language, task.phrase
+    # "Guessing what happens next" says what the product does, and is no instruction to the team.
+    is_behavior = task.kind.name == FEATURE_KIND_NAME and phrase.form is Form.IMPERATIVE
+    if is_behavior and language.grammar.vague_object.match(phrase.complement):
+        return language.wording.feature_title.format(text=write_title(phrase, "", brief))
+    return write_title(phrase, choose_verb(task, brief), brief)
 
 
 def get_core(task: Task) -> Task | None:

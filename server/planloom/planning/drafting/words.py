@@ -60,7 +60,11 @@ def list_keywords(text: str) -> list[str]:
 
 
 def add_key_pairs(keys: list[str]) -> list[str]:
-    return keys + [f"{first} {second}" for first, second in pairwise(keys)]
+    return keys + list_key_pairs(keys)
+
+
+def list_key_pairs(keys: list[str]) -> list[str]:
+    return list(map(" ".join, pairwise(keys)))
 
 
 def capitalize_first(text: str) -> str:

@@ -1,7 +1,13 @@
 """Attaches the document's work items to the tasks that they describe, or makes tasks of them."""
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.catalog import PRODUCT_KIND_NAMES, RESEARCH_KIND_NAME, Stage
+from planloom.planning.drafting.catalog import (
+    GENERAL_KIND_NAME,
+    PRODUCT_KIND_NAMES,
+    RESEARCH_KIND_NAME,
+    Stage,
+    load_kinds,
+)
 from planloom.planning.drafting.cleaning import remove_label
 from planloom.planning.drafting.matching import TermIndex, measure_containment
 from planloom.planning.drafting.phases import StatedPhase
@@ -62,13 +68,14 @@ class WorkItemRouter:
         return self._new_tasks
 
     def _route_phase_items(self, phase: StatedPhase, items: list[Task], notes: list[str]) -> None:
-        phase.task.notes += notes
+        for text in notes:
+            if text in self._tasks_by_text:
+                self._assign_phase(self._tasks_by_text[text], phase)
+            else:
+                phase.task.notes.append(text)
         for item in items:
             if task := self._find_restated_task(item):
-                bundle = [other for other in self._tasks if item.source_text in other.deliverables]
-                for other in bundle or [task]:
-                    if other.phase_index is None:
-                        other.phase_index = phase.task.phase_index
+                self._assign_phase(task, phase)
             elif phase.is_general and (item.phrase.verb or item.is_named_by_head):
                 item.phase_index = phase.task.phase_index
                 if phase.task.kind.name == RESEARCH_KIND_NAME and not item.is_classified:
@@ -77,18 +84,27 @@ class WorkItemRouter:
             else:
                 phase.task.subtasks.append(item)
 
+    def _assign_phase(self, task: Task, phase: StatedPhase) -> None:
+        """Put task in phase, with the other entries of a deliverable that lists several."""
+        for other in self._tasks:
+            if other.phase_index is None and other.deliverables == task.deliverables:
+                other.phase_index = phase.task.phase_index
+                # Unrecognized work of a pilot or a closing phase is not a feature to build.
+                if not other.is_classified and phase.stage > Stage.BUILD:
+                    other.kind = load_kinds()[GENERAL_KIND_NAME]
+
     def _route_general_items(self, items: list[Task]) -> None:
         other_items = [item for item in items if not self._find_restated_task(item)]
         # When the summary was made from this list, the owner deleted the entries that it lacks.
         is_summarized = 2 * len(other_items) <= len(items)
-        product = next((task for task in self._tasks if task.kind.name in PRODUCT_KIND_NAMES), None)
+        products = [task for task in self._tasks if task.kind.name in PRODUCT_KIND_NAMES]
         for item in [] if is_summarized else other_items:
             is_instruction = item.phrase.form in INSTRUCTION_FORMS
             is_feature = item.kind.is_feature and item.kind.name not in PRODUCT_KIND_NAMES
             if task := self._find_described_task(item):
                 task.subtasks.append(item)
-            elif product and is_feature and (item.phrase.form is not Form.NOUN or item.subtasks):
-                product.subtasks.append(item)
+            elif products and is_feature and (item.phrase.form is not Form.NOUN or item.subtasks):
+                find_named_product(item, products).subtasks.append(item)
             elif is_instruction and len(self._tasks) < MIN_EXHAUSTIVE_TASK_COUNT:
                 self._add_new_task(item)
 
@@ -106,12 +122,6 @@ class WorkItemRouter:
                     self._add_new_task(task)
 
     def _add_new_task(self, item: Task) -> None:
-        """Add item as a task, or as a step of an earlier new task that it refines."""
-        for task in self._new_tasks:
-            is_comparable = task.kind is item.kind and task.phase_index == item.phase_index
-            if is_comparable and task.terms <= item.terms:
-                task.subtasks += [item] if item.terms != task.terms else item.subtasks
-                return
         if len(self._new_tasks) < MAX_NEW_TASK_COUNT:
             self._new_tasks.append(item)
 
@@ -123,7 +133,13 @@ class WorkItemRouter:
         return self._tasks[indexes[0]] if indexes else None
 
     def _find_named_phase(self, parent_text: str) -> StatedPhase | None:
-        keys = (join_keys(parent_text), join_keys(remove_label(parent_text, self._brief.language)))
+        # A date can precede the name, as in "Spring 2027: Field trial".
+        names = (
+            parent_text,
+            remove_label(parent_text, self._brief.language),
+            parent_text.partition(": ")[2],
+        )
+        keys = list(map(join_keys, names))
         for phase in self._phases:
             if phase.key and any(f"{key} ".startswith(f"{phase.key} ") for key in keys):
                 return phase
@@ -148,6 +164,12 @@ class WorkItemRouter:
                 scores[task] = score + is_named + SAME_KIND_SCORE * is_same_kind
         best = max(scores, key=scores.__getitem__, default=None)
         return best if best and scores[best] >= MIN_DESCRIPTION_SCORE else None
+
+
+def find_named_product(item: Task, products: list[Task]) -> Task:
+    """Return the product whose head noun item mentions, or else the first one."""
+    keys = item.phrase.keys
+    return next((task for task in products if task.phrase.noun_group.head_key in keys), products[0])
 
 
 def is_general_heading(text: str, brief: Brief) -> bool:

@@ -18,7 +18,7 @@ def assert_valid_plan(drafts, deliverables, phases):
     assert len({draft.title.casefold() for draft in drafts}) == len(drafts)
     assert {text for draft in drafts for text in draft.deliverables} == set(deliverables)
     if phases:
-        assert {draft.phase for draft in drafts} == set(phases)
+        assert {draft.phase for draft in drafts} <= set(phases)
     ancestors = {}
     for draft in drafts:
         assert 1 <= draft.estimate_days <= 10

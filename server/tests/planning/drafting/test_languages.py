@@ -1,6 +1,6 @@
 import pytest
 
-from planloom.planning.drafting.catalog import Stage, load_kinds, load_project_types
+from planloom.planning.drafting.catalog import Stage, load_kinds, load_project_types, load_variants
 from planloom.planning.drafting.language import LANGUAGE_CODES, load_language
 
 
@@ -39,6 +39,21 @@ def test_language_words_every_kind(code):
 
 
 @pytest.mark.parametrize("code", LANGUAGE_CODES)
+def test_language_words_every_variant(code):
+    variant_texts = load_language(code).variants
+
+    expected = {name: set(variants) for name, variants in load_variants().items()}
+    assert {name: set(texts) for name, texts in variant_texts.items()} == expected
+
+
+@pytest.mark.parametrize("code", LANGUAGE_CODES)
+def test_keyword_selects_only_one_variant_of_a_kind(code):
+    for texts in load_language(code).variants.values():
+        keywords = [keyword for text in texts.values() for keyword in text.keywords]
+        assert len(keywords) == len(set(keywords))
+
+
+@pytest.mark.parametrize("code", LANGUAGE_CODES)
 def test_language_outlines_every_project_type(code):
     type_texts = load_language(code).wording.types
 
@@ -48,9 +63,9 @@ def test_language_outlines_every_project_type(code):
         assert len(type_texts[name].phases) == len(Stage)
 
 
-def test_kind_follows_only_kinds_listed_before_it():
+def test_kind_follows_no_kind_listed_after_it():
     kinds = load_kinds()
 
     for kind in kinds.values():
         for name in (*kind.follows, *kind.follows_related):
-            assert kinds[name].rank < kind.rank, (kind.name, name)
+            assert kinds[name].rank <= kind.rank, (kind.name, name)

@@ -259,3 +259,37 @@ def test_one_of_several_guides_follows_only_the_work_on_its_subject(draft_by_tit
     ancestor_titles = find_ancestor_titles(drafts, "Write the invoice guide")
     assert "Build the invoice API" in ancestor_titles
     assert "Build the room API" not in ancestor_titles
+
+
+@pytest.mark.parametrize(
+    "goal", ["500 members in a year", "Reduce the queues by half", "Guests will love it"]
+)
+def test_outcome_among_the_goals_is_not_a_task(draft_by_title, goal):
+    assert set(draft_by_title(goals=[goal])) == set(draft_by_title())
+
+
+def test_improvement_is_measured_whatever_its_subject(draft_by_title):
+    drafts = draft_by_title("Leaner canteen", deliverables=["Reduce food waste"])
+
+    assert drafts["Reduce food waste"].tech_steps[0].text.startswith("Measure")
+
+
+def test_prototype_of_a_hardware_project_is_hardware(draft_by_title):
+    drafts = draft_by_title("Robot mower", deliverables=["Prototype", "Schematics", "Web app"])
+
+    assert drafts["Build the prototype"].skill_hints == ["hardware"]
+
+
+def test_one_word_of_the_scope_does_not_decide_the_type(draft_by_title):
+    drafts = draft_by_title("Local history podcast", scope="Six episodes and a website.")
+
+    assert "Set up the repository and CI" not in drafts
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_days"), [("User guide (7 days)", 7), ("User guide (2 weeks)", 10)]
+)
+def test_stated_duration_is_the_estimate(draft_by_title, text, expected_days):
+    drafts = draft_by_title(deliverables=[text])
+
+    assert drafts["Write the user guide"].estimate_days == expected_days

@@ -162,3 +162,20 @@ def test_item_that_restates_its_product_is_not_a_part_of_it(draft_by_title):
     drafts = draft_by_title(deliverables=[name], work_items=[(name, text) for text in texts])
 
     assert "Create the website" not in drafts
+
+
+def test_versions_of_one_document_share_a_task(draft_plan):
+    items = [("Tasks", "Write the draft project plan"), ("Tasks", "Finish the final project plan")]
+
+    drafts = draft_plan(deliverables=["User guide"], work_items=items)
+
+    assert len([draft for draft in drafts if "project plan" in draft.title]) == 1
+
+
+def test_activity_does_not_repeat_a_part_of_its_product(draft_plan):
+    parts = [("Application", "Campsite entrance"), ("Application", "Ticket desk")]
+    activity = ("Tasks", "Implement the application for the campsite entrance")
+
+    drafts = draft_plan(deliverables=["Application"], work_items=[*parts, activity])
+
+    assert len([draft for draft in drafts if "campsite entrance" in draft.title]) == 1

@@ -1,0 +1,74 @@
+"""The tasks that a summary's phases and milestones give, and those that they do not."""
+
+DELIVERABLES = ["Booking API", "Sales dashboard", "User guide"]
+
+
+def list_phase_titles(drafts, phase):
+    return [draft.title for draft in drafts if draft.phase == phase]
+
+
+def test_milestone_that_names_a_state_is_a_one_day_check(draft_by_title):
+    drafts = draft_by_title(deliverables=DELIVERABLES, phases=["Build", "Public availability"])
+
+    assert drafts["Confirm the milestone “Public availability”"].estimate_days == 1
+
+
+def test_general_phase_without_work_gets_no_task(draft_plan):
+    drafts = draft_plan(deliverables=DELIVERABLES, phases=["Build", "Deliverables complete"])
+
+    assert not any("deliverables" in draft.title.lower() for draft in drafts)
+
+
+def test_milestone_does_not_repeat_a_document(draft_plan):
+    phases = ["Occupancy report complete", "Report complete"]
+
+    drafts = draft_plan(deliverables=["Occupancy report"], phases=phases)
+
+    assert [d.title for d in drafts if "report" in d.title] == ["Write the occupancy report"]
+
+
+def test_heading_of_listed_deliverables_gets_no_task_of_its_own(draft_plan):
+    phase = "Cleanup & migration"
+
+    drafts = draft_plan(
+        deliverables=DELIVERABLES, phases=["Build", phase], work_items=[(phase, "User guide")]
+    )
+
+    assert not any("cleanup" in title.lower() for title in list_phase_titles(drafts, phase))
+
+
+def test_phase_that_lists_several_deliverables_holds_them(draft_plan):
+    phase = "Coupons, ratings, profiles and favorites"
+
+    drafts = draft_plan(deliverables=["Coupons", "Ratings", "Profiles"], phases=["MVP", phase])
+
+    titles = list_phase_titles(drafts, phase)
+    assert [title for title in titles if title.startswith("Implement")] == [
+        "Implement the coupons",
+        "Implement the ratings",
+        "Implement the profiles",
+    ]
+
+
+def test_fixes_do_not_join_the_phase_that_writes_the_code(draft_by_title):
+    drafts = draft_by_title(deliverables=["Code", "Fix the code"], phases=["Code complete", "Test"])
+
+    assert drafts["Fix the code"].phase == "Test"
+
+
+def test_decision_that_is_planned_after_a_pilot_follows_it(draft_by_title):
+    drafts = draft_by_title(
+        deliverables=["Booking API", "Rollout decision"],
+        phases=["Build", "Hotel pilot", "Closing"],
+        work_items=[("Closing", "Rollout decision")],
+    )
+
+    assert drafts["Run the hotel pilot"].id in drafts["Make the rollout decision"].depends_on
+
+
+def test_items_under_a_dated_phase_heading_belong_to_the_phase(draft_by_title):
+    items = [("Spring 2027: Hotel pilot", "Invite the night porters")]
+
+    drafts = draft_by_title(phases=["Hotel pilot"], work_items=items)
+
+    assert "Invite the night porters" in [s.text for s in drafts["Run the hotel pilot"].tech_steps]
