@@ -14,9 +14,9 @@ from planloom.auth.current_user import configure_login, get_current_user
 from planloom.database import commit_transaction, db
 from planloom.features import ROUTES
 from planloom.http.error_responses import register_error_handlers, render_validation_error
-from planloom.http.json_provider import JsonProvider
+from planloom.http.json_bodies import MAX_JSON_BODY_BYTES, JsonProvider, check_json_body
 from planloom.http.rate_limits import configure_rate_limits
-from planloom.http.router import MAX_JSON_BODY_BYTES, register_route
+from planloom.http.router import register_route
 from planloom.jobs import create_celery
 from planloom.logs import log_requests
 from planloom.mail.outbox import configure_mail
@@ -77,7 +77,7 @@ def create_app(
 
 
 def _apply_route_options() -> None:
-    """Authenticate and set the body limit, before the body is read or validated."""
+    """Authenticate, then bound the body, before it is validated."""
     route = ROUTES_BY_ENDPOINT.get(request.endpoint or "")
     if route is None or request.method == "OPTIONS":
         return
@@ -87,6 +87,8 @@ def _apply_route_options() -> None:
     if route.max_body_bytes > MAX_JSON_BODY_BYTES:
         # A slow upload must hold neither a lock nor a pooled connection.
         commit_transaction()
+    if route.has_json_body:
+        check_json_body()
 
 
 def _add_common_headers(response: Response) -> Response:

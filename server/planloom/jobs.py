@@ -23,6 +23,8 @@ Arguments = TypeVarTuple("Arguments")
 DEFAULT_TIME_LIMIT_SECONDS = 60
 # The time between a job's SoftTimeLimitExceeded and the termination of its process.
 TERMINATION_DELAY_SECONDS = 15
+# Python keeps much of the memory that a large job has freed, so such a process is replaced.
+MAX_WORKER_MEMORY_KIB = 300 * 1024
 
 
 class QueueName(StrEnum):
@@ -82,6 +84,7 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         task_reject_on_worker_lost=True,
         task_queues={name.value: {"routing_key": name.value} for name in QueueName},
         task_default_queue=QueueName.SHORT.value,
+        worker_max_memory_per_child=MAX_WORKER_MEMORY_KIB,
         worker_prefetch_multiplier=1,
         worker_hijack_root_logger=False,
         broker_connection_retry_on_startup=True,

@@ -35,6 +35,8 @@ def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
+    # Celery raises the root logger's level to WARNING.
+    logging.getLogger("planloom").setLevel(logging.INFO)
 
 
 def log_requests(app: Flask) -> None:

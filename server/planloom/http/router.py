@@ -11,16 +11,14 @@ from functools import wraps
 from http import HTTPStatus
 from typing import Any, Literal, TypeVar, get_type_hints
 
-from flask import Response, request
+from flask import Response
 from flask_openapi import OpenAPI
 from pydantic import BaseModel, create_model
 
 from planloom.database import commit_transaction
-from planloom.errors import InvalidFieldError
 from planloom.http.error_responses import ErrorResponse
+from planloom.http.json_bodies import MAX_JSON_BODY_BYTES
 from planloom.http.responses import create_json_response
-
-MAX_JSON_BODY_BYTES = 2 * 1024 * 1024
 
 Method = Literal["GET", "POST", "PUT", "PATCH", "DELETE"]
 View = Callable[..., BaseModel | Response | None]
@@ -40,6 +38,10 @@ class Route:
     @property
     def endpoint(self) -> str:
         return self.view.__name__
+
+    @property
+    def has_json_body(self) -> bool:
+        return "body" in self.view.__annotations__
 
 
 class Router:
@@ -100,9 +102,6 @@ def register_route(app: OpenAPI, route: Route, *, is_documented: bool = False) -
 def _create_flask_view(route: Route) -> Callable[..., Response]:
     @wraps(route.view)
     def handle_request(path: BaseModel, **models: BaseModel) -> Response:
-        # flask-openapi also accepts an object that is encoded a second time, as a JSON string.
-        if "body" in models and not isinstance(request.get_json(), dict):
-            raise InvalidFieldError("body", "expected a JSON object")
         result = route.view(**dict(path), **models)
         commit_transaction()
         if isinstance(result, BaseModel):

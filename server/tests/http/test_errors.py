@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from planloom.http.router import MAX_JSON_BODY_BYTES
+from planloom.http.json_bodies import MAX_JSON_BODY_BYTES, MAX_JSON_VALUE_COUNT
 from tests.api_client import get_error
 from tests.concurrency import run_concurrently
 
@@ -27,6 +27,25 @@ def test_oversized_body_names_the_limit(owner):
     response = owner.patch("/account", {"displayName": "a" * MAX_JSON_BODY_BYTES})
 
     assert response.json["details"] == {"maxBytes": MAX_JSON_BODY_BYTES}
+
+
+@pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413)])
+def test_chunked_body_has_the_same_limit(owner, excess_bytes, expected_status):
+    response = owner.patch(
+        "/account",
+        data="{}".ljust(MAX_JSON_BODY_BYTES + excess_bytes),
+        content_type="application/json",
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert response.status_code == expected_status
+
+
+def test_body_with_too_many_values_is_refused_before_validation(owner):
+    response = owner.patch("/account", {"displayName": [[1] * 100] * (MAX_JSON_VALUE_COUNT // 100)})
+
+    assert response.json["message"] == f"body: expected at most {MAX_JSON_VALUE_COUNT} values"
 
 
 def test_one_id_sent_to_several_projects_at_once_creates_one_row(factory, owner):
