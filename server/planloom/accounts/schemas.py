@@ -1,4 +1,3 @@
-import unicodedata
 from datetime import datetime
 from functools import cache
 from typing import Annotated
@@ -9,6 +8,7 @@ from pydantic import AfterValidator, EmailStr, Field
 
 from planloom.accounts.models import AccountPlan
 from planloom.accounts.quota import FREE_PROJECT_LIMIT, FREE_SUMMARY_LIMIT
+from planloom.names import normalize_name
 from planloom.schema import InputSchema, Schema
 
 MAX_DISPLAY_NAME_LENGTH = 60
@@ -22,15 +22,17 @@ def validate_time_zone(name: str) -> str:
     return name
 
 
-def normalize_display_name(name: str) -> str:
-    return " ".join(unicodedata.normalize("NFC", name).split())
+def validate_display_name(name: str) -> str:
+    if normalized_name := normalize_name(name):
+        return normalized_name
+    raise ValueError("expected a character other than whitespace")
 
 
 Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
 DisplayName = Annotated[
     str,
     Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH),
-    AfterValidator(normalize_display_name),
+    AfterValidator(validate_display_name),
 ]
 TimeZone = Annotated[str, AfterValidator(validate_time_zone)]
 

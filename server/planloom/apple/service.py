@@ -5,7 +5,7 @@ import logging
 from pydantic import TypeAdapter, ValidationError
 
 from planloom.accounts.models import User
-from planloom.accounts.schemas import MAX_DISPLAY_NAME_LENGTH, Email, normalize_display_name
+from planloom.accounts.schemas import MAX_DISPLAY_NAME_LENGTH, Email
 from planloom.apple.client import AppleClient, AppleError, IdentityClaims
 from planloom.apple.models import AppleIdentity
 from planloom.apple.schemas import AppleSignInRequest
@@ -14,6 +14,7 @@ from planloom.auth.passwords import check_password
 from planloom.database import get_session
 from planloom.encryption import encrypt_text
 from planloom.errors import ApiError, ErrorCode, ForbiddenError
+from planloom.names import normalize_name
 from planloom.oauth import handoff
 from planloom.oauth.models import OAuthProvider
 from planloom.schema import InputSchema
@@ -109,5 +110,5 @@ def _parse_display_name(user_json: str) -> str:
         name = AppleUser.model_validate_json(user_json).name
     except ValidationError:
         return DEFAULT_DISPLAY_NAME
-    full_name = normalize_display_name(f"{name.first_name or ''} {name.last_name or ''}")
+    full_name = normalize_name(f"{name.first_name or ''} {name.last_name or ''}")
     return full_name[:MAX_DISPLAY_NAME_LENGTH].rstrip() or DEFAULT_DISPLAY_NAME

@@ -1,12 +1,11 @@
 import os
-import unicodedata
 from datetime import datetime
 from http import HTTPStatus
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 
 from flask_openapi import FileStorage
-from pydantic import AfterValidator, Field, field_validator
+from pydantic import Field, field_validator
 from werkzeug import datastructures
 
 from planloom.analysis.errors import AnalysisErrorCode
@@ -14,19 +13,26 @@ from planloom.analysis.pdf import MAX_FILE_SIZE_BYTES
 from planloom.analysis.schemas import AnalysisStage, ProjectSummary
 from planloom.documents.models import DocumentStatus
 from planloom.errors import ApiError, ErrorCode
-from planloom.schema import InputSchema, Schema
+from planloom.names import normalize_name, shorten_file_name
+from planloom.schema import InputSchema, Schema, remove_unstorable_characters
 
-
-def normalize_file_name(name: str) -> str:
-    return " ".join(unicodedata.normalize("NFC", name).split())
+# The longest name that a phone's file system stores.
+MAX_FILE_NAME_BYTES = 255
 
 
 class DocumentUpload(InputSchema):
     id: UUID
     file: FileStorage = Field(json_schema_extra={"maxLength": MAX_FILE_SIZE_BYTES})
-    file_name: Annotated[
-        str, Field(min_length=1, max_length=255), AfterValidator(normalize_file_name)
-    ]
+    file_name: str = Field(min_length=1, max_length=MAX_FILE_NAME_BYTES)
+
+    @field_validator("file_name", mode="before")
+    @classmethod
+    def fit_file_name(cls, name: object) -> object:
+        """Shorten a long name instead of refusing its file. Cloud drives allow such names."""
+        name = remove_unstorable_characters(name)
+        if isinstance(name, str):
+            return shorten_file_name(normalize_name(name), MAX_FILE_NAME_BYTES)
+        return name
 
     @field_validator("file")
     @classmethod

@@ -6,9 +6,9 @@ from datetime import date
 from uuid import UUID
 
 from planloom.exports.models import ExportFormat
+from planloom.names import shorten_file_name
 
 MAX_NAME_BYTES = 120
-MAX_EXTENSION_LENGTH = 12
 MAX_SLUG_LENGTH = 40
 
 # Path syntax, control characters, and the direction marks that can disguise an extension.
@@ -26,12 +26,7 @@ def build_export_name(project_name: str | None, day: date, export_format: Export
 
 def build_entry_name(directory: str, row_id: UUID, file_name: str) -> str:
     """Return an upload's path in the zip, which row_id makes unique."""
-    name = _UNSAFE_CHARACTERS.sub("_", file_name).strip(". ")
-    if len(name.encode()) > MAX_NAME_BYTES:
-        _, dot, extension = name[-MAX_EXTENSION_LENGTH:].rpartition(".")
-        suffix = dot + extension if dot else ""
-        stem = name.encode()[: MAX_NAME_BYTES - len(suffix.encode())].decode(errors="ignore")
-        name = stem.rstrip(". ") + suffix
+    name = shorten_file_name(_UNSAFE_CHARACTERS.sub("_", file_name).strip(". "), MAX_NAME_BYTES)
     if _WINDOWS_DEVICE_NAME.match(name):
         name = f"_{name}"
     return f"{directory}/{row_id}/{name or 'file'}"

@@ -5,6 +5,7 @@ from http import HTTPStatus
 from typing import Any
 
 from flask import Flask, Response, request
+from flask_limiter import RateLimitExceeded
 from psycopg.errors import UniqueViolation
 from pydantic import JsonValue, ValidationError
 from sqlalchemy.exc import IntegrityError, OperationalError
@@ -20,7 +21,6 @@ logger = logging.getLogger(__name__)
 MAX_REPORTED_FIELD_COUNT = 20
 ERROR_CODES_BY_STATUS = {
     HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
-    HTTPStatus.TOO_MANY_REQUESTS: ErrorCode.RATE_LIMITED,
     HTTPStatus.INTERNAL_SERVER_ERROR: ErrorCode.INTERNAL_ERROR,
 }
 
@@ -35,6 +35,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(HTTPException, render_http_exception)
     app.register_error_handler(RequestEntityTooLarge, render_oversized_request)
+    app.register_error_handler(RateLimitExceeded, render_exceeded_rate_limit)
     app.register_error_handler(IntegrityError, render_duplicate_key)
     app.register_error_handler(OperationalError, render_database_outage)
     app.register_error_handler(PoolTimeoutError, render_database_outage)
@@ -73,6 +74,12 @@ def render_oversized_request(_error: RequestEntityTooLarge) -> Response:
             status=HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
         )
     )
+
+
+def render_exceeded_rate_limit(error: RateLimitExceeded) -> Response:
+    message = f"The request exceeds the rate limit of {error.description}"
+    status = HTTPStatus.TOO_MANY_REQUESTS
+    return render_api_error(ApiError(ErrorCode.RATE_LIMITED, message, status=status))
 
 
 def render_duplicate_key(error: IntegrityError) -> Response:

@@ -1,5 +1,7 @@
 import pytest
+from werkzeug.security import generate_password_hash
 
+from planloom.auth import passwords
 from tests.api_client import ApiClient, get_error
 from tests.concurrency import run_concurrently
 
@@ -48,3 +50,24 @@ def test_composed_and_decomposed_passwords_are_equal(anonymous):
     response = anonymous.post("/auth/login", FORM | {"password": "contrasen\u0303a"})
 
     assert response.status_code == 200
+
+
+def test_display_name_of_only_whitespace_is_refused(owner):
+    assert owner.patch("/account", {"displayName": "\x1c"}).status_code == 422
+
+
+def test_a_burst_of_sign_ups_hashes_few_passwords_at_a_time(monkeypatch):
+    running_passwords, running_counts = [], []
+
+    def record_hash(password):
+        running_passwords.append(password)
+        running_counts.append(len(running_passwords))
+        password_hash = generate_password_hash(password)
+        running_passwords.pop()
+        return password_hash
+
+    monkeypatch.setattr(passwords, "generate_password_hash", record_hash)
+
+    run_concurrently([lambda: passwords.hash_password("correct horse")] * 6)
+
+    assert max(running_counts) <= passwords.MAX_CONCURRENT_HASH_COUNT

@@ -28,6 +28,10 @@ def test_file_name_that_looks_like_json_is_kept(owner, file_name):
     assert upload_file(owner, fileName=file_name).json["fileName"] == file_name
 
 
+def test_long_file_name_is_shortened_and_keeps_its_extension(owner):
+    assert upload_file(owner, fileName="📄" * 300 + ".PDF").json["fileName"] == "📄" * 62 + ".PDF"
+
+
 def test_repeated_upload_stores_one_file(owner, files_directory):
     document_id = str(uuid4())
 

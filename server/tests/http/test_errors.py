@@ -48,6 +48,12 @@ def test_body_with_too_many_values_is_refused_before_validation(owner):
     assert response.json["message"] == f"body: expected at most {MAX_JSON_VALUE_COUNT} values"
 
 
+def test_rate_limit_is_named(owner):
+    responses = [owner.post("/auth/verification-code") for _ in range(6)]
+
+    assert responses[-1].json["message"] == "The request exceeds the rate limit of 5 per 1 hour"
+
+
 def test_one_id_sent_to_several_projects_at_once_creates_one_row(factory, owner):
     body = {"id": uuid4(), "title": "Order the docks"}
     paths = [f"/projects/{factory.create_project(owner.user).id}/tasks" for _ in range(6)]
