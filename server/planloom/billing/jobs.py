@@ -16,9 +16,11 @@ from planloom.billing.subscriptions import (
     SHORT_LOOKUP_INTERVAL,
     apply_state,
     get_next_lookup_time,
+    lock_subscription,
 )
 from planloom.clock import get_now
 from planloom.database import commit_transaction, get_session
+from planloom.errors import NotFoundError
 from planloom.jobs import QueueName, define_job
 from planloom.services import get_services
 
@@ -54,11 +56,15 @@ def refresh_subscription(subscription_id: UUID) -> None:
     commit_transaction()
     try:
         state = client.fetch_state(subscription.purchase_id, is_test=subscription.is_test)
-        if session.get(Subscription, subscription_id, with_for_update=True, populate_existing=True):
-            apply_state(subscription, state)
-            commit_transaction()
-            if state.needs_acknowledgement:
-                client.acknowledge_purchase(state)
+        locked = lock_subscription(
+            subscription.store, state.purchase_id, subscription.user_id, state
+        )
+        apply_state(locked, state)
+        commit_transaction()
+        if state.needs_acknowledgement:
+            client.acknowledge_purchase(state)
+    except NotFoundError:
+        logger.info("The user of subscription %s was deleted during the lookup", subscription_id)
     except StoreUnavailableError as error:
         logger.warning("The store of subscription %s is unavailable: %s", subscription_id, error)
     except (InvalidPurchaseError, PendingPurchaseError) as error:

@@ -32,6 +32,9 @@ def lock_subscription(
 ) -> Subscription:
     """Return the purchase's row under a row lock. A new row belongs to user_id."""
     session = get_session()
+    subscriber_id = select(Subscription.user_id).filter_by(store=store, purchase_id=purchase_id)
+    # An account's deletion locks the user before the subscription, so this must too.
+    lock_user(session.scalar(subscriber_id) or user_id)
     session.execute(
         insert(Subscription)
         .values(

@@ -5,11 +5,15 @@ from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 import pytest
-from sqlalchemy import delete, text, update
+from sqlalchemy import delete, select, text, update
 
+from planloom.billing.jobs import refresh_subscription
+from planloom.billing.models import Subscription
+from planloom.billing.purchases import Store
 from planloom.projects.models import Member, Project
 from planloom.tasks.models import Task
 from tests.api_client import get_error
+from tests.billing.conftest import shared_stores, stores  # noqa: F401
 
 WAIT_TIMEOUT_SECONDS = 20
 COUNT_WAITING_REQUESTS = text(
@@ -79,3 +83,30 @@ def test_account_deletion_and_rename_do_not_deadlock(send_during_change, member)
     )
 
     assert [response.status_code for response in responses] == [204, 404]
+
+
+def test_account_deletion_and_purchase_do_not_deadlock(request, send_during_change, member):
+    driver = request.getfixturevalue("stores")
+    purchase = driver.subscribe(Store.APP_STORE, member)
+
+    responses = send_during_change(
+        update(Project).values(name="Harbor Bikes"),
+        partial(member.delete, "/account"),
+        partial(driver.submit_purchase, member, purchase),
+    )
+
+    assert [response.status_code for response in responses] == [204, 404]
+
+
+def test_account_deletion_and_subscription_lookup_do_not_deadlock(
+    request, app, session, send_during_change, member
+):
+    request.getfixturevalue("stores").subscribe(Store.APP_STORE, member)
+
+    response, _ = send_during_change(
+        update(Project).values(name="Harbor Bikes"),
+        partial(member.delete, "/account"),
+        partial(refresh_subscription.run, app, session.scalar(select(Subscription.id))),
+    )
+
+    assert response.status_code == 204
