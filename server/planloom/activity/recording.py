@@ -22,7 +22,7 @@ def record_activity(
     target_id: UUID,
     payload: Mapping[str, object],
 ) -> None:
-    """Add an event. payload refers to users by id only, so that it outlives no deleted name."""
+    """Add an event. payload refers to users by id only, so it keeps no deleted name."""
     record_activities(project, actor, activity_type, [target_id], payload)
 
 

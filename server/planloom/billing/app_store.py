@@ -161,7 +161,7 @@ class AppStoreClient:
             )
         except requests.RequestException as error:
             raise StoreUnavailableError(f"The lookup failed: {type(error).__name__}") from error
-        # Apple signed purchase_id, so even a 404 is no verdict on the purchase.
+        # Apple signed purchase_id, so even a 404 does not prove the purchase invalid.
         if not response.ok:
             raise StoreUnavailableError(f"The lookup returned {response.status_code}")
         try:

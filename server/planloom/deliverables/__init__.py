@@ -1,1 +1,1 @@
-"""What a project hands over."""
+"""A project's deliverables and their review."""

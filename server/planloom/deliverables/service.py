@@ -1,4 +1,4 @@
-"""Adds, renames and deletes deliverables, and keeps the summary's list in step.
+"""Adds, renames and deletes deliverables, and updates the summary's list.
 
 The caller holds the project's lock.
 """

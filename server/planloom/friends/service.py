@@ -66,7 +66,7 @@ def request_friendship(requester: User, addressee_id: UUID) -> None:
     """Send a request. If the addressee's own request is pending, the two become friends."""
     if addressee_id == requester.id:
         raise InvalidFieldError("userId", "expected a user other than the caller")
-    # FOR KEY SHARE waits for a deletion of the account, which the insert would run into.
+    # FOR KEY SHARE waits for a deletion of the account, which would fail the insert.
     key_share = {"read": True, "key_share": True}
     if get_session().get(User, addressee_id, with_for_update=key_share) is None:
         raise NotFoundError("User", addressee_id)

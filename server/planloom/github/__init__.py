@@ -1,1 +1,1 @@
-"""Creates a project's GitHub repository, and keeps its tasks and issues in step."""
+"""Creates a project's GitHub repository, and synchronizes its tasks and issues."""

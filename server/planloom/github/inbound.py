@@ -162,9 +162,9 @@ def _apply_issue_state(project: Project, task: Task, link: IssueLink, issue: Iss
         return []
     previous_status = link.issue_status
     link.issue_status, link.issue_updated_at = issue.status, issue.updated_at
-    is_in_step = issue.is_closed == (task.status is TaskStatus.DONE)
+    is_synchronized = issue.is_closed == (task.status is TaskStatus.DONE)
     # A member's move that is still queued overrides the issue's state.
-    if issue.status is previous_status or is_in_step or link.write_due_at:
+    if issue.status is previous_status or is_synchronized or link.write_due_at:
         return []
     if issue.status is IssueStatus.DISMISSED:
         payload = {"title": task.title, "issueNumber": issue.number}

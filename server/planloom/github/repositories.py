@@ -200,7 +200,7 @@ def _store_remote(repository: GitHubRepository, remote: RemoteRepository, owner:
 def _install_webhook(
     client: GitHubClient, repository: GitHubRepository, remote: RemoteRepository
 ) -> None:
-    """A webhook needs admin rights and a public address. Without one, polling takes over."""
+    """A webhook needs admin rights and a public address. Without one, only polling runs."""
     if repository.webhook_id:
         return
     url = get_settings().get_public_url(get_webhook_path(repository.project_id))

@@ -53,7 +53,7 @@ def edit_task(project: Project, task_id: UUID, update: PlanTaskUpdate) -> PlanSt
 
 
 def set_task_deleted(project: Project, task_id: UUID, *, is_deleted: bool) -> PlanState:
-    """The stored tasks do not change, so restoring one brings back the previous dates."""
+    """The stored tasks do not change, so undoing a deletion restores the previous dates."""
     preview, inputs, tasks = _load_tasks(project)
     key = str(task_id)
     if key not in tasks:

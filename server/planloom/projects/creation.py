@@ -46,7 +46,7 @@ def create_project(body: ProjectCreation) -> ProjectDetail:
 
 
 def _require_unchanged_project(project: Project) -> None:
-    """A draft can outlive its lost response by days, and must not undo the work since."""
+    """A retry can come days after a lost response, and must not undo the changes since."""
     has_changes = exists().where(
         ActivityEvent.project_id == project.id, ActivityEvent.type != ActivityType.PROJECT_CREATED
     )

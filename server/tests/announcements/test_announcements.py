@@ -73,7 +73,9 @@ def test_another_project_cannot_replace_or_delete(factory, owner, outsider, proj
     assert list_bodies(owner, path) == ["Welcome"]
 
 
-def test_announcement_outlives_its_author(factory, session, owner, member, project, path):
+def test_announcement_remains_after_its_author_is_deleted(
+    factory, session, owner, member, project, path
+):
     factory.save(Announcement(project_id=project.id, author_id=member.user.id, body="Welcome"))
 
     session.execute(delete(User).where(User.id == member.user.id))

@@ -71,7 +71,7 @@ def test_a_recovered_payment_restores_premium(stores, store, owner, run_lookups,
     ],
     ids=str,
 )
-def test_only_a_renewing_subscription_outlasts_its_period_until_the_next_lookup(
+def test_only_a_renewing_subscription_keeps_premium_until_the_next_lookup(
     stores, owner, get_plan, monkeypatch, state, delay, expected_plan
 ):
     purchase = stores.subscribe(Store.APP_STORE, owner, state=state)

@@ -114,28 +114,28 @@ def issue(github, repository, owner, task, run_jobs):
 
 @pytest.fixture
 def send_deliveries(github, anonymous, run_jobs):
-    def send(deliveries=None):
+    def post_deliveries(deliveries=None):
         for delivery in list(deliveries or github.deliveries):
             url_path = urlsplit(delivery.url).path
             response = anonymous.post(url_path, data=delivery.body, headers=delivery.headers)
             assert response.status_code == 204
             run_jobs()
 
-    return send
+    return post_deliveries
 
 
 @pytest.fixture
 def resume_queue(app, session, run_jobs):
     """End every delay and run the periodic job."""
 
-    def resume():
+    def run_due_writes():
         values = {"rate_limited_until": None, "next_write_at": get_now()}
         session.execute(update(GitHubConnection).values(values))
         session.commit()
         outbound.enqueue_due_github_writes.run(app)
         run_jobs()
 
-    return resume
+    return run_due_writes
 
 
 @pytest.fixture

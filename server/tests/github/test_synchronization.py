@@ -11,12 +11,12 @@ from tests.queries import count_queries
 
 
 @pytest.fixture
-def move(member, task, run_jobs):
-    def move_task(status):
+def move_task(member, task, run_jobs):
+    def send_move(status):
         assert member.patch(f"/tasks/{task.id}", {"status": status}).status_code == 200
         run_jobs()
 
-    return move_task
+    return send_move
 
 
 @pytest.fixture
@@ -35,16 +35,16 @@ def list_output_names(owner, task):
     return lambda: [item["name"] for item in owner.get(f"/tasks/{task.id}/outputs").json["outputs"]]
 
 
-def test_finishing_and_reopening_a_task_closes_and_reopens_its_issue(issue, move):
-    move("done")
+def test_finishing_and_reopening_a_task_closes_and_reopens_its_issue(issue, move_task):
+    move_task("done")
     assert issue.state == "closed"
-    move("review")
+    move_task("review")
     assert issue.state == "open"
 
 
-def test_a_move_between_unfinished_columns_sends_nothing(github, issue, move):
+def test_a_move_between_unfinished_columns_sends_nothing(github, issue, move_task):
     github.request_log.clear()
-    move("in_progress")
+    move_task("in_progress")
     assert github.request_log == []
 
 
@@ -58,9 +58,9 @@ def test_a_repository_adds_no_query_to_the_move_of_a_task_without_an_issue(
     assert count_move_queries(project) == count_move_queries(factory.create_project(owner.user))
 
 
-def test_a_move_whose_write_failed_is_sent_later(github, issue, move, resume_queue):
+def test_a_move_whose_write_failed_is_sent_later(github, issue, move_task, resume_queue):
     github.faults.append(Fault("PATCH", "/issues/1", 503))
-    move("done")
+    move_task("done")
     resume_queue()
     assert issue.state == "closed"
 
@@ -95,11 +95,11 @@ def test_a_dismissed_issue_that_is_later_completed_finishes_its_task(
     assert get_task(task)["status"] == "done"
 
 
-@pytest.mark.parametrize(("login", "expected_status"), [("stranger", "todo"), ("maya", "done")])
-def test_a_stranger_who_closes_their_own_issue_moves_no_task(
+@pytest.mark.parametrize(("login", "expected_status"), [("jonas", "todo"), ("maya", "done")])
+def test_a_non_collaborator_who_closes_their_own_issue_moves_no_task(
     github, repository, owner, task, send_deliveries, get_task, login, expected_status
 ):
-    report = github.add_issue(repository, "Crash", author="stranger", author_association="NONE")
+    report = github.add_issue(repository, "Crash", author="jonas", author_association="NONE")
     owner.put(f"/tasks/{task.id}/issue", {"issue": "1"})
     github.set_issue_state(repository, report, "closed", login=login)
     send_deliveries()
@@ -172,19 +172,19 @@ def test_duplicate_and_late_deliveries_change_nothing(
     assert list_activity() == activity
 
 
-def test_an_echo_changes_nothing(github, issue, task, move, send_deliveries, get_task):
-    move("done")
-    move("todo")
+def test_an_echo_changes_nothing(github, issue, task, move_task, send_deliveries, get_task):
+    move_task("done")
+    move_task("todo")
     assert len(github.deliveries) == 2
     send_deliveries()
     assert get_task(task)["status"] == "todo"
 
 
 def test_a_poll_keeps_a_move_that_is_still_queued(
-    app, github, issue, project, task, move, get_task
+    app, github, issue, project, task, move_task, get_task
 ):
     github.faults.append(Fault("PATCH", "/issues/1", 503))
-    move("done")
+    move_task("done")
     poll_github_repository.run(app, project.id)
     assert (issue.state, get_task(task)["status"]) == ("open", "done")
 
@@ -239,10 +239,10 @@ def test_other_pull_requests_are_ignored(
 
 
 def test_a_pull_request_moves_its_task_once(
-    open_pull_request, task, move, send_deliveries, get_task
+    open_pull_request, task, move_task, send_deliveries, get_task
 ):
     open_pull_request()
-    move("in_progress")
+    move_task("in_progress")
     send_deliveries()
     assert get_task(task)["status"] == "in_progress"
 
@@ -255,15 +255,15 @@ def test_a_delivery_about_a_deleted_issue_unlinks_its_task(
     assert get_task(task)["githubIssueNumber"] is None
 
 
-def test_a_write_to_a_deleted_issue_unlinks_its_task(issue, task, move, get_task):
+def test_a_write_to_a_deleted_issue_unlinks_its_task(issue, task, move_task, get_task):
     issue.is_deleted = True
-    move("done")
+    move_task("done")
     assert get_task(task)["githubIssueNumber"] is None
 
 
-def test_disabled_issues_unlink_no_task(repository, issue, task, move, get_task):
+def test_disabled_issues_unlink_no_task(repository, issue, task, move_task, get_task):
     repository.has_issues = False
-    move("done")
+    move_task("done")
     assert get_task(task)["githubIssueNumber"] == 1
 
 

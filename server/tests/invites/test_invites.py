@@ -121,7 +121,7 @@ def test_removed_member_cannot_rejoin_with_the_same_invite(owner, member, projec
     assert get_error(accept_invite(member, link)) == INVALID_INVITE
 
 
-def test_invite_outlasts_a_member_who_leaves(member, outsider, project, link):
+def test_invite_stays_valid_after_a_member_leaves(member, outsider, project, link):
     member.delete(f"/projects/{project.id}/members/{member.user.id}")
 
     assert accept_invite(outsider, link).status_code == 200

@@ -62,7 +62,7 @@ def test_save_keeps_a_member_whom_it_does_not_name(owner, project):
     assert list_names(response) == ["Maya Okafor", "Tom Lindqvist"]
 
 
-def test_save_does_not_bring_back_a_member_who_left(factory, owner, member, project):
+def test_save_does_not_restore_a_member_who_left(factory, owner, member, project):
     factory.create_friendship(owner.user, member.user)
     member.delete(f"/projects/{project.id}/members/{member.user.id}")
 

@@ -63,7 +63,7 @@ def test_deleting_its_only_task_uncovers_a_deliverable(owner, task_paths):
     assert not deliverable["isCovered"]
 
 
-def test_restoring_a_task_brings_back_the_same_plan(owner, plan, task_paths):
+def test_restoring_a_task_returns_the_same_plan(owner, plan, task_paths):
     owner.delete(task_paths[1])
 
     assert owner.post(f"{task_paths[1]}/restore").json["plan"]["tasks"] == plan["tasks"]

@@ -158,7 +158,7 @@ def test_only_the_latest_reschedule_can_be_undone(owner, apply_reschedule):
     assert get_error(owner.post(first_undo_path)) == (409, "reschedule_outdated")
 
 
-def test_only_a_task_that_changes_hands_notifies(owner, member, apply_reschedule):
+def test_only_a_reassigned_task_notifies(owner, member, apply_reschedule):
     undo_path = apply_reschedule(rebalance=True)
     assert list_titles(member) == []
 

@@ -16,7 +16,7 @@ MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5]
 
 
 @pytest.fixture(autouse=True)
-def fix_today(monkeypatch):
+def set_today(monkeypatch):
     """Today is Monday, 1 March 2027."""
     monkeypatch.setattr("planloom.sprints.routes.get_today", lambda _: date(2027, 3, 1))
 
