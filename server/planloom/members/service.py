@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from planloom.accounts.models import User
 from planloom.activity.models import ActivityType
@@ -103,6 +103,9 @@ def _add_members(project: Project, actor: User, user_ids: Sequence[UUID]) -> Non
         len(project.members) + len(user_ids),
         MAX_MEMBER_COUNT,
     )
+    # FOR KEY SHARE waits for the deletion of an account, which also deletes its friendships.
+    added_users = select(User.id).where(User.id.in_(user_ids))
+    get_session().execute(added_users.with_for_update(read=True, key_share=True))
     friend_ids = list_contact_ids(project.owner_id, FriendshipStatus.ACCEPTED)
     for user_id in user_ids:
         if user_id not in friend_ids:

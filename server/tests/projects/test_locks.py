@@ -7,6 +7,7 @@ from functools import partial
 import pytest
 from sqlalchemy import delete, select, text, update
 
+from planloom.accounts.models import User
 from planloom.billing.jobs import refresh_subscription
 from planloom.billing.models import Subscription
 from planloom.billing.purchases import Store
@@ -110,3 +111,17 @@ def test_account_deletion_and_subscription_lookup_do_not_deadlock(
     )
 
     assert response.status_code == 204
+
+
+def test_adding_a_friend_during_their_deletion_is_refused(
+    send_during_change, factory, owner, outsider
+):
+    factory.create_friendship(owner.user, outsider.user)
+    path = f"/projects/{factory.create_project(owner.user).id}/members"
+
+    [response] = send_during_change(
+        delete(User).filter_by(id=outsider.user.id),
+        partial(owner.patch, path, {"added": [{"userId": outsider.user.id}]}),
+    )
+
+    assert get_error(response) == (409, "not_friend")
