@@ -5,9 +5,10 @@ import sys
 
 
 def print_output(text: str) -> None:
-    """Print text, or exit without a traceback when a reader such as head has closed the pipe."""
+    """Print text as UTF-8, or exit without a traceback when a reader has closed the pipe."""
     try:
-        print(text, flush=True)
+        sys.stdout.buffer.write(f"{text}\n".encode())
+        sys.stdout.flush()
     except BrokenPipeError:
         # The interpreter flushes sys.stdout again at exit, which would raise the same error.
         os.dup2(os.open(os.devnull, os.O_WRONLY), sys.stdout.fileno())
