@@ -21,6 +21,12 @@ def test_graphics_state_group_without_text_is_skipped():
     assert read_text_operations(data) == [([], b"q"), (["/Logo"], b"Do"), ([], b"Q")]
 
 
+def test_line_break_at_the_end_of_a_text_object_is_skipped():
+    operations = read_text_operations(b"BT (a) Tj T* (b) Tj T* -9.5 0 Td ET")
+
+    assert [operator for _, operator in operations] == [b"BT", b"Tj", b"T*", b"Tj", b"ET"]
+
+
 @pytest.mark.parametrize(
     ("token", "expected"),
     [

@@ -34,7 +34,7 @@ def clean_text(text: str) -> str:
         text = _BULLET_PATTERN.sub(BULLET, text.translate(_TRANSLATION))
         text = _CONTROL_PATTERN.sub("", text)
         text = _SWAPPED_LIGATURE_PATTERN.sub(_swap_bytes, text)
-        if any(accent in text for accent in _COMBINING_ACCENTS):
+        if not _COMBINING_ACCENTS.keys().isdisjoint(text):
             text = _SPACING_ACCENT_PATTERN.sub(_compose_accent, text)
         text = unicodedata.normalize("NFC", text)
     return " ".join(text.split())

@@ -25,12 +25,13 @@ _NUMBER = rb"[-+]?+(?:\d++\.?+\d*+|\.\d++)(?![-+.])"
 _NAME = rb"/[^\s/\[\]()<>%]*+"
 _OPERANDS = rb"(?:[-+.\d\s\[\]>]++|%b|%b|<<|%b)*+" % (_STRING, _NAME, _HEXADECIMAL_STRING)
 _TEXT_OPERATOR = rb"""(?:T[cwzLfdDmjJ*]|[BE]T|[qQ'"]|cm|Do)(?![A-Za-z*])"""
+_FINAL_MOVE = rb"\s*+T\*(?:[-+.\d\s]++Td)?+(?=\s++ET)"
 _OTHER_OPERATION = rb"%b(?!%b|BI)[A-Za-z][A-Za-z*]*+" % (_OPERANDS, _TEXT_OPERATOR)
 _GROUP_WITHOUT_TEXT = rb"\s*+q\s(?:%b|[-+.\d\s]++cm)*+\s*+Q(?![A-Za-z*])" % _OTHER_OPERATION
 # The last group takes all that follows an inline image, a comment or a deeply nested string.
 _OPERATION_PATTERN = re.compile(
-    rb"(?:%b|%b)*+(?:(%b)(%b)|(.*))"
-    % (_OTHER_OPERATION, _GROUP_WITHOUT_TEXT, _OPERANDS, _TEXT_OPERATOR),
+    rb"(?:%b|%b|%b)*+(?:(%b)(%b)|(.*))"
+    % (_OTHER_OPERATION, _GROUP_WITHOUT_TEXT, _FINAL_MOVE, _OPERANDS, _TEXT_OPERATOR),
     re.DOTALL,
 )
 

@@ -2,7 +2,7 @@
 
 import math
 import time
-from collections import Counter
+from collections import defaultdict
 from dataclasses import dataclass
 from typing import Any
 
@@ -14,6 +14,7 @@ from planloom.analysis.text.spans import Cursor, ShowOperation, Spacing, measure
 
 _SHOW_OPERATORS = frozenset((b"Tj", b"TJ", b"'", b'"'))
 _MOVE_OPERATORS = frozenset((b"BT", b"Td", b"TD", b"Tm", b"T*", b"'", b'"'))
+_RECORDED_OPERATORS = _SHOW_OPERATORS | _MOVE_OPERATORS | {b"q", b"Q", b"Tc", b"Tw"}
 _MAX_SKEW = 0.1
 # The cosine and sine of a reading direction.
 _LEFT_TO_RIGHT = (1, 0)
@@ -70,7 +71,7 @@ class _PageVisitor:
         self._cursor: Cursor | None = None
         self._spacing = Spacing()
         self._saved_spacings: list[Spacing] = []
-        self._character_counts: Counter[tuple[int, int]] = Counter()
+        self._character_counts: defaultdict[tuple[int, int], int] = defaultdict(int)
 
     def find_main_direction(self) -> tuple[int, int]:
         counts = self._character_counts
@@ -83,6 +84,8 @@ class _PageVisitor:
     def record_operation(
         self, operator: bytes, operands: list[Any], matrix: list[float], text_matrix: list[float]
     ) -> None:
+        if operator not in _RECORDED_OPERATORS:
+            return
         if operator in _MOVE_OPERATORS:
             self._cursor = None
         if operator in _SHOW_OPERATORS and operands:
