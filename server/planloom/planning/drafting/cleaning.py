@@ -16,7 +16,7 @@ BRACKETS_PATTERN = re.compile(r"\s*(?:\([^()]*\)?|\[[^\[\]]*\]|https?://\S+)")
 SENTENCE_END_PATTERN = re.compile(
     r"[.!?](?<=[\w)%”]{2}.)(?<!\bvs.)(?<!\b[DMS][rst].)\s+(?=[A-ZÀ-Ý])"
 )
-NAME_CONTINUATION_PATTERN = re.compile(r" [A-Z][a-z]+ [a-z]{4}")
+NAME_CONTINUATION_PATTERN = re.compile(r" [A-Z][a-z]+ [a-z]{3}")
 CLAUSE_PUNCTUATION_PATTERN = re.compile(r"[-.!?:;–—|(\[]")
 NAME_END_PATTERN = re.compile(r"\s*[:;]\s+|\s+[-–—|]+\s+|—")
 CAPITALIZED_WORD_PATTERN = re.compile(

@@ -11,6 +11,7 @@ from planloom.planning.drafting.variants import get_step_texts
 MIN_GOAL_SCORE = 2.0
 MIN_SCOPE_SCORE = 2.0
 MIN_NOTE_WORD_COUNT = 6
+MIN_REPEATED_WORD_COUNT = 4
 MAX_NOTE_COUNT = 3
 MAX_UNLISTED_COUNT = 10
 MAX_GOAL_COUNT = 5
@@ -29,14 +30,16 @@ def write_descriptions(tasks: list[Task], brief: Brief) -> list[str]:
         paragraphs = [describe_origin(task, brief), done_text]
         index = goal_index.find_best_match(task.terms, MIN_GOAL_SCORE)
         # Every task supports a project's only goal.
-        if index is not None and task.origin is not Origin.GOAL and len(goals) > 1:
+        is_informative = len(goals) > 1 and task.origin is not Origin.GOAL
+        if index is not None and is_informative and not repeats_source(goals[index], task):
             paragraphs.append(wording.related_goal.format(text=goals[index]))
         if is_measured_by_goals(task):
             paragraphs += write_list(wording.goals_heading, goals[:MAX_GOAL_COUNT])
         quotations = list_quotations(task)
-        index = sentence_index.find_best_match(task.terms, MIN_SCOPE_SCORE)
-        if index is not None and task.deliverables and not quotations:
-            quotations = [sentences[index]]
+        if task.deliverables and not quotations:
+            index = sentence_index.find_best_match(task.terms, MIN_SCOPE_SCORE)
+            if index is not None and not repeats_source(sentences[index], task):
+                quotations = [sentences[index]]
         paragraphs += write_list(wording.notes_heading, quotations)
         descriptions.append("\n\n".join(paragraphs))
     return descriptions
@@ -51,6 +54,12 @@ def list_scope_sentences(brief: Brief) -> list[str]:
     ]
 
 
+def repeats_source(text: str, task: Task) -> bool:
+    """Return whether text contains the name of task, as a list of the deliverables does."""
+    name = trim_text(task.source_text.partition(":")[0])
+    return len(name.split()) >= MIN_REPEATED_WORD_COUNT and name.casefold() in text.casefold()
+
+
 def is_measured_by_goals(task: Task) -> bool:
     is_supporting = task.origin is Origin.PROJECT_TYPE
     return is_supporting and task.kind.name in (PLAN_KIND_NAME, EVALUATION_KIND_NAME)
@@ -61,7 +70,11 @@ def list_quotations(task: Task) -> list[str]:
     if task.origin is Origin.PROJECT_TYPE:
         return []
     unlisted_texts = [subtask.source_text for subtask in task.subtasks[MAX_SUBTASKS_PER_TASK:]]
-    sentences = [note for note in task.notes if len(note.split()) >= MIN_NOTE_WORD_COUNT]
+    sentences = [
+        note
+        for note in task.notes
+        if len(note.split()) >= MIN_NOTE_WORD_COUNT and note not in task.source_text
+    ]
     return unlisted_texts[:MAX_UNLISTED_COUNT] + sentences[:MAX_NOTE_COUNT]
 
 

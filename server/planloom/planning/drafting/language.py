@@ -147,6 +147,7 @@ class Wording(DataModel):
     prose_title: str
     notes_heading: str
     feature_title: str
+    requirement_step: str
     milestone_title: str
     delivered_title: str
     quotation: str

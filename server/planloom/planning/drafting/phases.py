@@ -70,6 +70,7 @@ def is_general_name(name: str, task: Task, has_stage_word: bool, language: Langu
         (len(keys) == 1 and not task.is_classified)
         or (has_stage_word and is_unrecognized)
         or bool(language.grammar.section_name.fullmatch(name))
+        or bool(language.grammar.label.fullmatch(name))
         or all(
             key in language.stages_by_key or key in language.ignored_keys or key.isdigit()
             for key in split_keys(task.phrase.complement if is_unrecognized else name)
@@ -98,6 +99,9 @@ def match_named_phases(tasks: list[Task], phases: list[StatedPhase]) -> list[Tas
             covering_tasks[0].subtasks = covering_tasks[0].subtasks or task.subtasks
         elif task.phase_index in listed_indexes and not task.phrase.verb and not task.subtasks:
             continue  # The name is the heading of the deliverables that the document lists.
+        elif single_task := find_single_task(task, tasks, specific_phases):
+            single_task.phase_index = task.phase_index
+            single_task.subtasks = single_task.subtasks + task.subtasks
         elif not is_repeated_document(task, tasks + phase_tasks):
             phase_tasks.append(task)
     return phase_tasks
@@ -134,10 +138,22 @@ def list_covering_tasks(phase: StatedPhase, named_tasks: list[Task]) -> list[Tas
         for task in named_tasks
         if task.source_text == phase.task.source_text
         or score_phase(task, phase) >= MIN_COVERING_SCORE
+        or (task.kind is phase.task.kind and task.phrase.keys == phase.task.phrase.noun_group.keys)
     ]
     terms = frozenset().union(*(task.terms for task in named_tasks))
     is_covered = measure_containment(phase.task.terms, terms) >= MIN_COVERED_TERM_RATIO
     return covering_tasks or (named_tasks if is_covered else [])
+
+
+def find_single_task(phase_task: Task, tasks: list[Task], phases: list[StatedPhase]) -> Task | None:
+    """Return the task that does the work of the only phase of a kind such as migration or pilot."""
+    kind = phase_task.kind
+    if kind.stage <= Stage.BUILD or kind.is_document:
+        return None
+    namesakes = [task for task in tasks if task.kind is kind]
+    is_only_phase = sum(phase.task.kind is kind for phase in phases) == 1
+    is_free = len(namesakes) == 1 and namesakes[0].phase_index in (None, phase_task.phase_index)
+    return namesakes[0] if is_only_phase and is_free else None
 
 
 def is_repeated_document(phase_task: Task, tasks: list[Task]) -> bool:
@@ -156,8 +172,8 @@ def score_phase(task: Task, phase: StatedPhase) -> float:
     if (is_same_kind or is_same_verb) and phase.task.terms <= task.terms:
         return max(score + SAME_KIND_BONUS, MIN_COVERING_SCORE)
     if is_same_kind:
-        return score + SAME_KIND_BONUS
-    if task.kind.stage is not phase.stage:
+        score += SAME_KIND_BONUS
+    elif task.kind.stage is not phase.stage:
         # Fixing or deploying the code does not belong to the phase that writes it.
         is_later_work = (
             task.kind.stage > phase.stage and phase.task.is_classified and bool(task.phrase.verb)

@@ -9,6 +9,8 @@ from planloom.planning.drafting.sizing import MAX_SUBTASKS_PER_TASK
 from planloom.planning.drafting.tasks import Task, choose_verb
 from planloom.planning.drafting.titles import add_article, write_instruction
 from planloom.planning.drafting.variants import get_step_texts
+from planloom.planning.drafting.verbs import hides_verb
+from planloom.planning.drafting.words import capitalize_first
 
 MAX_STEP_COUNT = 7
 TARGET_STEP_LENGTH = 140
@@ -58,6 +60,9 @@ def write_subject(task: Task, brief: Brief) -> str:
 
 def write_stated_step(subtask: Task, task: Task, brief: Brief) -> str:
     language, phrase = brief.language, subtask.phrase
+    if phrase.form is Form.NOUN and hides_verb(phrase.noun_group.text, language):
+        text = shorten_text(phrase.complement, language, TARGET_STEP_LENGTH)
+        return language.wording.requirement_step.format(text=capitalize_first(text))
     step = write_instruction(phrase, choose_step_verb(subtask, task, brief), brief)
     if phrase.explanation:
         step = f"{step}: {phrase.explanation}"

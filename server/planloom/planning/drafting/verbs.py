@@ -1,5 +1,7 @@
 """Recognizes the verbs of a clause from word lists and endings, and finds their infinitives."""
 
+from itertools import pairwise
+
 from planloom.planning.drafting.heads import find_noun_group
 from planloom.planning.drafting.language import Language, apply_rewrites
 from planloom.planning.drafting.words import get_key
@@ -111,4 +113,12 @@ def has_finite_verb(clause: str, language: Language) -> bool:
     return any(
         find_infinitive(word, grammar.present_endings, language)
         for word in grammar.finite_verb.findall(main_clause)
+    )
+
+
+def hides_verb(noun_group_text: str, language: Language) -> bool:
+    """Return whether apparent nouns are a plural subject and a verb: "guests upload files"."""
+    return any(
+        subject.endswith("s") and not subject.endswith("ss") and word in language.verbs
+        for subject, word in pairwise(noun_group_text.split()[:-1])
     )

@@ -72,3 +72,9 @@ def test_items_under_a_dated_phase_heading_belong_to_the_phase(draft_by_title):
     drafts = draft_by_title(phases=["Hotel pilot"], work_items=items)
 
     assert "Invite the night porters" in [s.text for s in drafts["Run the hotel pilot"].tech_steps]
+
+
+def test_only_migration_does_the_work_of_the_only_migration_phase(draft_plan):
+    drafts = draft_plan(deliverables=["Rates migrated"], phases=["Build", "Migration weekend"])
+
+    assert [draft.title for draft in drafts if "igrat" in draft.title] == ["Migrate the rates"]

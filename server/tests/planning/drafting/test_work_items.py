@@ -1,3 +1,5 @@
+import pytest
+
 KIOSK_ITEMS = [
     ("Lobby kiosk app", "Print a room key"),
     ("Lobby kiosk app", "Show a map of the floors"),
@@ -179,3 +181,26 @@ def test_activity_does_not_repeat_a_part_of_its_product(draft_plan):
     drafts = draft_plan(deliverables=["Application"], work_items=[*parts, activity])
 
     assert len([draft for draft in drafts if "campsite entrance" in draft.title]) == 1
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Guests upload a valid passport", "Meet the requirement “Guests upload a valid passport”"),
+        ("Guests may leave one review", "Let guests leave one review"),
+        ("Totals are calculated and shown at the desk", "Calculate the totals"),
+    ],
+)
+def test_sentence_about_users_gives_a_grammatical_step(draft_by_title, text, expected):
+    drafts = draft_by_title(deliverables=["Booking API"], work_items=[("Booking API", text)])
+
+    assert expected in list_steps(drafts["Build the booking API"])
+
+
+def test_description_does_not_quote_its_own_deliverable_again(draft_by_title):
+    explanation = "It is what the front desk has long asked for"
+    text = f"Booking API: {explanation}"
+
+    drafts = draft_by_title(deliverables=[text], work_items=[(text, explanation)])
+
+    assert drafts["Build the booking API"].description.count(explanation) == 1
