@@ -112,13 +112,12 @@ def find_kind_mask(task: Task, earlier: EarlierTasks, subject_mask: int) -> int:
 
 def find_phase_mask(task: Task, earlier: EarlierTasks) -> int:
     """Return the prerequisites that the order of the summary's phases implies."""
-    is_milestone = task.origin is Origin.PHASE
     if not is_software_build(task):
         return find_stated_order_mask(task, earlier) & earlier.in_earlier_phases
     # Software builds on the product of an earlier phase, but unrelated features stay parallel.
     is_product = task.kind.name == PRODUCT_KIND_NAME
     mask = earlier.software_builds if is_product else earlier.by_kind[PRODUCT_KIND_NAME]
-    if is_milestone:
+    if task.origin is Origin.PHASE:
         mask |= earlier.by_kind[task.kind.name] & earlier.from_phase_names
     return mask & earlier.in_earlier_phases
 
@@ -133,9 +132,9 @@ def find_stated_order_mask(task: Task, earlier: EarlierTasks) -> int:
         # A detailed specification builds on the outline that precedes it.
         return mask | (earlier.by_kind[kind.name] if kind.stage < Stage.BUILD else 0)
     # A decision or an analysis that is planned after a pilot needs its results.
-    return mask | (
-        earlier.by_stage[Stage.LAUNCH] if kind.stage in (Stage.DEFINE, Stage.BUILD) else 0
-    )
+    if kind.stage in (Stage.DEFINE, Stage.BUILD):
+        mask |= earlier.by_stage[Stage.LAUNCH]
+    return mask
 
 
 def is_related_prerequisite(task: Task, other: Task, score: float) -> bool:

@@ -11,7 +11,8 @@ from planloom.planning.drafting.duplicates import resolve_duplicates
 from planloom.planning.drafting.estimates import estimate_days
 from planloom.planning.drafting.overlaps import merge_overlapping_tasks
 from planloom.planning.drafting.phase_assignment import assign_remaining_phases, fill_empty_phases
-from planloom.planning.drafting.phases import list_phase_names, match_named_phases, read_phases
+from planloom.planning.drafting.phase_matching import match_named_phases
+from planloom.planning.drafting.phases import list_phase_names, read_phases
 from planloom.planning.drafting.risks import attach_risks
 from planloom.planning.drafting.sizing import split_large_tasks
 from planloom.planning.drafting.sources import create_deliverable_tasks, create_outline_tasks

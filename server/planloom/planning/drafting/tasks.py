@@ -13,7 +13,7 @@ from planloom.planning.drafting.catalog import (
 )
 from planloom.planning.drafting.classification import classify_phrase
 from planloom.planning.drafting.phrases import Form, Phrase, parse_phrase
-from planloom.planning.drafting.titles import write_title
+from planloom.planning.drafting.titles import write_quotation, write_title
 
 
 class Origin(StrEnum):
@@ -102,7 +102,7 @@ def write_task_title(task: Task, brief: Brief) -> str:
     # "Guessing what happens next" says what the product does, and is no instruction to the team.
     is_behavior = task.kind.name == FEATURE_KIND_NAME and phrase.form is Form.IMPERATIVE
     if is_behavior and language.grammar.vague_object.match(phrase.complement):
-        return language.wording.feature_title.format(text=write_title(phrase, "", brief))
+        return language.wording.feature_title.format(text=write_quotation(phrase.text, brief))
     return write_title(phrase, choose_verb(task, brief), brief)
 
 

@@ -19,6 +19,11 @@ def add_article(noun_phrase: str, brief: Brief) -> str:
     return article + noun_phrase
 
 
+def write_quotation(text: str, brief: Brief) -> str:
+    """Return text at a length that a title can quote."""
+    return capitalize_first(shorten_text(text, brief.language, TARGET_QUOTATION_LENGTH))
+
+
 def write_instruction(phrase: Phrase, default_verb: str, brief: Brief) -> str:
     """Return phrase in the imperative. default_verb serves a noun phrase that implies no verb."""
     language = brief.language
@@ -31,8 +36,8 @@ def write_instruction(phrase: Phrase, default_verb: str, brief: Brief) -> str:
             statement = apply_rewrites(phrase.complement, language.grammar.statement_rewrites)
             instruction = language.wording.statement.format(statement=statement)
         case Form.PROSE:
-            quotation = shorten_text(phrase.complement, language, TARGET_QUOTATION_LENGTH)
-            instruction = language.wording.prose_title.format(text=capitalize_first(quotation))
+            quotation = write_quotation(phrase.complement, brief)
+            instruction = language.wording.prose_title.format(text=quotation)
     return capitalize_first(apply_rewrites(instruction, language.grammar.contractions))
 
 

@@ -69,7 +69,3 @@ def list_key_pairs(keys: list[str]) -> list[str]:
 
 def capitalize_first(text: str) -> str:
     return text[:1].upper() + text[1:]
-
-
-def lowercase_first(text: str) -> str:
-    return text[:1].lower() + text[1:]

@@ -86,3 +86,9 @@ def test_drafting_is_deterministic(draft_plan):
     fields = {"deliverables": ["Booking API", "User guide"], "risks": ["The API is slow"]}
 
     assert draft_plan(**fields) == draft_plan(**fields)
+
+
+def test_quoted_feature_name_fits_the_title_limit(draft_plan):
+    text = "Guessing what " + "x" * 200
+
+    assert_valid_plan(draft_plan(deliverables=[text]), [text], [])
