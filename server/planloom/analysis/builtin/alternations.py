@@ -17,16 +17,21 @@ def join_alternatives(expressions: list[str], prefix_length: int = _PREFIX_LENGT
     """Return a group that matches any of expressions, which have no capturing groups.
 
     The alternatives that can start with the same letter keep their order, except that those with
-    no fixed first letter are tried first.
+    no fixed first letter or with an anchor are tried first.
     """
     alternatives: list[str] = []
+    anchored: list[str] = []
     suffixes: defaultdict[str, list[str]] = defaultdict(list)
     for expression in expressions:
         for alternative in _expand_alternatives(expression):
             if _LETTER_PATTERN.match(alternative):
                 suffixes[alternative[0]].append(alternative[1:])
+            elif alternative.startswith("^"):
+                anchored.append(alternative[1:])
             else:
                 alternatives.append(alternative)
+    if anchored:
+        alternatives.append("^" + join_alternatives(anchored, prefix_length))
     for letter, members in suffixes.items():
         is_divisible = prefix_length > 1 and all(map(_LETTER_PATTERN.match, members))
         if is_divisible and len(members) > 1:

@@ -57,7 +57,7 @@ def _analyze_pages(document: PdfDocument, report_stage: StageCallback) -> Docume
     risks = extract_risks(sections)
     phases = extract_phases(sections, dates)
     deadline = extract_deadline(document, phases, dates)
-    title = extract_title(blocks, body, sections, goals)
+    title = extract_title(document.pages[0], blocks, body, sections, goals)
     scope = extract_scope(sections, title.text if title else "")
     work_items = extract_work_items(sections)
 

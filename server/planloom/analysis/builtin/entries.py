@@ -6,8 +6,8 @@ from dataclasses import dataclass
 from planloom.analysis.builtin.layout.headings import split_label
 from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import count_words, is_category, starts_with_verb
-from planloom.analysis.builtin.table_rows import TableRow, read_rows
-from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.table_rows import TableRow, find_column, get_headers, read_rows
+from planloom.analysis.builtin.topics import Topic, classify_heading
 from planloom.analysis.builtin.vocabulary import Terms
 
 NUMBER_EXPRESSION = (
@@ -17,7 +17,8 @@ NUMBER_EXPRESSION = (
 _NUMBER_PREFIX_TERMS = Terms(
     r"(?:(?:<numbered.goals>|<numbered.deliverables>|<numbered.risks>|<numbered.other>)"
     rf"{NUMBER_EXPRESSION}|[a-u]{{1,2}}\d\d?(?:\.\d+)+"
-    r"|[a-z]{1,4}[-_.]?\d{1,3}(?:\.\d+)*(?= ?[:.)–—-] ))[ :.)–—-]*"
+    r"|<numbered.identifiers>-?\d{1,3}(?:\.\d+)*(?= )"
+    r"|[a-z]{1,4}[-_.]?\d{1,3}(?:\.\d+)*(?= ?[:.)–—-] ))[ :.)·–—-]*"
 )
 _PERIOD_TERMS = Terms(rf"(?:<numbered.phases>|<numbered.periods>){NUMBER_EXPRESSION}|.* phase:?$")
 _REFERENCE_TERMS = Terms(r"\b<sentences.reference>\b")
@@ -66,7 +67,8 @@ def create_entry(node: Node) -> Entry:
             return create_entry(node.children[0])
     if not description and node.children and node.children[0].kind == NodeKind.PARAGRAPH:
         child = node.children[0]
-        if not child.text.endswith(":") and Topic.OTHER not in child.subject.topics:
+        is_detail = not (child.text.endswith(":") or _NUMBER_PREFIX_TERMS.match(child.text))
+        if is_detail and Topic.OTHER not in child.subject.topics:
             details = child.body if child.subject.is_exact else child.text
             return Entry(name, description, node.page, node, details=details)
     return Entry(name, description, node.page, node)
@@ -74,17 +76,21 @@ def create_entry(node: Node) -> Entry:
 
 def collect_entries(section: Node, rules: EntryRules) -> list[Entry]:
     """Return the entries of section. The result is empty for a section of plain prose."""
+    return _read_named_paragraphs(section) or _read_children(section, rules)
+
+
+def _read_children(section: Node, rules: EntryRules) -> list[Entry]:
     listed: list[Entry] = []
     labelled: list[Entry] = []
     subheadings: list[Entry] = []
     for child in section.children:
         if child.table:
-            listed += read_entries(child, rules)
+            listed += read_entries(child, rules) if _continues_entries(child, listed, rules) else []
         elif listed and _is_unstyled_heading(child):
             break
         elif _is_other_subject(child, rules) or _CAPTION_PATTERN.match(child.text):
             continue
-        elif _is_group(child, rules):
+        elif _is_group(child, rules) or _is_period_divider(child, rules):
             listed += collect_entries(child, rules)
         elif child.kind == NodeKind.LIST_ITEM or (
             child.kind == NodeKind.PARAGRAPH and _has_attributes(child)
@@ -106,6 +112,35 @@ def collect_entries(section: Node, rules: EntryRules) -> list[Entry]:
     return sorted(entries, key=lambda entry: entry.node.index)
 
 
+def _read_named_paragraphs(section: Node) -> list[Entry]:
+    """Read a section in which each paragraph follows a line such as "Design:"."""
+    names, paragraphs = section.children[::2], section.children[1::2]
+    is_series = 1 < len(names) == len(paragraphs) and all(
+        name.text.endswith(":")
+        and count_words(name.text) <= _MAX_GROUP_NAME_WORD_COUNT
+        and not (name.children or classify_heading(name.text).topics & _CHAPTER_TOPICS)
+        and paragraph.kind == NodeKind.PARAGRAPH
+        and paragraph.text.endswith(".")
+        for name, paragraph in zip(names, paragraphs, strict=True)
+    )
+    if not is_series:
+        return []
+    return [
+        Entry(name.text.rstrip(" :"), "", name.page, name, details=paragraph.text)
+        for name, paragraph in zip(names, paragraphs, strict=True)
+    ]
+
+
+def _continues_entries(table: Node, previous: list[Entry], rules: EntryRules) -> bool:
+    """Return False for a table on another subject, whose heading was not recognized."""
+    if not previous:
+        return True
+    headers, row = get_headers(table), previous[-1].row
+    if not row:
+        return bool(headers)
+    return headers in ([], row.headers) or bool(find_column(headers, rules.column_terms))
+
+
 def read_entries(node: Node, rules: EntryRules) -> list[Entry]:
     entries = []
     for row in read_rows(node, rules.column_terms):
@@ -121,6 +156,8 @@ def read_entries(node: Node, rules: EntryRules) -> list[Entry]:
 def _is_other_subject(node: Node, rules: EntryRules) -> bool:
     topics = node.subject.topics
     if not topics or topics & rules.topics:
+        return False
+    if rules.groups_by_period and node.children and _PERIOD_TERMS.match(node.text):
         return False
     if rules.has_categories and is_category(node.label or node.text):
         return False
@@ -162,6 +199,17 @@ def _introduces_list(node: Node, rules: EntryRules) -> bool:
     return rules.prefers_details and is_short and not starts_with_verb(node.text)
 
 
+def _is_period_divider(node: Node, rules: EntryRules) -> bool:
+    """Return whether node is a line such as "Milestone 2: May 3" between the items of a list."""
+    return (
+        rules.groups_by_period
+        and not (node.children or node.block is None or node.block.marker)
+        and node.parent is not None
+        and bool(_PERIOD_TERMS.match(node.text))
+        and any(other.block and other.block.marker for other in node.parent.children)
+    )
+
+
 def _has_sibling_group(node: Node) -> bool:
     siblings = node.parent.children if node.parent else []
     return any(
@@ -189,6 +237,7 @@ def _is_unstyled_heading(node: Node) -> bool:
         and count_words(node.text) <= _MAX_GROUP_NAME_WORD_COUNT
         and section is not None
         and section.children[0].kind == NodeKind.LIST_ITEM
+        and not _PERIOD_TERMS.match(node.text)
     )
 
 

@@ -127,8 +127,10 @@ def polish_phrase(text: str, max_length: int) -> str:
         text = text.replace("“", "").replace("”", "")
     if text.isupper() and " " in text:
         text = " ".join(map(_recase_word, text.split()))
-    is_plain_word = text.partition(" ")[0].replace("-", "").replace("'", "").rstrip(",").isalpha()
-    return text[0].upper() + text[1:] if is_plain_word and not text[1:2].isupper() else text
+    word = text.partition(" ")[0]
+    is_plain_word = word.replace("-", "").replace("'", "").replace("’", "").rstrip(",").isalpha()
+    is_lowercase = word.partition("-")[0].partition("'")[0].islower()
+    return text[0].upper() + text[1:] if is_plain_word and is_lowercase else text
 
 
 def _recase_word(word: str) -> str:

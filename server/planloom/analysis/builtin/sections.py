@@ -16,11 +16,13 @@ _REFERENCE_TERMS = Terms(r"\b<sentences.reference>\b")
 _PART_TERMS = Terms(
     rf"(?:<numbered.phases>|<numbered.periods>|<numbered.other>){NUMBER_EXPRESSION}"
 )
+_SECTION_TERMS = Terms(r"<numbered.sections> ")
 _MIN_SENTENCE_WORD_COUNT = 5
 _MAX_SECTION_COUNT = 50
 _MAX_SECTION_DISTANCE = 3
 _MAX_SENTENCE_COUNT = 70
 INTRODUCTORY_TOPICS = frozenset([Topic.OVERVIEW, Topic.BACKGROUND, Topic.PURPOSE])
+_ITEM_TOPICS = frozenset([Topic.GOALS, Topic.DELIVERABLES])
 _EXCLUDED_TOPICS = frozenset([Topic.EXCLUDED])
 _UNRELATED_TOPICS = frozenset([Topic.EXCLUDED, Topic.OTHER])
 
@@ -112,12 +114,12 @@ def _split_prose(node: Node, is_section: bool = False) -> list[Sentence]:
             return []
         if node.block.marker == "•" and get_topics(node).isdisjoint(INTRODUCTORY_TOPICS):
             return []
-    min_word_count = 2 if is_section else _MIN_SENTENCE_WORD_COUNT
-    return [
-        Sentence(text, node)
-        for text in split_sentences(node.body if node.subject.is_exact else node.text)
-        if count_words(text) >= min_word_count and not _REFERENCE_TERMS.search(text)
-    ]
+    has_item_topic = node.parent and node.parent.subject.exact_topics & _ITEM_TOPICS
+    min_word_count = 2 if is_section or has_item_topic else _MIN_SENTENCE_WORD_COUNT
+    if node.sentences is None:
+        texts = split_sentences(node.body if node.subject.is_exact else node.text)
+        node.sentences = [text for text in texts if not _REFERENCE_TERMS.search(text)]
+    return [Sentence(text, node) for text in node.sentences if count_words(text) >= min_word_count]
 
 
 def _collect_included(parent: Node, is_excluded: bool) -> list[Node]:
@@ -140,10 +142,14 @@ def select_project_level(sections: list[Node]) -> list[Node]:
         node
         for node in sections
         if node.kind != NodeKind.LIST_ITEM
-        and not any(_PART_TERMS.match(ancestor.text) for ancestor in node.walk_ancestors())
+        and not any(map(_is_part, node.walk_ancestors()))
         and sum(_get_name(other) == _get_name(node) for other in sections) <= 2
     ]
     return headings or sections
+
+
+def _is_part(node: Node) -> bool:
+    return bool(_PART_TERMS.match(node.text)) and not _SECTION_TERMS.match(node.text)
 
 
 def _get_name(node: Node) -> str:

@@ -6,6 +6,7 @@ from itertools import takewhile
 
 from planloom.analysis.builtin.dates import DATE_EXPRESSION
 from planloom.analysis.builtin.layout.blocks import Block
+from planloom.analysis.builtin.layout.headings import parse_number
 from planloom.analysis.builtin.layout.nodes import Node
 from planloom.analysis.builtin.layout.tables import Cell, Row
 from planloom.analysis.builtin.phrases import count_words
@@ -104,7 +105,13 @@ def _split_cell(cell: Cell) -> list[Block]:
     """Return each bullet of a cell that is a list, or else the cell's text before any bullet."""
     first, *others = cell.blocks
     if first.marker and others and all(block.marker for block in others):
-        return [block for block in cell.blocks if block.text]
+        # The items of a nested list have another kind of marker.
+        numeral = parse_number(first.marker)[0]
+        return [
+            block
+            for block in cell.blocks
+            if block.text and parse_number(block.marker)[0] == numeral
+        ]
     blocks = [first, *takewhile(lambda block: not block.marker, others)]
     lines = [line for block in blocks for line in block.lines]
     return [Block(Cell(blocks).text, first.marker, lines, cell.left, cell.right)]

@@ -180,3 +180,123 @@ def test_risk_register_with_a_category_column_yields_descriptions(summarize_elem
     summary = summarize_elements(create_heading("Risk register"), create_table(rows))
 
     assert get_texts(summary.risks) == ["Permits arrive late", "Timber prices rise"]
+
+
+def test_group_of_deliverables_is_replaced_by_its_members(summarize_elements):
+    summary = summarize_elements(
+        create_heading("Deliverables"),
+        create_list(
+            ["Public side", ["Events page", "Booking page"], "Staff manual", ["Opening", "Closing"]]
+        ),
+    )
+
+    assert get_texts(summary.deliverables) == ["Events page", "Booking page", "Staff manual"]
+
+
+def test_shared_section_is_divided_into_goals_and_deliverables(summarize_elements):
+    goals, deliverables = ["Attract families", "Reduce litter"], ["Site map", "Planting list"]
+
+    summary = summarize_elements(
+        create_heading("Goals and deliverables"),
+        create_list(["Priorities", goals, "For the council", deliverables]),
+    )
+
+    assert get_texts(summary.goals) == goals
+    assert get_texts(summary.deliverables) == deliverables
+
+
+def test_milestone_between_deliverables_is_not_one(summarize_elements):
+    summary = summarize_elements(
+        create_heading("Deliverables"),
+        create_list(["Site map"]),
+        create_paragraph("Milestone 2: June 30"),
+        create_list(["Planting list"]),
+        create_paragraph("Milestone 3: July 31"),
+    )
+
+    assert get_texts(summary.deliverables) == ["Site map", "Planting list"]
+
+
+def test_list_of_phases_that_mentions_deliverables_holds_none(summarize_elements):
+    summary = summarize_elements(
+        create_paragraph("Each step of the works ends with clear deliverables."),
+        create_list(["Phase 1: Survey", "Phase 2: Planting"]),
+    )
+
+    assert summary.deliverables == []
+
+
+def test_requirement_identifier_is_removed(summarize_elements):
+    summary = summarize_elements(
+        create_heading("Functional requirements"),
+        create_list(["FR-1 Pitch booking", "FR-2 Event calendar"]),
+    )
+
+    assert get_texts(summary.deliverables) == ["Pitch booking", "Event calendar"]
+
+
+@pytest.mark.parametrize(
+    ("heading", "text", "expected"),
+    [
+        ("Assignment", "Build a website for the clubs.", ["A website for the clubs"]),
+        ("Contexte", "Nous voulons créer un site pour les clubs.", ["Un site pour les clubs"]),
+        (
+            "Expected outcome",
+            "A booking website for the clubs.",
+            ["A booking website for the clubs"],
+        ),
+        ("Deliverables", "Map of the site. List of plants.", ["Map of the site", "List of plants"]),
+        ("Deliverables", "See the attached chart for them.", []),
+        (
+            "Specifications",
+            "The website should include a calendar, a booking form, and a map.",
+            ["A calendar", "A booking form", "A map"],
+        ),
+    ],
+)
+def test_deliverables_are_read_from_prose(summarize_elements, heading, text, expected):
+    summary = summarize_elements(create_heading(heading), create_paragraph(text))
+
+    assert get_texts(summary.deliverables) == expected
+
+
+def test_goal_that_creates_a_thing_gives_a_deliverable(summarize_elements):
+    summary = summarize_elements(
+        create_heading("Goals"), create_list(["Build a booking website", "Reduce litter"])
+    )
+
+    assert get_texts(summary.deliverables) == ["A booking website"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Spring floods. Too few volunteers.", ["Spring floods", "Too few volunteers"]),
+        ("Nobody on the crew has built a bridge.", ["Nobody on the crew has built a bridge"]),
+        ("There is a risk that the bank gives way.", ["The bank gives way"]),
+        ("None identified.", []),
+    ],
+)
+def test_risks_are_read_from_short_prose(summarize_elements, text, expected):
+    summary = summarize_elements(create_heading("Risks"), create_paragraph(text))
+
+    assert get_texts(summary.risks) == expected
+
+
+def test_overview_that_starts_with_a_verb_is_the_goal(summarize_elements):
+    summary = summarize_elements(
+        create_heading("Description"), create_paragraph("To reopen the east bank.")
+    )
+
+    assert get_texts(summary.goals) == ["Reopen the east bank"]
+
+
+def test_aim_in_the_background_yields_to_the_aim_of_the_project(summarize_elements):
+    summary = summarize_elements(
+        create_heading("Background"),
+        create_paragraph("The water board aims to raise every dike in the county."),
+        create_heading("Overview"),
+        create_paragraph("Our goal is to reopen the east bank."),
+    )
+
+    assert get_texts(summary.goals) == ["Reopen the east bank"]

@@ -124,3 +124,78 @@ def test_abbreviated_range_is_parsed(text, expected_range):
     (mention,) = DateReader("").find_dates(text)
 
     assert (mention.first_day, mention.last_day) == expected_range
+
+
+def get_names(phases):
+    return [phase.name for phase in phases]
+
+
+def test_numbered_row_is_named_after_its_description(summarize_elements):
+    rows = [
+        ["Milestone", "Description", "Date"],
+        ["Phase 1 completion", "Survey of the bank", "May 2031"],
+        ["Phase 2 completion", "Planting", "June 2031"],
+    ]
+
+    summary = summarize_elements(create_heading("Milestones"), create_table(rows))
+
+    assert get_names(summary.phases) == [
+        "Phase 1 completion: Survey of the bank",
+        "Phase 2 completion: Planting",
+    ]
+
+
+def test_milestone_with_only_a_date_is_named_after_its_work(summarize_elements):
+    summary = summarize_elements(
+        create_heading("Milestones"),
+        create_heading("Milestone 1 (5.14.31)", level=2),
+        create_list(["Crew: survey the bank"]),
+        create_heading("Milestone 2 (6.20.31)", level=2),
+        create_list(["Crew: plant the trees"]),
+    )
+
+    assert get_names(summary.phases) == ["Survey the bank", "Plant the trees"]
+
+
+def test_names_above_paragraphs_are_phases(summarize_elements):
+    paragraphs = [
+        "Survey:",
+        "The crew measures the bank and marks the trees that will stay where they are.",
+        "Planting:",
+        "Volunteers put in two hundred shrubs along the towpath over three weekends.",
+    ]
+
+    summary = summarize_elements(
+        create_heading("Phases"), [create_paragraph(text) for text in paragraphs]
+    )
+
+    assert get_names(summary.phases) == ["Survey", "Planting"]
+
+
+def test_named_steps_of_a_method_are_phases(summarize_elements):
+    steps = ["Survey: measure the bank", "Clearing: remove the scrub", "Planting: put in shrubs"]
+
+    summary = summarize_elements(create_heading("Approach"), create_list(steps, marker="{number}."))
+
+    assert get_names(summary.phases) == ["Survey", "Clearing", "Planting"]
+
+
+def test_undated_schedule_objectives_are_not_phases(summarize_elements):
+    summary = summarize_elements(
+        create_heading("Schedule objectives"),
+        create_list(["Finish before the regatta", "Avoid work on market days"]),
+    )
+
+    assert summary.phases == []
+
+
+def test_task_column_is_told_from_task_attributes(summarize_elements):
+    rows = [
+        ["Task mode", "Task name", "Start"],
+        ["Automatic", "Survey", "May 2031"],
+        ["Manual", "Planting", "June 2031"],
+    ]
+
+    summary = summarize_elements(create_heading("Schedule"), create_table(rows))
+
+    assert get_names(summary.phases) == ["Survey", "Planting"]

@@ -110,3 +110,158 @@ def test_title_that_is_one_common_noun_keeps_the_line_above_it(analyze_content):
     )
 
     assert analyze_content(content).summary.title == "Proyecto de fin de curso: Optimización"
+
+
+@pytest.mark.parametrize(
+    "heading",
+    [
+        "Riverside Park [Draft]",
+        "Riverside Park (better name to follow)",
+        "Riverside Park Project Plan Team 12",
+        "Project Charter for (Riverside Park)",
+        "Homework 3 Project Brief: Riverside Park",
+        "Homework 3 Project Brief Riverside Park",
+    ],
+)
+def test_title_excludes_remarks_and_course_details(analyze_content, heading):
+    assert analyze_content(pdf.build_brief(heading)).summary.title == "Riverside Park"
+
+
+@pytest.mark.parametrize(
+    ("heading", "overview", "expected"),
+    [
+        ("TIDEWATCH", "TideWatch shows the tides to harbor pilots.", "TideWatch"),
+        ("tideWatch", "Harbor pilots will see the tides in tideWatch.", "tideWatch"),
+        ("Proposal", "The proposed system, Tidewatch, shows the tides to pilots.", "Tidewatch"),
+        ("Proposal", 'Pilots asked for the "Read the Tide" project in May.', "Read the Tide"),
+    ],
+)
+def test_title_is_spelled_as_in_the_prose(analyze_content, heading, overview, expected):
+    content = pdf.build_brief(heading, {"Overview": overview})
+
+    assert analyze_content(content).summary.title == expected
+
+
+def test_labelled_title_excludes_the_sentences_after_it(analyze_content):
+    overview = (
+        "Project: Harbor Tide Display. Written by two students of the evening class, who also "
+        "maintain the weather station on the north pier and its archive of daily readings."
+    )
+
+    content = pdf.build_brief("Project Proposal", {"Overview": overview})
+
+    assert analyze_content(content).summary.title == "Harbor Tide Display"
+
+
+def test_title_is_read_below_a_column_header(analyze_content):
+    rows = [["Project name", "Acronym"], ["Harbor Tide Display", "HTD"]]
+
+    content = pdf.build_pdf(pdf.create_title("Project Charter"), pdf.create_table(rows))
+
+    assert analyze_content(content).summary.title == "Harbor Tide Display"
+
+
+def test_title_is_read_from_a_running_header(analyze_content):
+    page = pdf.create_paragraph("The pilots of the harbor need to know the height of the water.")
+
+    content = pdf.build_pdf(
+        page,
+        pdf.create_page_break(),
+        pdf.create_paragraph("A screen on the pier will show it by day and by night."),
+        running_header="Project name: Harbor Tide Display",
+    )
+
+    assert analyze_content(content).summary.title == "Harbor Tide Display"
+
+
+@pytest.mark.parametrize(
+    "cover", [["<b>Supervisors:</b>", "MARTA LINDQVIST"], ["<b>Marta Lindqvist</b>"]]
+)
+def test_person_on_the_cover_is_not_the_title(analyze_content, cover):
+    content = pdf.build_pdf(
+        pdf.create_title("Project Charter"),
+        [pdf.create_paragraph(line) for line in cover],
+        pdf.create_heading("Goals"),
+        pdf.create_list(["Build a ferry timetable for commuters", "Cut waiting times"]),
+    )
+
+    assert analyze_content(content).summary.title == "Ferry timetable for commuters"
+
+
+def test_scope_lists_more_than_five_short_items(analyze_content):
+    items = ["new paths", "new lights", "two benches", "one kiosk", "bike racks", "water taps"]
+
+    content = pdf.build_brief("Riverside Park", {"In scope": items})
+
+    assert analyze_content(content).summary.scope == f"In scope: {'; '.join(items)}."
+
+
+def test_scope_keeps_the_label_of_an_inline_list(summarize_elements):
+    summary = summarize_elements(pdf.create_paragraph("<b>In scope:</b> paths, lights, benches."))
+
+    assert "In scope: paths, lights, benches." in summary.scope
+
+
+def test_scope_does_not_repeat_an_item_of_its_list(analyze_content):
+    item = (
+        "planting a row of lime trees along the towpath, which shelters walkers from the wind "
+        "and gives shade to anglers, rowers, cyclists and picnicking families in summer."
+    )
+    content = pdf.build_pdf(
+        pdf.create_title("Riverside Park"),
+        pdf.create_heading("Overview"),
+        pdf.create_paragraph("This project aims to renew the park by:"),
+        pdf.create_list([item.capitalize(), "New lighting"], marker="{number}."),
+    )
+
+    assert analyze_content(content).summary.scope.count("lime trees") == 1
+
+
+def test_scope_uses_the_goals_of_a_document_without_an_overview(analyze_content):
+    sections = {
+        "Problem": "Commuters never know when the next boat leaves the pier.",
+        "Goals": ["Build a ferry timetable for commuters", "Cut waiting times"],
+    }
+
+    summary = analyze_content(pdf.build_brief("Ferry Times", sections)).summary
+
+    assert "Build a ferry timetable for commuters." in summary.scope
+
+
+def test_scope_uses_opening_prose_under_a_technical_heading(analyze_content):
+    expected = "A screen on the pier shows the next three departures."
+
+    content = pdf.build_brief("Statement of Work", {"Technical specifications": expected})
+
+    assert analyze_content(content).summary.scope == expected
+
+
+@pytest.mark.parametrize(
+    ("heading", "text"),
+    [
+        ("Client", "The harbor office is run by the city and has nine employees."),
+        ("Summary", "This project charter presents the terms that both sides accepted."),
+        ("Summary", "Sensor on the pier --> radio link --> screen in the waiting room."),
+        ("Summary", "<Describe the project in two or three plain sentences>"),
+    ],
+)
+def test_scope_omits_text_that_does_not_describe_the_project(analyze_content, heading, text):
+    expected = "This project shows ferry departures on a screen."
+
+    content = pdf.build_brief("Ferry Times", {heading: text, "Overview": expected})
+
+    assert analyze_content(content).summary.scope == expected
+
+
+def test_scope_prefers_the_product_to_team_arrangements(analyze_content):
+    description = (
+        "Ferry Times is a website that shows the next departures from each pier of the harbor. "
+        "It reads the position of every boat once a minute and warns commuters about delays. "
+        "Passengers can also save a favorite route and compare it with the bus and the tram "
+        "before they leave home."
+    )
+    sections = {"Overview": description, "Routine": "We will hold a meeting on Slack each Monday."}
+
+    summary = analyze_content(pdf.build_brief("Ferry Times", sections)).summary
+
+    assert summary.scope == description

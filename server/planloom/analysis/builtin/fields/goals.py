@@ -1,5 +1,7 @@
 """Extracts what the project is meant to achieve."""
 
+from itertools import filterfalse
+
 from planloom.analysis.builtin.entries import EntryRules, collect_entries, create_entry
 from planloom.analysis.builtin.fields.findings import (
     Finding,
@@ -32,6 +34,7 @@ _NUMBERED_TERMS = compile_numbered_terms("goals")
 _STATED_TERMS = Terms(r"\b<sentences.stated_goal>(?: |(?<='))")
 _IMPLIED_TERMS = Terms(r"\b<sentences.implied_goal>(?: |(?<='))")
 _MAIN_CLAUSE_TERMS = Terms(r", <sentences.authors> ")
+_PROJECT_TERMS = Terms(r"\b(?:<sentences.description>|<titles.possessive>|<titles.labels>)\b")
 _OVERVIEW_TOPICS = frozenset([Topic.OVERVIEW, Topic.SCOPE])
 _MIN_NAME_WORD_COUNT = 3
 _MAX_PROSE_GOAL_COUNT = 3
@@ -48,7 +51,9 @@ def extract_goals(sections: Sections) -> list[Finding]:
         _read_sections(select_project_level(sections.find_sections(Topic.GOALS)))
         or _read_sections(sections.find_sections(Topic.GOALS, is_exact=False)[:2])
         or _read_sections(sections.find_sections(Topic.PURPOSE)[:2])
+        or _read_stated(list(filterfalse(_is_background, sections.opening_sentences)))
         or _read_stated(sections.opening_sentences)
+        or _read_imperative_overview(sections)
         or _read_sections(sections.find_sections(Topic.OUTCOMES)[:1])
         or _read_implied(sections.opening_sentences)
     )
@@ -82,18 +87,44 @@ def _read_prose(section: Node) -> list[Finding]:
     goals = [goal for sentence in sentences for goal in _find_intentions(sentence)]
     # A long statement of purpose opens with background.
     is_statement = Topic.GOALS in section.subject.topics or len(sentences) <= _MAX_PROSE_GOAL_COUNT
-    return convert_sentences(
-        goals[:_MAX_PROSE_GOAL_COUNT] or (sentences[:1] if is_statement else [])
-    )
+    # Without its first sentence, which was about the document, the rest has no subject.
+    statement = [first for first in sentences[:1] if is_statement and _opens_paragraph(first)]
+    return convert_sentences(goals[:_MAX_PROSE_GOAL_COUNT] or statement)
+
+
+def _opens_paragraph(sentence: Sentence) -> bool:
+    return any(text.startswith(sentence.text) for text in (sentence.node.body, sentence.node.text))
 
 
 def _find_intentions(sentence: Sentence) -> list[Sentence]:
-    is_imperative = starts_with_verb(sentence.text) and not _MAIN_CLAUSE_TERMS.search(sentence.text)
-    return [sentence] if is_imperative else find_complements([sentence], _IMPLIED_TERMS)
+    return [sentence] if _is_imperative(sentence) else find_complements([sentence], _IMPLIED_TERMS)
+
+
+def _is_imperative(sentence: Sentence) -> bool:
+    return starts_with_verb(sentence.text) and not _MAIN_CLAUSE_TERMS.search(sentence.text)
+
+
+def _is_background(sentence: Sentence) -> bool:
+    """An aim in a problem statement is often that of another product or organization."""
+    return get_topics(sentence.node) == {Topic.BACKGROUND} and not _PROJECT_TERMS.search(
+        sentence.text
+    )
 
 
 def _read_stated(sentences: list[Sentence]) -> list[Finding]:
     return convert_sentences(find_complements(sentences, _STATED_TERMS)[:_MAX_PROSE_GOAL_COUNT])
+
+
+def _read_imperative_overview(sections: Sections) -> list[Finding]:
+    """Return the first sentence of an overview that starts like "To reduce waiting times"."""
+    overviews = sections.find_sections(Topic.OVERVIEW)[:1]
+    sentences = [sentence for section in overviews for sentence in get_sentences(section)[:1]]
+    # A name such as "Build Together" starts with a verb too.
+    return convert_sentences(
+        sentence
+        for sentence in sentences
+        if _is_imperative(sentence) and sentence.text.partition(" ")[2][:1].islower()
+    )
 
 
 def _read_implied(sentences: list[Sentence]) -> list[Finding]:

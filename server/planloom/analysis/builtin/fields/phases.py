@@ -17,10 +17,16 @@ from planloom.analysis.builtin.fields.schedules import (
 )
 from planloom.analysis.builtin.layout.headings import split_label
 from planloom.analysis.builtin.layout.nodes import NodeKind
-from planloom.analysis.builtin.phrases import get_content_words, polish_phrase, shorten_phrase
+from planloom.analysis.builtin.phrases import (
+    count_words,
+    get_content_words,
+    polish_phrase,
+    shorten_phrase,
+)
 from planloom.analysis.builtin.sections import (
     Sections,
 )
+from planloom.analysis.builtin.table_rows import TableRow, find_column
 from planloom.analysis.builtin.vocabulary import Terms, fold_text, get_words
 from planloom.analysis.schemas import MAX_PHASE_NAME_LENGTH
 
@@ -35,6 +41,8 @@ _SUFFIX_TERMS = Terms(
     rf"|{_SEPARATOR}+(?:<dates.prepositions>:? )*{_TIME_RANGE}(?= ?[:.(–—-]|$)"
 )
 _STATE_WORDS = get_words("words.states")
+_NUMBER_ONLY_TERMS = Terms(rf"<numbered.phases>s?{NUMBER_EXPRESSION}(?: \w+)?")
+_DESCRIPTION_COLUMN_TERMS = Terms(r"\b<columns.names>\b")
 _PROJECT_DATE_TERMS = Terms(r"<dates.deadline>|<dates.start>")
 _MAX_NAME_WORD_COUNT = 12
 
@@ -56,9 +64,10 @@ def extract_phases(sections: Sections, dates: DateReader) -> list[Finding]:
 
 def _convert_entry(entry: Entry, dates: DateReader, has_shared_label: bool) -> Finding:
     text = f"{entry.name}: {entry.description}" if entry.description else entry.name
-    name = _remove_times(entry.description or text if has_shared_label else text) or _name_period(
-        entry
-    )
+    name = _remove_times(entry.description or text if has_shared_label else text)
+    name = name or _name_period(entry)
+    if entry.row and _NUMBER_ONLY_TERMS.fullmatch(name):
+        name = _add_row_description(name, entry.row)
     finding = Finding(polish_phrase(name, MAX_PHASE_NAME_LENGTH), text, entry.page)
 
     mentions = next(filter(None, map(dates.find_dates, get_time_texts(entry))), [])
@@ -68,6 +77,15 @@ def _convert_entry(entry: Entry, dates: DateReader, has_shared_label: bool) -> F
     return replace(
         finding, start_date=first_day if first_day < last_day else None, end_date=last_day
     )
+
+
+def _add_row_description(name: str, row: TableRow) -> str:
+    """Say what a row named "Phase 2 completion" is about, if it has a description column."""
+    for index in find_column(row.headers, _DESCRIPTION_COLUMN_TERMS):
+        description = _remove_times(row.cells[index].text)
+        if description and description != name:
+            return f"{name}: {description}"
+    return name
 
 
 def _remove_times(text: str) -> str:
@@ -81,14 +99,20 @@ def _remove_times(text: str) -> str:
     if match := _SUFFIX_TERMS.search(text[:200]):
         text = text[: match.start()]
     label, body = split_label(text, "")
-    return shorten_phrase(label or body, _MAX_NAME_WORD_COUNT) if get_content_words(text) else ""
+    has_words = any(not word.isdecimal() for word in get_content_words(text))
+    return shorten_phrase(label or body, _MAX_NAME_WORD_COUNT) if has_words else ""
 
 
 def _name_period(entry: Entry) -> str:
     """Name an entry such as "Week 3" after the work below it."""
     period = entry.name.partition(" (")[0].rstrip(": ")
     nodes = [] if entry.row else entry.node.walk_descendants()
-    work = [_remove_times(node.text) for node in nodes if node.text and not node.subject.is_exact]
+    # A label of one word, such as a person's name, does not say what the work is.
+    work = [
+        _remove_times(node.body if count_words(node.label) == 1 else node.text)
+        for node in nodes
+        if node.text and not node.subject.is_exact
+    ]
     work = [text for text in work if text]
     if len(work) == 1 or (work and entry.node.children[0].kind == NodeKind.HEADING):
         return work[0]

@@ -9,6 +9,10 @@ from planloom.analysis.builtin.vocabulary import Terms
 _NAMING_TERMS = Terms(
     r"\b(?:<sentences.artifact>|<titles.labels>),? <titles.naming> "
     r"|^<titles.possessive> <sentences.artifact>,? "
+    r"|\b<titles.proposed> (?:<sentences.artifact>|<titles.labels>), "
+)
+_QUOTED_NAME_TERMS = Terms(
+    r'[“"](?P<name>[^“”"]{3,60})[”"] (?:<sentences.artifact>|<titles.labels>)\b'
 )
 _DEFINITION_TERMS = Terms(r" <titles.definition> ")
 _PRONOUN_TERMS = Terms(r"<sentences.continuation>|there|here")
@@ -29,6 +33,8 @@ def find_project_name(sentences: list[Sentence]) -> Finding | None:
 
 def _find_introduced_name(text: str) -> str:
     """Return the name in "Tidewatch is an app" or in "an app called Tidewatch"."""
+    if match := _QUOTED_NAME_TERMS.search(text):
+        return text[slice(*match.span("name"))]
     name = None
     if match := _NAMING_TERMS.search(text):
         name = _PROPER_NAME_PATTERN.match(text, match.end())

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import replace
+from statistics import median
 
 from planloom.analysis.builtin.entries import (
     Entry,
@@ -17,7 +18,8 @@ from planloom.analysis.builtin.fields.findings import (
     find_complements,
     remove_duplicates,
 )
-from planloom.analysis.builtin.layout.nodes import Node
+from planloom.analysis.builtin.layout.nodes import Node, NodeKind
+from planloom.analysis.builtin.phrases import count_words, split_sentences
 from planloom.analysis.builtin.sections import (
     Sections,
     Sentence,
@@ -41,9 +43,13 @@ _NUMBERED_TERMS = compile_numbered_terms("risks")
 _STATED_TERMS = Terms(r"\b<sentences.stated_risk> ")
 _RISK_TERMS = Terms(r"\b<sentences.risk>\b")
 _MITIGATION_TERMS = Terms(r"\b<sentences.mitigation>\b")
+_NON_RISK_TERMS = Terms(
+    r"\b(?:<sentences.mitigation>|<sentences.reference>|<headings.risks>)\b|:$|^<sentences.none>\b"
+)
 _ARROW_PATTERN = re.compile(r"(?<=.) ?(?:→|⇒|->|=>)")
 _MIN_NAME_WORD_COUNT = 2
 _MAX_RISKS_PER_PARAGRAPH = 2
+_MAX_TERSE_WORD_COUNT = 12
 
 
 def extract_risks(sections: Sections) -> list[Finding]:
@@ -53,6 +59,7 @@ def extract_risks(sections: Sections) -> list[Finding]:
         _read_tables(sections)
         or _read_lists(stated)
         or _read_lists(sections.find_sections(Topic.RISKS, is_exact=False))
+        or _read_terse_prose(stated)
         or _read_prose(stated)
         or _read_lists(challenges)
         or _read_prose(challenges)
@@ -81,6 +88,21 @@ def _read_lists(sections: list[Node]) -> list[Finding]:
             for entry in entries
             if not _MITIGATION_TERMS.match(entry.name)
         ]
+    return risks
+
+
+def _read_terse_prose(sections: list[Node]) -> list[Finding]:
+    """Read a section of one sentence, or of mostly short ones, each of which is a risk."""
+    risks = []
+    for section in sections:
+        paragraph, *others = section.children or [section]
+        if others or paragraph.kind != NodeKind.PARAGRAPH:
+            continue
+        prose = paragraph.body if paragraph is section else paragraph.text
+        texts = split_sentences(prose)
+        is_terse = len(texts) == 1 or median(map(count_words, texts)) <= _MAX_TERSE_WORD_COUNT
+        if is_terse and not _NON_RISK_TERMS.search(prose):
+            risks += convert_sentences(Sentence(text, paragraph) for text in texts)
     return risks
 
 

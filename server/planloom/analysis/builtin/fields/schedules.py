@@ -32,6 +32,7 @@ _COLUMN_TERMS = Terms(r"\b<columns.phases>\b")
 _RULES = EntryRules(
     frozenset([Topic.MILESTONES, Topic.SCHEDULE]), _COLUMN_TERMS, groups_by_period=False
 )
+_METHOD_TERMS = Terms(r"\b<lead_ins.method>\b")
 _WORK_COLUMN_TERMS = Terms(r"\b<columns.work>\b")
 _NUMBERED_TERMS = compile_numbered_terms("phases")
 _ORDINAL_TERMS = Terms(r"\b<sentences.phase> ")
@@ -58,7 +59,8 @@ def find_schedules(sections: Sections) -> Iterator[list[Entry]]:
             yield read_entries(table, _RULES)
     yield _select_series(sections.nodes, _NUMBERED_TERMS)
     for section in schedules:
-        yield list(filter(_is_listed, collect_entries(section, _RULES)))
+        if Topic.GOALS not in section.subject.topics:
+            yield list(filter(_is_listed, collect_entries(section, _RULES)))
     yield from _find_implied_schedules(sections)
 
 
@@ -77,6 +79,16 @@ def _find_implied_schedules(sections: Sections) -> Iterator[list[Entry]]:
         yield [Entry(phrase.text, "", phrase.node.page, phrase.node) for phrase in complements]
     for section in sections.find_sections(Topic.ACTIVITIES, Topic.SCOPE):
         yield from filter(_is_scheduled, [collect_entries(section, _RULES)])
+    for section in sections.find_sections(Topic.ACTIVITIES):
+        if _METHOD_TERMS.search(section.text):
+            yield from filter(_are_named_steps, [collect_entries(section, _RULES)])
+
+
+def _are_named_steps(entries: list[Entry]) -> bool:
+    """Return whether entries are a numbered list such as "1. Data collection: ..."."""
+    return len(entries) > MIN_PHASE_COUNT and all(
+        entry.description and entry.node.block and entry.node.block.is_numbered for entry in entries
+    )
 
 
 def _has_enough_entries(entries: list[Entry]) -> bool:

@@ -9,9 +9,16 @@ from planloom.analysis.builtin.vocabulary import FUNCTION_WORDS, get_words
 from planloom.analysis.text.lines import Line
 
 _MARKER_PATTERN = re.compile(
-    r"(?P<bullet>[•·§Ø»➝→⇒]+ ?|[-–—*+>o◊ü] |-(?=[A-Z]))"
+    r"(?P<bullet>[•·§Ø»➝→⇒]+ ?|[-–—*+>o◊ü!] |-(?=[A-Z]|\d+%? ))"
     r"|(?P<number>\(?(?:\d{1,2}|[a-zA-Z]|[ivx]{1,5}|[IVX]{1,5})(?:\)|\.-?) "
     r"|(?:[A-Z]\.)?\d{1,2}(?:\.\d{1,2})+\.? (?=[^\W\d_a-z])|\d{1,2}[.)](?=[A-Z]))"
+)
+# What a template tells its user to write, in angle brackets.
+_INSTRUCTION_PATTERN = re.compile(r"(?:^|(?<=:) )<(?:[^<> ]+ ){3,}[^<>]+>[.?]?$")
+# A date, a label or an identifier, which starts each item of a list that has no bullets.
+_ITEM_START_PATTERN = re.compile(
+    r"\d\d?/\d\d?(?:/\d+)? ?[:–—-] |[A-Z]\w+(?: \w+){0,2}: "
+    r"|[A-Z]\w* ?\d+ [–—-] |[A-Z]{1,3}-\d[\d.]* [A-Z]"
 )
 _SENTENCE_ENDINGS = (".", ":", "!", "?", ";", ".”", '."', ".)")
 _DEFAULT_LINE_SPACING_EM = 1.2
@@ -21,6 +28,7 @@ _MAX_LOOSE_SPACING_EM = 2.45
 _SIZE_TOLERANCE = 0.12
 _MIN_BODY_SIZE_SHARE = 0.15
 _MAX_TITLE_SPACING_EM = 1.8
+_MAX_HEADING_SPACING_EM = 1.45
 # Bounds the cost of the rules that read a whole paragraph.
 _MAX_BLOCK_LENGTH = 4000
 _LONG_LINE_LENGTH = 55
@@ -121,6 +129,9 @@ def build_blocks(pages: list[list[Line]], body: BodyStyle) -> list[Block]:
                 block.add_line(line, body.is_hyphenated)
             else:
                 blocks.append(Block(text, marker, [line], line.left, line.right))
+    for block in blocks:
+        if ">" in block.text[-2:]:
+            block.text = _INSTRUCTION_PATTERN.sub("", block.text)
     return [block for block in blocks if block.text or block.is_numbered]
 
 
@@ -168,7 +179,7 @@ def _continues_block(block: Block, marker: str, next_lines: list[Line], body: Bo
     is_below = 0.6 < spacing_em < _MAX_LOOSE_SPACING_EM
     if not is_below or line.left > previous.right or line.right < previous.left:
         return False
-    if _starts_row(block, next_lines):
+    if _starts_row(block, next_lines) or _starts_item(block, line):
         return False
     body_spacing_em = max(body.line_spacing_em, _DEFAULT_LINE_SPACING_EM)
     if _is_mid_sentence(previous, line):
@@ -182,7 +193,12 @@ def _continues_block(block: Block, marker: str, next_lines: list[Line], body: Bo
     ):
         return True
     tolerance = _SPACING_TOLERANCE if is_unfinished else _SENTENCE_SPACING_TOLERANCE
-    is_long = is_unfinished and len(previous.text) > _LONG_LINE_LENGTH and not block.is_bold
+    is_long = (
+        is_unfinished
+        and len(previous.text) > _LONG_LINE_LENGTH
+        and not block.is_bold
+        and (not line.is_bold or line.text.endswith(".") or len(line.text) > _LONG_LINE_LENGTH)
+    )
     return (
         spacing_em <= body_spacing_em * tolerance
         and not (_has_label(line) or (_changes_weight(previous, line) and not is_long))
@@ -205,10 +221,15 @@ def _is_mid_sentence(previous: Line, line: Line) -> bool:
 
 
 def _continues_title(previous: Line, line: Line, body: BodyStyle) -> bool:
-    """Return whether previous is a line of a cover title that fills the width of the page."""
+    """Return whether previous is a line of a cover title that fills the width of the page, or of a
+    later heading that wraps in a narrow column."""
     is_same_style = (previous.size, previous.font_name) == (line.size, line.font_name)
-    is_full = previous.right - previous.left > _MIN_FULL_TITLE_WIDTH_RATIO * body.right
-    return line.page == 1 and line.size > 1.15 * body.size and is_same_style and is_full
+    if not is_same_style or line.size <= 1.15 * body.size:
+        return False
+    if line.page == 1:
+        return previous.right - previous.left > _MIN_FULL_TITLE_WIDTH_RATIO * body.right
+    is_tight = line.y - previous.y < _MAX_HEADING_SPACING_EM * line.size
+    return is_tight and previous.text.isupper() and line.text.isupper()
 
 
 def _changes_weight(previous: Line, line: Line) -> bool:
@@ -227,6 +248,15 @@ def _is_aligned(block: Block, line: Line) -> bool:
     # A first line can be indented or hanging.
     return len(block.lines) == 1 and (
         not previous.text.endswith(_SENTENCE_ENDINGS) or abs(line.left - previous.left) < 2
+    )
+
+
+def _starts_item(block: Block, line: Line) -> bool:
+    """Return whether line starts as block does, as in "3/7 - Review" after "3/1 - Design"."""
+    return (
+        not block.marker
+        and abs(line.left - block.first.left) < 2
+        and bool(_ITEM_START_PATTERN.match(line.text) and _ITEM_START_PATTERN.match(block.text))
     )
 
 

@@ -69,10 +69,12 @@ def _has_section_rows(rows: list[Row]) -> bool:
     if len(rows) == 1:
         return True
     if len(rows[0]) > 2:
-        # A form with subheadings in its second column leaves cells of both columns empty.
-        topics = {topic for row in rows for topic in _get_topics(row[0])} & _FORM_TOPICS
-        is_sparse = all(len(row) == 3 for row in rows) and not all(cell.blocks for cell in rows[0])
-        return is_sparse and len(topics) >= 2
+        # The value of a form's field spans several columns, which leaves the other cells empty.
+        is_sparse = len(rows[0]) == 3 and not all(cell.blocks for cell in rows[0])
+        labels = [
+            row[0] for row in rows if is_sparse or sum(bool(cell.blocks) for cell in row) == 2
+        ]
+        return len({topic for label in labels for topic in _get_topics(label)} & _FORM_TOPICS) >= 2
     if all(_PERIOD_TERMS.fullmatch(label.text) and len(value.blocks) > 1 for label, value in rows):
         return True
     if all(_SECTION_NUMBER_PATTERN.fullmatch(label.text) for label, _ in rows):
@@ -80,7 +82,9 @@ def _has_section_rows(rows: list[Row]) -> bool:
     topics = {topic for label, _ in rows for topic in _get_topics(label)} & _FORM_TOPICS
     has_prose = any(len(value.text) > _MAX_LABEL_LENGTH for _, value in rows)
     is_labelled = all(0 < len(label.text) < _MAX_LABEL_LENGTH for label, _ in rows)
-    has_header = all(cell.blocks and cell.blocks[0].is_bold for cell in rows[0])
+    has_header = _is_section_header(rows[0]) or all(
+        cell.blocks and cell.blocks[0].is_bold for cell in rows[0]
+    )
     return has_prose and len(topics) >= (1 if is_labelled and not has_header else 2)
 
 
@@ -100,7 +104,12 @@ def _unfold_row(cells: Row) -> Iterator[FormField]:
 
 def _is_label(cell: Cell) -> bool:
     has_one_style = len({block.is_bold for block in cell.blocks}) == 1
-    return has_one_style and len(cell.text) < _MAX_LABEL_LENGTH and cell.blocks[0].marker != "•"
+    return (
+        has_one_style
+        and len(cell.text) < _MAX_LABEL_LENGTH
+        and cell.blocks[0].marker != "•"
+        and any(map(str.isalpha, cell.text))
+    )
 
 
 def _create_label(cell: Cell) -> Block:

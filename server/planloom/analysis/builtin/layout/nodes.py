@@ -20,7 +20,7 @@ class NodeKind(Enum):
 class Node:
     """label is the name that a text starts with, in bold or before a colon; body is the rest.
 
-    index is the node's position in document order.
+    index is the node's position in document order. sentences is a cache for sections.py.
     """
 
     kind: NodeKind
@@ -32,6 +32,7 @@ class Node:
     block: Block | None = None
     table: Table | None = None
     index: int = 0
+    sentences: list[str] | None = None
     parent: "Node | None" = None
     children: list["Node"] = field(default_factory=list)
 

@@ -23,6 +23,10 @@ from planloom.analysis.builtin.topics import (
 _INDENT_TOLERANCE = 4.0
 _MAX_DEPTH = 12
 _MAX_NAME_WORD_COUNT = 4
+_OPENING_TOPICS = frozenset([Topic.OVERVIEW, Topic.BACKGROUND, Topic.PURPOSE, Topic.GOALS])
+_TABULAR_TOPICS = frozenset(
+    [Topic.GOALS, Topic.DELIVERABLES, Topic.RISKS, Topic.MILESTONES, Topic.SCHEDULE]
+)
 
 
 def build_outline(elements: list[Block | Table], body: BodyStyle) -> Node:
@@ -56,15 +60,24 @@ class _OutlineBuilder:
 
     def add_table(self, table: Table) -> None:
         for part in unfold_form(table):
+            parent = self._find_table_parent()
             self._open_items = []
             if isinstance(part, Table):
                 page = next(block.first.page for cell in part.rows[0] for block in cell.blocks)
-                _attach_node(Node(NodeKind.TABLE, "", page, table=part), self._get_section())
+                _attach_node(Node(NodeKind.TABLE, "", page, table=part), parent)
                 continue
             if part.label:
                 self._add_heading(part.label, HeadingStyle.for_form_label(self._body))
             for block, following in zip_longest(part.blocks, part.blocks[1:]):
                 self.add_block(block, following)
+
+    def _find_table_parent(self) -> Node:
+        """Return the open section, or a paragraph that starts with a section's name."""
+        for _, node in self._open_items[-1:]:
+            topics = classify_heading(node.label).exact_topics
+            if node.kind == NodeKind.PARAGRAPH and topics & _TABULAR_TOPICS:
+                return node
+        return self._get_section()
 
     def _get_section(self) -> Node:
         return self._headings[-1][1] if self._headings else self.root
@@ -125,6 +138,14 @@ class _OutlineBuilder:
         self._headings.append((style, node))
         self._open_items = []
 
+    def _close_excluded_section(self, node: Node) -> None:
+        """End a section such as "Version history" at a paragraph labelled "Description:"."""
+        if node.kind != NodeKind.PARAGRAPH or not (node.label and self._headings):
+            return
+        is_excluded = classify_heading(self._get_section().text).exact_topics == {Topic.EXCLUDED}
+        if is_excluded and classify_heading(node.label).exact_topics & _OPENING_TOPICS:
+            self._headings.pop()
+
     def _add_text(self, block: Block) -> None:
         while self._open_items and not _is_child(block, *self._open_items[-1]):
             self._open_items.pop()
@@ -132,6 +153,9 @@ class _OutlineBuilder:
         parent = self._open_items[-1][1] if self._open_items else self._get_section()
         is_item = block.marker or parent.kind == NodeKind.PARAGRAPH
         node = _create_node(NodeKind.LIST_ITEM if is_item else NodeKind.PARAGRAPH, block)
+        if not self._open_items:
+            self._close_excluded_section(node)
+            parent = self._get_section()
         _attach_node(node, parent)
         self._open_items.append((block, node))
 

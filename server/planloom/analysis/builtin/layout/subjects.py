@@ -1,5 +1,6 @@
 """Assigns a subject to each heading, label and list introduction of an outline."""
 
+from planloom.analysis.builtin.layout.headings import split_label
 from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import count_words, split_sentences
 from planloom.analysis.builtin.topics import (
@@ -26,6 +27,9 @@ _MAIN_TOPICS = frozenset(
         Topic.SCHEDULE,
     ]
 )
+_SECTION_NUMBER_TERMS = Terms(
+    r"<numbered.sections> (?:[\d.]+|[ivx]+|[a-h]|<numbered.words>)\b[ :.–—-]+(?=\w)"
+)
 _DOCUMENT_KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
 
 
@@ -36,6 +40,10 @@ def assign_subjects(root: Node) -> None:
 
 
 def _classify_node(node: Node) -> Subject:
+    if node.kind == NodeKind.HEADING and (number := _SECTION_NUMBER_TERMS.match(node.text)):
+        name = node.text[number.end() :]
+        node.label, node.body = split_label(name, "")
+        return classify_heading(node.label or name)
     if node.label:
         subject = classify_heading(node.label)
         if subject.is_exact or node.kind == NodeKind.HEADING:
@@ -63,7 +71,7 @@ def _unclassify_containers(node: Node) -> set[Topic]:
         if child.kind == NodeKind.HEADING:
             topics |= _unclassify_containers(child) | child.subject.exact_topics
     is_title = node.index < _MAX_TITLE_INDEX and _DOCUMENT_KIND_TERMS.search(node.text)
-    other_topics = (topics & _MAIN_TOPICS) - node.subject.topics
+    other_topics = (topics if node.index == 0 else topics & _MAIN_TOPICS) - node.subject.topics
     if len(other_topics) >= (1 if is_title else _MIN_CONTAINED_TOPIC_COUNT):
         node.subject = NO_SUBJECT
     return topics

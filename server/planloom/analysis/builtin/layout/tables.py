@@ -9,6 +9,7 @@ from dataclasses import dataclass
 from math import inf
 
 from planloom.analysis.builtin.layout.blocks import Block, join_text
+from planloom.analysis.builtin.topics import classify_heading
 
 _MAX_COLUMN_LINE_COUNT = 18
 _MAX_ROW_GAP_EM = 7
@@ -186,4 +187,6 @@ def _continues_row(row: Row, aligned: Row) -> bool:
     lowercase_count = sum(cell.blocks[0].first.text[0].islower() for cell in row)
     if len(row) == len(aligned):
         return lowercase_count == len(row)
+    if aligned[0].text[:1].isupper() and classify_heading(aligned[0].text).is_exact:
+        return False
     return lowercase_count >= len(row) / 2 or (len(row) == 1 and not aligned[0].blocks)
