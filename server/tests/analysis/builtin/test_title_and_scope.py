@@ -241,6 +241,7 @@ def test_scope_uses_opening_prose_under_a_technical_heading(analyze_content):
     [
         ("Client", "The harbor office is run by the city and has nine employees."),
         ("Summary", "This project charter presents the terms that both sides accepted."),
+        ("Summary", "Our goal is to solve the problem stated above at a low cost."),
         ("Summary", "Sensor on the pier --> radio link --> screen in the waiting room."),
         ("Summary", "<Describe the project in two or three plain sentences>"),
     ],
