@@ -52,7 +52,7 @@ class EarlierTasks:
         self.software_builds |= bit if is_software_build(task) else 0
 
 
-def find_dependencies(tasks: list[Task]) -> list[list[int]]:
+def find_dependencies(tasks: list[Task], has_stated_phases: bool) -> list[list[int]]:
     """Return the indexes of the direct prerequisites of each of the sorted tasks."""
     term_index = TermIndex(task.terms for task in tasks)
     shared_terms = find_shared_terms(tasks)
@@ -64,6 +64,9 @@ def find_dependencies(tasks: list[Task]) -> list[list[int]]:
             earlier.in_earlier_phases = (1 << index) - 1
         subject_mask = find_subject_mask(task, shared_terms[task.kind.name], earlier)
         mask = find_kind_mask(task, earlier, subject_mask) | find_phase_mask(task, earlier)
+        # Work of no particular kind has no other order than that of the summary's phases.
+        if has_stated_phases and task.kind.name in (GENERAL_KIND_NAME, IMPROVEMENT_KIND_NAME):
+            mask |= earlier.in_earlier_phases
         mask |= bits_by_task.get(get_core(task), 0)
         for other_index, score in term_index.score_matches(task.terms).items():
             if other_index < index and is_related_prerequisite(task, tasks[other_index], score):
@@ -125,9 +128,7 @@ def find_phase_mask(task: Task, earlier: EarlierTasks) -> int:
 def find_stated_order_mask(task: Task, earlier: EarlierTasks) -> int:
     """Return the tasks that task follows if the summary puts them in an earlier phase."""
     kind = task.kind
-    # Work of no particular kind has no other order than that of the phases.
-    is_unordered = kind.name in (GENERAL_KIND_NAME, IMPROVEMENT_KIND_NAME)
-    mask = earlier.from_phase_names if task.origin is Origin.PHASE or is_unordered else 0
+    mask = earlier.from_phase_names if task.origin is Origin.PHASE else 0
     if kind.is_document:
         # A detailed specification builds on the outline that precedes it.
         return mask | (earlier.by_kind[kind.name] if kind.stage < Stage.BUILD else 0)

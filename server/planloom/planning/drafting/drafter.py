@@ -58,7 +58,7 @@ def create_tasks(request: DraftRequest, brief: Brief) -> list[Task]:
 def convert_to_drafts(tasks: list[Task], brief: Brief) -> list[TaskDraft]:
     phase_names = list_phase_names(brief)
     descriptions = write_descriptions(tasks, brief)
-    dependencies = find_dependencies(tasks)
+    dependencies = find_dependencies(tasks, has_stated_phases=bool(brief.summary.phases))
     ids = [f"task-{number}" for number in range(1, len(tasks) + 1)]
     # Tasks of one kind share most of their steps, which are validated once.
     create_step = cache(lambda text: TechStep(text=text))

@@ -1,5 +1,6 @@
 """Gives a phase to each task that no phase names, and outline tasks to empty phases."""
 
+import math
 from collections import defaultdict
 
 from planloom.planning.drafting.brief import GENERAL_TYPE_NAME, Brief
@@ -86,13 +87,17 @@ def fill_empty_phases(tasks: list[Task], phases: list[StatedPhase], brief: Brief
     own_tasks = create_type_tasks(brief.project_type.name, brief)
     outline = {task.kind.name: task for task in closing_tasks + own_tasks}
     spare_tasks = [task for name, task in reversed(outline.items()) if name not in present_names]
+    build_indexes = (task.phase_index or 0 for task in tasks if task.kind.stage is Stage.BUILD)
+    first_build_index = min(build_indexes, default=math.inf)
     new_tasks = []
     for phase in phases:
-        if phase.task.phase_index in used_indexes or not phase.is_general:
+        index = phase.task.phase_index or 0
+        is_too_late = phase.stage < Stage.BUILD and index > first_build_index
+        if index in used_indexes or not phase.is_general or is_too_late:
             continue
         spare_task = next((task for task in spare_tasks if task.kind.stage is phase.stage), None)
         if spare_task and phase.stage is not Stage.BUILD:
             spare_tasks.remove(spare_task)
-            spare_task.phase_index = phase.task.phase_index
+            spare_task.phase_index = index
             new_tasks.append(spare_task)
     return new_tasks

@@ -73,7 +73,8 @@ def list_covering_tasks(phase: StatedPhase, named_tasks: list[Task]) -> list[Tas
         or (task.kind is phase.task.kind and task.phrase.keys == phase.task.phrase.noun_group.keys)
     ]
     terms = frozenset().union(*(task.terms for task in named_tasks))
-    is_covered = measure_containment(phase.task.terms, terms) >= MIN_COVERED_TERM_RATIO
+    term_ratio = measure_containment(phase.task.terms, terms)
+    is_covered = len(named_tasks) > 1 or term_ratio >= MIN_COVERED_TERM_RATIO
     return covering_tasks or (named_tasks if is_covered else [])
 
 

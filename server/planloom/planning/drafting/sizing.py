@@ -129,7 +129,8 @@ def is_step(item: Task, whole: Task, brief: Brief) -> bool:
 
 
 def choose_part_kind(part: Task, whole: Task) -> Kind:
-    if not part.is_classified and whole.kind.stage is Stage.BUILD and not whole.kind.is_feature:
+    is_production = whole.is_classified and whole.kind.stage is Stage.BUILD
+    if not part.is_classified and is_production and not whole.kind.is_feature:
         return whole.kind
     return load_kinds()[FEATURE_KIND_NAME] if part.kind.name == PRODUCT_KIND_NAME else part.kind
 

@@ -78,3 +78,19 @@ def test_only_migration_does_the_work_of_the_only_migration_phase(draft_plan):
     drafts = draft_plan(deliverables=["Rates migrated"], phases=["Build", "Migration weekend"])
 
     assert [draft.title for draft in drafts if "igrat" in draft.title] == ["Migrate the rates"]
+
+
+def test_empty_phase_after_the_build_gets_no_preparatory_task(draft_plan):
+    drafts = draft_plan(deliverables=DELIVERABLES, phases=["Kickoff", "Build", "Requirements"])
+
+    assert "Write the user stories" not in [draft.title for draft in drafts]
+
+
+def test_work_of_no_known_kind_follows_the_earlier_phases(draft_by_title):
+    drafts = draft_by_title(
+        "Harbor cleanup",
+        deliverables=["Waste permit", "Sweep the quay"],
+        phases=["Preparation", "Execution"],
+    )
+
+    assert drafts["Obtain the waste permit"].id in drafts["Sweep the quay"].depends_on

@@ -35,6 +35,7 @@ def get_title(draft_plan, text, title="Booking web app"):
         ("Old kiosks handed back", "Hand back the old kiosks"),
         ("Rates migrated, tested, and documented", "Migrate the rates"),
         ("Proof of concept report", "Write the proof of concept report"),
+        ("Access layer", "Implement the access layer"),
         ("Geocode every address", "Geocode every address"),
         ("It should feel calm", "Deliver “It should feel calm”"),
     ],
