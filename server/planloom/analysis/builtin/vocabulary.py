@@ -1,4 +1,4 @@
-"""Loads the terms in languages/*.toml as regular expressions.
+"""Loads the terms in languages/ as regular expressions.
 
 The terms of all languages are merged, so a document needs no language detection and can mix them.
 """
@@ -31,7 +31,7 @@ def fold_text(text: str) -> str:
 
 def _load_terms() -> dict[str, list[str]]:
     terms: defaultdict[str, list[str]] = defaultdict(list)
-    for path in sorted(LANGUAGE_DIRECTORY.glob("*.toml")):
+    for path in sorted(LANGUAGE_DIRECTORY.glob("*/*.toml")):
         for group, entries in tomllib.loads(path.read_text(encoding="utf-8")).items():
             for name, lines in entries.items():
                 terms[f"{group}.{name}"] += fold_text(lines).strip().splitlines()
