@@ -15,6 +15,8 @@ _TRANSLATION: dict[int, str | None] = {
     ord("Ɵ"): "ti",
     ord("Ʃ"): "tt",
     ord("\u0374"): "–",
+    # The Inter typeface has these code points for the punctuation beside capitals and digits.
+    **str.maketrans("\ue081\ue082\ue088\ue089\ue099\ue09a\ue09b\ue09d", "()-–≤≥=+"),
 }
 # Symbol fonts map their bullets to the private use area, and ReportLab maps them to DEL.
 _BULLET_PATTERN = re.compile("[\ue000-\uf8ff\x7f\x95●○◦▪▫■□◆◇❖➢➤►▶▸‣⁃∙⦁✓✔☐☑❑➔➜✦★]")
@@ -23,7 +25,12 @@ _SWAPPED_LIGATURE_PATTERN = re.compile("[\u6600\u7400][\u6600\u6900\u6c00\u7400]
 _CONTROL_PATTERN = re.compile("[\x01-\x08\x0e-\x1f\x80-\x9f\ud800-\udfff\ufffd]")
 # TeX draws an accent as a separate glyph before its letter.
 _COMBINING_ACCENTS = {"´": "\u0301", "¨": "\u0308", "˜": "\u0303", "ˆ": "\u0302", "`": "\u0300"}
-_BROKEN_LIGATURE_PATTERN = re.compile(r"([!-&(-,0-9:-@A-Z])(?<=[a-z][aciu].)(?:ons?|onal|ves?)\b")
+_SUBSTITUTE = "[!-&(-,0-9:-@A-Z]"
+_BROKEN_TI_PATTERN = re.compile(rf"({_SUBSTITUTE})(?<=[a-z][aciu].)(?:ons?|onal|ves?)\b")
+_BROKEN_FF_PATTERN = re.compile(
+    rf"{_SUBSTITUTE}(?:(?<=\b[Dd]i.)(?=eren|icult)|(?<=\b[ae].)(?=ect|or[dt]|icien)"
+    r"|(?<=\bo.)(?=er(?:s|ed|ing)?\b|ic[ei])|(?<=\b[Tt]ra.)(?=ic))"
+)
 _MIN_BROKEN_LIGATURE_COUNT = 2
 _SPACING_ACCENT_PATTERN = re.compile(r"(?<=\w) ?([´¨˜ˆ`]) ?([aeiouın])")
 
@@ -41,16 +48,15 @@ def clean_text(text: str) -> str:
 
 
 def repair_ligatures(lines: list[str]) -> list[str]:
-    """Restore "ti" in the lines of a page whose font maps that ligature to an arbitrary character.
+    """Restore "ti" and "ff" in a page whose font maps those ligatures to arbitrary characters.
 
-    The character is recognized by its place in words that end in "tion" or "tive".
+    "ti" is recognized in words that end in "tion" or "tive", and "ff" only in common words.
     """
-    counts = Counter(_BROKEN_LIGATURE_PATTERN.findall(" ".join(lines)))
-    for character, count in counts.items():
+    text = _BROKEN_FF_PATTERN.sub("ff", "\n".join(lines))
+    for character, count in Counter(_BROKEN_TI_PATTERN.findall(text)).items():
         if count >= _MIN_BROKEN_LIGATURE_COUNT:
-            pattern = re.compile(f"(?<=[^\\W\\d_]){re.escape(character)}(?=[a-zé])")
-            lines = [pattern.sub("ti", line) for line in lines]
-    return lines
+            text = re.sub(rf"(?<=[^\W\d_]){re.escape(character)}(?=[a-zé])", "ti", text)
+    return text.split("\n") if lines else []
 
 
 def _swap_bytes(match: re.Match[str]) -> str:
