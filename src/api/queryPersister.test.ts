@@ -73,6 +73,44 @@ test('rapid changes are written once', async () => {
   expect(await restoreQuery(['board'])).toBe(20);
 });
 
+describe('a stored query of 2 million characters', () => {
+  async function changeLargeQuery() {
+    await storeQuery(['board'], 'x'.repeat(2_000_000));
+    const started = await startPersister();
+    started.client.setQueryData(['board'], 'changed');
+    return started;
+  }
+
+  test('is rewritten after 10 seconds, without delaying a small query', async () => {
+    const { client } = await changeLargeQuery();
+    client.setQueryData(['account'], 'Maya');
+
+    await jest.advanceTimersByTimeAsync(9000);
+    expect(await restoreQuery(['account'])).toBe('Maya');
+    expect(await restoreQuery(['board'])).toHaveLength(2_000_000);
+
+    await jest.advanceTimersByTimeAsync(1100);
+    expect(await restoreQuery(['board'])).toBe('changed');
+  });
+
+  test('is rewritten at once by a flush', async () => {
+    const { persister } = await changeLargeQuery();
+
+    await persister.flush();
+
+    expect(await restoreQuery(['board'])).toBe('changed');
+  });
+
+  test('is deleted a second after it leaves the cache', async () => {
+    const { client } = await changeLargeQuery();
+
+    client.removeQueries({ queryKey: ['board'] });
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(await storage.readEntries()).toEqual([]);
+  });
+});
+
 test('the least recently used query is evicted over the budget', async () => {
   const { client, persister } = await startPersister(2500);
   client.setQueryData(['first'], 'x'.repeat(1000));

@@ -7,7 +7,9 @@ import type { ScopedStorage } from '../storage/userStorage';
 
 /** Raise this when a released app's cached responses no longer match the API types. */
 const FORMAT_VERSION = 1;
-const WRITE_DELAY_MS = 1000;
+const MIN_WRITE_DELAY_MS = 1000;
+// A write serializes the whole query on the JavaScript thread, so a large one is written less often.
+const REWRITTEN_LENGTH_PER_MS = 200;
 // At most 24 MB in UTF-8, which leaves most of Android's database to the user stores.
 const DEFAULT_MAX_TOTAL_LENGTH = 8_000_000;
 
@@ -23,8 +25,8 @@ export class QueryPersister {
   private readonly storage: ChunkedStorage;
   /** The length of each stored query by its hash, least recently used first. */
   private readonly storedLengths = new Map<string, number>();
-  private readonly changedHashes = new Set<string>();
-  private writeTimer: ReturnType<typeof setTimeout> | undefined;
+  /** The timer of each query that has changed since its last write, by its hash. */
+  private readonly writeTimers = new Map<string, ReturnType<typeof setTimeout>>();
   private pendingWrite = Promise.resolve();
   private unsubscribe: (() => void) | undefined;
 
@@ -57,17 +59,15 @@ export class QueryPersister {
 
   /** Writes the changed queries now. */
   flush(): Promise<void> {
-    clearTimeout(this.writeTimer);
-    this.writeTimer = undefined;
-    this.pendingWrite = this.pendingWrite.then(() => this.writeChangedQueries());
+    for (const hash of this.writeTimers.keys()) this.enqueueWrite(hash);
     return this.pendingWrite;
   }
 
   /** Discards unwritten changes. Once this resolves, nothing more is written. */
   async stop(): Promise<void> {
     this.unsubscribe?.();
-    this.changedHashes.clear();
-    await this.flush();
+    for (const hash of this.writeTimers.keys()) this.cancelWrite(hash);
+    await this.pendingWrite;
   }
 
   private findQuery(hash: string): Query | undefined {
@@ -82,10 +82,26 @@ export class QueryPersister {
     }
     const hasNewState =
       event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
-    if (hasNewState || event.type === 'removed') {
-      this.changedHashes.add(hash);
-      this.writeTimer ??= setTimeout(() => void this.flush(), WRITE_DELAY_MS);
-    }
+    if (hasNewState || event.type === 'removed') this.scheduleWrite(hash);
+  }
+
+  private scheduleWrite(hash: string): void {
+    // Data that the user may no longer see is deleted after the minimum delay, whatever its length.
+    const hasData = this.findQuery(hash)?.state.data !== undefined;
+    if (hasData && this.writeTimers.has(hash)) return;
+    const length = hasData ? (this.storedLengths.get(hash) ?? 0) : 0;
+    const delayMs = Math.max(length / REWRITTEN_LENGTH_PER_MS, MIN_WRITE_DELAY_MS);
+    this.cancelWrite(hash);
+    this.writeTimers.set(
+      hash,
+      setTimeout(() => this.enqueueWrite(hash), delayMs),
+    );
+  }
+
+  /** Returns whether a write was scheduled. */
+  private cancelWrite(hash: string): boolean {
+    clearTimeout(this.writeTimers.get(hash));
+    return this.writeTimers.delete(hash);
   }
 
   private recordUse(hash: string, length: number): void {
@@ -93,16 +109,11 @@ export class QueryPersister {
     this.storedLengths.set(hash, length);
   }
 
-  private async writeChangedQueries(): Promise<void> {
-    for (const hash of [...this.changedHashes]) {
-      if (!this.changedHashes.delete(hash)) continue;
-      try {
-        await this.writeQuery(hash);
-      } catch (error) {
-        // The data is still in memory and on the server, so a full disk only costs offline access.
-        console.warn(`Cannot persist the query ${hash}`, error);
-      }
-    }
+  private enqueueWrite(hash: string): void {
+    this.pendingWrite = this.pendingWrite
+      .then(() => (this.cancelWrite(hash) ? this.writeQuery(hash) : undefined))
+      // The data is still in memory and on the server, so a full disk only costs offline access.
+      .catch((error: unknown) => console.warn(`Cannot persist the query ${hash}`, error));
   }
 
   private async writeQuery(hash: string): Promise<void> {
