@@ -4,6 +4,7 @@ import { patchBoard } from './boardCache';
 import { queryClient, refreshQueries } from './queryClient';
 import { getProjectKey, getProjectPrefix, getUserKey } from './queryKeys';
 import type { Schemas } from './types';
+import { canAffectMyWork } from './workChanges';
 
 const REFRESH_INTERVAL_MS = 1000;
 const MAX_RECENT_CHANGES = 200;
@@ -58,7 +59,7 @@ export function applyProjectChange(change: Schemas['ProjectChange']): void {
     if (!staleTopics.includes(topic)) refreshThrottled(getProjectKey(projectId, topic));
   }
   refreshThrottled(getUserKey('projects'));
-  refreshThrottled(getUserKey('work'));
+  if (canAffectMyWork(change)) refreshThrottled(getUserKey('work'));
 }
 
 /** Deletes a project's cached data. Its open screens refetch and show that it is unavailable. */

@@ -1,8 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import {
+  advanceTime,
+  buildAccount,
+  buildProjectChange,
   buildTaskCard,
   buildWorkTask,
+  device,
   pressButton,
   PROJECT_ID,
   refuseWith,
@@ -91,4 +95,36 @@ test('a failed load offers Retry', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText('Nothing on your list')).toBeOnTheScreen();
+});
+
+describe('a teammate’s change', () => {
+  const buildOtherTask = (overrides: Partial<Schemas['TaskCard']> = {}) =>
+    buildTaskCard({ id: 'other', assigneeId: 'sofia', ...overrides });
+
+  async function countRefetches(change: Partial<Schemas['ProjectChange']>): Promise<number> {
+    const blockers = [{ id: 'blocker', title: 'Launch', assignee: null }];
+    await renderWork([buildWorkTask({ id: 'listed', blockers })]);
+    queryClient.setQueryData(getBoardQueryOptions(PROJECT_ID).queryKey, { revision: 1, tasks: [] });
+    server.requests.length = 0;
+    act(() => device.emitProjectChange(buildProjectChange({ revision: 2, ...change })));
+    await advanceTime(2000);
+    return server.getRequests('get', '/my-work').length;
+  }
+
+  test('to an unrelated task refetches nothing', async () => {
+    expect(await countRefetches({ tasks: [buildOtherTask()] })).toBe(0);
+  });
+
+  test.each<[string, Partial<Schemas['ProjectChange']>]>([
+    ['assigns the user', { tasks: [buildOtherTask({ assigneeId: buildAccount().id })] }],
+    ['reassigns a listed task', { tasks: [buildOtherTask({ id: 'listed' })] }],
+    ['deletes a listed task', { deletedTaskIds: ['listed'] }],
+    ['finishes a blocker', { tasks: [buildOtherTask({ id: 'blocker', status: 'done' })] }],
+    ['reopens a task', { tasks: [buildOtherTask({ wasReopened: true })] }],
+    ['follows a lost event', { revision: 3, tasks: [buildOtherTask()] }],
+    ['replaces the board', { staleTopics: ['board'] }],
+    ['edits the project', { staleTopics: ['project'] }],
+  ])('that %s refetches the list', async (_, change) => {
+    expect(await countRefetches(change)).toBe(1);
+  });
 });
