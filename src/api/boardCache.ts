@@ -1,4 +1,4 @@
-import { type Query, queryOptions } from '@tanstack/react-query';
+import { hashKey, type Query, queryOptions } from '@tanstack/react-query';
 
 import { applyChanges, reuseEqualCards } from './boardRevisions';
 import { getIfModified } from './client';
@@ -16,7 +16,8 @@ const MAX_PENDING_CHANGES = 100;
 const pendingChangesByQuery = new WeakMap<Query, ProjectChange[]>();
 
 function findBoardQuery(projectId: string): Query | undefined {
-  return queryClient.getQueryCache().find({ queryKey: getProjectKey(projectId, 'board') });
+  // `find` would hash the key again for each query in the cache.
+  return queryClient.getQueryCache().get(hashKey(getProjectKey(projectId, 'board')));
 }
 
 /** Returns the cached board without subscribing to it. */
@@ -51,7 +52,7 @@ async function fetchBoard(projectId: string, signal: AbortSignal): Promise<Board
 
   const query = findBoardQuery(projectId);
   const board = query ? applyPendingChanges(query, fetched) : fetched;
-  return cached ? reuseEqualCards(cached, board) : board;
+  return cached && modified ? reuseEqualCards(cached, board) : board;
 }
 
 export function getBoardQueryOptions(projectId: string) {

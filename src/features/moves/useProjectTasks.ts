@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { useBoard } from '../../api/queries';
 import { overlayMoves } from './moveOverlay';
 import { useMoveQueue } from './moveQueue';
@@ -10,8 +8,6 @@ import { useMoveQueue } from './moveQueue';
  */
 export function useProjectTasks(projectId: string) {
   const { data: board, error, refetch } = useBoard(projectId);
-  const moves = useMoveQueue((queue) => queue.moves);
-  const cachedTasks = board?.tasks;
-  const data = useMemo(() => cachedTasks && overlayMoves(cachedTasks, moves), [cachedTasks, moves]);
+  const data = useMoveQueue(({ moves }) => board && overlayMoves(board.tasks, moves));
   return { data, error, refetch };
 }
