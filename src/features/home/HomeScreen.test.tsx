@@ -22,6 +22,7 @@ import {
 import { getCachedBoard } from '../../api/boardCache';
 import type { Schemas } from '../../api/types';
 import { getToday } from '../../lib/calendarDate';
+import { enqueueMove } from '../moves/moveQueue';
 import { HomeScreen } from './HomeScreen';
 import { MAX_PREFETCHED_DETAIL_COUNT, PREFETCH_DELAY_MS } from './projectPrefetch';
 
@@ -123,6 +124,47 @@ test('an active project is cached without being opened', async () => {
   await advanceTime(PREFETCH_DELAY_MS);
 
   expect(getCachedBoard(PROJECT_ID)?.tasks).toEqual([buildTaskCard()]);
+});
+
+describe('a card whose project has one overdue task', () => {
+  const task = buildTaskCard({ dueDate: '2020-01-01' });
+
+  beforeEach(async () => {
+    const counts = { progress: 0, taskCount: 1, doneTaskCount: 0, overdueTaskCount: 1 };
+    arrangeProjects(buildProjectListItem({ ...counts, revision: 1 }));
+    server.arrange('get', '/projects/{project_id}/board', { revision: 1, tasks: [task] });
+    await renderScreen(<HomeScreen />);
+    await advanceTime(PREFETCH_DELAY_MS);
+  });
+
+  function expectFinishedCard() {
+    expect(screen.getByText('Owner · 1 of 1 task')).toBeOnTheScreen();
+    expect(screen.getByText('100%')).toBeOnTheScreen();
+    expect(screen.queryByText('1 overdue')).not.toBeOnTheScreen();
+  }
+
+  test('counts a move that was queued offline', () => {
+    const move = { projectId: PROJECT_ID, taskId: task.id, taskTitle: task.title };
+
+    act(() => {
+      device.setHasNetwork(false);
+      enqueueMove({ ...move, status: 'done', position: 1 });
+    });
+
+    expectFinishedCard();
+  });
+
+  test('counts a move that was confirmed just before the connection was lost', async () => {
+    await pressButton(/Riverside Bike Share/);
+    const change = buildProjectChange({ revision: 2, tasks: [{ ...task, status: 'done' }] });
+    act(() => device.emitProjectChange(change));
+    act(() => device.setHasNetwork(false));
+
+    act(() => router.back());
+    await advanceTime();
+
+    expectFinishedCard();
+  });
 });
 
 test('the details of a bounded number of the user’s tasks are cached', async () => {

@@ -7,9 +7,12 @@ import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { formatNumber } from '../../lib/format';
+import { useToday } from '../../lib/useToday';
 import { spacing } from '../../theme';
 import { GroupedItem, GroupedList, Icon, useContentPadding, useRefreshControl } from '../../ui';
+import { useMoveQueue } from '../moves/moveQueue';
 import { ProjectCard } from './ProjectCard';
+import { recountProject } from './projectCounts';
 
 const ARCHIVE_TOGGLE = 'archiveToggle';
 
@@ -25,6 +28,8 @@ export function ProjectList({ projects, header, onRefresh }: ProjectListProps) {
   const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
   const contentPadding = useContentPadding({ hasFloatingButton: true });
   const refreshControl = useRefreshControl(onRefresh);
+  const moves = useMoveQueue((queue) => queue.moves);
+  const today = useToday();
 
   const archivedProjects = projects.filter((project) => project.archived);
   const rows: ProjectRow[] = projects.filter((project) => !project.archived);
@@ -32,7 +37,7 @@ export function ProjectList({ projects, header, onRefresh }: ProjectListProps) {
   if (isArchiveExpanded) rows.push(...archivedProjects);
 
   function renderRow({ item: row }: { item: ProjectRow }) {
-    if (row !== ARCHIVE_TOGGLE) return <ProjectCard project={row} />;
+    if (row !== ARCHIVE_TOGGLE) return <ProjectCard project={recountProject(row, moves, today)} />;
     return (
       <GroupedList style={styles.archiveToggle}>
         <GroupedItem

@@ -65,7 +65,8 @@ export function useProjectPrefetch(projects: readonly ProjectListItem[] | undefi
         await prefetchProject(project);
       }
       // A task opens only together with its board.
-      const openableTasks = workTasks.filter((task) => getCachedBoard(task.projectId));
+      const cachedIds = new Set(projects.map(({ id }) => id).filter(getCachedBoard));
+      const openableTasks = workTasks.filter((task) => cachedIds.has(task.projectId));
       for (const task of openableTasks.slice(0, MAX_PREFETCHED_DETAIL_COUNT)) {
         if (isCanceled) return;
         await prefetchTaskDetail(task);
