@@ -1,16 +1,17 @@
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 
 import { formatCount } from './format';
 
 /** A day without a time or a time zone, as `YYYY-MM-DD`. Compare two with `<` and `===`. */
 export type CalendarDate = string;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const DAYS_PER_WEEK = 7;
+export const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAYS_PER_WEEK = 7;
 
 /** Returns the day on which `instant` falls in the device's time zone. */
 export function toCalendarDate(instant: Date | number): CalendarDate {
-  return format(instant, 'yyyy-MM-dd');
+  return formatISO(instant, { representation: 'date' });
 }
 
 export function getToday(): CalendarDate {

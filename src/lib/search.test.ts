@@ -6,6 +6,7 @@ test.each([
   ['lodz', 'Łódź'],
   ['strasse', 'Straße'],
   ["rider's", 'Rider’s guide'],
+  ['“pilot”', 'The "Pilot" phase'],
   ['ＡＰＩ', 'Dock API'],
   ['地图', '车站地图'],
   ['(v2', 'Map (v2)'],

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useProject } from '../../api/queries';
@@ -15,7 +15,7 @@ import { findSprint } from '../sprints/sprintRules';
 import { TaskFormSheet } from '../tasks/TaskFormSheet';
 import { indexTasks } from '../tasks/taskRules';
 import { Board } from './Board';
-import { buildColumns, EMPTY_FILTER } from './boardColumns';
+import { type BoardFilter, buildColumns, EMPTY_FILTER, filterColumns } from './boardColumns';
 import { BoardFilterBar } from './BoardFilterBar';
 import { BoardSkeleton } from './BoardSkeleton';
 
@@ -43,13 +43,57 @@ interface FilteredBoardProps {
   criticalTaskIds: ReadonlySet<string>;
 }
 
-function FilteredBoard({ project, tasks, criticalTaskIds }: FilteredBoardProps) {
+interface MatchingTasksProps extends FilteredBoardProps {
+  filter: BoardFilter;
+  onChangeFilter: (filter: BoardFilter) => void;
+  onAddTask: (() => void) | undefined;
+}
+
+// Memoized, so that a keystroke renders the search field first and the cards only once.
+const MatchingTasks = memo(function MatchingTasks({
+  project,
+  tasks,
+  criticalTaskIds,
+  filter,
+  onChangeFilter,
+  onAddTask,
+}: MatchingTasksProps) {
   const today = useToday();
+  const allColumns = useMemo(() => buildColumns(tasks), [tasks]);
+  const columns = useMemo(() => filterColumns(allColumns, filter), [allColumns, filter]);
+  const { members } = project;
+
+  if (Object.values(columns).every((column) => column.length === 0)) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.noMatches}>
+        <PlaceholderView
+          icon={SearchX}
+          title="No tasks match"
+          action={{
+            label: 'Clear filters',
+            variant: 'tonal',
+            onPress: () => onChangeFilter(EMPTY_FILTER),
+          }}
+        />
+      </ScrollView>
+    );
+  }
+  return (
+    <Board
+      project={project}
+      columns={columns}
+      filter={filter}
+      cardContext={{ tasksById: indexTasks(tasks), members, criticalTaskIds, today }}
+      onAddTask={onAddTask}
+    />
+  );
+});
+
+function FilteredBoard({ project, tasks, criticalTaskIds }: FilteredBoardProps) {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isAddingTask, setIsAddingTask] = useState(false);
   const appliedFilter = useDeferredValue(filter);
-  const columns = useMemo(() => buildColumns(tasks, appliedFilter), [tasks, appliedFilter]);
-  const hasMatches = Object.values(columns).some((column) => column.length > 0);
+  const openTaskForm = useMemo(() => requireOnline(() => setIsAddingTask(true)), []);
   const { members, sprints } = project;
   const sprint = findSprint(sprints, filter.sprintId ?? null);
   // The chosen sprint was deleted.
@@ -58,27 +102,14 @@ function FilteredBoard({ project, tasks, criticalTaskIds }: FilteredBoardProps) 
   return (
     <>
       <BoardFilterBar filter={filter} members={members} sprints={sprints} onChange={setFilter} />
-      {hasMatches ? (
-        <Board
-          project={project}
-          columns={columns}
-          filter={appliedFilter}
-          cardContext={{ tasksById: indexTasks(tasks), members, criticalTaskIds, today }}
-          onAddTask={project.archived ? undefined : requireOnline(() => setIsAddingTask(true))}
-        />
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.noMatches}>
-          <PlaceholderView
-            icon={SearchX}
-            title="No tasks match"
-            action={{
-              label: 'Clear filters',
-              variant: 'tonal',
-              onPress: () => setFilter(EMPTY_FILTER),
-            }}
-          />
-        </ScrollView>
-      )}
+      <MatchingTasks
+        project={project}
+        tasks={tasks}
+        criticalTaskIds={criticalTaskIds}
+        filter={appliedFilter}
+        onChangeFilter={setFilter}
+        onAddTask={project.archived ? undefined : openTaskForm}
+      />
       <TaskFormSheet
         visible={isAddingTask}
         projectId={project.id}

@@ -1,5 +1,7 @@
 import type { Schemas } from '../../api/types';
+import { compareText } from '../../lib/compareText';
 import { createSearchMatcher, normalizeSearchText } from '../../lib/search';
+import { TASK_STATUSES } from '../tasks/taskRules';
 
 type TaskCard = Schemas['TaskCard'];
 
@@ -29,21 +31,29 @@ function getSearchText(task: TaskCard): string {
 }
 
 function compareTasks(first: TaskCard, second: TaskCard): number {
-  return first.position - second.position || (first.id < second.id ? -1 : 1);
+  return first.position - second.position || compareText(first.id, second.id);
 }
 
-/** Returns the tasks that match `filter`, by status and in board order. */
-export function buildColumns(tasks: readonly TaskCard[], filter: BoardFilter): BoardColumns {
-  const { assigneeId, sprintId, query } = filter;
-  const matchesQuery = createSearchMatcher(query);
+/** Returns the tasks by status, in board order. */
+export function buildColumns(tasks: readonly TaskCard[]): BoardColumns {
   const columns: BoardColumns = { todo: [], in_progress: [], review: [], done: [] };
-  for (const task of tasks) {
-    if (assigneeId !== undefined && task.assigneeId !== assigneeId) continue;
-    if (sprintId !== undefined && task.sprintId !== sprintId) continue;
-    if (query === '' || matchesQuery(getSearchText(task))) columns[task.status].push(task);
-  }
+  for (const task of tasks) columns[task.status].push(task);
   for (const column of Object.values(columns)) column.sort(compareTasks);
   return columns;
+}
+
+export function filterColumns(columns: BoardColumns, filter: BoardFilter): BoardColumns {
+  if (!isFilterActive(filter)) return columns;
+  const { assigneeId, sprintId, query } = filter;
+  const matchesQuery = createSearchMatcher(query);
+  const matchesFilter = (task: TaskCard) =>
+    (assigneeId === undefined || task.assigneeId === assigneeId) &&
+    (sprintId === undefined || task.sprintId === sprintId) &&
+    (query === '' || matchesQuery(getSearchText(task)));
+  const filteredColumns = { ...columns };
+  for (const status of TASK_STATUSES)
+    filteredColumns[status] = columns[status].filter(matchesFilter);
+  return filteredColumns;
 }
 
 /**

@@ -1,6 +1,5 @@
-import { useCallback, useEffect, useRef } from 'react';
-
 import type { Schemas } from '../../api/types';
+import { useStableCallback } from '../../lib/useStableCallback';
 import { STATUS_LABELS } from '../../ui';
 import type { MoveTask } from '../moves/useMoveTask';
 import { TASK_STATUSES } from '../tasks/taskRules';
@@ -22,21 +21,13 @@ export function listCardActions(task: TaskCard) {
 
 /** Returns the handler of those actions. It keeps its identity, so that cards stay memoized. */
 export function useCardActions(columns: BoardColumns, moveTask: MoveTask): CardActionHandler {
-  const columnsRef = useRef(columns);
-  useEffect(() => {
-    columnsRef.current = columns;
-  }, [columns]);
+  return useStableCallback((task, actionName) => {
+    const status = TASK_STATUSES.find((candidate) => candidate === actionName);
+    if (status) return void moveTask(task, status);
 
-  return useCallback(
-    (task, actionName) => {
-      const status = TASK_STATUSES.find((candidate) => candidate === actionName);
-      if (status) return void moveTask(task, status);
-
-      const column = columnsRef.current[task.status];
-      const index = column.findIndex(({ id }) => id === task.id);
-      const insertionIndex = actionName === 'moveUp' ? index - 1 : index + 2;
-      moveTask(task, task.status, getInsertionPosition(column, insertionIndex, task.id));
-    },
-    [moveTask],
-  );
+    const column = columns[task.status];
+    const index = column.findIndex(({ id }) => id === task.id);
+    const insertionIndex = actionName === 'moveUp' ? index - 1 : index + 2;
+    moveTask(task, task.status, getInsertionPosition(column, insertionIndex, task.id));
+  });
 }

@@ -20,12 +20,13 @@ function compareTasks(first: TaskCard, second: TaskCard): number {
 
 export function groupByDueDate(tasks: readonly TaskCard[]): TasksByDueDate {
   const groups = new Map<CalendarDate, TaskCard[]>();
-  for (const task of [...tasks].sort(compareTasks)) {
+  for (const task of tasks) {
     if (!task.dueDate) continue;
     const group = groups.get(task.dueDate) ?? [];
     group.push(task);
     groups.set(task.dueDate, group);
   }
+  for (const group of groups.values()) group.sort(compareTasks);
   return groups;
 }
 

@@ -25,7 +25,7 @@ import { getCachedBoard } from '../../api/boardCache';
 import { refreshQueries } from '../../api/queryClient';
 import { SignOutItem } from '../account/SignOutItem';
 import { useSessionStore } from '../auth/sessionStore';
-import { buildColumns, EMPTY_FILTER } from '../board/boardColumns';
+import { buildColumns } from '../board/boardColumns';
 import { enqueueMove, getQueuedMoves } from './moveQueue';
 
 let acceptMove: ReturnType<typeof arrangeBoard>;
@@ -96,7 +96,7 @@ describe('online', () => {
     await advanceTime();
     await act(() => refreshQueries([]));
 
-    const { done } = buildColumns(getCachedBoard(PROJECT_ID)!.tasks, EMPTY_FILTER);
+    const { done } = buildColumns(getCachedBoard(PROJECT_ID)!.tasks);
     expect(done.map(({ title }) => title)).toEqual(movedTitles);
   });
 

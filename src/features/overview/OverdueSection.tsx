@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { formatDate, formatDueDate } from '../../lib/calendarDate';
@@ -21,7 +21,7 @@ interface OverdueSectionProps {
 export function OverdueSection({ project, tasks }: OverdueSectionProps) {
   const today = useToday();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const overdueTasks = listOverdueTasks(tasks, today);
+  const overdueTasks = useMemo(() => listOverdueTasks(tasks, today), [tasks, today]);
   const nextRowCount = Math.min(overdueTasks.length - rowCount, PAGE_ROW_COUNT);
 
   return (

@@ -1,5 +1,6 @@
 import type { Schemas } from '../../api/types';
 import type { CalendarDate } from '../../lib/calendarDate';
+import { compareText } from '../../lib/compareText';
 import { indexTasks, isTaskOverdue } from '../tasks/taskRules';
 
 type TaskCard = Schemas['TaskCard'];
@@ -16,7 +17,7 @@ export function countTasksByStatus(
 export function listOverdueTasks(tasks: readonly TaskCard[], today: CalendarDate): TaskCard[] {
   return tasks
     .filter((task) => isTaskOverdue(task, today))
-    .sort((first, second) => Date.parse(first.dueDate ?? '') - Date.parse(second.dueDate ?? ''));
+    .sort((first, second) => compareText(first.dueDate ?? '', second.dueDate ?? ''));
 }
 
 /** Returns the first of `taskIds` that is unfinished, since a forecast can predate a move. */

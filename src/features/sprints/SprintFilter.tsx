@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { FilterToggle, OptionsSheet } from '../../ui';
@@ -15,7 +15,7 @@ interface SprintFilterProps {
 
 export function SprintFilter({ sprints, value, onChange }: SprintFilterProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const options = [ALL_SPRINTS, ...listSprintOptions(sprints)];
+  const options = useMemo(() => [ALL_SPRINTS, ...listSprintOptions(sprints)], [sprints]);
   const selectedOption = options.find((option) => option.value === value) ?? ALL_SPRINTS;
   return (
     <>

@@ -5,24 +5,21 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import type { Schemas } from '../../api/types';
-import { formatDate } from '../../lib/calendarDate';
 import { formatCount, formatNumber } from '../../lib/format';
+import { useStableCallback } from '../../lib/useStableCallback';
 import {
-  CheckboxIndicator,
-  GroupedItem,
   InlineAlert,
   ModalSheet,
   PlaceholderView,
   PressableButton,
   SearchField,
   SheetList,
-  StatusSymbol,
 } from '../../ui';
-import { findAssignee, getFirstName } from '../tasks/assignees';
 import { indexTasks, isTaskLocked } from '../tasks/taskRules';
 import { searchCandidates } from '../tasks/taskSearch';
+import { SprintCandidateRow } from './SprintCandidateRow';
 import { listDueTaskIds, listSprintCandidates } from './sprintCandidates';
-import { findSprint, type SprintDates } from './sprintRules';
+import type { SprintDates } from './sprintRules';
 import type { SprintSheetProps } from './sprintSheetProps';
 
 interface SprintTaskPickerProps extends SprintSheetProps {
@@ -58,37 +55,30 @@ export function SprintTaskPicker({
     onSuccess: onClose,
   });
 
-  const dueIds = listDueTaskIds(tasks, sprint).filter((id) => !selectedIds.has(id));
+  const { startDate, endDate } = sprint;
+  const dueIds = useMemo(
+    () => listDueTaskIds(tasks, { startDate, endDate }).filter((id) => !selectedIds.has(id)),
+    [tasks, startDate, endDate, selectedIds],
+  );
   const hasCandidates = candidates.length > 0;
   const isDirty =
     selectedIds.size !== initialIds.length || initialIds.some((id) => !selectedIds.has(id));
 
-  function toggleTask(taskId: string) {
+  const toggleTask = useStableCallback((taskId: string) => {
     const ids = new Set(selectedIds);
     if (!ids.delete(taskId)) ids.add(taskId);
     setSelectedIds(ids);
-  }
+  });
 
   function renderTask(task: Schemas['TaskCard']) {
-    const assignee = findAssignee(project.members, task.assigneeId);
-    const otherSprint = task.sprintId !== sprint.id && findSprint(project.sprints, task.sprintId);
-    const isSelected = selectedIds.has(task.id);
-    const details = [
-      assignee ? getFirstName(assignee) : 'Unassigned',
-      task.dueDate && `due ${formatDate(task.dueDate)}`,
-      otherSprint && `${isSelected ? 'moves from' : 'in'} ${otherSprint.name}`,
-    ];
     return (
-      <GroupedItem
-        role="checkbox"
-        checked={isSelected}
-        title={task.title}
-        subtitle={details.filter(Boolean).join(' · ')}
-        leading={
-          <StatusSymbol status={isTaskLocked(task, indexTasks(tasks)) ? 'locked' : task.status} />
-        }
-        trailing={<CheckboxIndicator checked={isSelected} />}
-        onPress={() => toggleTask(task.id)}
+      <SprintCandidateRow
+        project={project}
+        sprintId={sprint.id}
+        task={task}
+        isLocked={isTaskLocked(task, indexTasks(tasks))}
+        isSelected={selectedIds.has(task.id)}
+        onToggle={toggleTask}
       />
     );
   }

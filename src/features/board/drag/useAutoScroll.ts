@@ -1,5 +1,11 @@
 import { useEffect } from 'react';
-import { clamp, scrollTo, useFrameCallback, useSharedValue } from 'react-native-reanimated';
+import {
+  clamp,
+  scrollTo,
+  useFrameCallback,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 import { COLUMN_GAP, COLUMN_HEADER_HEIGHT } from '../boardLayout';
 import { COLUMN_COUNT, getEdgeScroll, getPageIndex, type Viewport } from './dragGeometry';
@@ -24,15 +30,21 @@ function scrollColumn(values: DragValues, viewport: Viewport, distance: number):
   scrollTo(column.scrollRef, 0, offset, false);
 }
 
-function turnPage(values: DragValues, { columnWidth }: Viewport, direction: number): void {
+function turnPage(
+  values: DragValues,
+  { columnWidth }: Viewport,
+  direction: number,
+  isAnimated: boolean,
+): void {
   'worklet';
   const pageIndex = getPageIndex(values.pagerOffset.get(), columnWidth) + direction;
   const offset = clamp(pageIndex, 0, COLUMN_COUNT - 1) * (columnWidth + COLUMN_GAP);
-  scrollTo(values.pagerRef, offset, 0, true);
+  scrollTo(values.pagerRef, offset, 0, isAnimated);
 }
 
 /** While `isDragging`, scrolls the column or the pager whose edge the finger rests on. */
 export function useAutoScroll(values: DragValues, viewport: Viewport, isDragging: boolean): void {
+  const isMotionReduced = useReducedMotion();
   const edgeDurationMs = useSharedValue(0);
   const restingY = useSharedValue(0);
 
@@ -51,7 +63,7 @@ export function useAutoScroll(values: DragValues, viewport: Viewport, isDragging
       scrollColumn(values, viewport, edge.y * MAX_SCROLL_POINTS_PER_MS * frameDurationMs);
     } else if (edge.x !== 0 && edgeDurationMs.get() > PAGING_INTERVAL_MS) {
       edgeDurationMs.set(0);
-      turnPage(values, viewport, edge.x);
+      turnPage(values, viewport, edge.x, !isMotionReduced);
     }
     // The content can move under a finger that does not.
     values.target.set(findDropTarget(values, viewport));

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -11,7 +11,7 @@ import { isTaskOverdue } from '../../tasks/taskRules';
 import { shiftSpan } from '../geometry/barDrag';
 import { convertToDate, isSameSpan } from '../geometry/days';
 import { GROUP_ROW_HEIGHT, NAME_COLUMN_WIDTH, TASK_ROW_HEIGHT } from '../geometry/dimensions';
-import type { GroupRow, TaskRow } from '../geometry/rows';
+import { createBar, getTaskSpan } from '../geometry/rows';
 import type { BarDraft } from '../gestures/useBarDrag';
 import type { Viewport } from '../gestures/useViewport';
 import type { DateEditor } from '../useDateEditor';
@@ -43,45 +43,47 @@ function RowFrame({ top, height, viewport: { scrollY }, children }: RowFrameProp
 }
 
 export const ChartGroupRow = memo(function ChartGroupRow({
-  row,
+  label,
+  top,
   viewport,
-}: {
-  row: GroupRow;
-  viewport: Viewport;
-}) {
+}: Pick<RowFrameProps, 'top' | 'viewport'> & { label: string }) {
   const styles = useStyles();
   return (
-    <RowFrame top={row.top} height={GROUP_ROW_HEIGHT} viewport={viewport}>
+    <RowFrame top={top} height={GROUP_ROW_HEIGHT} viewport={viewport}>
       <View style={[styles.name, styles.groupName]}>
         <ChartText role="heading" color="foregroundMedium" style={styles.title}>
-          {row.label}
+          {label}
         </ChartText>
       </View>
     </RowFrame>
   );
 });
 
+/** Each value keeps its identity through another task's change, which rebuilds the layout. */
 interface ChartTaskRowProps {
-  row: TaskRow;
+  task: Schemas['TaskCard'];
+  top: number;
   members: readonly Schemas['ProjectMember'][];
   isLocked: boolean;
   isCritical: boolean;
   today: CalendarDate;
   viewport: Viewport;
   draft: SharedValue<BarDraft | null>;
-  editor: DateEditor;
+  onChangeSpan: DateEditor['changeSpan'];
   onPress: (taskId: string) => void;
 }
 
 export const ChartTaskRow = memo(function ChartTaskRow({
-  row: { task, bar, top },
+  task,
+  top,
   members,
-  editor,
+  onChangeSpan,
   onPress,
   ...barProps
 }: ChartTaskRowProps) {
   const styles = useStyles();
   const { isLocked, isCritical, today, viewport } = barProps;
+  const bar = useMemo(() => createBar(task.id, getTaskSpan(task), top), [task, top]);
   const assignee = findAssignee(members, task.assigneeId);
   const delay = task.dueDate && isTaskOverdue(task, today) && formatDueDate(task.dueDate, today);
   const status = isLocked ? 'locked' : task.status;
@@ -103,7 +105,7 @@ export const ChartTaskRow = memo(function ChartTaskRow({
   function performAction(actionName: string) {
     const action = actions.find(({ name }) => name === actionName);
     if (!bar || !action) return;
-    void editor.changeSpan(task.id, shiftSpan(bar, action.handle, action.dayCount));
+    void onChangeSpan(task.id, shiftSpan(bar, action.handle, action.dayCount));
   }
 
   return (

@@ -6,6 +6,7 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import type { Schemas } from '../../../api/types';
 import type { CalendarDate } from '../../../lib/calendarDate';
+import { useStableCallback } from '../../../lib/useStableCallback';
 import { createStyles, triggerHaptic } from '../../../ui';
 import { openTask } from '../../tasks/openTask';
 import { isTaskLocked, type TasksById } from '../../tasks/taskRules';
@@ -118,6 +119,7 @@ export const GanttChart = memo(function GanttChart(props: GanttChartProps) {
   const navigationGestures = useNavigationGestures(viewport, touchMode);
   const { gesture: dragGesture, draft } = useBarDrag({ viewport, touchMode, bars, editor });
 
+  const changeSpan = useStableCallback(editor.changeSpan);
   const pressTask = useCallback(
     (taskId: string) => {
       if (touchMode.get() === 'stop') touchMode.set('press');
@@ -134,18 +136,19 @@ export const GanttChart = memo(function GanttChart(props: GanttChartProps) {
           <DependencyArrows arrows={arrows} viewport={viewport} draft={draft} />
           {rows.map((row) =>
             row.kind === 'group' ? (
-              <ChartGroupRow key={row.key} row={row} viewport={viewport} />
+              <ChartGroupRow key={row.key} label={row.label} top={row.top} viewport={viewport} />
             ) : (
               <ChartTaskRow
                 key={row.key}
-                row={row}
+                task={row.task}
+                top={row.top}
                 members={project.members}
                 isLocked={isTaskLocked(row.task, tasksById)}
                 isCritical={criticalTaskIds.has(row.key)}
                 today={today}
                 viewport={viewport}
                 draft={draft}
-                editor={editor}
+                onChangeSpan={changeSpan}
                 onPress={pressTask}
               />
             ),

@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { type CalendarDate, formatDatePattern } from '../../../lib/calendarDate';
+import { type CalendarDate, DAYS_PER_WEEK, formatDatePattern } from '../../../lib/calendarDate';
 import { applyOpacity, corners } from '../../../theme';
 import { createStyles } from '../../../ui';
-import { convertToDate, convertToDay, DAYS_PER_WEEK, getWeekdayIndex } from '../geometry/days';
+import { convertToDate, convertToDay, getWeekdayIndex } from '../geometry/days';
 import { AXIS_HEIGHT, DAY_WIDTHS } from '../geometry/dimensions';
 import { getDayX, hasMonthLabel } from '../geometry/timeScale';
 import type { Viewport } from '../gestures/useViewport';

@@ -1,12 +1,9 @@
 // The chart counts whole days from 1970-01-01, so no time zone affects a position.
-import { addDays, type CalendarDate, countDaysBetween } from '../../../lib/calendarDate';
+import { addDays, type CalendarDate, DAY_MS, DAYS_PER_WEEK } from '../../../lib/calendarDate';
 
 const EPOCH = '1970-01-01';
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const WEEKDAY_NAMES = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
-
-export const DAYS_PER_WEEK = 7;
 
 /** Both ends are inclusive. */
 export interface DaySpan {
@@ -15,7 +12,7 @@ export interface DaySpan {
 }
 
 export function convertToDay(date: CalendarDate): number {
-  return countDaysBetween(EPOCH, date);
+  return Date.parse(date) / DAY_MS;
 }
 
 export function convertToDate(day: number): CalendarDate {

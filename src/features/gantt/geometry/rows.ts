@@ -1,4 +1,5 @@
 import type { Schemas } from '../../../api/types';
+import { compareText } from '../../../lib/compareText';
 import { convertToDay, type DaySpan } from './days';
 import { GROUP_ROW_HEIGHT, TASK_ROW_HEIGHT } from './dimensions';
 
@@ -13,14 +14,14 @@ export interface Bar extends DaySpan {
   top: number;
 }
 
-export interface GroupRow {
+interface GroupRow {
   kind: 'group';
   key: string;
   top: number;
   label: string;
 }
 
-export interface TaskRow {
+interface TaskRow {
   kind: 'task';
   key: string;
   top: number;
@@ -52,8 +53,8 @@ export function getTaskSpan(task: Pick<TaskCard, 'startDate' | 'dueDate'>): DayS
   return start && end ? { startDay: convertToDay(start), endDay: convertToDay(end) } : null;
 }
 
-function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
+export function createBar(taskId: string, span: DaySpan | null, top: number): Bar | null {
+  return span && { startDay: span.startDay, endDay: span.endDay, taskId, top };
 }
 
 function compareEntries(first: Entry, second: Entry): number {
@@ -114,7 +115,7 @@ export function buildLayout(
     rows.push({ kind: 'group', key, top, label });
     top += GROUP_ROW_HEIGHT;
     for (const { task, span } of members) {
-      const bar = span && { ...span, taskId: task.id, top };
+      const bar = createBar(task.id, span, top);
       rows.push({ kind: 'task', key: task.id, top, task, bar });
       top += TASK_ROW_HEIGHT;
       if (!bar) continue;

@@ -1,4 +1,5 @@
-import { DAYS_PER_WEEK, type DaySpan, getMonthStart, getWeekStart } from './days';
+import { DAYS_PER_WEEK } from '../../../lib/calendarDate';
+import { type DaySpan, getMonthStart, getWeekStart } from './days';
 import { CLIP_MARGIN, DAY_WIDTHS, type ScaleName } from './dimensions';
 
 /** The narrowest column that holds a two-digit day number. */

@@ -1,6 +1,7 @@
 import { Gesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
+  ReduceMotion,
   type SharedValue,
   useSharedValue,
   withDecay,
@@ -25,7 +26,9 @@ function useScrollGesture(viewport: Viewport, touchMode: SharedValue<TouchMode>)
   function startFling(value: SharedValue<number>, velocity: number, bounds: [number, number]) {
     'worklet';
     flingCount.set(flingCount.get() + 1);
-    value.set(withDecay({ velocity, clamp: bounds }, () => flingCount.set(flingCount.get() - 1)));
+    // A native scroll view keeps its momentum under Reduce Motion too.
+    const config = { velocity, clamp: bounds, reduceMotion: ReduceMotion.Never };
+    value.set(withDecay(config, () => flingCount.set(flingCount.get() - 1)));
   }
 
   return Gesture.Pan()

@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../api/types';
-import { useToday } from '../../../lib/useToday';
+import type { CalendarDate } from '../../../lib/calendarDate';
 import { spacing } from '../../../theme';
 import {
   AppText,
@@ -21,12 +21,13 @@ const SEGMENT_STATUSES = ['done', 'review', 'in_progress', 'todo'] as const;
 interface SprintHeadingProps {
   sprint: Schemas['ProjectSprint'];
   tasks: readonly Schemas['TaskCard'][];
+  today: CalendarDate;
   isExpanded: boolean;
   onPress: () => void;
 }
 
-export function SprintHeading({ sprint, tasks, isExpanded, onPress }: SprintHeadingProps) {
-  const description = describeSprint(sprint, tasks, useToday());
+export function SprintHeading({ sprint, tasks, today, isExpanded, onPress }: SprintHeadingProps) {
+  const description = describeSprint(sprint, tasks, today);
   const stateLabel = SPRINT_STATE_LABELS[sprint.state];
   return (
     <>

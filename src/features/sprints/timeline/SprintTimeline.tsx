@@ -6,6 +6,7 @@ import { refreshQueries } from '../../../api/queryClient';
 import { getProjectPrefix } from '../../../api/queryKeys';
 import type { Schemas } from '../../../api/types';
 import { formatCount } from '../../../lib/format';
+import { useToday } from '../../../lib/useToday';
 import { spacing } from '../../../theme';
 import { AppText, Divider, useContentPadding, useRefreshControl } from '../../../ui';
 import { findAssignee } from '../../tasks/assignees';
@@ -26,6 +27,7 @@ interface SprintTimelineProps {
 export function SprintTimeline({ project, tasks, onAction }: SprintTimelineProps) {
   const { sprints } = project;
   const [expansions, setExpansions] = useState<Record<string, Expansion>>({});
+  const today = useToday();
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(() => refreshQueries(getProjectPrefix(project.id)));
   const rows = useMemo(
@@ -47,6 +49,7 @@ export function SprintTimeline({ project, tasks, onAction }: SprintTimelineProps
           <SprintHeading
             sprint={sprint}
             tasks={row.tasks}
+            today={today}
             isExpanded={!row.isCardEnd}
             onPress={() => setExpansion(row.isCardEnd ? 'preview' : 'collapsed')}
           />
