@@ -21,6 +21,25 @@ function createDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
+function createEnvironment(runName: string) {
+  return {
+    ...process.env,
+    DATABASE_URL: createDatabaseUrl(runName),
+    REDIS_KEY_PREFIX: runName,
+    STORAGE_DIRECTORY: join(tmpdir(), runName),
+    HOST: LOOPBACK_HOST,
+    PYTHONUNBUFFERED: '1',
+  };
+}
+
+/** Runs a Python module on the data of the backend `runName`, and resolves to its output. */
+export async function runBackendModule(runName: string, ...moduleAndArguments: string[]) {
+  const { stdout } = await promisify(execFile)(PYTHON_SCRIPT, ['-m', ...moduleAndArguments], {
+    env: createEnvironment(runName),
+  });
+  return stdout;
+}
+
 function isRunning(child: ChildProcess): boolean {
   return child.exitCode === null && child.signalCode === null;
 }
@@ -38,21 +57,14 @@ async function killProcessGroup(child: ChildProcess): Promise<void> {
 
 /** The real API and worker, on a database, Redis prefix and storage directory of their own. */
 export class Backend {
-  private readonly runName = `planloom_e2e_${randomBytes(6).toString('hex')}`;
+  readonly runName = `planloom_e2e_${randomBytes(6).toString('hex')}`;
   private readonly children: ChildProcess[] = [];
-  private readonly environment = {
-    ...process.env,
-    DATABASE_URL: createDatabaseUrl(this.runName),
-    REDIS_KEY_PREFIX: this.runName,
-    STORAGE_DIRECTORY: join(tmpdir(), this.runName),
-    HOST: LOOPBACK_HOST,
-    PYTHONUNBUFFERED: '1',
-  };
+  private readonly environment = createEnvironment(this.runName);
 
   /** Resolves to the API's address once it answers. */
   async start(): Promise<string> {
-    await this.runModule('dev.check_prerequisites');
-    await this.runModule('dev.prepare');
+    await runBackendModule(this.runName, 'dev.check_prerequisites');
+    await runBackendModule(this.runName, 'dev.prepare');
     const port = await findFreePort();
     this.spawnModule('dev.web', port);
     this.spawnModule('dev.worker', port);
@@ -65,15 +77,9 @@ export class Backend {
     await Promise.all(this.children.map(killProcessGroup));
     rmSync(this.environment.STORAGE_DIRECTORY, { recursive: true, force: true });
     await Promise.all([
-      this.runModule('dev.prepare', '--drop'),
-      this.runModule('dev.delete_redis_keys'),
+      runBackendModule(this.runName, 'dev.prepare', '--drop'),
+      runBackendModule(this.runName, 'dev.delete_redis_keys'),
     ]);
-  }
-
-  private async runModule(...moduleAndArguments: string[]): Promise<void> {
-    await promisify(execFile)(PYTHON_SCRIPT, ['-m', ...moduleAndArguments], {
-      env: this.environment,
-    });
   }
 
   private spawnModule(moduleName: string, apiPort: number): void {

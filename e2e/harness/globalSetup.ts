@@ -10,6 +10,7 @@ export default async function startServers(): Promise<() => Promise<void>> {
   const exportDirectory = await exportDevEntry();
 
   const backend = new Backend();
+  process.env.E2E_RUN_NAME = backend.runName;
   // Playwright runs the teardown on SIGINT, but not on SIGTERM.
   process.once('SIGTERM', () => void backend.stop().finally(() => process.exit(1)));
   try {
