@@ -47,8 +47,8 @@ async function fetchBoard(projectId: string, signal: AbortSignal): Promise<Board
   if (!fetched) throw new Error(`The board of project ${projectId} left the cache during a 304`);
 
   // A lower revision with no change meanwhile means that the server was restored from a backup.
-  const isOvertaken = cached?.revision !== initialRevision;
-  if (cached && isOvertaken && cached.revision > fetched.revision) return cached;
+  const wasPatched = cached?.revision !== initialRevision;
+  if (cached && wasPatched && cached.revision > fetched.revision) return cached;
 
   const query = findBoardQuery(projectId);
   const board = query ? applyPendingChanges(query, fetched) : fetched;

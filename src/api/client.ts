@@ -14,7 +14,7 @@ import {
 } from './endpoints';
 import { recordServerTime } from './serverClock';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface Credentials {
   token: string;

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { formatCount, formatNumber } from '../../lib/format';
+import { useMirroredValue } from '../../lib/useMirroredValue';
 import { COMPACT_FONT_SCALE_LIMIT, corners } from '../../theme';
 import {
   AppText,
@@ -33,12 +32,8 @@ export function ColumnSwitcher({
 }: ColumnSwitcherProps) {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
-  const [activeIndex, setActiveIndex] = useState(0);
-  useAnimatedReaction(
-    () => getPageIndex(pagerOffset.get(), columnWidth),
-    (pageIndex, previousIndex) => {
-      if (pageIndex !== previousIndex) scheduleOnRN(setActiveIndex, pageIndex);
-    },
+  const activeIndex = useMirroredValue(
+    useDerivedValue(() => getPageIndex(pagerOffset.get(), columnWidth)),
   );
 
   return (

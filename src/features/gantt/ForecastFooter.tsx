@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
 
@@ -17,10 +16,10 @@ import {
   useBottomPadding,
 } from '../../ui';
 import { useUserId } from '../auth/sessionStore';
-import { requireOnline } from '../connectivity/requireOnline';
 import { ForecastTag } from '../forecast/ForecastTag';
 import { describeDelayCause } from '../forecast/forecastText';
 import { useForecast } from '../forecast/useForecast';
+import { canReschedule, openReschedule } from '../reschedule/rescheduleAccess';
 import { openTask } from '../tasks/openTask';
 
 interface ForecastFooterProps {
@@ -37,7 +36,6 @@ export function ForecastFooter({ project, tasks }: ForecastFooterProps) {
   const criticalTaskIds = new Set(forecast?.criticalTaskIds);
   const criticalCount = openTasks.filter((task) => criticalTaskIds.has(task.id)).length;
   const delayingTask = openTasks.find((task) => task.id === forecast?.delayingTaskId);
-  const canReschedule = project.ownerId === userId && !project.archived && openTasks.length > 0;
   const finishDate = forecast?.finishDate;
   const finishLabel = openTasks.length === 0 ? 'Finished' : 'Forecast finish';
 
@@ -68,12 +66,12 @@ export function ForecastFooter({ project, tasks }: ForecastFooterProps) {
             <ForecastTag daysToSpare={forecast?.daysToSpare ?? null} />
           </View>
         </View>
-        {canReschedule && (
+        {canReschedule(project, tasks, userId) && (
           <PressableButton
             compact
             variant="tonal"
             label="Reschedule"
-            onPress={requireOnline(() => router.navigate(`/projects/${project.id}/reschedule`))}
+            onPress={() => openReschedule(project.id)}
           />
         )}
       </View>

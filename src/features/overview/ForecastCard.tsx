@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,9 +6,9 @@ import { formatDate, formatDateWithWeekday } from '../../lib/calendarDate';
 import { spacing } from '../../theme';
 import { AppText, ContentCard, Divider, GroupedItem, ProgressRing } from '../../ui';
 import { useUserId } from '../auth/sessionStore';
-import { requireOnline } from '../connectivity/requireOnline';
 import { ForecastTag } from '../forecast/ForecastTag';
 import { describeDaysToSpare } from '../forecast/forecastText';
+import { canReschedule, openReschedule } from '../reschedule/rescheduleAccess';
 import { findAssignee } from '../tasks/assignees';
 import { TaskRow } from '../tasks/TaskRow';
 import { getProgress } from '../tasks/taskRules';
@@ -35,7 +34,6 @@ export function ForecastCard({ project, forecast, tasks }: ForecastCardProps) {
   const { finishDate, daysToSpare, delayingTaskId } = forecast;
   const isFinished = tasks.every((task) => task.status === 'done');
   const delayingTask = findUnfinishedTask(tasks, delayingTaskId ? [delayingTaskId] : []);
-  const canReschedule = project.ownerId === userId && !project.archived && !isFinished;
 
   return (
     <ContentCard style={styles.card}>
@@ -70,7 +68,7 @@ export function ForecastCard({ project, forecast, tasks }: ForecastCardProps) {
           />
         </>
       )}
-      {canReschedule && (
+      {canReschedule(project, tasks, userId) && (
         <>
           <Divider style={styles.divider} />
           <GroupedItem
@@ -78,7 +76,7 @@ export function ForecastCard({ project, forecast, tasks }: ForecastCardProps) {
             variant="link"
             icon={CalendarSync}
             chevron
-            onPress={requireOnline(() => router.navigate(`/projects/${project.id}/reschedule`))}
+            onPress={() => openReschedule(project.id)}
           />
         </>
       )}

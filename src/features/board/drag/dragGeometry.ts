@@ -1,4 +1,6 @@
 // Pure worklets. Points are relative to the top left corner of the column pager.
+import { clamp } from 'react-native-reanimated';
+
 import { BOARD_MARGIN, COLUMN_GAP, COLUMN_HEADER_HEIGHT, DROP_BAR_OVERLAP } from '../boardLayout';
 
 export const COLUMN_COUNT = 4;
@@ -31,7 +33,7 @@ export type DropTarget =
 
 function clampColumnIndex(columnIndex: number): number {
   'worklet';
-  return Math.min(Math.max(columnIndex, 0), COLUMN_COUNT - 1);
+  return clamp(columnIndex, 0, COLUMN_COUNT - 1);
 }
 
 export function getColumnLeft(columnIndex: number, { columnWidth }: Viewport): number {

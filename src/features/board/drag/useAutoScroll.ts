@@ -30,7 +30,7 @@ function scrollColumn(values: DragValues, viewport: Viewport, distance: number):
   scrollTo(column.scrollRef, 0, offset, false);
 }
 
-function turnPage(
+function scrollByPage(
   values: DragValues,
   { columnWidth }: Viewport,
   direction: number,
@@ -63,7 +63,7 @@ export function useAutoScroll(values: DragValues, viewport: Viewport, isDragging
       scrollColumn(values, viewport, edge.y * MAX_SCROLL_POINTS_PER_MS * frameDurationMs);
     } else if (edge.x !== 0 && edgeDurationMs.get() > PAGING_INTERVAL_MS) {
       edgeDurationMs.set(0);
-      turnPage(values, viewport, edge.x, !isMotionReduced);
+      scrollByPage(values, viewport, edge.x, !isMotionReduced);
     }
     // The content can move under a finger that does not.
     values.target.set(findDropTarget(values, viewport));

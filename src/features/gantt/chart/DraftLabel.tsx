@@ -1,5 +1,6 @@
 import { TextInput, type TextInputProps } from 'react-native';
 import Animated, {
+  clamp,
   type SharedValue,
   useAnimatedProps,
   useAnimatedStyle,
@@ -9,7 +10,7 @@ import { corners, typography } from '../../../theme';
 import { createStyles } from '../../../ui';
 import { formatSpan } from '../geometry/days';
 import { AXIS_HEIGHT, NAME_COLUMN_WIDTH } from '../geometry/dimensions';
-import { clampValue, clipX, getSpanExtent } from '../geometry/timeScale';
+import { clipX, getSpanExtent } from '../geometry/timeScale';
 import type { BarDraft } from '../gestures/useBarDrag';
 import type { Viewport } from '../gestures/useViewport';
 
@@ -45,7 +46,7 @@ export function DraftLabel({ viewport: { scale, scrollY, width }, draft }: Draft
     return {
       opacity: 1,
       transform: [
-        { translateX: clampValue(centerX - LABEL_WIDTH / 2, EDGE_MARGIN, maxX) },
+        { translateX: clamp(centerX - LABEL_WIDTH / 2, EDGE_MARGIN, maxX) },
         { translateY: Math.max(rowY - LABEL_HEIGHT - FINGER_CLEARANCE, 0) },
       ],
     };

@@ -1,11 +1,17 @@
 import { memo, type Ref, useCallback, useImperativeHandle, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import {
+  clamp,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import type { Schemas } from '../../../api/types';
 import type { CalendarDate } from '../../../lib/calendarDate';
+import { useMirroredValue } from '../../../lib/useMirroredValue';
 import { useStableCallback } from '../../../lib/useStableCallback';
 import { createStyles, triggerHaptic } from '../../../ui';
 import { openTask } from '../../tasks/openTask';
@@ -25,16 +31,10 @@ import {
   getWindowTop,
   listMountedRows,
 } from '../geometry/rows';
-import { clampValue, getScaleName } from '../geometry/timeScale';
+import { getScaleName } from '../geometry/timeScale';
 import { useBarDrag } from '../gestures/useBarDrag';
 import { type TouchMode, useNavigationGestures } from '../gestures/useNavigationGestures';
-import {
-  scrollToDay,
-  scrollToOffset,
-  useMirroredValue,
-  useViewport,
-  zoomTo,
-} from '../gestures/useViewport';
+import { scrollToDay, scrollToOffset, useViewport, zoomTo } from '../gestures/useViewport';
 import type { DateEditor } from '../useDateEditor';
 import { ChartGroupRow, ChartTaskRow } from './ChartRows';
 import { DependencyArrows } from './DependencyArrows';
@@ -74,7 +74,7 @@ function useChartViewport({ ref, size, layout, today, onScaleChange }: GanttChar
     maxDay: Math.max(endDay, todayDay) + SCROLL_MARGIN_DAYS,
   };
   const viewport = useViewport(bounds, () => {
-    const day = clampValue(todayDay, startDay, endDay);
+    const day = clamp(todayDay, startDay, endDay);
     return { day, scrollY: findScrollOffset(layout, day) };
   });
 

@@ -22,7 +22,7 @@ export function RowScrollBar({ viewport }: { viewport: Viewport }) {
     transform: [{ translateY: (scrollY.get() / maxScrollY) * (height - thumbHeight) }],
   }));
 
-  function turnPage(actionName: string) {
+  function scrollByPage(actionName: string) {
     const direction = actionName === 'increment' ? 1 : -1;
     scheduleOnUI(scrollToOffset, viewport, scrollY.get() + direction * (height - TASK_ROW_HEIGHT));
   }
@@ -33,7 +33,7 @@ export function RowScrollBar({ viewport }: { viewport: Viewport }) {
       accessibilityRole="adjustable"
       aria-label="Scroll through the tasks"
       accessibilityActions={PAGE_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => turnPage(nativeEvent.actionName)}
+      onAccessibilityAction={({ nativeEvent }) => scrollByPage(nativeEvent.actionName)}
       style={styles.track}
     >
       <Animated.View style={[styles.thumb, { height: thumbHeight }, position]} />

@@ -46,7 +46,7 @@ interface TaskBarProps {
 }
 
 /** Returns the share of the bar that is solid. Without steps, a started task is solid. */
-function getProgress({ status, stepCount, doneStepCount }: TaskCard): number {
+function getSolidFraction({ status, stepCount, doneStepCount }: TaskCard): number {
   if (status === 'done') return 1;
   if (stepCount === 0) return status === 'todo' ? 0 : 1;
   return doneStepCount / stepCount;
@@ -59,7 +59,7 @@ export function TaskBar(props: TaskBarProps) {
   const { colors, graphicColors } = useTheme();
   const isNeutral = task.status === 'todo' && !delay;
   const color = graphicColors[STATUS_COLORS[delay ? 'overdue' : task.status]];
-  const progress = getProgress(task);
+  const progress = getSolidFraction(task);
   const minAvatarWidth = AVATAR_SIZE + CONTENT_INSET + (isLocked ? LOCK_SIZE + CONTENT_INSET : 0);
 
   const extent = useDerivedValue(() => {

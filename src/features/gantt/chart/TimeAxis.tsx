@@ -1,21 +1,16 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { type CalendarDate, formatDatePattern } from '../../../lib/calendarDate';
 import { getFirstWeekdayIndex } from '../../../lib/firstWeekday';
+import { useMirroredValue } from '../../../lib/useMirroredValue';
 import { corners } from '../../../theme';
 import { createStyles } from '../../../ui';
 import { convertToDate, convertToDay, getMonthStart } from '../geometry/days';
 import { AXIS_HEIGHT, NAME_COLUMN_WIDTH } from '../geometry/dimensions';
-import {
-  clampValue,
-  getCenterWeekStart,
-  getDayAt,
-  getDayX,
-  listMountedWeeks,
-} from '../geometry/timeScale';
-import { useMirroredValue, type Viewport } from '../gestures/useViewport';
+import { getCenterWeekStart, getDayAt, getDayX, listMountedWeeks } from '../geometry/timeScale';
+import type { Viewport } from '../gestures/useViewport';
 import { ChartText } from './ChartText';
 import { WeekColumn } from './WeekColumn';
 
@@ -45,7 +40,7 @@ function TodayLine({ viewport: { scale, dayDetail, width }, today }: TimeAxisPro
   const todayDay = convertToDay(today);
   const position = useAnimatedStyle(() => {
     const x = getDayX(scale.get(), todayDay + 0.5) - TODAY_LABEL_WIDTH / 2;
-    return { transform: [{ translateX: clampValue(x, -TODAY_LABEL_WIDTH, width) }] };
+    return { transform: [{ translateX: clamp(x, -TODAY_LABEL_WIDTH, width) }] };
   });
   const labelOpacity = useAnimatedStyle(() => ({ opacity: 1 - dayDetail.get() }));
   return (

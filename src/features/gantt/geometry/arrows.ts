@@ -1,8 +1,10 @@
+import { clamp } from 'react-native-reanimated';
+
 import type { TasksById } from '../../tasks/taskRules';
 import type { DaySpan } from './days';
 import { type Size, TASK_ROW_HEIGHT } from './dimensions';
 import type { Bar, ChartLayout, Row } from './rows';
-import { clampValue, clipX, type Extent, getSpanExtent, type TimeScale } from './timeScale';
+import { clipX, type Extent, getSpanExtent, type TimeScale } from './timeScale';
 
 const STUB_LENGTH = 8;
 const MIN_SIDE_ENTRY_GAP = 10;
@@ -105,8 +107,8 @@ function formatPoint(x: number, y: number): string {
 function formatTangentPoint(corner: Point, neighbor: Point): string {
   'worklet';
   return formatPoint(
-    corner.x + clampValue((neighbor.x - corner.x) / 2, -CORNER_RADIUS, CORNER_RADIUS),
-    corner.y + clampValue((neighbor.y - corner.y) / 2, -CORNER_RADIUS, CORNER_RADIUS),
+    corner.x + clamp((neighbor.x - corner.x) / 2, -CORNER_RADIUS, CORNER_RADIUS),
+    corner.y + clamp((neighbor.y - corner.y) / 2, -CORNER_RADIUS, CORNER_RADIUS),
   );
 }
 
@@ -151,13 +153,13 @@ export function buildArrowPath(arrows: readonly Arrow[], viewport: ArrowViewport
   let path = '';
   for (const { source, target } of arrows) {
     const points = routeArrow(getBarFrame(source, viewport), getBarFrame(target, viewport));
-    const isBeside = points.every(({ x }) => x < 0) || points.every(({ x }) => x > width);
-    const isBeyond = points.every(({ y }) => y < 0) || points.every(({ y }) => y > height);
-    if (isBeside || isBeyond) continue;
+    const isOutsideWidth = points.every(({ x }) => x < 0) || points.every(({ x }) => x > width);
+    const isOutsideHeight = points.every(({ y }) => y < 0) || points.every(({ y }) => y > height);
+    if (isOutsideWidth || isOutsideHeight) continue;
     path += formatRoute(
       points.map(({ x, y }) => ({
         x: clipX(x, width),
-        y: clampValue(y, -TASK_ROW_HEIGHT, height + TASK_ROW_HEIGHT),
+        y: clamp(y, -TASK_ROW_HEIGHT, height + TASK_ROW_HEIGHT),
       })),
     );
   }

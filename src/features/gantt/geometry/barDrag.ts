@@ -1,8 +1,10 @@
+import { clamp } from 'react-native-reanimated';
+
 import type { Schemas } from '../../../api/types';
 import { convertToDate, type DaySpan } from './days';
 import { TASK_ROW_HEIGHT } from './dimensions';
 import type { Bar } from './rows';
-import { clampValue, type Extent } from './timeScale';
+import { type Extent } from './timeScale';
 
 const MIN_BODY_WIDTH = 24;
 const HANDLE_INSET = 16;
@@ -41,8 +43,8 @@ export function shiftSpan(span: DaySpan, handle: BarHandle, dayCount: number): D
 /** Returns -1 at the timeline's left edge, 1 at its right edge, and 0 away from both. */
 export function getAutoScrollFactor(x: number, timelineWidth: number): number {
   'worklet';
-  const innerX = clampValue(x, AUTO_SCROLL_EDGE_WIDTH, timelineWidth - AUTO_SCROLL_EDGE_WIDTH);
-  return clampValue((x - innerX) / AUTO_SCROLL_EDGE_WIDTH, -1, 1);
+  const innerX = clamp(x, AUTO_SCROLL_EDGE_WIDTH, timelineWidth - AUTO_SCROLL_EDGE_WIDTH);
+  return clamp((x - innerX) / AUTO_SCROLL_EDGE_WIDTH, -1, 1);
 }
 
 /** A task with only one date gains the other only when `span` is longer than a day. */

@@ -1,3 +1,5 @@
+import { clamp } from 'react-native-reanimated';
+
 import { DAYS_PER_WEEK } from '../../../lib/calendarDate';
 import { type DaySpan, getMonthStart, getWeekStart } from './days';
 import { CLIP_MARGIN, DAY_WIDTHS, type ScaleName } from './dimensions';
@@ -22,11 +24,6 @@ export interface Extent {
   right: number;
 }
 
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 /** Returns the position at which `day` begins. */
 export function getDayX(scale: TimeScale, day: number): number {
   'worklet';
@@ -46,7 +43,7 @@ export function getSpanExtent(scale: TimeScale, span: DaySpan): Extent {
 /** Limits `x` to just outside the timeline, so that no view or path is much wider than it. */
 export function clipX(x: number, timelineWidth: number): number {
   'worklet';
-  return clampValue(x, -CLIP_MARGIN, timelineWidth + CLIP_MARGIN);
+  return clamp(x, -CLIP_MARGIN, timelineWidth + CLIP_MARGIN);
 }
 
 export function getScaleName(dayWidth: number): ScaleName {

@@ -28,9 +28,9 @@ export interface BarDraft extends Bar {
   isHeld: boolean;
 }
 
-interface Grip {
+interface DragState {
   bar: Bar;
-  /** The fractional day and the position at which the finger took hold. */
+  /** The fractional day and the position at which the drag started. */
   day: number;
   startX: number;
   x: number;
@@ -44,12 +44,16 @@ interface BarDragOptions {
   editor: DateEditor;
 }
 
-function snapDraft(draft: SharedValue<BarDraft | null>, grip: Grip, viewport: Viewport): void {
+function snapDraft(
+  draft: SharedValue<BarDraft | null>,
+  dragState: DragState,
+  viewport: Viewport,
+): void {
   'worklet';
   const current = draft.get();
   if (!current) return;
-  const dayCount = Math.round(getDayAt(readScale(viewport), grip.x) - grip.day);
-  const span = shiftSpan(grip.bar, current.handle, dayCount);
+  const dayCount = Math.round(getDayAt(readScale(viewport), dragState.x) - dragState.day);
+  const span = shiftSpan(dragState.bar, current.handle, dayCount);
   if (isSameSpan(span, current)) return;
   draft.set({ ...current, ...span });
   scheduleOnRN(triggerHaptic, 'selectionChange');
@@ -58,12 +62,12 @@ function snapDraft(draft: SharedValue<BarDraft | null>, grip: Grip, viewport: Vi
 /** The long-press gesture that moves or resizes one of `bars`. React renders only on the drop. */
 export function useBarDrag({ viewport, touchMode, bars, editor }: BarDragOptions) {
   const draft = useSharedValue<BarDraft | null>(null);
-  const grip = useSharedValue<Grip | null>(null);
+  const dragState = useSharedValue<DragState | null>(null);
   const editableTaskIds = bars.map(({ taskId }) => taskId).filter(editor.canEdit);
   const { showRefusal } = editor;
 
   const autoScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const current = grip.get();
+    const current = dragState.get();
     const factor = current?.hasMoved ? getAutoScrollFactor(current.x, viewport.width) : 0;
     if (!current || factor === 0) return;
     scrollBy(viewport, factor * AUTO_SCROLL_POINTS_PER_MS * (timeSincePreviousFrame ?? 0), 0);
@@ -102,27 +106,27 @@ export function useBarDrag({ viewport, touchMode, bars, editor }: BarDragOptions
         scheduleOnRN(showRefusal, bar.taskId);
         return;
       }
-      grip.set({ bar, day: getDayAt(scale, x), startX: x, x, hasMoved: false });
+      dragState.set({ bar, day: getDayAt(scale, x), startX: x, x, hasMoved: false });
       draft.set({ ...bar, handle, isHeld: true });
       scheduleOnRN(liftBar);
     })
     .onUpdate((event) => {
-      const current = grip.get();
+      const current = dragState.get();
       if (!current) return;
       const x = event.x - NAME_COLUMN_WIDTH;
       const hasMoved = current.hasMoved || Math.abs(x - current.startX) > MIN_DRAG_DISTANCE;
-      const movedGrip = { ...current, x, hasMoved };
-      grip.set(movedGrip);
-      snapDraft(draft, movedGrip, viewport);
+      const movedState = { ...current, x, hasMoved };
+      dragState.set(movedState);
+      snapDraft(draft, movedState, viewport);
     })
     .onEnd((_event, isSuccessful) => {
-      const releasedGrip = grip.get();
+      const finalState = dragState.get();
       const dropped = draft.get();
-      if (!releasedGrip || !dropped) return;
-      const isChanged = isSuccessful && !isSameSpan(dropped, releasedGrip.bar);
-      grip.set(null);
+      if (!finalState || !dropped) return;
+      const isChanged = isSuccessful && !isSameSpan(dropped, finalState.bar);
+      dragState.set(null);
       draft.set(isChanged ? { ...dropped, isHeld: false } : null);
-      scheduleOnRN(dropBar, dropped.taskId, isChanged ? dropped : null, releasedGrip.hasMoved);
+      scheduleOnRN(dropBar, dropped.taskId, isChanged ? dropped : null, finalState.hasMoved);
     });
 
   return { gesture, draft };

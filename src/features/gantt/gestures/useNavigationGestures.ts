@@ -1,6 +1,7 @@
 import { Gesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
+  clamp,
   ReduceMotion,
   type SharedValue,
   useSharedValue,
@@ -8,7 +9,6 @@ import {
 } from 'react-native-reanimated';
 
 import { DAY_WIDTHS, NAME_COLUMN_WIDTH } from '../geometry/dimensions';
-import { clampValue } from '../geometry/timeScale';
 import { moveAnchor, scrollBy, type Viewport } from './useViewport';
 
 /** A scroll stays on one axis if it starts within this slope of it. */
@@ -71,7 +71,7 @@ function createPinchGesture(viewport: Viewport, touchMode: SharedValue<TouchMode
 
   function getFocusX(focalX: number): number {
     'worklet';
-    return clampValue(focalX - NAME_COLUMN_WIDTH, 0, width);
+    return clamp(focalX - NAME_COLUMN_WIDTH, 0, width);
   }
 
   return Gesture.Pinch()
@@ -84,7 +84,7 @@ function createPinchGesture(viewport: Viewport, touchMode: SharedValue<TouchMode
       // When one finger lifts, the focal point jumps to the other.
       if (numberOfPointers < 2) return;
       anchorX.set(getFocusX(focalX));
-      dayWidth.set(clampValue(dayWidth.get() * scaleChange, DAY_WIDTHS.week, DAY_WIDTHS.day));
+      dayWidth.set(clamp(dayWidth.get() * scaleChange, DAY_WIDTHS.week, DAY_WIDTHS.day));
     });
 }
 

@@ -1,17 +1,16 @@
 import { useEffect, useMemo, useState } from 'react';
 import {
+  clamp,
   type DerivedValue,
   type SharedValue,
-  useAnimatedReaction,
   useDerivedValue,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { motion } from '../../../theme';
 import { DAY_WIDTHS, type Size } from '../geometry/dimensions';
-import { clampValue, getDayAt, getDayX, getScaleName, type TimeScale } from '../geometry/timeScale';
+import { getDayAt, getDayX, getScaleName, type TimeScale } from '../geometry/timeScale';
 
 /** Where a day lands when the chart scrolls to it, as a share of the timeline's width. */
 const FOCUS_POSITION = 0.29;
@@ -69,18 +68,6 @@ export function useViewport(
   );
 }
 
-/** Mirrors `value` in React state. Derive a coarse value, because each change is a render. */
-export function useMirroredValue<Value>(value: DerivedValue<Value>): Value {
-  const [state, setState] = useState(() => value.get());
-  useAnimatedReaction(
-    () => value.get(),
-    (current, previous) => {
-      if (current !== previous) scheduleOnRN(setState, current);
-    },
-  );
-  return state;
-}
-
 export function readScale({ anchorDay, anchorX, dayWidth }: Viewport): TimeScale {
   'worklet';
   return { anchorDay: anchorDay.get(), anchorX: anchorX.get(), dayWidth: dayWidth.get() };
@@ -96,8 +83,8 @@ export function moveAnchor(viewport: Viewport, x: number): void {
 export function scrollBy(viewport: Viewport, distanceX: number, distanceY: number): void {
   'worklet';
   const { anchorDay, dayWidth, scrollY, minDay, maxDay, maxScrollY } = viewport;
-  anchorDay.set(clampValue(anchorDay.get() + distanceX / dayWidth.get(), minDay, maxDay));
-  scrollY.set(clampValue(scrollY.get() + distanceY, 0, maxScrollY));
+  anchorDay.set(clamp(anchorDay.get() + distanceX / dayWidth.get(), minDay, maxDay));
+  scrollY.set(clamp(scrollY.get() + distanceY, 0, maxScrollY));
 }
 
 export function scrollToDay(viewport: Viewport, day: number): void {
@@ -108,7 +95,7 @@ export function scrollToDay(viewport: Viewport, day: number): void {
 
 export function scrollToOffset({ scrollY, maxScrollY }: Viewport, offset: number): void {
   'worklet';
-  scrollY.set(withTiming(clampValue(offset, 0, maxScrollY), SCROLL_TIMING));
+  scrollY.set(withTiming(clamp(offset, 0, maxScrollY), SCROLL_TIMING));
 }
 
 /** Zooms around `focusDay` if it is in view, and otherwise around the centre. */

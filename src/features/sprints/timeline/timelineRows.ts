@@ -4,7 +4,7 @@ import { compareDueDates, findCurrentSprint } from '../sprintRules';
 type Sprint = Schemas['ProjectSprint'];
 type TaskCard = Schemas['TaskCard'];
 
-export const PREVIEW_TASK_COUNT = 4;
+const PREVIEW_TASK_COUNT = 4;
 
 export type Expansion = 'collapsed' | 'preview' | 'full';
 
