@@ -5,6 +5,7 @@ import { useTimeZoneReport } from '../../src/features/auth/timeZone';
 import { usePendingInvite } from '../../src/features/invites/pendingInvite';
 import { usePushNotifications } from '../../src/features/notifications/usePushNotifications';
 import { usePremiumActivation } from '../../src/features/premium/usePremiumActivation';
+import { renderScreenLayout } from '../../src/features/shell/screenLayout';
 
 // Keeps Projects under a screen that a link or a notification opens.
 export const unstable_settings = { anchor: 'index' };
@@ -16,7 +17,7 @@ export default function SignedInLayout() {
   usePremiumActivation();
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }} />
       <ReturnPathTracker />
     </>
   );

@@ -67,5 +67,6 @@ export { ConfirmSheet } from './overlays/ConfirmSheet';
 export { DateRangeSheet, DateSheet } from './overlays/DateSheet';
 export { ModalSheet } from './overlays/ModalSheet';
 export { OptionsSheet, type SheetOption } from './overlays/OptionsSheet';
+export { IsScreenFocusedContext } from './overlays/SheetHost';
 export { SheetList } from './overlays/SheetList';
 export { hideSnackbar, showSnackbar, type SnackbarOptions } from './overlays/snackbarStore';

@@ -12,7 +12,7 @@ import { createStyles } from '../foundation/ThemeProvider';
 import { useAnnouncement } from '../foundation/useAnnouncement';
 import { BottomBar, BottomBarScope } from '../layout/BottomBar';
 import { useBottomPadding } from '../layout/useBottomPadding';
-import { IsSheetClosingContext } from './SheetHost';
+import { IsScreenFocusedContext, IsSheetClosingContext } from './SheetHost';
 
 const HANDLE_HEIGHT = 20;
 const TOP_GAP = 12;
@@ -54,6 +54,7 @@ export function SheetFrame({
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const isClosing = use(IsSheetClosingContext);
+  const isScreenFocused = use(IsScreenFocusedContext);
   const topInset = useSafeAreaInsets().top + TOP_GAP;
   const bottomPadding = useBottomPadding();
   const maxHeight = useWindowDimensions().height - topInset;
@@ -76,8 +77,8 @@ export function SheetFrame({
   }
 
   const handleBackPress = useEffectEvent(() => {
-    requestClose();
-    return true;
+    if (isScreenFocused) requestClose();
+    return isScreenFocused;
   });
   useEffect(() => {
     // The most recent listener runs first, so the frontmost sheet receives the event.

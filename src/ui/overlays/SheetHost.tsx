@@ -16,17 +16,19 @@ import { hideSnackbar } from './snackbarStore';
 interface SheetEntry {
   id: string;
   element: ReactNode;
+  isScreenFocused: boolean;
   isClosing: boolean;
 }
 
 type StackAction =
-  { type: 'render'; id: string; element: ReactNode } | { type: 'close' | 'remove'; id: string };
+  ({ type: 'render' } & Omit<SheetEntry, 'isClosing'>) | { type: 'close' | 'remove'; id: string };
 
 function reduceStack(entries: SheetEntry[], action: StackAction): SheetEntry[] {
   const { id } = action;
   switch (action.type) {
     case 'render': {
-      const updated = { id, element: action.element, isClosing: false };
+      const { element, isScreenFocused } = action;
+      const updated = { id, element, isScreenFocused, isClosing: false };
       return entries.some((entry) => entry.id === id)
         ? entries.map((entry) => (entry.id === id ? updated : entry))
         : [...entries, updated];
@@ -43,10 +45,15 @@ const DispatchContext = createContext<Dispatch<StackAction> | null>(null);
 /** True while the enclosing sheet plays its exit animation. */
 export const IsSheetClosingContext = createContext(false);
 
+/** False while another screen covers the enclosing one, whose sheets then hide but stay mounted. */
+export const IsScreenFocusedContext = createContext(true);
+
 /** Draws open sheets over `children`, and exposes only the frontmost layer to screen readers. */
 export function SheetHost({ children }: { children: ReactNode }) {
   const [entries, dispatch] = useReducer(reduceStack, []);
-  const frontmostEntry = entries.filter((entry) => !entry.isClosing).at(-1);
+  const frontmostEntry = entries
+    .filter((entry) => entry.isScreenFocused && !entry.isClosing)
+    .at(-1);
 
   return (
     <DispatchContext value={dispatch}>
@@ -69,6 +76,7 @@ function useStackDispatch(): Dispatch<StackAction> {
 function SheetLayer({
   id,
   element,
+  isScreenFocused,
   isClosing,
   isFrontmost,
 }: SheetEntry & { isFrontmost: boolean }) {
@@ -80,8 +88,14 @@ function SheetLayer({
   }, [dispatch, id, isClosing]);
 
   return (
-    <View collapsable={false} aria-hidden={!isFrontmost} style={StyleSheet.absoluteFill}>
-      <IsSheetClosingContext value={isClosing}>{element}</IsSheetClosingContext>
+    <View
+      collapsable={false}
+      aria-hidden={!isFrontmost}
+      style={[StyleSheet.absoluteFill, !isScreenFocused && styles.hidden]}
+    >
+      <IsScreenFocusedContext value={isScreenFocused}>
+        <IsSheetClosingContext value={isClosing}>{element}</IsSheetClosingContext>
+      </IsScreenFocusedContext>
       {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
@@ -94,20 +108,24 @@ function SheetLayer({
 export function SheetPortal({ children }: { children: ReactNode }) {
   const id = useId();
   const dispatch = useStackDispatch();
+  const isScreenFocused = use(IsScreenFocusedContext);
   useLayoutEffect(
-    () => dispatch({ type: 'render', id, element: children }),
-    [children, dispatch, id],
+    () => dispatch({ type: 'render', id, element: children, isScreenFocused }),
+    [children, dispatch, id, isScreenFocused],
   );
+  useLayoutEffect(() => () => dispatch({ type: 'close', id }), [dispatch, id]);
   useLayoutEffect(() => {
+    if (!isScreenFocused) return;
     // Both would cover the sheet.
     Keyboard.dismiss();
     hideSnackbar();
-    return () => {
-      Keyboard.dismiss();
-      dispatch({ type: 'close', id });
-    };
-  }, [dispatch, id]);
+    return () => Keyboard.dismiss();
+  }, [isScreenFocused]);
   return null;
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  // `display: 'none'` would reset the layout that the sheet's position depends on.
+  hidden: { opacity: 0, zIndex: -1, pointerEvents: 'none' },
+});

@@ -17,9 +17,9 @@ import { TONES } from '../foundation/tones';
 import { useAnnouncement } from '../foundation/useAnnouncement';
 import { useFrontmostBottomBarHeight } from '../layout/BottomBar';
 import { useBottomPadding } from '../layout/useBottomPadding';
+import { getSnackbarDuration } from './snackbarDuration';
 import { hideSnackbar, useSnackbarStore, type SnackbarOptions } from './snackbarStore';
 
-const VISIBLE_DURATION_MS = 4000;
 const BOTTOM_GAP = 12;
 
 const SLIDE_IN = FadeInDown.duration(motion.snackbarEnter.duration);
@@ -44,12 +44,16 @@ function Snackbar({ message, detail, tone = 'neutral', icon, action }: SnackbarO
   const isMotionReduced = useReducedMotion();
   useAnnouncement(detail ? `${message}. ${detail}` : message);
   useEffect(() => {
-    const timer = setTimeout(hideSnackbar, VISIBLE_DURATION_MS);
-    return () => clearTimeout(timer);
+    const timer = getSnackbarDuration().then((durationMs) => setTimeout(hideSnackbar, durationMs));
+    return () => void timer.then(clearTimeout);
   }, []);
 
   return (
-    <Animated.View entering={isMotionReduced ? CROSSFADE : SLIDE_IN} style={styles.snackbar}>
+    <Animated.View
+      entering={isMotionReduced ? CROSSFADE : SLIDE_IN}
+      onAccessibilityEscape={hideSnackbar}
+      style={styles.snackbar}
+    >
       <Icon icon={icon ?? TONES[tone].icon} color={TONES[tone].color} />
       <View accessible role="status" style={styles.text}>
         <AppText variant="labelLarge" weight="600">

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { UiProvider } from '../UiProvider';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -8,27 +8,45 @@ import { showSnackbar } from './snackbarStore';
 
 jest.useFakeTimers();
 
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTime(durationMs));
+const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 beforeEach(() => {
   render(<UiProvider scheme="dark">{null}</UiProvider>);
 });
 
-test('a snackbar stays for 4 seconds', () => {
+test('a snackbar stays for 4 seconds', async () => {
   act(() => showSnackbar({ message: 'Saved' }));
-  advanceTime(3999);
+  await advanceTime(3999);
   expect(screen.getByRole('status')).toHaveTextContent('Saved');
-  advanceTime(1);
+  await advanceTime(1);
   expect(screen.queryByRole('status')).toBeNull();
 });
 
-test('a new snackbar replaces the current one and gets its own 4 seconds', () => {
+test('a new snackbar replaces the current one and gets its own 4 seconds', async () => {
   act(() => showSnackbar({ message: 'First' }));
-  advanceTime(3000);
+  await advanceTime(3000);
   act(() => showSnackbar({ message: 'Second' }));
-  advanceTime(3000);
+  await advanceTime(3000);
   expect(screen.getByRole('status')).toHaveTextContent('Second');
 });
+
+test('a snackbar stays for 20 seconds with a screen reader', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  act(() => showSnackbar({ message: 'Saved' }));
+  await advanceTime(19_999);
+  expect(screen.getByRole('status')).toBeOnTheScreen();
+  await advanceTime(1);
+  expect(screen.queryByRole('status')).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  test('a snackbar stays for the system’s accessibility timeout', async () => {
+    jest.mocked(AccessibilityInfo.getRecommendedTimeoutMillis).mockResolvedValueOnce(60_000);
+    act(() => showSnackbar({ message: 'Saved' }));
+    await advanceTime(59_999);
+    expect(screen.getByRole('status')).toBeOnTheScreen();
+  });
+}
 
 test('pressing the action runs it and hides the snackbar', () => {
   const onPress = jest.fn();
