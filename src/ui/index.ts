@@ -1,7 +1,7 @@
 export { UiProvider } from './UiProvider';
 
 export { AppText, type AppTextProps } from './foundation/AppText';
-export { triggerHaptic, type HapticEvent } from './foundation/haptics';
+export { triggerHaptic } from './foundation/haptics';
 export { Icon, type IconComponent } from './foundation/Icon';
 export { createStyles, ThemeProvider, useTheme } from './foundation/ThemeProvider';
 export type { Tone } from './foundation/tones';
@@ -12,6 +12,8 @@ export { AppBar } from './layout/AppBar';
 export { BottomBar } from './layout/BottomBar';
 export { ComposerLayout } from './layout/ComposerLayout';
 export { FloatingButton } from './layout/FloatingButton';
+export { ListBody } from './layout/ListBody';
+export { ListSkeleton } from './layout/ListSkeleton';
 export { Screen } from './layout/Screen';
 export { ScrollBody } from './layout/ScrollBody';
 export { SectionHeader } from './layout/SectionHeader';
@@ -23,7 +25,7 @@ export { ViewTabs } from './layout/ViewTabs';
 
 export { BaseInput } from './controls/BaseInput';
 export { ButtonRow } from './controls/ButtonRow';
-export { Checkbox, CheckboxIndicator } from './controls/Checkbox';
+export { CheckboxIndicator } from './controls/CheckboxIndicator';
 export type { DateRange } from './controls/dateRange';
 export { DayStepper } from './controls/DayStepper';
 export { FilterToggle } from './controls/FilterToggle';
@@ -32,7 +34,7 @@ export { IconButton } from './controls/IconButton';
 export { MessageInput } from './controls/MessageInput';
 export { MonthCalendar } from './controls/MonthCalendar';
 export { PickerField } from './controls/PickerField';
-export { PressableButton, type PressableButtonProps } from './controls/PressableButton';
+export { PressableButton } from './controls/PressableButton';
 export { RadioIndicator } from './controls/RadioIndicator';
 export { SearchField } from './controls/SearchField';
 export { SegmentedControl } from './controls/SegmentedControl';
@@ -62,7 +64,7 @@ export { StatusChip, StatusTag } from './display/StatusTag';
 export { Tag } from './display/Tag';
 export { AvatarStack, UserAvatar, type AvatarUser } from './display/UserAvatar';
 
-export { ActionsSheet, type SheetAction } from './overlays/ActionsSheet';
+export { ActionsSheet } from './overlays/ActionsSheet';
 export { ConfirmSheet } from './overlays/ConfirmSheet';
 export { DateRangeSheet, DateSheet } from './overlays/DateSheet';
 export { ModalSheet } from './overlays/ModalSheet';

@@ -110,7 +110,10 @@ export function CommentComposer(props: CommentComposerProps) {
   );
 }
 
-/** Tells a chosen mention from a name that was only typed, which notifies nobody. */
+/**
+ * Tells a chosen mention from a name that was only typed, which notifies nobody. The input itself
+ * stays unstyled, because styled spans in a `TextInput` break IME composition on iOS.
+ */
 function MentionSummary({ content: { text, mentions } }: { content: MentionText }) {
   const labels = new Map(
     mentions.map(({ userId, start, end }) => [userId, text.slice(start, end)]),

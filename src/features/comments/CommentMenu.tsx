@@ -53,7 +53,7 @@ export function CommentMenu({ taskId, comment, onEdit, onClose }: CommentMenuPro
           message="It’s removed for everyone."
           confirmLabel="Delete comment"
           busy={deletion.isPending}
-          error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+          error={deletion.isError && getErrorMessage(deletion.error)}
           onConfirm={() => deletion.mutate(deletedId)}
           onClose={() => {
             deletion.reset();

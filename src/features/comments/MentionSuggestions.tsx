@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { corners, MIN_TARGET_SIZE } from '../../theme';
@@ -16,37 +16,43 @@ interface MentionSuggestionsProps {
 export function MentionSuggestions({ candidates, onSelect }: MentionSuggestionsProps) {
   const styles = useStyles();
   return (
-    <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
-      {candidates.length === 0 && (
+    <FlatList
+      data={candidates}
+      keyExtractor={({ member }) => member.userId}
+      renderItem={({ item: { member, detail } }) => (
+        <PressableSurface
+          accessibilityLabel={`Mention ${member.displayName}${detail && `, ${detail}`}`}
+          onPress={() => onSelect(member)}
+          style={styles.row}
+        >
+          <UserAvatar user={{ id: member.userId, displayName: member.displayName }} size={26} />
+          <AppText weight="500" numberOfLines={1} style={styles.name}>
+            {member.displayName}
+          </AppText>
+          <AppText
+            variant="labelMedium"
+            color="foregroundLow"
+            numberOfLines={1}
+            style={styles.detail}
+          >
+            {detail}
+          </AppText>
+        </PressableSurface>
+      )}
+      ItemSeparatorComponent={Separator}
+      ListEmptyComponent={
         <View style={styles.row}>
           <AppText color="foregroundLow">No member matches</AppText>
         </View>
-      )}
-      {candidates.map(({ member, detail }, index) => (
-        <View key={member.userId}>
-          {index > 0 && <Divider style={styles.divider} />}
-          <PressableSurface
-            accessibilityLabel={`Mention ${member.displayName}${detail && `, ${detail}`}`}
-            onPress={() => onSelect(member)}
-            style={styles.row}
-          >
-            <UserAvatar user={{ id: member.userId, displayName: member.displayName }} size={26} />
-            <AppText weight="500" numberOfLines={1} style={styles.name}>
-              {member.displayName}
-            </AppText>
-            <AppText
-              variant="labelMedium"
-              color="foregroundLow"
-              numberOfLines={1}
-              style={styles.detail}
-            >
-              {detail}
-            </AppText>
-          </PressableSurface>
-        </View>
-      ))}
-    </ScrollView>
+      }
+      keyboardShouldPersistTaps="always"
+      style={styles.list}
+    />
   );
+}
+
+function Separator() {
+  return <Divider style={useStyles().divider} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

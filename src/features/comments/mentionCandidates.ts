@@ -8,9 +8,10 @@ type Member = Schemas['ProjectMember'];
 // ASCII word before the sign rules it out, as in an email address.
 const QUERY_PATTERN = /(?:^|[^\w])[@＠]((?:[^\s@＠][^\n@＠]{0,59})?)$/;
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
+const collator = new Intl.Collator();
 
 /** The range covers the @ sign and `text`. */
-export type MentionQuery = TextRange & { text: string };
+type MentionQuery = TextRange & { text: string };
 
 export interface MentionCandidate {
   member: Member;
@@ -63,7 +64,7 @@ export function findMentionCandidates(
     .filter((member) => matches(normalizeSearchText(member.displayName)))
     .sort(
       (first, second) =>
-        getRank(first) - getRank(second) || first.displayName.localeCompare(second.displayName),
+        getRank(first) - getRank(second) || collator.compare(first.displayName, second.displayName),
     )
     .map((member) => ({ member, detail: describeMember(member, members, assigneeId) }));
 }

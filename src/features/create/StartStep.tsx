@@ -10,6 +10,7 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '../../api/connectivity';
 import { useAccount } from '../../api/queries';
+import { formatFileSize } from '../../lib/format';
 import { corners, spacing } from '../../theme';
 import {
   AppText,
@@ -26,6 +27,7 @@ import {
   ScrollBody,
   StickyFooter,
 } from '../../ui';
+import { MAX_DOCUMENT_BYTES, MAX_PAGE_COUNT } from './documentLimits';
 import { NewProjectBar } from './NewProjectBar';
 import { QuotaUsage } from './QuotaUsage';
 import { findExhaustedQuota, type StartMode } from './quotas';
@@ -83,7 +85,7 @@ export function StartStep({ onChooseFile, onStartBlank }: StartActions) {
             ))}
             <View style={styles.limits}>
               <AppText variant="labelMedium" color="foregroundLow">
-                PDF only · up to 20 MB and 60 pages
+                {`PDF only · up to ${formatFileSize(MAX_DOCUMENT_BYTES)} and ${MAX_PAGE_COUNT} pages`}
               </AppText>
             </View>
           </ModeCard>

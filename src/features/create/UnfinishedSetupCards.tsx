@@ -102,7 +102,7 @@ function SetupCard({ setup }: { setup: UnfinishedSetup }) {
         confirmLabel="Discard"
         destructive
         busy={discard.isPending}
-        error={discard.isError ? getErrorMessage(discard.error) : undefined}
+        error={discard.isError && getErrorMessage(discard.error)}
         onConfirm={() => discard.mutate()}
         onClose={closeSheet}
       />

@@ -34,7 +34,7 @@ export function cacheDocument(document: Schemas['DocumentDetail']): void {
   void refreshQueries(documentListQueryOptions.queryKey);
 }
 
-/** Forgets a document that was deleted or has become a project. */
+/** Removes from the cache a document that was deleted or has become a project. */
 export function uncacheDocument(documentId: string): void {
   queryClient.removeQueries({ queryKey: getDocumentQueryOptions(documentId).queryKey });
   queryClient.setQueryData(

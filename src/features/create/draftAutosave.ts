@@ -44,7 +44,7 @@ export function startDraftAutosave(
     else writeDraft(id, draft, isBlank);
   }
 
-  function saveEverywhere() {
+  function saveAndUploadDraft() {
     savePendingEdits();
     // After a failure the edits stay on the device, and the next visit sends them.
     if (!isBlank) uploadDraft(id).catch(() => undefined);
@@ -55,13 +55,13 @@ export function startDraftAutosave(
     timer ??= setTimeout(savePendingEdits, AUTOSAVE_DELAY_MS);
   });
   const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') saveEverywhere();
+    if (state !== 'active') saveAndUploadDraft();
   });
 
   function stop() {
     unsubscribe();
     appStateSubscription.remove();
-    saveEverywhere();
+    saveAndUploadDraft();
   }
 
   return {

@@ -1,11 +1,11 @@
 import { hasErrorCode } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessages';
-import { fieldLimits } from '../../api/generated/fieldLimits';
 import type { Schemas } from '../../api/types';
+import { formatFileSize } from '../../lib/format';
 import type { PickedFile } from '../../services/files';
+import { MAX_DOCUMENT_BYTES, MAX_PAGE_COUNT } from './documentLimits';
 
 export const PDF_MIME_TYPE = 'application/pdf';
-const MAX_FILE_SIZE_BYTES = fieldLimits.DocumentUpload.file.maxLength;
 const UNREADABLE_TITLE = 'Couldn’t read this document';
 const UNUSABLE_TITLE = 'Couldn’t use this file';
 
@@ -18,8 +18,7 @@ export interface Failure {
 
 type DocumentError = NonNullable<Schemas['DocumentDetail']['error']>;
 
-const OVERSIZED_MESSAGE =
-  'This file is over 20 MB. Compress it, or export only the pages you need.';
+const OVERSIZED_MESSAGE = `This file is over ${formatFileSize(MAX_DOCUMENT_BYTES)}. Compress it, or export only the pages you need.`;
 
 const DOCUMENT_ERROR_MESSAGES: Record<DocumentError, string> = {
   no_text:
@@ -27,7 +26,7 @@ const DOCUMENT_ERROR_MESSAGES: Record<DocumentError, string> = {
   password_required: 'It needs a password. Save a copy without one.',
   damaged: 'The file is damaged or incomplete.',
   not_pdf: 'This file isn’t a PDF.',
-  too_many_pages: 'This document has more than 60 pages. Export only the pages you need.',
+  too_many_pages: `This document has more than ${MAX_PAGE_COUNT} pages. Export only the pages you need.`,
   file_too_large: OVERSIZED_MESSAGE,
   timeout: 'Reading it took too long. Try again, or export fewer pages.',
   engine_failed: 'Something went wrong while reading it.',
@@ -45,7 +44,7 @@ export function checkFile({ name, mimeType, sizeBytes }: PickedFile): Failure | 
   const mayBePdf = /\.pdf$/i.test(name) || /pdf|octet-stream/i.test(mimeType) || !mimeType;
   if (!mayBePdf)
     return { title: UNUSABLE_TITLE, message: 'Choose a PDF file.', needsAnotherFile: true };
-  return (sizeBytes ?? 0) > MAX_FILE_SIZE_BYTES ? OVERSIZED_FAILURE : null;
+  return (sizeBytes ?? 0) > MAX_DOCUMENT_BYTES ? OVERSIZED_FAILURE : null;
 }
 
 export function describeUploadFailure(error: unknown): Failure {

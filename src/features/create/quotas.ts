@@ -10,7 +10,7 @@ export function countRemainingSummaries(account: Schemas['Account']): number | n
   return Math.max(0, account.freeSummaryLimit - account.summariesUsed);
 }
 
-/** Returns the quota that stops `account` from starting a project. The server has the last word. */
+/** Returns the quota that stops `account` from starting a project. The server enforces it. */
 export function findExhaustedQuota(
   account: Schemas['Account'] | undefined,
   mode: StartMode,

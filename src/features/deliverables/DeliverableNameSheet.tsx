@@ -8,7 +8,7 @@ import { api } from '../../api/client';
 import { getErrorMessage } from '../../api/errorMessages';
 import { fieldLimits } from '../../api/generated/fieldLimits';
 import { createId } from '../../api/ids';
-import { InlineAlert, ModalSheet, PressableButton } from '../../ui';
+import { ModalSheet, PressableButton } from '../../ui';
 import { FormTextField } from '../forms/FormTextField';
 import { applyDeliverableChange, type Deliverable } from './deliverableQueries';
 
@@ -61,6 +61,7 @@ export function DeliverableNameSheet({
       title={deliverable ? 'Rename deliverable' : 'New deliverable'}
       isDirty={formState.isDirty}
       onClose={onClose}
+      error={request.isError && getErrorMessage(request.error)}
       footer={<PressableButton label="Save" busy={request.isPending} onPress={submitForm} />}
     >
       <FormTextField
@@ -74,7 +75,6 @@ export function DeliverableNameSheet({
         submitBehavior="submit"
         onSubmitEditing={() => submitForm()}
       />
-      {request.isError && <InlineAlert tone="error" message={getErrorMessage(request.error)} />}
     </ModalSheet>
   );
 }

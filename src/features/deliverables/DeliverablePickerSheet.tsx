@@ -4,14 +4,7 @@ import { useState } from 'react';
 import { api } from '../../api/client';
 import { getErrorMessage } from '../../api/errorMessages';
 import type { Schemas } from '../../api/types';
-import {
-  CheckboxIndicator,
-  GroupedItem,
-  GroupedList,
-  InlineAlert,
-  ModalSheet,
-  PressableButton,
-} from '../../ui';
+import { CheckboxIndicator, GroupedItem, GroupedList, ModalSheet, PressableButton } from '../../ui';
 import { applyDeliverableChange, type Deliverable } from './deliverableQueries';
 
 interface DeliverablePickerSheetProps {
@@ -50,12 +43,8 @@ export function DeliverablePickerSheet({
       subtitle="What does this task help to hand over?"
       isDirty={deliverables.some((deliverable) => isChecked(deliverable) !== isLinked(deliverable))}
       onClose={onClose}
-      footer={
-        <>
-          {request.isError && <InlineAlert tone="error" message={getErrorMessage(request.error)} />}
-          <PressableButton label="Save" busy={request.isPending} onPress={saveLinks} />
-        </>
-      }
+      error={request.isError && getErrorMessage(request.error)}
+      footer={<PressableButton label="Save" busy={request.isPending} onPress={saveLinks} />}
     >
       <GroupedList>
         {deliverables.map((deliverable) => (

@@ -5,15 +5,7 @@ import { useState } from 'react';
 import { useProject } from '../../api/queries';
 import { refreshQueries } from '../../api/queryClient';
 import { getProjectPrefix } from '../../api/queryKeys';
-import {
-  AppBar,
-  IconButton,
-  PlaceholderView,
-  Screen,
-  ScrollBody,
-  Skeleton,
-  SkeletonRows,
-} from '../../ui';
+import { AppBar, IconButton, ListSkeleton, PlaceholderView, Screen, ScrollBody } from '../../ui';
 import { useUserId } from '../auth/sessionStore';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
@@ -51,13 +43,6 @@ export function DeliverablesScreen({ projectId }: { projectId: string }) {
       action={canAdd ? { label: 'Add deliverable', icon: Plus, onPress: startAdding } : undefined}
     />
   );
-  const skeleton = (
-    <ScrollBody>
-      <Skeleton>
-        <SkeletonRows />
-      </Skeleton>
-    </ScrollBody>
-  );
 
   return (
     <Screen>
@@ -73,7 +58,7 @@ export function DeliverablesScreen({ projectId }: { projectId: string }) {
       />
       <OfflineBanner updatedAt={listQuery.dataUpdatedAt} />
       {project?.archived && <ArchivedNotice ownerId={project.ownerId} />}
-      <QueryContent query={query} subject="deliverables" skeleton={skeleton}>
+      <QueryContent query={query} subject="deliverables" skeleton={<ListSkeleton />}>
         {(data) => (
           <ScrollBody onRefresh={query.refetch}>
             {data.deliverables.length > 0 ? <DeliverableGroups {...data} /> : emptyView}

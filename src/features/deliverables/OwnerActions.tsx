@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { api } from '../../api/client';
@@ -13,7 +13,6 @@ import { applyDeliverableChange, type DeliverableProps } from './deliverableQuer
 
 export function OwnerActions({ project, deliverable }: DeliverableProps) {
   const [openSheet, setOpenSheet] = useState<'rename' | 'delete'>();
-  const closeSheet = () => setOpenSheet(undefined);
   const deletion = useMutation({
     mutationFn: () =>
       api.delete('/deliverables/{deliverable_id}', { path: { deliverable_id: deliverable.id } }),
@@ -23,6 +22,11 @@ export function OwnerActions({ project, deliverable }: DeliverableProps) {
   const outputCount = deliverable.outputs.length;
   const outputWarning =
     outputCount > 0 ? ` Its ${formatCount(outputCount, 'output')} will be deleted.` : '';
+
+  function closeSheet() {
+    setOpenSheet(undefined);
+    deletion.reset();
+  }
 
   return (
     <>
@@ -34,7 +38,7 @@ export function OwnerActions({ project, deliverable }: DeliverableProps) {
         />
         <GroupedItem
           variant="destructive"
-          icon={Trash2}
+          icon={Trash}
           title="Delete deliverable"
           onPress={requireOnline(() => setOpenSheet('delete'))}
         />
@@ -53,7 +57,7 @@ export function OwnerActions({ project, deliverable }: DeliverableProps) {
         confirmLabel="Delete"
         destructive
         busy={deletion.isPending}
-        error={deletion.isError ? getErrorMessage(deletion.error) : undefined}
+        error={deletion.isError && getErrorMessage(deletion.error)}
         onConfirm={() => deletion.mutate()}
         onClose={closeSheet}
       />

@@ -8,7 +8,7 @@ import { getErrorMessage } from '../../api/errorMessages';
 import { fieldLimits } from '../../api/generated/fieldLimits';
 import type { Schemas } from '../../api/types';
 import { formatNumber } from '../../lib/format';
-import { InlineAlert, ModalSheet, PressableButton, showSnackbar } from '../../ui';
+import { ModalSheet, PressableButton, showSnackbar } from '../../ui';
 import { FormTextField } from '../forms/FormTextField';
 import { applyDeliverableChange, type Deliverable } from './deliverableQueries';
 
@@ -53,6 +53,7 @@ export function SendBackSheet({ deliverable, actionLabel, onClose }: SendBackShe
       subtitle={deliverable.name}
       isDirty={formState.isDirty}
       onClose={onClose}
+      error={request.isError && getErrorMessage(request.error)}
       footer={
         <PressableButton
           label={actionLabel}
@@ -68,7 +69,6 @@ export function SendBackSheet({ deliverable, actionLabel, onClose }: SendBackShe
         label="What should change?"
         hint="Optional. The whole team sees this note."
       />
-      {request.isError && <InlineAlert tone="error" message={getErrorMessage(request.error)} />}
     </ModalSheet>
   );
 }

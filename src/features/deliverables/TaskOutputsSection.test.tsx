@@ -15,7 +15,7 @@ import {
   server,
 } from '../../../tests/render';
 import type { Output } from './outputs/outputQueries';
-import { MAX_FILE_BYTES } from './outputs/useOutputUpload';
+import { MAX_OUTPUT_BYTES } from './outputs/useOutputUpload';
 import { TaskOutputsSection } from './TaskOutputsSection';
 
 jest.mock('expo-linking', () => ({
@@ -69,7 +69,7 @@ test('canceling an upload returns to the file choice without an error', async ()
 test('an oversized file is refused without a request', async () => {
   await renderOutputs();
 
-  await chooseFile(MAX_FILE_BYTES + 1);
+  await chooseFile(MAX_OUTPUT_BYTES + 1);
 
   expect(screen.getByText('This file is over 50 MB.')).toBeOnTheScreen();
   expect(server.getRequests('post', UPLOAD_PATH)).toHaveLength(0);

@@ -21,7 +21,7 @@ const TASK_NAME = /^Build the dock API/;
 
 async function renderPlan(state: Schemas['PlanState']) {
   server.arrange('get', PLAN_PATH, state);
-  await renderScreen(<PlanScreen projectId={PROJECT_ID} isCreating />);
+  await renderScreen(<PlanScreen projectId={PROJECT_ID} isCreateFlow />);
 }
 
 function countGenerations() {
@@ -160,4 +160,12 @@ test('clearing a deadline that has passed updates the plan', async () => {
   await pressButton('Clear');
 
   expect(screen.getByText('No deadline set')).toBeOnTheScreen();
+});
+
+test('200 tasks mount one page of rows', async () => {
+  const tasks = Array.from({ length: 200 }, (_, index) => buildPlanTask({ id: String(index) }));
+
+  await renderPlan(buildPlanState({ tasks }));
+
+  expect(screen.getAllByLabelText(TASK_NAME).length).toBeLessThan(40);
 });

@@ -7,7 +7,7 @@ import { useIsOnline } from '../../api/connectivity';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useProject } from '../../api/queries';
 import type { Schemas } from '../../api/types';
-import { AppBar, PlaceholderView, Screen, ScrollBody, Skeleton, SkeletonRows } from '../../ui';
+import { AppBar, ListSkeleton, PlaceholderView, Screen, ScrollBody } from '../../ui';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
 import { requireOnline } from '../connectivity/requireOnline';
@@ -22,7 +22,13 @@ import { useGeneration } from './useGeneration';
 
 const LAST_STEP = { current: CREATION_STEP_COUNT, total: CREATION_STEP_COUNT };
 
-export function PlanScreen({ projectId, isCreating }: { projectId: string; isCreating: boolean }) {
+export function PlanScreen({
+  projectId,
+  isCreateFlow,
+}: {
+  projectId: string;
+  isCreateFlow: boolean;
+}) {
   const projectQuery = useProject(projectId);
   const planQuery = useQuery(getPlanQueryOptions(projectId));
   const generation = useGeneration(projectId);
@@ -75,26 +81,18 @@ export function PlanScreen({ projectId, isCreating }: { projectId: string; isCre
     );
   }
 
-  const skeleton = (
-    <ScrollBody>
-      <Skeleton>
-        <SkeletonRows />
-      </Skeleton>
-    </ScrollBody>
-  );
-
   return (
     <Screen>
       <AppBar
         title="Review the plan"
-        subtitle={isCreating ? undefined : projectQuery.data?.name}
-        step={isCreating ? LAST_STEP : undefined}
+        subtitle={isCreateFlow ? undefined : projectQuery.data?.name}
+        step={isCreateFlow ? LAST_STEP : undefined}
         onBack={goBack}
       />
       <OfflineBanner updatedAt={planQuery.dataUpdatedAt} />
-      <QueryContent query={projectQuery} subject="this project" skeleton={skeleton}>
+      <QueryContent query={projectQuery} subject="this project" skeleton={<ListSkeleton />}>
         {(project) => (
-          <QueryContent query={planQuery} subject="the plan" skeleton={skeleton}>
+          <QueryContent query={planQuery} subject="the plan" skeleton={<ListSkeleton />}>
             {(state) => renderState(project, state)}
           </QueryContent>
         )}

@@ -173,7 +173,7 @@ test('the dates of a phase can be cleared', async () => {
   arrangeSummary({ summary: buildSummary({ phases: [phase] }) });
   await openSummary();
 
-  await pressButton('Phase: Build');
+  await pressButton(/^Phase: Build/);
   await pressButton(/^Until Apr 30/);
   await pressButton('Clear');
 
@@ -243,4 +243,26 @@ test('a member sees the summary and its source, and no editing control', async (
   expect(screen.getByText('Only the owner can edit the summary.')).toBeOnTheScreen();
   expect(screen.getByText('From brief.pdf · 12 pages.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Save|Add|Goal|Deadline/ })).toBeNull();
+});
+
+describe('a section of 99 items', () => {
+  beforeEach(async () => {
+    const goals = Array.from({ length: 99 }, (_, index) => buildSummaryItem(`Goal ${index}`, 1));
+    arrangeSummary({ summary: buildSummary({ goals }) });
+    await openSummary();
+  });
+
+  test('mounts 15 rows until it is expanded', async () => {
+    expect(screen.getAllByLabelText(/^Goal: /)).toHaveLength(15);
+
+    await pressButton('Show all 99 goals');
+
+    expect(screen.getAllByLabelText(/^Goal: /)).toHaveLength(99);
+  });
+
+  test('shows the input of an added item', async () => {
+    await pressButton('Add goal');
+
+    expect(screen.getByLabelText('Goal')).toHaveDisplayValue('');
+  });
 });

@@ -7,12 +7,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Type from 'lucide-react-native/icons/type';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Schemas } from '../../api/types';
 import { formatLongDate } from '../../lib/calendarDate';
+import { spacing } from '../../theme';
 import {
   AppText,
   GroupedItem,
@@ -20,6 +21,7 @@ import {
   Icon,
   type IconComponent,
   InlineAlert,
+  PressableButton,
   ScrollBody,
   SectionHeader,
 } from '../../ui';
@@ -42,6 +44,7 @@ import { SummaryRow, type SummaryViewProps } from './SummaryRow';
 
 const LONG_SCOPE_LENGTH = 320;
 const COLLAPSED_SCOPE_LINE_COUNT = 6;
+const COLLAPSED_ITEM_COUNT = 15;
 
 const ITEM_ICONS: Record<ItemKind, IconComponent> = {
   title: Type,
@@ -123,9 +126,17 @@ function ScopeSection(viewProps: SummaryViewProps) {
   );
 }
 
+/** A long section mounts its first items, until the user expands it or edits a later one. */
 function SummarySection({ section, ...viewProps }: SummaryViewProps & { section: SectionName }) {
   const { store, isEditable } = viewProps;
   const keys = useStore(store, ({ draft }) => draft.keys[section]);
+  const editedIndex = useStore(store, ({ editing }) => (editing ? keys.indexOf(editing.key) : -1));
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!isExpanded && editedIndex >= COLLAPSED_ITEM_COUNT) setIsExpanded(true);
+  const shownKeys = useMemo(
+    () => (isExpanded ? keys : keys.slice(0, COLLAPSED_ITEM_COUNT)),
+    [isExpanded, keys],
+  );
   const addAction = {
     label: 'Add',
     icon: Plus,
@@ -140,10 +151,10 @@ function SummarySection({ section, ...viewProps }: SummaryViewProps & { section:
         action={isEditable ? addAction : undefined}
       />
       {section === 'phases' && keys.length > 0 ? (
-        <PhaseList {...viewProps} keys={keys} />
+        <PhaseList {...viewProps} keys={shownKeys} />
       ) : (
         <GroupedList>
-          {keys.map((key) => (
+          {shownKeys.map((key) => (
             <SummaryRow key={key} {...viewProps} itemKey={key} />
           ))}
           {keys.length === 0 && (
@@ -154,6 +165,14 @@ function SummarySection({ section, ...viewProps }: SummaryViewProps & { section:
             />
           )}
         </GroupedList>
+      )}
+      {shownKeys.length < keys.length && (
+        <PressableButton
+          variant="outlined"
+          label={`Show all ${keys.length} ${section}`}
+          onPress={() => setIsExpanded(true)}
+          style={styles.expandButton}
+        />
       )}
     </>
   );
@@ -195,4 +214,5 @@ const styles = StyleSheet.create({
   notices: { gap: 10, marginBottom: -4 },
   hint: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 4 },
   hintText: { flex: 1 },
+  expandButton: { marginTop: spacing.cardGap },
 });

@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -107,7 +107,7 @@ export const SummaryRow = memo(function SummaryRow({
         </FormField>
         {isListItem && (
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             size={18}
             accessibilityLabel={`Delete ${ITEM_NOUNS[kind]}`}
             onPress={() => deleteItem(store, itemKey)}
@@ -119,11 +119,14 @@ export const SummaryRow = memo(function SummaryRow({
 
   const emptyText = isEditable ? PLACEHOLDERS[kind] : 'Nothing here yet';
   const dates = formatPhaseDates(item);
+  const label = [`${ITEM_LABELS[kind]}: ${text || 'empty'}`, dates, error]
+    .filter(Boolean)
+    .join(', ');
   return (
     <View style={styles.row}>
       {leading}
       <PressableSurface
-        accessibilityLabel={isEditable ? `${ITEM_LABELS[kind]}: ${text || 'empty'}` : undefined}
+        accessibilityLabel={isEditable ? label : undefined}
         onPress={isEditable ? () => startEditing(store, itemKey) : undefined}
         style={[styles.content, !!leading && styles.contentAfterLeading]}
       >

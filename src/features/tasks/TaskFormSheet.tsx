@@ -9,12 +9,12 @@ import { api } from '../../api/client';
 import { getErrorMessage } from '../../api/errorMessages';
 import { createId } from '../../api/ids';
 import type { Schemas } from '../../api/types';
-import { InlineAlert, ModalSheet, PressableButton, showSnackbar, triggerHaptic } from '../../ui';
+import { ModalSheet, PressableButton, showSnackbar, triggerHaptic } from '../../ui';
+import { getChangedValues } from '../forms/changedValues';
 import { FormTextField } from '../forms/FormTextField';
 import { TaskFormProperties } from './form/TaskFormProperties';
 import {
   DATE_ORDER_MESSAGE,
-  getChangedValues,
   getFormValues,
   listEditedFields,
   taskFormSchema,
@@ -94,15 +94,13 @@ function OpenTaskForm({
       title={task ? 'Edit task' : 'New task'}
       isDirty={formState.isDirty}
       onClose={onClose}
+      error={save.isError && saveErrorMessage}
       footer={
-        <>
-          {save.isError && <InlineAlert tone="error" message={saveErrorMessage} />}
-          <PressableButton
-            label={task ? 'Save' : 'Create task'}
-            busy={save.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <PressableButton
+          label={task ? 'Save' : 'Create task'}
+          busy={save.isPending}
+          onPress={submitForm}
+        />
       }
     >
       <FormTextField

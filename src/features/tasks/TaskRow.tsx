@@ -27,6 +27,8 @@ interface TaskRowProps {
   subtitle?: ReactNode;
   /** Hides the trailing due date, for a `subtitle` that already gives it. */
   isDueDateHidden?: boolean;
+  /** Runs before the task opens, as for closing a sheet. */
+  onNavigate?: () => void;
 }
 
 function describeDueDate(task: RowTask, today: CalendarDate): string | undefined {
@@ -43,6 +45,7 @@ export function TaskRow({
   isCritical = false,
   subtitle,
   isDueDateHidden = false,
+  onNavigate,
 }: TaskRowProps) {
   const today = useToday();
   const dueText = describeDueDate(task, today);
@@ -65,7 +68,10 @@ export function TaskRow({
       value={isDueDateHidden ? undefined : dueText}
       valueColor={isTaskOverdue(task, today) ? 'statusOverdue' : 'foregroundLow'}
       trailing={assignee !== undefined && <UserAvatar user={assignee} size={22} />}
-      onPress={() => openTask(projectId, task.id)}
+      onPress={() => {
+        onNavigate?.();
+        openTask(projectId, task.id);
+      }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { memo, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { corners } from '../../theme';
+import { corners, spacing } from '../../theme';
 import {
   AppText,
   CheckboxIndicator,
@@ -86,7 +86,7 @@ function FieldLabel({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
+  card: { marginBottom: spacing.cardGap, padding: 0 },
   header: {
     ...corners.large,
     flexDirection: 'row',

@@ -10,8 +10,8 @@ import {
   AppText,
   GroupedItem,
   GroupedList,
+  ListBody,
   PlaceholderView,
-  ScrollBody,
   SectionHeader,
   Skeleton,
   SkeletonRows,
@@ -52,51 +52,60 @@ export function TeamEditor({ project, isCreateFlow }: TeamEditorProps) {
   });
   const isAlone = rows.length === 1;
 
+  const header = (
+    <>
+      <AppText variant="labelLarge" color="foregroundMedium" style={styles.introduction}>
+        Add skills so each task goes to the right person.
+      </AppText>
+      <SectionHeader
+        label="On this project"
+        count={rows.filter((row) => row.isIncluded).length}
+        action={isAlone ? undefined : ADD_FRIENDS_ACTION}
+      />
+    </>
+  );
+  const footer = (
+    <View style={styles.footer}>
+      <QueryContent
+        query={friendsQuery}
+        subject="friends"
+        skeleton={
+          <Skeleton>
+            <SkeletonRows rowCount={3} />
+          </Skeleton>
+        }
+      >
+        {() =>
+          isAlone && (
+            <PlaceholderView
+              title="It’s just you for now"
+              message="Add friends to share the work, or plan on your own."
+              action={{ ...ADD_FRIENDS_ACTION, variant: 'tonal' }}
+            />
+          )
+        }
+      </QueryContent>
+      <GroupedList>
+        <GroupedItem
+          icon={Link}
+          title="Invite with a link"
+          subtitle="Works for people who aren’t on Planloom yet"
+          chevron
+          onPress={requireOnline(() => setIsInviting(true))}
+        />
+      </GroupedList>
+    </View>
+  );
+
   return (
     <>
-      <ScrollBody>
-        <AppText variant="labelLarge" color="foregroundMedium" style={styles.introduction}>
-          Add skills so each task goes to the right person.
-        </AppText>
-        <SectionHeader
-          label="On this project"
-          count={rows.filter((row) => row.isIncluded).length}
-          action={isAlone ? undefined : ADD_FRIENDS_ACTION}
-        />
-        <View style={styles.cards}>
-          {rows.map((row) => (
-            <MemberCard key={row.userId} projectId={project.id} {...row} />
-          ))}
-          <QueryContent
-            query={friendsQuery}
-            subject="friends"
-            skeleton={
-              <Skeleton>
-                <SkeletonRows rowCount={3} />
-              </Skeleton>
-            }
-          >
-            {() =>
-              isAlone && (
-                <PlaceholderView
-                  title="It’s just you for now"
-                  message="Add friends to share the work, or plan on your own."
-                  action={{ ...ADD_FRIENDS_ACTION, variant: 'tonal' }}
-                />
-              )
-            }
-          </QueryContent>
-          <GroupedList>
-            <GroupedItem
-              icon={Link}
-              title="Invite with a link"
-              subtitle="Works for people who aren’t on Planloom yet"
-              chevron
-              onPress={requireOnline(() => setIsInviting(true))}
-            />
-          </GroupedList>
-        </View>
-      </ScrollBody>
+      <ListBody
+        data={rows}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item }) => <MemberCard projectId={project.id} {...item} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+      />
       <TeamFooter project={project} rows={rows} isCreateFlow={isCreateFlow} />
       {isInviting && <InviteSheet project={project} onClose={() => setIsInviting(false)} />}
     </>
@@ -105,5 +114,5 @@ export function TeamEditor({ project, isCreateFlow }: TeamEditorProps) {
 
 const styles = StyleSheet.create({
   introduction: { marginHorizontal: 4 },
-  cards: { gap: spacing.cardGap },
+  footer: { gap: spacing.cardGap },
 });

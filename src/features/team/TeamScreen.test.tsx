@@ -102,3 +102,11 @@ test('a member sees the team without controls', async () => {
   expect(screen.getByText('Only the owner can change the team.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Generate tasks' })).toBeNull();
 });
+
+test('100 members mount one page of cards', async () => {
+  const members = Array.from({ length: 99 }, (_, index) => ({ ...tom, userId: `user-${index}` }));
+
+  await renderTeam({ project: buildProject({ members: [buildMember(), ...members] }) });
+
+  expect(screen.getAllByLabelText(/^Skills of/)).toHaveLength(10);
+});

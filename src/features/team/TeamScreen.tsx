@@ -4,13 +4,12 @@ import { useProject } from '../../api/queries';
 import type { Schemas } from '../../api/types';
 import {
   AppBar,
-  GroupedList,
+  GroupedCell,
   InlineAlert,
+  ListBody,
+  ListSkeleton,
   Screen,
-  ScrollBody,
   SectionHeader,
-  Skeleton,
-  SkeletonRows,
 } from '../../ui';
 import { useUserId } from '../auth/sessionStore';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
@@ -42,17 +41,7 @@ export function TeamScreen({ projectId, isCreateFlow }: TeamScreenProps) {
         <AppBar title="Team" subtitle={projectQuery.data?.name} onBack={goBack} />
       )}
       <OfflineBanner updatedAt={projectQuery.dataUpdatedAt} />
-      <QueryContent
-        query={projectQuery}
-        subject="this project"
-        skeleton={
-          <ScrollBody>
-            <Skeleton>
-              <SkeletonRows />
-            </Skeleton>
-          </ScrollBody>
-        }
-      >
+      <QueryContent query={projectQuery} subject="this project" skeleton={<ListSkeleton />}>
         {(project) =>
           project.ownerId === userId && !project.archived ? (
             <TeamEditor project={project} isCreateFlow={isCreateFlow} />
@@ -66,20 +55,23 @@ export function TeamScreen({ projectId, isCreateFlow }: TeamScreenProps) {
 }
 
 function ReadOnlyTeam({ project }: { project: Schemas['ProjectDetail'] }) {
+  const { members, archived } = project;
+  const reason = archived ? 'This project is archived.' : 'Only the owner can change the team.';
   return (
-    <ScrollBody>
-      <InlineAlert
-        icon={Eye}
-        message={
-          project.archived ? 'This project is archived.' : 'Only the owner can change the team.'
-        }
-      />
-      <SectionHeader label="On this project" count={project.members.length} />
-      <GroupedList>
-        {sortMembers(project.members).map((member) => (
-          <MemberRow key={member.userId} member={member} />
-        ))}
-      </GroupedList>
-    </ScrollBody>
+    <ListBody
+      data={sortMembers(members)}
+      keyExtractor={({ userId }) => userId}
+      ListHeaderComponent={
+        <>
+          <InlineAlert icon={Eye} message={reason} />
+          <SectionHeader label="On this project" count={members.length} />
+        </>
+      }
+      renderItem={({ item, index }) => (
+        <GroupedCell isFirst={index === 0} isLast={index === members.length - 1}>
+          <MemberRow member={item} />
+        </GroupedCell>
+      )}
+    />
   );
 }

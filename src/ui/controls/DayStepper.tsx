@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { AccessibilityInfo, View } from 'react-native';
 
+import { formatCount } from '../../lib/format';
 import { corners } from '../../theme';
 import { AppText } from '../foundation/AppText';
 import { triggerHaptic } from '../foundation/haptics';
@@ -17,16 +18,12 @@ interface DayStepperProps {
   max: number;
 }
 
-function formatDayCount(dayCount: number): string {
-  return dayCount === 1 ? '1 day' : `${dayCount} days`;
-}
-
 export function DayStepper({ accessibilityLabel, value, onChange, min = 1, max }: DayStepperProps) {
   const styles = useStyles();
 
   function changeValue(nextValue: number) {
     triggerHaptic('selectionChange');
-    AccessibilityInfo.announceForAccessibility(formatDayCount(nextValue));
+    AccessibilityInfo.announceForAccessibility(formatCount(nextValue, 'day'));
     onChange(nextValue);
   }
 
@@ -40,7 +37,7 @@ export function DayStepper({ accessibilityLabel, value, onChange, min = 1, max }
         onPress={() => changeValue(value - 1)}
       />
       <AppText weight="600" align="center" style={styles.value}>
-        {formatDayCount(value)}
+        {formatCount(value, 'day')}
       </AppText>
       <IconButton
         icon={Plus}

@@ -19,7 +19,7 @@ const EFFECTS = {
   operationFailed: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-export type HapticEvent = keyof typeof EFFECTS;
+type HapticEvent = keyof typeof EFFECTS;
 
 const lastTriggerTimes = new Map<HapticEvent, number>();
 

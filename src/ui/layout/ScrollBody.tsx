@@ -19,6 +19,7 @@ type ScrollBodyProps = ComponentProps<typeof KeyboardAwareScrollView> & {
 export function ScrollBody({
   onRefresh,
   hasFloatingButton,
+  style,
   contentContainerStyle,
   ...scrollViewProps
 }: ScrollBodyProps) {
@@ -31,7 +32,7 @@ export function ScrollBody({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       refreshControl={refreshControl}
-      style={styles.scrollView}
+      style={[styles.scrollView, style]}
       contentContainerStyle={[styles.content, contentPadding, contentContainerStyle]}
       {...scrollViewProps}
     />

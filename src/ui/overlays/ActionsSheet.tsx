@@ -3,7 +3,7 @@ import { GroupedList } from '../display/GroupedList';
 import type { Action } from '../foundation/types';
 import { ModalSheet, type ModalSheetProps } from './ModalSheet';
 
-export interface SheetAction extends Action {
+interface SheetAction extends Action {
   subtitle?: string;
   destructive?: boolean;
   disabled?: boolean;

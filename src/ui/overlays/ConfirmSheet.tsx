@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { ButtonRow } from '../controls/ButtonRow';
 import { PressableButton } from '../controls/PressableButton';
-import { InlineAlert } from '../display/InlineAlert';
 import { AppText } from '../foundation/AppText';
 import { triggerHaptic } from '../foundation/haptics';
 import { SheetFrame } from './SheetFrame';
@@ -19,7 +18,7 @@ interface ConfirmSheetProps {
   /** Shows a spinner on the confirm button and keeps the sheet open. */
   busy?: boolean;
   confirmDisabled?: boolean;
-  error?: string;
+  error?: string | false;
   /** The sheet stays open until the caller clears `visible`, so it can show `busy` and `error`. */
   onConfirm: () => void;
   onClose: () => void;
@@ -43,23 +42,19 @@ export function ConfirmSheet({
   if (!visible) return null;
 
   const footer = (
-    <>
-      {!!error && <InlineAlert tone="error" message={error} />}
-      <ButtonRow>
-        <PressableButton variant="tonal" label={cancelLabel} disabled={busy} onPress={onClose} />
-        <PressableButton
-          variant={destructive ? 'destructive' : 'filled'}
-          label={confirmLabel}
-          busy={busy}
-          disabled={confirmDisabled}
-          style={styles.confirmButton}
-          onPress={() => {
-            triggerHaptic(destructive ? 'destructiveAction' : 'submitAction');
-            onConfirm();
-          }}
-        />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      <PressableButton variant="tonal" label={cancelLabel} disabled={busy} onPress={onClose} />
+      <PressableButton
+        variant={destructive ? 'destructive' : 'filled'}
+        label={confirmLabel}
+        busy={busy}
+        disabled={confirmDisabled}
+        onPress={() => {
+          triggerHaptic(destructive ? 'destructiveAction' : 'submitAction');
+          onConfirm();
+        }}
+      />
+    </ButtonRow>
   );
 
   return (
@@ -67,6 +62,7 @@ export function ConfirmSheet({
       <SheetFrame
         title={title}
         footer={footer}
+        error={error}
         isDraggable={!busy}
         onRequestClose={() => {
           if (!busy) onClose();
@@ -85,6 +81,4 @@ export function ConfirmSheet({
 
 const styles = StyleSheet.create({
   message: { paddingHorizontal: 4 },
-  // Keeps a two-word label on one line on a 320-point screen.
-  confirmButton: { paddingHorizontal: 8 },
 });

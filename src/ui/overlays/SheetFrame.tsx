@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,11 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corners, motion, spacing } from '../../theme';
 import { IconButton } from '../controls/IconButton';
+import { InlineAlert } from '../display/InlineAlert';
 import { AppText } from '../foundation/AppText';
 import { createStyles } from '../foundation/ThemeProvider';
 import { useAnnouncement } from '../foundation/useAnnouncement';
 import { BottomBar, BottomBarScope } from '../layout/BottomBar';
 import { useBottomPadding } from '../layout/useBottomPadding';
+import { SheetBody } from './SheetBody';
 import { IsScreenFocusedContext, IsSheetClosingContext } from './SheetHost';
 
 const HANDLE_HEIGHT = 20;
@@ -29,6 +31,8 @@ export interface SheetContentProps {
   header?: ReactNode;
   /** Actions fixed at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Why the last action failed. It shows above `footer`. */
+  error?: string | false;
   /** Gives the sheet a fixed height and no scroll view, for a `SheetList` child. */
   tall?: boolean;
   children?: ReactNode;
@@ -46,6 +50,7 @@ export function SheetFrame({
   subtitle,
   header,
   footer,
+  error,
   tall = false,
   isDraggable,
   onRequestClose,
@@ -139,19 +144,13 @@ export function SheetFrame({
           {tall ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
-                style={styles.body}
-              >
-                {children}
-              </View>
-            </BottomSheetScrollView>
+            <SheetBody onHeightChange={setBodyHeight}>{children}</SheetBody>
           )}
           <BottomBar
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             style={[!!footer && styles.footer, { paddingBottom: bottomPadding }]}
           >
+            {!!error && <InlineAlert tone="error" message={error} />}
             {footer}
           </BottomBar>
         </View>
@@ -191,6 +190,5 @@ const useStyles = createStyles(({ colors }) => ({
   titleRow: { flexDirection: 'row', paddingLeft: 20, paddingRight: 6, paddingBottom: 4 },
   titles: { flex: 1, gap: 2, paddingTop: 10, paddingBottom: 6 },
   header: { gap: 8, paddingHorizontal: spacing.screenMargin, paddingBottom: 12 },
-  body: { gap: 12, paddingHorizontal: spacing.screenMargin, paddingVertical: 4 },
   footer: { gap: 8, paddingHorizontal: spacing.screenMargin, paddingTop: 12 },
 }));

@@ -127,6 +127,16 @@ test('OptionsSheet reports the choice and closes', () => {
   expect(queryHeading('Appearance')).toBeNull();
 });
 
+test('OptionsSheet mounts one page of 100 options, and search reaches the last', () => {
+  const options = Array.from({ length: 100 }, (_, value) => ({ value, label: `Member ${value}` }));
+  openSheet((props) => (
+    <OptionsSheet {...props} title="Assignee" options={options} value={0} onChange={jest.fn()} />
+  ));
+  expect(screen.getAllByRole('radio')).toHaveLength(15);
+  fireEvent.changeText(screen.getByLabelText('Search'), '99');
+  expect(screen.getByRole('radio')).toHaveAccessibleName('Member 99');
+});
+
 describe('DateSheet', () => {
   function openDateSheet(overrides = {}) {
     openSheet((props) => (

@@ -4,5 +4,5 @@ import { PlanScreen } from '../../../../src/features/plan/PlanScreen';
 
 export default function PlanRoute() {
   const { projectId, flow } = useLocalSearchParams<{ projectId: string; flow?: string }>();
-  return <PlanScreen key={projectId} projectId={projectId} isCreating={flow === 'create'} />;
+  return <PlanScreen key={projectId} projectId={projectId} isCreateFlow={flow === 'create'} />;
 }

@@ -1,6 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Link from 'lucide-react-native/icons/link';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../api/types';
@@ -31,7 +31,7 @@ export function OutputRow({ output, members, onDelete }: OutputRowProps) {
         onDelete && (
           <View style={styles.deleteButton}>
             <IconButton
-              icon={Trash2}
+              icon={Trash}
               size={16}
               color="foregroundLow"
               accessibilityLabel={`Delete ${title}`}

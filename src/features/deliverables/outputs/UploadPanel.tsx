@@ -12,7 +12,7 @@ import {
   ProgressBar,
 } from '../../../ui';
 import { FileCard } from '../../create/FileCard';
-import { MAX_FILE_BYTES, type OutputUploadState } from './useOutputUpload';
+import { MAX_OUTPUT_BYTES, type OutputUploadState } from './useOutputUpload';
 
 export function UploadPanel({ upload }: { upload: OutputUploadState }) {
   const { file, sentFraction, isUploading, errorMessage } = upload;
@@ -21,7 +21,7 @@ export function UploadPanel({ upload }: { upload: OutputUploadState }) {
       <GroupedList>
         <GroupedItem
           leading={<IconSquare icon={Upload} size="medium" />}
-          title={`Any file up to ${formatFileSize(MAX_FILE_BYTES)}`}
+          title={`Any file up to ${formatFileSize(MAX_OUTPUT_BYTES)}`}
           subtitle="Only this project’s members can download it."
         />
       </GroupedList>

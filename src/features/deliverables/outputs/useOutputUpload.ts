@@ -12,7 +12,7 @@ import { useServices } from '../../../services/services';
 import { pickFile } from '../../create/pickFile';
 import { addFileOutput, type OutputParent } from './outputQueries';
 
-export const MAX_FILE_BYTES = fieldLimits.OutputUpload.file.maxLength;
+export const MAX_OUTPUT_BYTES = fieldLimits.OutputUpload.file.maxLength;
 
 /** Uploads a file as soon as it is picked. Unmounting cancels an unfinished upload. */
 export function useOutputUpload(
@@ -49,7 +49,7 @@ export function useOutputUpload(
     sentFraction,
     isUploading: request.isPending,
     errorMessage: isTooLarge
-      ? `This file is over ${formatFileSize(MAX_FILE_BYTES)}.`
+      ? `This file is over ${formatFileSize(MAX_OUTPUT_BYTES)}.`
       : requestMessage,
     canRetry: request.isError && !isTooLarge,
     async pickFile() {
@@ -72,7 +72,7 @@ export function useOutputUpload(
 }
 
 function isFileTooLarge(file: PickedFile | undefined): boolean {
-  return (file?.sizeBytes ?? 0) > MAX_FILE_BYTES;
+  return (file?.sizeBytes ?? 0) > MAX_OUTPUT_BYTES;
 }
 
 export type OutputUploadState = ReturnType<typeof useOutputUpload>;

@@ -1,4 +1,3 @@
-import Layers from 'lucide-react-native/icons/layers';
 import Timer from 'lucide-react-native/icons/timer';
 import User from 'lucide-react-native/icons/user';
 import { useMemo } from 'react';
@@ -6,9 +5,10 @@ import { type Control, useController } from 'react-hook-form';
 
 import { fieldLimits } from '../../../api/generated/fieldLimits';
 import type { Schemas } from '../../../api/types';
-import { DayStepper, GroupedItem, GroupedList, OptionsSheet, UserAvatar } from '../../../ui';
+import { DayStepper, GroupedItem, GroupedList, UserAvatar } from '../../../ui';
 import { findAssignee } from '../../tasks/assignees';
 import { DependenciesRow } from '../../tasks/properties/DependenciesRow';
+import { PhaseRow } from '../../tasks/properties/PhaseRow';
 import { PropertyRow } from '../../tasks/properties/PropertyRow';
 import { AUTOMATIC_ASSIGNEE_LABEL, PlanAssigneeSheet } from '../PlanAssigneeSheet';
 import { listPhaseNames } from '../planRules';
@@ -42,10 +42,7 @@ function convertToCard(task: Schemas['PlanTask'], position: number): Schemas['Ta
 export function PlanTaskProperties({ project, plan, task, control }: PlanTaskPropertiesProps) {
   const { members } = project;
   const cards = useMemo(() => plan.tasks.map(convertToCard), [plan.tasks]);
-  const phaseOptions = [...listPhaseNames(project, plan.tasks), ''].map((name) => ({
-    value: name,
-    label: name || 'No phase',
-  }));
+  const phases = listPhaseNames(project, plan.tasks).map((name) => ({ name }));
 
   const assigneeField = useController({ control, name: 'assigneeId' }).field;
   const estimate = useController({ control, name: 'estimateDays' }).field;
@@ -85,20 +82,7 @@ export function PlanTaskProperties({ project, plan, task, control }: PlanTaskPro
           />
         }
       />
-      <PropertyRow
-        icon={Layers}
-        title="Phase"
-        value={phase.value || null}
-        renderSheet={(sheetProps) => (
-          <OptionsSheet
-            {...sheetProps}
-            title="Phase"
-            options={phaseOptions}
-            value={phase.value}
-            onChange={phase.onChange}
-          />
-        )}
-      />
+      <PhaseRow phases={phases} value={phase.value} onChange={phase.onChange} />
       <DependenciesRow
         task={task}
         tasks={cards}

@@ -7,11 +7,12 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import { createId } from '../../../api/ids';
 import type { Schemas } from '../../../api/types';
 import { formatDateRange } from '../../../lib/calendarDate';
-import { InlineAlert, ModalSheet, PressableButton, showSnackbar, triggerHaptic } from '../../../ui';
+import { ModalSheet, PressableButton, showSnackbar, triggerHaptic } from '../../../ui';
+import { getChangedValues } from '../../forms/changedValues';
 import { FormTextField } from '../../forms/FormTextField';
 import { updatePlanTask, usePlanEdit } from '../planQueries';
 import { PlanTaskProperties } from './PlanTaskProperties';
-import { getChangedValues, getFields, planTaskSchema, type PlanTaskValues } from './planTaskSchema';
+import { getFields, planTaskSchema, type PlanTaskValues } from './planTaskSchema';
 
 interface PlanTaskSheetProps {
   project: Schemas['ProjectDetail'];
@@ -46,6 +47,7 @@ export function PlanTaskSheet({ project, plan, task, initialValues, onClose }: P
 
   const save = usePlanEdit(
     project.id,
+    // Unchanged dependencies must not be sent: they would replace those on a deleted task.
     (values: PlanTaskValues) =>
       task
         ? updatePlanTask(project.id, task.id, getChangedValues(task, values))
@@ -64,15 +66,13 @@ export function PlanTaskSheet({ project, plan, task, initialValues, onClose }: P
       title={task ? 'Edit task' : 'New task'}
       isDirty={isDirty}
       onClose={onClose}
+      error={save.isError && getErrorMessage(save.error)}
       footer={
-        <>
-          {save.isError && <InlineAlert tone="error" message={getErrorMessage(save.error)} />}
-          <PressableButton
-            label={task ? 'Save' : 'Add task'}
-            busy={save.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <PressableButton
+          label={task ? 'Save' : 'Add task'}
+          busy={save.isPending}
+          onPress={submitForm}
+        />
       }
     >
       <FormTextField control={control} name="title" label="Title" autoFocus={!task} />

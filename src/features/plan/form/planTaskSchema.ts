@@ -60,14 +60,3 @@ export function getDeliverableValues({
 }: Schemas['PlanDeliverable']): Partial<PlanTaskValues> {
   return { title: name.length <= limits.title.maxLength ? name : '', deliverableIds: [id] };
 }
-
-/** Unchanged dependencies must not be sent: they would replace those on a deleted task. */
-export function getChangedValues(
-  task: Schemas['PlanTask'],
-  values: PlanTaskValues,
-): Partial<PlanTaskValues> {
-  const changedNames = planTaskSchema
-    .keyof()
-    .options.filter((name) => JSON.stringify(values[name]) !== JSON.stringify(task[name]));
-  return Object.fromEntries(changedNames.map((name) => [name, values[name]]));
-}

@@ -2,12 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
 
-import { ApiError, hasErrorCode } from '../../../api/apiError';
+import { ApiError } from '../../../api/apiError';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { fieldLimits } from '../../../api/generated/fieldLimits';
 import type { Schemas } from '../../../api/types';
 import {
-  InlineAlert,
   ModalSheet,
   PlaceholderView,
   PressableButton,
@@ -18,8 +17,8 @@ import {
 } from '../../../ui';
 import { findAssignee } from '../assignees';
 import { indexTasks, isTaskLocked } from '../taskRules';
-import { CandidateRow } from './CandidateRow';
 import { searchCandidates } from '../taskSearch';
+import { CandidateRow } from './CandidateRow';
 import { listCandidates } from './dependencyCandidates';
 import { collectDescendantIds } from './dependencyGraph';
 
@@ -123,18 +122,14 @@ export function DependencyPickerSheet({
           <SearchField placeholder="Search tasks" value={query} onChangeText={setQuery} />
         )
       }
+      error={save.isError && !findCycleTaskId(save.error) && getErrorMessage(save.error)}
       footer={
         hasCandidates && (
-          <>
-            {save.error && !hasErrorCode(save.error, 'dependency_cycle') && (
-              <InlineAlert tone="error" message={getErrorMessage(save.error)} />
-            )}
-            <PressableButton
-              label="Save"
-              busy={save.isPending}
-              onPress={isDirty ? () => save.mutate() : onClose}
-            />
-          </>
+          <PressableButton
+            label="Save"
+            busy={save.isPending}
+            onPress={isDirty ? () => save.mutate() : onClose}
+          />
         )
       }
     >

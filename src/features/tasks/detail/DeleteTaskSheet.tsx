@@ -35,7 +35,7 @@ export function DeleteTaskSheet({ view, onClose }: { view: TaskView; onClose: ()
       message={sentences.filter(Boolean).join(' ')}
       confirmLabel="Delete task"
       busy={deletion.isPending}
-      error={deletion.isError ? getErrorMessage(deletion.error) : undefined}
+      error={deletion.isError && getErrorMessage(deletion.error)}
       onConfirm={() => deletion.mutate()}
       onClose={onClose}
     />

@@ -11,12 +11,13 @@ import type { TaskView } from './taskView';
 const PAGE_SIZE = 10;
 
 interface RelatedTaskListProps {
-  view: TaskView;
+  view: Pick<TaskView, 'project' | 'tasksById'> & Partial<Pick<TaskView, 'criticalTaskIds'>>;
   tasks: readonly Schemas['TaskCard'][];
+  onNavigate?: () => void;
 }
 
 /** Lists unfinished tasks before done ones, each by position. */
-export function RelatedTaskList({ view, tasks }: RelatedTaskListProps) {
+export function RelatedTaskList({ view, tasks, onNavigate }: RelatedTaskListProps) {
   const { project, tasksById, criticalTaskIds } = view;
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const sortedTasks = [...tasks].sort(
@@ -34,7 +35,8 @@ export function RelatedTaskList({ view, tasks }: RelatedTaskListProps) {
           task={task}
           assignee={findAssignee(project.members, task.assigneeId)}
           symbol={isTaskLocked(task, tasksById) ? 'locked' : task.status}
-          isCritical={criticalTaskIds.has(task.id)}
+          isCritical={criticalTaskIds?.has(task.id)}
+          onNavigate={onNavigate}
         />
       ))}
       {tasks.length > shownCount && (

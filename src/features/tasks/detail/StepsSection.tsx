@@ -18,14 +18,14 @@ import { requireOnline } from '../../connectivity/requireOnline';
 import { createStep, deleteStep, updateStep } from './stepRequests';
 import type { DetailSectionProps } from './taskView';
 import { TextItemSheet } from './TextItemSheet';
-import { useStepTicks } from './useStepTicks';
+import { useStepToggles } from './useStepToggles';
 
 type TaskStep = Schemas['TaskStep'];
 
 const { maxLength } = fieldLimits.StepCreation.text;
 
 export function StepsSection({ view: { canEdit }, detail }: DetailSectionProps) {
-  const { steps, toggleStep } = useStepTicks(detail);
+  const { steps, toggleStep } = useStepToggles(detail);
   const [newStepId, setNewStepId] = useState<string>();
   const [editedStep, setEditedStep] = useState<TaskStep>();
   const doneCount = steps.filter((step) => step.done).length;

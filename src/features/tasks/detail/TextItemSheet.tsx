@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { getErrorMessage } from '../../../api/errorMessages';
-import { ButtonRow, InlineAlert, ModalSheet, PressableButton } from '../../../ui';
+import { ButtonRow, ModalSheet, PressableButton } from '../../../ui';
 import { FormTextField } from '../../forms/FormTextField';
 
 interface TextItemSheetProps {
@@ -52,6 +52,7 @@ export function TextItemSheet({
       title={`${initialText ? 'Edit' : 'New'} ${itemName}`}
       isDirty={formState.isDirty}
       onClose={onClose}
+      error={request.isError && getErrorMessage(request.error)}
       footer={
         <ButtonRow>
           {onRemove && (
@@ -76,7 +77,6 @@ export function TextItemSheet({
         submitBehavior="submit"
         onSubmitEditing={() => submitForm()}
       />
-      {request.isError && <InlineAlert tone="error" message={getErrorMessage(request.error)} />}
     </ModalSheet>
   );
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { fieldLimits } from '../../../api/generated/fieldLimits';
 import { formatNumber } from '../../../lib/format';
+import { getChangedValues } from '../../forms/changedValues';
 
 const { title, description } = fieldLimits.TaskCreation;
 
@@ -49,17 +50,6 @@ export function getFormValues(source: Partial<TaskFormValues> = {}): TaskFormVal
     phase: source.phase ?? '',
     dependsOn: source.dependsOn ?? [],
   };
-}
-
-/** Returns only what the user changed, so that saving keeps a teammate's edit of another field. */
-export function getChangedValues(
-  initialValues: TaskFormValues,
-  values: TaskFormValues,
-): Partial<TaskFormValues> {
-  const changedNames = taskFormSchema
-    .keyof()
-    .options.filter((name) => JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]));
-  return Object.fromEntries(changedNames.map((name) => [name, values[name]]));
 }
 
 /** Returns the fields that differ from any earlier request, since any may have created the task. */

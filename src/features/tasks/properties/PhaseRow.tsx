@@ -1,11 +1,10 @@
 import Layers from 'lucide-react-native/icons/layers';
 
-import type { Schemas } from '../../../api/types';
 import { OptionsSheet } from '../../../ui';
 import { PropertyRow } from './PropertyRow';
 
 interface PhaseRowProps {
-  phases: Schemas['ProjectDetail']['summary']['phases'];
+  phases: readonly { name: string }[];
   /** The phase's name, or an empty string for none. */
   value: string;
   onChange?: (phase: string) => void;
