@@ -22,6 +22,19 @@ test('acceptance 7: making A depend on B, which depends on A, is rejected', asyn
   expect((await owner.api.GET('/tasks/{task_id}', { params })).data?.dependsOn).toEqual([]);
 });
 
+test('a sheet keeps its focused input in view when it gets shorter', async ({ page, openApp }) => {
+  const owner = await createUser();
+  await openApp(owner, `/projects/${await createProject(owner)}`);
+  await page.getByRole('button', { name: 'New task' }).tap();
+  const description = page.getByRole('textbox', { name: 'Description' });
+  await description.tap();
+
+  // The space that a keyboard leaves on a small phone.
+  await page.setViewportSize({ width: 390, height: 340 });
+
+  await expect(description).toBeInViewport({ ratio: 1 });
+});
+
 test('a task is created, edited and deleted, and a second device follows', async ({
   page,
   openApp,

@@ -1,8 +1,12 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
+import { buildSummaryItem } from '../../dev/fakeServer/summaryFixtures';
 import {
   addMembers,
+  captureQueryStates,
+  createProject,
   createUser,
   expect,
   pickFile,
@@ -27,6 +31,12 @@ test('start, upload and analysis', async ({ page, openApp, briefPdf, captureScre
   await expect(page.getByText('Free plan')).toBeVisible();
   await captureScreen('start');
 
+  await page.context().setOffline(true);
+  await expect(page.getByText('Reconnect to create a project.')).toBeVisible();
+  await captureScreen('start-offline');
+  await page.context().setOffline(false);
+  await expect(page.getByText('Reconnect to create a project.')).toBeHidden();
+
   await page.route('**/documents', (route) => {
     if (route.request().method() !== 'POST') return route.fallback();
   });
@@ -44,6 +54,10 @@ test('start, upload and analysis', async ({ page, openApp, briefPdf, captureScre
   await getButton(page, 'Retry').tap();
   await expect(page.getByRole('heading', { name: 'Analyzing…' })).toBeVisible();
   await captureScreen('analyzing');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^The analysis continues/)).toBeVisible();
+  await captureScreen('analyzing-offline');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
@@ -123,4 +137,38 @@ test('saved summary', async ({ page, openApp, briefPdf, captureScreen }) => {
   await openApp(member, `/projects/${projectId}/summary`);
   await expect(page.getByText('Only the owner can edit the summary.')).toBeVisible();
   await captureScreen('saved-summary-as-member');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/showing your copy/)).toBeVisible();
+  await captureScreen('saved-summary-offline');
+});
+
+test('a long summary', async ({ page, openApp, captureScreen }) => {
+  const owner = await createUser();
+  const goals = Array.from({ length: 100 }, (_, index) =>
+    buildSummaryItem(`Open station ${index + 1}`, 2),
+  );
+  await openApp(owner, `/projects/${await createProject(owner, { goals })}/summary`);
+  await getButton(page, 'Show all 100 goals').scrollIntoViewIfNeeded();
+  await captureScreen('long-summary');
+});
+
+test('a document and a summary without data', async ({ page, openApp, captureScreen }) => {
+  const owner = await createUser();
+  const projectPath = `/projects/${await createProject(owner)}`;
+  const documentId = randomUUID();
+  await captureQueryStates({
+    page,
+    captureScreen,
+    name: 'document',
+    apiPath: `/documents/${documentId}`,
+    openScreen: () => openApp(owner, `/new?documentId=${documentId}`),
+  });
+  await captureQueryStates({
+    page,
+    captureScreen,
+    name: 'summary',
+    apiPath: `${projectPath}/summary`,
+    openScreen: () => openApp(owner, `${projectPath}/summary`),
+  });
 });

@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
 
 import {
+  captureQueryStates,
   createDeliverable,
   createProject,
   createUser,
@@ -77,6 +78,11 @@ test('a new project’s deliverables', async ({ page, openApp, captureScreen }) 
   await expect(page.getByText('No deliverables yet')).toBeVisible();
   await captureScreen('empty');
 
+  await page.getByRole('button', { name: 'Add deliverable' }).tap();
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await captureScreen('new-without-name');
+  await page.getByRole('button', { name: 'Close' }).tap();
+
   const name =
     'A final report on ridership, revenue and dock maintenance for the city council’s transport committee';
   const params = { path: { deliverable_id: await createDeliverable(owner, projectId, name) } };
@@ -95,4 +101,16 @@ test('a new project’s deliverables', async ({ page, openApp, captureScreen }) 
   await page.getByRole('button', { name: /^A final report/ }).tap();
   await expect(page.getByText('The owner’s note')).toBeVisible();
   await captureScreen('sent-back');
+});
+
+test('deliverables without data', async ({ page, openApp, captureScreen }) => {
+  const owner = await createUser();
+  const projectPath = `/projects/${await createProject(owner)}`;
+  await captureQueryStates({
+    page,
+    captureScreen,
+    name: 'deliverables',
+    apiPath: `${projectPath}/deliverables`,
+    openScreen: () => openApp(owner, `${projectPath}/deliverables`),
+  });
 });

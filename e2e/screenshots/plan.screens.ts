@@ -1,4 +1,11 @@
-import { createUnplannedProject, expect, screenshotTest as test } from '../support';
+import {
+  captureQueryStates,
+  createProject,
+  createUnplannedProject,
+  createUser,
+  expect,
+  screenshotTest as test,
+} from '../support';
 
 const ACCEPT_NAME = /^Accept \d+ tasks$/;
 
@@ -25,6 +32,11 @@ test('plan preview', async ({ page, openApp, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Edit', exact: true }).tap();
   await captureScreen('edit-task');
+  await page.getByRole('button', { name: 'Close' }).last().tap();
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/showing your copy/)).toBeVisible();
+  await captureScreen('offline');
 });
 
 test('late plan with an uncovered deliverable', async ({ page, openApp, captureScreen }) => {
@@ -67,4 +79,16 @@ test('nothing left to plan', async ({ page, openApp, captureScreen }) => {
   await page.goto(`/projects/${projectId}/plan`);
   await expect(page.getByText('Nothing new to plan')).toBeVisible();
   await captureScreen('empty');
+});
+
+test('a plan without data', async ({ page, openApp, captureScreen }) => {
+  const owner = await createUser();
+  const projectPath = `/projects/${await createProject(owner)}`;
+  await captureQueryStates({
+    page,
+    captureScreen,
+    name: 'plan',
+    apiPath: `${projectPath}/plan`,
+    openScreen: () => openApp(owner, `${projectPath}/plan`),
+  });
 });

@@ -1,12 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import {
+  addMembers,
+  captureQueryStates,
   createProject,
   createTask,
   createUser,
   expect,
-  signInSeededUser,
+  getApiUrl,
   screenshotTest as test,
+  signInSeededUser,
   type TestUser,
 } from '../support';
 
@@ -79,6 +82,10 @@ test('a task whose dependency was reopened', async ({ page, openApp, captureScre
   await expect(page.getByText('No steps yet')).toBeVisible();
   await captureScreen('reopened-overdue');
 
+  await tapButton(page, /^Dates/);
+  await captureScreen('dates');
+  await tapButton(page, 'Close');
+
   await tapButton(page, /^Estimate/);
   await captureScreen('estimate');
   await tapButton(page, 'Close');
@@ -106,6 +113,11 @@ test('a task of an archived project', async ({ page, openApp, captureScreen }) =
   await page.getByRole('textbox', { name: 'Title' }).fill('Print the fare cards');
   await captureScreen('new-task');
 
+  await page.route('**/projects/*/tasks', (route) => route.fulfill({ status: 500 }));
+  await tapButton(page, 'Create task');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('new-task-failed');
+
   await owner.api.PUT('/projects/{project_id}/archived', {
     params: { path: { project_id: projectId } },
     body: { archived: true },
@@ -113,4 +125,56 @@ test('a task of an archived project', async ({ page, openApp, captureScreen }) =
   await page.goto(`/projects/${projectId}/tasks/${taskId}`);
   await expect(page.getByText('Technical steps')).toBeVisible();
   await captureScreen('archived');
+});
+
+test('a task and its comments without data', async ({ page, openApp, captureScreen }) => {
+  const owner = await createUser();
+  const projectId = await createProject(owner);
+  const taskId = await createTask(owner, projectId, { title: 'Order station signs' });
+  const taskPath = `/projects/${projectId}/tasks/${taskId}`;
+  await captureQueryStates({
+    page,
+    captureScreen,
+    name: 'task',
+    apiPath: `/projects/${projectId}`,
+    openScreen: () => openApp(owner, `${taskPath}`),
+  });
+  await captureQueryStates({
+    page,
+    captureScreen,
+    name: 'comments',
+    apiPath: `/tasks/${taskId}/comments`,
+    openScreen: () => openApp(owner, `${taskPath}/comments`),
+  });
+
+  await page.route(`${getApiUrl()}/tasks/${taskId}{,/outputs}`, (route) =>
+    route.fulfill({ status: 500 }),
+  );
+  await openApp(owner, taskPath);
+  await expect(page.getByText('Couldn’t load the rest of this task')).toBeVisible();
+  await captureScreen('sections-failed');
+
+  await tapButton(page, 'Edit what blocks this task');
+  await captureScreen('dependencies-empty');
+});
+
+test('the assignees of a large team', async ({ page, openApp, captureScreen }) => {
+  const owner = await createUser();
+  const projectId = await createProject(owner);
+  const members = await Promise.all(
+    Array.from({ length: 16 }, (_, index) =>
+      createUser({ displayName: `Volunteer ${index + 1}`, isVerified: false }),
+    ),
+  );
+  await addMembers(owner, projectId, members);
+  const taskId = await createTask(owner, projectId, { title: 'Order station signs' });
+  await openApp(owner, `/projects/${projectId}/tasks/${taskId}`);
+  await tapButton(page, /^Assignee/);
+  await captureScreen('assignee-search');
+});
+
+test('a link to no screen', async ({ page, openApp, captureScreen }) => {
+  await openApp(await createUser(), '/tasks');
+  await expect(page.getByText('This link doesn’t work')).toBeVisible();
+  await captureScreen('unknown-link');
 });

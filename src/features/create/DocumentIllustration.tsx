@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -13,6 +13,10 @@ import { createStyles, useTheme } from '../../ui';
 
 const SCAN_DURATION_MS = 1600;
 const SCAN_DISTANCE = 112;
+const HEIGHT = 172;
+/** Below this screen height, divided by the font scale, the drawing shrinks to fit the text. */
+const MIN_REGULAR_SCREEN_HEIGHT = 760;
+const COMPACT_SCALE = 0.55;
 const TEXT_LINES = [
   { y: 48, width: 88 },
   { y: 60, width: 72, isFound: true },
@@ -28,13 +32,15 @@ export type IllustrationKind = 'uploading' | 'analyzing' | 'failed' | 'scan';
 export function DocumentIllustration({ kind }: { kind: IllustrationKind }) {
   const styles = useStyles();
   const { colors, graphicColors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_SCREEN_HEIGHT;
   const isFailure = kind === 'failed' || kind === 'scan';
   const page = { width: 122, height: 158, rx: 10 };
   const outline = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
   return (
-    <View aria-hidden style={styles.illustration}>
-      <Svg width={200} height={172}>
+    <View aria-hidden style={[styles.illustration, isCompact && styles.compact]}>
+      <Svg width={200} height={HEIGHT}>
         <G transform="rotate(-8 80 90)">
           <Rect
             {...page}
@@ -111,6 +117,10 @@ function ScanLine() {
 
 const useStyles = createStyles((theme) => ({
   illustration: { alignSelf: 'center' },
+  compact: {
+    transform: [{ scale: COMPACT_SCALE }],
+    marginVertical: (HEIGHT * (COMPACT_SCALE - 1)) / 2,
+  },
   scan: { position: 'absolute', top: 10, left: 27, width: 146 },
   scanTrail: { height: 24, marginHorizontal: 12, backgroundColor: getTint(theme, 'selection') },
   scanLine: { ...corners.full, height: 2, backgroundColor: theme.colors.selection },

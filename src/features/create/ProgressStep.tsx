@@ -105,7 +105,7 @@ function StageRow({ title, offset }: { title: string; offset: number }) {
       variant={offset === 0 ? 'default' : 'muted'}
       accessibilityLabel={`${title}, ${offset < 0 ? 'done' : pendingState}`}
       leading={
-        <View style={styles.symbol}>
+        <View aria-hidden style={styles.symbol}>
           {offset === 0 ? (
             <Spinner color="statusInProgress" />
           ) : (

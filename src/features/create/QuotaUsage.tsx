@@ -24,7 +24,7 @@ export function QuotaUsage({ account }: { account: Schemas['Account'] }) {
             title={title}
             accessibilityLabel={`${title}: ${used} of ${limit} used`}
             trailing={
-              <View style={styles.usage}>
+              <View aria-hidden style={styles.usage}>
                 <ProgressBar
                   progress={used / limit}
                   color={used >= limit ? 'statusWarning' : 'foregroundMedium'}

@@ -254,6 +254,18 @@ describe('review', () => {
     expect(server.getRequests('post', '/projects')).toEqual([]);
   });
 
+  test('leaving hides the Undo of a deleted item', async () => {
+    await openApp('/new?draftId=draft');
+    await pressButton('Add goal');
+    fireEvent.changeText(screen.getByLabelText('Goal'), 'Open 12 stations');
+    await pressButton('Delete goal');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+
+    await pressButton('Back');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('leaving sends the edits to the server', async () => {
     arrangeDocument();
     await openApp(DOCUMENT_URL);

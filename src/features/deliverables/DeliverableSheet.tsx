@@ -10,6 +10,9 @@ import { OutputsSection } from './outputs/OutputsSection';
 import { OwnerActions } from './OwnerActions';
 import { StatusActions } from './StatusActions';
 
+/** A longer name could be truncated as the sheet's title, so it goes in the scrolling body. */
+const MAX_TITLE_LENGTH = 50;
+
 interface DeliverableSheetProps extends DeliverableProps {
   onClose(): void;
 }
@@ -19,14 +22,20 @@ export function DeliverableSheet({ project, deliverable, onClose }: DeliverableS
   const { id, name, status, sendBackNote, outputs } = deliverable;
   const { label, symbol } = DELIVERABLE_STATUSES[status];
   const isChangeable = !project.archived && status !== 'accepted';
+  const isNameLong = name.length > MAX_TITLE_LENGTH;
 
   return (
     <ModalSheet
       visible
-      title={name}
+      title={isNameLong ? 'Deliverable' : name}
       onClose={onClose}
       footer={!project.archived && <StatusActions project={project} deliverable={deliverable} />}
     >
+      {isNameLong && (
+        <AppText selectable variant="bodyLarge" weight="600" style={styles.name}>
+          {name}
+        </AppText>
+      )}
       <View style={styles.status}>
         <StatusTag status={symbol} label={label} />
         {status !== 'accepted' && (
@@ -55,6 +64,7 @@ export function DeliverableSheet({ project, deliverable, onClose }: DeliverableS
 }
 
 const styles = StyleSheet.create({
+  name: { paddingHorizontal: 4 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 4 },
   description: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { useToday } from '../../lib/useToday';
-import { ConfirmSheet, DateSheet } from '../../ui';
+import { ConfirmSheet, DateSheet, ScrollBody } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
 import { CoverageSheet } from './CoverageSheet';
 import { EmptyPlanView } from './EmptyPlanView';
@@ -73,12 +73,14 @@ export function PlanReview({ project, plan, onRegenerate }: PlanReviewProps) {
   return (
     <>
       {plan.tasks.length === 0 ? (
-        <EmptyPlanView
-          projectId={project.id}
-          plan={plan}
-          onRegenerate={requestRegeneration}
-          onAdd={() => addTask({})}
-        />
+        <ScrollBody>
+          <EmptyPlanView
+            projectId={project.id}
+            plan={plan}
+            onRegenerate={requestRegeneration}
+            onAdd={() => addTask({})}
+          />
+        </ScrollBody>
       ) : (
         <>
           <PlanTaskList

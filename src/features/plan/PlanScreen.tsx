@@ -54,30 +54,34 @@ export function PlanScreen({
     const openProject = () => openProjectOverview(projectId);
     if (state.status === 'accepted' && !generation.error) {
       return (
-        <PlaceholderView
-          icon={CircleCheck}
-          title="Plan accepted"
-          message="Its tasks are in the project."
-          action={{ label: 'Open project', onPress: openProject }}
-        />
+        <ScrollBody>
+          <PlaceholderView
+            icon={CircleCheck}
+            title="Plan accepted"
+            message="Its tasks are in the project."
+            action={{ label: 'Open project', onPress: openProject }}
+          />
+        </ScrollBody>
       );
     }
     return (
-      <PlaceholderView
-        icon={TriangleAlert}
-        title="Couldn’t generate tasks"
-        message={
-          generation.error
-            ? getErrorMessage(generation.error)
-            : 'Your summary and team are saved. Try again, or start with an empty board.'
-        }
-        action={{
-          label: 'Retry',
-          icon: RotateCw,
-          onPress: requireOnline(generation.regeneratePlan),
-        }}
-        secondaryAction={{ label: 'Add tasks myself', onPress: openProject }}
-      />
+      <ScrollBody>
+        <PlaceholderView
+          icon={TriangleAlert}
+          title="Couldn’t generate tasks"
+          message={
+            generation.error
+              ? getErrorMessage(generation.error)
+              : 'Your summary and team are saved. Try again, or start with an empty board.'
+          }
+          action={{
+            label: 'Retry',
+            icon: RotateCw,
+            onPress: requireOnline(generation.regeneratePlan),
+          }}
+          secondaryAction={{ label: 'Add tasks myself', onPress: openProject }}
+        />
+      </ScrollBody>
     );
   }
 

@@ -60,7 +60,7 @@ export const PlanTaskRow = memo(function PlanTaskRow({
         <UserAvatar user={assignee} size={32} />
         <View style={styles.text}>
           <View style={styles.titleLine}>
-            <AppText weight="500" numberOfLines={isExpanded ? undefined : 2} style={styles.title}>
+            <AppText weight="500" style={styles.title}>
               {task.title}
             </AppText>
             {task.isCritical && <StatusSymbol status="critical" size={14} />}

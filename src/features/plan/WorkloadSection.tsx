@@ -52,12 +52,13 @@ export function WorkloadSection({ plan, members }: WorkloadSectionProps) {
                 >
                   {getFirstName(user)}
                 </AppText>
-                <ProgressBar
-                  progress={dayCount / plan.workingDayCount}
-                  color="foregroundMedium"
-                  accessibilityLabel="Workload"
-                  style={styles.bar}
-                />
+                <View aria-hidden style={styles.bar}>
+                  <ProgressBar
+                    progress={dayCount / plan.workingDayCount}
+                    color="foregroundMedium"
+                    accessibilityLabel="Workload"
+                  />
+                </View>
                 <AppText
                   variant="labelMedium"
                   color="foregroundLow"

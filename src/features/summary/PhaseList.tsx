@@ -132,9 +132,7 @@ function PhaseRow({ keys, index, drag, heightsByKey, onMeasure, ...rowProps }: P
         onAccessibilityAction={({ nativeEvent }) => moveByAction(nativeEvent.actionName)}
         style={styles.handle}
       >
-        <View style={styles.grip}>
-          <Icon icon={GripVertical} size={16} color="foregroundLow" />
-        </View>
+        <Icon icon={GripVertical} size={16} color="foregroundLow" />
         {number}
       </View>
     </GestureDetector>
@@ -158,7 +156,14 @@ const useStyles = createStyles(({ colors }) => ({
   // Fills the gaps that open between the rows during a drag.
   list: { ...corners.medium, backgroundColor: colors.layer1 },
   row: corners.extraSmall,
-  handle: { flexDirection: 'row', gap: 8, paddingTop: 12, paddingLeft: 14, paddingRight: 2 },
-  grip: { paddingTop: 2 },
+  handle: {
+    flexDirection: 'row',
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 12,
+    paddingLeft: 14,
+    paddingRight: 2,
+  },
   number: { minWidth: 12, fontVariant: ['tabular-nums'] },
 }));

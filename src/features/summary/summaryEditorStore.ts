@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { createId } from '../../api/ids';
 import type { CalendarDate } from '../../lib/calendarDate';
-import { type DateRange, showSnackbar, triggerHaptic } from '../../ui';
+import { type DateRange, hideSnackbar, showSnackbar, triggerHaptic } from '../../ui';
 import {
   findInvalidKey,
   getItem,
@@ -56,6 +56,8 @@ export function useSummaryEditorStore(draft: SummaryDraft): SummaryEditorStore {
     const isUntouched = state.draft === state.baseDraft && !state.editing && !state.quoteKey;
     if (isUntouched) store.setState({ draft, baseDraft: draft });
   }, [store, draft]);
+  // A snackbar's Undo would change a store that no screen shows.
+  useEffect(() => hideSnackbar, []);
   return store;
 }
 

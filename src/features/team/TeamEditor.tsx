@@ -13,11 +13,9 @@ import {
   ListBody,
   PlaceholderView,
   SectionHeader,
-  Skeleton,
-  SkeletonRows,
 } from '../../ui';
-import { QueryContent } from '../connectivity/QueryContent';
 import { requireOnline } from '../connectivity/requireOnline';
+import { UnloadedRow } from '../connectivity/UnloadedRow';
 import { useFriends } from '../friends/friendQueries';
 import { InviteSheet } from '../invites/InviteSheet';
 import { MemberCard } from './MemberCard';
@@ -66,25 +64,14 @@ export function TeamEditor({ project, isCreateFlow }: TeamEditorProps) {
   );
   const footer = (
     <View style={styles.footer}>
-      <QueryContent
-        query={friendsQuery}
-        subject="friends"
-        skeleton={
-          <Skeleton>
-            <SkeletonRows rowCount={3} />
-          </Skeleton>
-        }
-      >
-        {() =>
-          isAlone && (
-            <PlaceholderView
-              title="It’s just you for now"
-              message="Add friends to share the work, or plan on your own."
-              action={{ ...ADD_FRIENDS_ACTION, variant: 'tonal' }}
-            />
-          )
-        }
-      </QueryContent>
+      {!friendsQuery.data && <UnloadedRow query={friendsQuery} subject="friends" />}
+      {friendsQuery.data && isAlone && (
+        <PlaceholderView
+          title="It’s just you for now"
+          message="Add friends to share the work, or plan on your own."
+          action={{ ...ADD_FRIENDS_ACTION, variant: 'tonal' }}
+        />
+      )}
       <GroupedList>
         <GroupedItem
           icon={Link}

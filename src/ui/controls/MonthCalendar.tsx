@@ -73,7 +73,14 @@ export function MonthCalendar({
   return (
     <View>
       <View style={styles.header}>
-        <AppText role="heading" variant="titleLarge" style={styles.fill}>
+        <AppText
+          role="heading"
+          variant="titleLarge"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.fill}
+        >
           {format(parseISO(visibleDate), 'MMMM yyyy')}
         </AppText>
         <FilterToggle

@@ -28,6 +28,7 @@ export interface GroupedItemProps extends Omit<PressableSurfaceProps, 'children'
   /** A symbol or tag directly after the title. */
   titleAccessory?: ReactNode;
   titleLineCount?: number;
+  subtitleLineCount?: number;
   value?: string;
   valueColor?: ColorToken;
   /** An avatar or symbol directly before the value. */
@@ -48,6 +49,7 @@ export function GroupedItem({
   leading,
   titleAccessory,
   titleLineCount = 2,
+  subtitleLineCount = 2,
   value,
   valueColor,
   valueLeading,
@@ -81,7 +83,7 @@ export function GroupedItem({
             {titleAccessory}
           </View>
           {!!subtitle && (
-            <AppText variant="labelMedium" color="foregroundLow" numberOfLines={2}>
+            <AppText variant="labelMedium" color="foregroundLow" numberOfLines={subtitleLineCount}>
               {subtitle}
             </AppText>
           )}
@@ -93,7 +95,8 @@ export function GroupedItem({
               variant={isProperty ? 'bodyMedium' : 'labelLarge'}
               weight={isProperty ? '500' : '400'}
               color={valueColor ?? (isProperty ? 'foregroundHigh' : 'foregroundMedium')}
-              numberOfLines={1}
+              numberOfLines={isProperty && !valueLeading ? 2 : 1}
+              align="right"
               style={styles.shrink}
             >
               {value}

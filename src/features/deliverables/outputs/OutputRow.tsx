@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../api/types';
+import { spacing } from '../../../theme';
 import { GroupedItem, IconButton, IconSquare } from '../../../ui';
 import { describeOutput, getOutputTitle } from '../deliverableText';
 import { OutputActionIcon } from './OutputActionIcon';
@@ -25,6 +26,7 @@ export function OutputRow({ output, members, onDelete }: OutputRowProps) {
       title={title}
       titleLineCount={output.name ? 2 : 1}
       subtitle={describeOutput(output, members)}
+      subtitleLineCount={output.url ? 1 : 2}
       leading={<IconSquare icon={output.url ? Link : FileText} />}
       trailing={<OutputActionIcon output={output} isDownloading={isDownloading} />}
       control={
@@ -46,4 +48,4 @@ export function OutputRow({ output, members, onDelete }: OutputRowProps) {
 }
 
 // The button's target is wider than its icon, which lines up with the other rows' icons.
-const styles = StyleSheet.create({ deleteButton: { marginRight: -14 } });
+const styles = StyleSheet.create({ deleteButton: { marginRight: -spacing.cardPadding } });

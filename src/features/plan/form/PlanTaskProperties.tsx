@@ -2,6 +2,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import User from 'lucide-react-native/icons/user';
 import { useMemo } from 'react';
 import { type Control, useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { fieldLimits } from '../../../api/generated/fieldLimits';
 import type { Schemas } from '../../../api/types';
@@ -72,6 +73,7 @@ export function PlanTaskProperties({ project, plan, task, control }: PlanTaskPro
         variant="property"
         icon={Timer}
         title="Estimate"
+        style={styles.estimate}
         control={
           <DayStepper
             accessibilityLabel="estimate"
@@ -100,3 +102,6 @@ export function PlanTaskProperties({ project, plan, task, control }: PlanTaskPro
     </GroupedList>
   );
 }
+
+// Keeps the stepper clear of the separators.
+const styles = StyleSheet.create({ estimate: { minHeight: 56 } });
