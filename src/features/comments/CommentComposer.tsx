@@ -112,7 +112,7 @@ export function CommentComposer(props: CommentComposerProps) {
 
 /**
  * Tells a chosen mention from a name that was only typed, which notifies nobody. The input itself
- * stays unstyled, because styled spans in a `TextInput` break IME composition on iOS.
+ * stays unstyled, because styled spans in a `TextInput` are unreliable with IME text on iOS.
  */
 function MentionSummary({ content: { text, mentions } }: { content: MentionText }) {
   const labels = new Map(

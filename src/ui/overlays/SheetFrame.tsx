@@ -62,7 +62,8 @@ export function SheetFrame({
   const isScreenFocused = use(IsScreenFocusedContext);
   const topInset = useSafeAreaInsets().top + TOP_GAP;
   const bottomPadding = useBottomPadding();
-  const maxHeight = useWindowDimensions().height - topInset;
+  // One point short of the container: after a resize, the library ignores a move to position 0.
+  const maxHeight = Math.floor(useWindowDimensions().height - topInset) - 1;
 
   useAnnouncement(title);
 
