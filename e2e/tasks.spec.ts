@@ -35,6 +35,28 @@ test('a sheet keeps its focused input in view when it gets shorter', async ({ pa
   await expect(description).toBeInViewport({ ratio: 1 });
 });
 
+test('a screen that opens over a task form is usable, and the form keeps its text', async ({
+  page,
+  openApp,
+}) => {
+  const owner = await createUser();
+  await openApp(owner, `/projects/${await createProject(owner)}`);
+  await page.getByRole('button', { name: 'Announcements', exact: true }).tap();
+  await page.getByRole('button', { name: 'Back' }).last().tap();
+  await page.getByRole('button', { name: 'New task' }).tap();
+  const title = page.getByRole('textbox', { name: 'Title' });
+  await title.fill('Order signs');
+
+  // Navigates from outside the app, as a link does.
+  await page.goForward();
+  await expect(title).toBeHidden();
+  await page.getByRole('button', { name: 'Back' }).last().tap();
+
+  await expect(title).toHaveValue('Order signs');
+  await page.getByRole('button', { name: 'Create task' }).tap();
+  await expect(page.getByText('Task created')).toBeVisible();
+});
+
 test('a task is created, edited and deleted, and a second device follows', async ({
   page,
   openApp,
