@@ -5,17 +5,14 @@ import sys
 import psycopg
 import redis
 
+from dev.databases import CONNECT_TIMEOUT_SECONDS, connect_to_server
 from dev.settings import load_dev_settings
 from planloom.settings import Settings
 
-CONNECT_TIMEOUT_SECONDS = 5
-
 
 def check_postgresql(settings: Settings) -> None:
-    url = settings.sqlalchemy_url.set(drivername="postgresql", database="postgres")
     try:
-        address = url.render_as_string(hide_password=False)
-        psycopg.connect(address, connect_timeout=CONNECT_TIMEOUT_SECONDS).close()
+        connect_to_server(settings.sqlalchemy_url).close()
     except psycopg.OperationalError as error:
         reason = str(error).splitlines()[0]
         sys.exit(f"Cannot connect to PostgreSQL. Start it, or set DATABASE_URL. ({reason})")

@@ -11,10 +11,12 @@ from sqlalchemy import URL
 from dev.settings import load_dev_settings
 from planloom.settings import Settings
 
+CONNECT_TIMEOUT_SECONDS = 5
+
 
 def create_database(url: URL) -> None:
     """Create the database of url unless it exists."""
-    with _connect_to_server(url) as connection:
+    with connect_to_server(url) as connection:
         query = "SELECT FROM pg_database WHERE datname = %s"
         if connection.execute(query, [url.database]).rowcount == 0:
             statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
@@ -22,7 +24,7 @@ def create_database(url: URL) -> None:
 
 
 def drop_database(url: URL) -> None:
-    with _connect_to_server(url) as connection:
+    with connect_to_server(url) as connection:
         statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
         connection.execute(statement.format(sql.Identifier(str(url.database))))
 
@@ -41,6 +43,7 @@ def create_temporary_database() -> Iterator[Settings]:
         drop_database(url)
 
 
-def _connect_to_server(url: URL) -> psycopg.Connection:
+def connect_to_server(url: URL) -> psycopg.Connection:
     server_url = url.set(drivername="postgresql", database="postgres")
-    return psycopg.connect(server_url.render_as_string(hide_password=False), autocommit=True)
+    address = server_url.render_as_string(hide_password=False)
+    return psycopg.connect(address, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS)

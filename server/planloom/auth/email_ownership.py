@@ -13,6 +13,11 @@ from planloom.realtime.events import publish_user_change
 from planloom.realtime.schemas import UserTopic
 
 
+class EmailTakenError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.EMAIL_TAKEN, "email already belongs to an account")
+
+
 def lock_email_holder(email: str) -> User | None:
     """Return the account that has email, verified or not, under a row lock."""
     return get_session().scalar(
@@ -60,4 +65,4 @@ def confirm_email(user: User, code: str) -> None:
 
 def _refuse_verified_holder(holder: User | None) -> None:
     if holder is not None and holder.email_verified:
-        raise ApiError(ErrorCode.EMAIL_TAKEN, "email already belongs to an account")
+        raise EmailTakenError

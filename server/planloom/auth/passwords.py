@@ -14,11 +14,11 @@ _hash_semaphore = BoundedSemaphore(MAX_CONCURRENT_HASH_COUNT)
 
 
 def hash_password(password: str) -> str:
-    return str(_run_in_thread(generate_password_hash, _normalize(password)))
+    return str(_run_in_thread(generate_password_hash, _normalize_password(password)))
 
 
 def check_password(password_hash: str, password: str) -> bool:
-    return bool(_run_in_thread(check_password_hash, password_hash, _normalize(password)))
+    return bool(_run_in_thread(check_password_hash, password_hash, _normalize_password(password)))
 
 
 def _run_in_thread(function: Callable[..., object], *arguments: str) -> object:
@@ -26,6 +26,6 @@ def _run_in_thread(function: Callable[..., object], *arguments: str) -> object:
         return get_hub().threadpool.apply(function, arguments)
 
 
-def _normalize(password: str) -> str:
+def _normalize_password(password: str) -> str:
     """Make the composed and decomposed forms of an accent, which vary by keyboard, equal."""
     return unicodedata.normalize("NFKC", password)

@@ -6,7 +6,7 @@ from sqlalchemy import or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from planloom.accounts.models import User
-from planloom.auth.email_ownership import send_verification_code
+from planloom.auth.email_ownership import EmailTakenError, send_verification_code
 from planloom.auth.passwords import check_password, hash_password
 from planloom.auth.schemas import SignUpRequest
 from planloom.database import get_session
@@ -26,7 +26,7 @@ def register_user(request: SignUpRequest) -> User:
         .returning(User)
     )
     if user is None:
-        raise ApiError(ErrorCode.EMAIL_TAKEN, "email already belongs to an account")
+        raise EmailTakenError
     send_verification_code(user, request.email)
     return user
 

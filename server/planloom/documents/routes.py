@@ -12,10 +12,7 @@ from planloom.documents.schemas import (
     DocumentUpload,
 )
 from planloom.http.rate_limits import get_account_key, limiter
-from planloom.http.router import Router
-
-# The allowance for the multipart boundaries and the form's other fields.
-FORM_OVERHEAD_BYTES = 64 * 1024
+from planloom.http.router import FORM_OVERHEAD_BYTES, Router
 
 router = Router()
 

@@ -20,6 +20,9 @@ from planloom.http.error_responses import ErrorResponse
 from planloom.http.json_bodies import MAX_JSON_BODY_BYTES
 from planloom.http.responses import create_json_response
 
+# What an upload's max_body_bytes allows for the multipart boundaries and the form's other fields.
+FORM_OVERHEAD_BYTES = 64 * 1024
+
 Method = Literal["GET", "POST", "PUT", "PATCH", "DELETE"]
 View = Callable[..., BaseModel | Response | None]
 ViewT = TypeVar("ViewT", bound=View)

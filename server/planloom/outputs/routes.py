@@ -5,9 +5,8 @@ from flask import Response
 
 from planloom.auth.current_user import get_current_user
 from planloom.deliverables.access import lock_deliverable
-from planloom.documents.routes import FORM_OVERHEAD_BYTES
 from planloom.http.rate_limits import get_account_key, limiter
-from planloom.http.router import Router
+from planloom.http.router import FORM_OVERHEAD_BYTES, Router
 from planloom.outputs import service
 from planloom.outputs.access import load_output, require_owner_or_author
 from planloom.outputs.files import create_download_response, store_upload

@@ -1,4 +1,4 @@
-"""When a project will finish, in time linear in its tasks and dependencies."""
+"""When a project will finish, in time nearly linear in its tasks and dependencies."""
 
 from collections import defaultdict
 from collections.abc import Sequence
@@ -60,7 +60,7 @@ def compute_forecast(project: ProjectState) -> Forecast:
         max((task.due_date for task in tasks if task.due_date), default=date.min),
     )
     days_to_spare = count_days_to_spare(finish_date, project.deadline)
-    assignee_predecessors = _list_assignee_predecessors(tasks, calendar)
+    assignee_predecessors = _list_assignee_predecessors(tasks, projections, calendar)
     critical_indexes = _find_critical_indexes(projections, graph, assignee_predecessors, finish)
     is_late = days_to_spare is not None and days_to_spare < 0
     delaying_index = _find_delay_origin(projections, critical_indexes, is_late)
@@ -116,17 +116,20 @@ def _propagate_delays(projections: Sequence[_Projection], graph: TaskGraph) -> N
 
 
 def _list_assignee_predecessors(
-    tasks: Sequence[ProjectTask], calendar: WorkCalendar
-) -> list[Sequence[int]]:
-    """For each unstarted task, list its assignee's tasks that are due the working day before it."""
+    tasks: Sequence[ProjectTask], projections: Sequence[_Projection], calendar: WorkCalendar
+) -> list[list[int]]:
+    """For each unstarted task, list its assignee's tasks that are due the working day before it.
+
+    A list is ordered by projected end, and is shared by the tasks that start on one day.
+    """
     indexes_by_end: defaultdict[tuple[str | None, int], list[int]] = defaultdict(list)
-    for index, task in enumerate(tasks):
+    for index, task in sorted(enumerate(tasks), key=lambda item: projections[item[0]].end):
         if task.assignee_id and task.due_date:
             indexes_by_end[task.assignee_id, calendar.get_end_index(task.due_date)].append(index)
     return [
-        indexes_by_end.get((task.assignee_id, calendar.get_start_index(task.start_date) - 1), ())
+        indexes_by_end.get((task.assignee_id, calendar.get_start_index(task.start_date) - 1), [])
         if task.start_date and not task.is_started
-        else ()
+        else []
         for task in tasks
     ]
 
@@ -134,7 +137,7 @@ def _list_assignee_predecessors(
 def _find_critical_indexes(
     projections: Sequence[_Projection],
     graph: TaskGraph,
-    assignee_predecessors: Sequence[Sequence[int]],
+    assignee_predecessors: Sequence[list[int]],
     finish: int,
 ) -> list[int]:
     """Search backwards from finish, through the predecessors that leave no working day free."""
@@ -143,7 +146,12 @@ def _find_critical_indexes(
     while pending_indexes:
         index = pending_indexes.pop()
         latest_end = projections[index].end - projections[index].remaining_days
-        for predecessor in (*graph.predecessors[index], *assignee_predecessors[index]):
+        predecessors = list(graph.predecessors[index])
+        # Removing the reached tasks from the shared list keeps the search from being quadratic.
+        shared_indexes = assignee_predecessors[index]
+        while shared_indexes and projections[shared_indexes[-1]].end >= latest_end:
+            predecessors.append(shared_indexes.pop())
+        for predecessor in predecessors:
             if predecessor not in reached_indexes and projections[predecessor].end >= latest_end:
                 reached_indexes.add(predecessor)
                 pending_indexes.append(predecessor)
