@@ -1,5 +1,6 @@
 """The application factory."""
 
+import gc
 import time
 from pathlib import Path
 from typing import Literal
@@ -73,6 +74,8 @@ def create_app(
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.proxy_count, x_proto=settings.proxy_count
     )
+    # A large request triggers a full collection, which would traverse every imported object.
+    gc.freeze()
     return app
 
 
