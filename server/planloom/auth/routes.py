@@ -17,6 +17,7 @@ from planloom.auth.schemas import (
     VerifyEmailRequest,
 )
 from planloom.auth.sessions import end_sessions, start_session
+from planloom.auth.tokens import hash_token
 from planloom.errors import InvalidFieldError
 from planloom.http.rate_limits import get_account_key, limiter
 from planloom.http.router import Router
@@ -29,8 +30,8 @@ limit_verification_codes = limiter.shared_limit(
 
 
 def get_email_key() -> str:
-    """Return the body's normalized email, so that all spellings of it share one rate limit."""
-    return CodeRequest.model_validate(request.get_json()).email
+    """Return one key for all spellings of the body's email. It is hashed because it is logged."""
+    return hash_token(CodeRequest.model_validate(request.get_json()).email)
 
 
 @router.add_route("POST", "/auth/signup", status=HTTPStatus.CREATED, is_public=True)

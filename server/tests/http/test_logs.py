@@ -30,3 +30,13 @@ def test_log_entry_names_the_route_and_no_request_value(owner, project, logs):
 
     assert json.loads(logs.text)["route"] == "/projects/<uuid:project_id>"
     assert not any(value in logs.text for value in (owner.token, "secret", str(project.id)))
+
+
+def test_exceeded_rate_limit_logs_no_email(anonymous, caplog):
+    caplog.set_level(logging.INFO)
+
+    for _ in range(6):
+        anonymous.post("/auth/password-reset-code", {"email": "maya@example.com"})
+
+    assert "ratelimit" in caplog.text
+    assert "maya" not in caplog.text
