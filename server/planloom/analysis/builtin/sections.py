@@ -21,6 +21,7 @@ _MIN_SENTENCE_WORD_COUNT = 5
 _MAX_SECTION_COUNT = 50
 _MAX_SECTION_DISTANCE = 3
 _MAX_SENTENCE_COUNT = 70
+_MAX_DOCUMENT_SENTENCE_COUNT = 400
 INTRODUCTORY_TOPICS = frozenset([Topic.OVERVIEW, Topic.BACKGROUND, Topic.PURPOSE])
 _ITEM_TOPICS = frozenset([Topic.GOALS, Topic.DELIVERABLES])
 _EXCLUDED_TOPICS = frozenset([Topic.EXCLUDED])
@@ -70,17 +71,40 @@ class Sections:
     def tables(self) -> list[Node]:
         return [node for node in self.nodes if node.table]
 
+    def find_lists(self, *topics: Topic | None) -> list[Node]:
+        """Return the nodes with a list below them, in sections on topics. None is no topic."""
+        lists = (
+            node
+            for node in self.nodes
+            if sum(child.kind == NodeKind.LIST_ITEM for child in node.children) > 1
+            and node.kind != NodeKind.LIST_ITEM
+            and set(_get_nearest_topics(node) or [None]).issubset(topics)
+        )
+        return list(islice(lists, _MAX_SECTION_COUNT))
+
     @cached_property
     def opening_sentences(self) -> list[Sentence]:
         """The first sentences of prose, where a document says what it is about."""
+        return self._collect_sentences(_MAX_SENTENCE_COUNT)
+
+    @cached_property
+    def all_sentences(self) -> list[Sentence]:
+        return self._collect_sentences(_MAX_DOCUMENT_SENTENCE_COUNT)
+
+    def _collect_sentences(self, max_count: int) -> list[Sentence]:
         sentences: list[Sentence] = []
         for node in self.nodes:
             topics = get_topics(node)
             if not topics or not topics <= _UNRELATED_TOPICS:
                 sentences += _split_prose(node)
-            if len(sentences) >= _MAX_SENTENCE_COUNT:
+            if len(sentences) >= max_count:
                 break
         return sentences
+
+
+def _get_nearest_topics(node: Node) -> frozenset[Topic]:
+    subjects = (other.subject for other in (node, *node.walk_ancestors()))
+    return next((subject.topics for subject in subjects if subject.topics), frozenset())
 
 
 def compile_numbered_terms(key: str) -> Terms:
@@ -156,8 +180,8 @@ def _get_name(node: Node) -> str:
     return node.label or node.text
 
 
-def read_first_group(sections: list[Node], read_section: Callable[[Node], list[T]]) -> list[T]:
-    """Read the first section that has items, and the sections that directly follow it.
+def read_groups(sections: list[Node], read_section: Callable[[Node], list[T]]) -> Iterator[list[T]]:
+    """Yield the items of each run of sections that directly follow one another.
 
     A document that returns to a topic later restates its items in other words.
     """
@@ -165,11 +189,16 @@ def read_first_group(sections: list[Node], read_section: Callable[[Node], list[T
     previous = None
     for section in sections:
         if len(items) > 1 and previous and not _is_next_section(section, previous):
-            break
+            yield items
+            items = []
         if section_items := read_section(section):
             items += section_items
             previous = section
-    return items
+    yield items
+
+
+def read_first_group(sections: list[Node], read_section: Callable[[Node], list[T]]) -> list[T]:
+    return next(read_groups(sections, read_section))
 
 
 def _is_next_section(section: Node, previous: Node) -> bool:

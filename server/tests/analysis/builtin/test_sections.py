@@ -134,3 +134,27 @@ def test_bold_line_after_a_full_line_is_a_heading(summarize_elements):
     )
 
     assert get_texts(summary.risks) == ITEMS
+
+
+def test_contents_without_page_numbers_are_not_sections(summarize_elements):
+    summary = summarize_elements(
+        pdf.create_heading("Contents"),
+        pdf.create_heading("Deliverables"),
+        pdf.create_list(["North bank", "South bank"]),
+        pdf.create_heading("Wildlife"),
+        pdf.create_page_break(),
+        pdf.create_heading("Wildlife"),
+        pdf.create_paragraph("Herons nest on the island."),
+        pdf.create_heading("Deliverables"),
+        pdf.create_list(ITEMS),
+    )
+
+    assert get_texts(summary.deliverables) == ITEMS
+
+
+def test_empty_section_holds_the_headings_that_follow_it(summarize_elements):
+    headings = ["Deliverables", *ITEMS, "Budget"]
+
+    summary = summarize_elements([pdf.create_heading(text) for text in headings])
+
+    assert get_texts(summary.deliverables) == ITEMS

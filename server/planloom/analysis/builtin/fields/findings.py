@@ -45,6 +45,8 @@ def create_finding(text: str, page: int, quote: str = "") -> Finding:
 
 def convert_entry(entry: Entry, min_name_word_count: int) -> Finding:
     """Word an entry as "name: description", or as its name if that alone says enough."""
+    if not (entry.description or entry.details):
+        return create_finding(entry.name, entry.page)
     name = polish_phrase(entry.name, MAX_ITEM_LENGTH)
     is_vague = is_category(name) or count_words(name) < min_name_word_count
     description = entry.description or (entry.details if is_vague else "")

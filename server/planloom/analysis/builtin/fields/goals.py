@@ -1,15 +1,22 @@
 """Extracts what the project is meant to achieve."""
 
+from collections.abc import Iterable
 from itertools import filterfalse
 
 from planloom.analysis.builtin.entries import EntryRules, collect_entries, create_entry
+from planloom.analysis.builtin.fields.candidates import (
+    ListSource,
+    ProseSource,
+    Source,
+    select_items,
+)
 from planloom.analysis.builtin.fields.findings import (
     Finding,
     convert_entry,
     convert_sentences,
     find_complements,
-    remove_duplicates,
 )
+from planloom.analysis.builtin.item_kinds import ItemKind
 from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import starts_with_verb
 from planloom.analysis.builtin.sections import (
@@ -25,6 +32,14 @@ from planloom.analysis.builtin.sections import (
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
+_KIND_WEIGHTS = {
+    ItemKind.AIM: 1.5,
+    ItemKind.CREATION: 1.0,
+    ItemKind.ACTION: 0.5,
+    ItemKind.FEATURE: 0.25,
+    ItemKind.ARTIFACT: -0.5,
+    ItemKind.STATEMENT: -0.5,
+}
 _RULES = EntryRules(
     topics=frozenset([Topic.GOALS, Topic.PURPOSE, Topic.OUTCOMES]),
     column_terms=Terms(r"\b<columns.goals>\b"),
@@ -41,27 +56,39 @@ _MAX_PROSE_GOAL_COUNT = 3
 
 
 def extract_goals(sections: Sections) -> list[Finding]:
-    numbered = [
-        convert_entry(create_entry(node), _MIN_NAME_WORD_COUNT)
-        for node in sections.find_numbered(_NUMBERED_TERMS)
+    find = sections.find_sections
+    sources: list[Source] = [
+        ListSource(7, lambda: _read_numbered(sections)),
+        ProseSource(6, lambda: _read_sections(select_project_level(find(Topic.GOALS)))),
+        ProseSource(4.5, lambda: _read_sections(find(Topic.GOALS, is_exact=False)[:2])),
+        ProseSource(4, lambda: _read_sections(find(Topic.PURPOSE)[:2])),
+        ProseSource(
+            3.5, lambda: _read_stated(filterfalse(_is_background, sections.opening_sentences))
+        ),
+        ProseSource(2.5, lambda: _read_stated(sections.opening_sentences)),
+        ProseSource(2.5, lambda: _read_imperative_overview(sections)),
+        ListSource(2.5, lambda: [_read_sections(find(Topic.OUTCOMES)[:1])]),
+        ProseSource(2, lambda: _read_stated(sections.all_sentences)[:1]),
+        ProseSource(2, lambda: _read_implied(sections.opening_sentences)),
+        ListSource(1.25, lambda: map(_read_list, sections.find_lists(*INTRODUCTORY_TOPICS, None))),
     ]
-    if len(numbered) > 1:
-        return remove_duplicates(numbered)
-    goals = (
-        _read_sections(select_project_level(sections.find_sections(Topic.GOALS)))
-        or _read_sections(sections.find_sections(Topic.GOALS, is_exact=False)[:2])
-        or _read_sections(sections.find_sections(Topic.PURPOSE)[:2])
-        or _read_stated(list(filterfalse(_is_background, sections.opening_sentences)))
-        or _read_stated(sections.opening_sentences)
-        or _read_imperative_overview(sections)
-        or _read_sections(sections.find_sections(Topic.OUTCOMES)[:1])
-        or _read_implied(sections.opening_sentences)
-    )
-    return remove_duplicates(goals)
+    return select_items(sources, _KIND_WEIGHTS)
+
+
+def _read_numbered(sections: Sections) -> list[list[Finding]]:
+    entries = list(map(create_entry, sections.find_numbered(_NUMBERED_TERMS)))
+    goals = [convert_entry(entry, _MIN_NAME_WORD_COUNT) for entry in entries]
+    return [goals] if len(goals) > 1 else []
 
 
 def _read_sections(sections: list[Node]) -> list[Finding]:
     return read_first_group(sections, _read_section)
+
+
+def _read_list(section: Node) -> list[Finding]:
+    return [
+        convert_entry(entry, _MIN_NAME_WORD_COUNT) for entry in collect_entries(section, _RULES)
+    ]
 
 
 def _read_section(section: Node) -> list[Finding]:
@@ -111,7 +138,7 @@ def _is_background(sentence: Sentence) -> bool:
     )
 
 
-def _read_stated(sentences: list[Sentence]) -> list[Finding]:
+def _read_stated(sentences: Iterable[Sentence]) -> list[Finding]:
     return convert_sentences(find_complements(sentences, _STATED_TERMS)[:_MAX_PROSE_GOAL_COUNT])
 
 

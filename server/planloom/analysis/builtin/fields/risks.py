@@ -11,13 +11,19 @@ from planloom.analysis.builtin.entries import (
     create_entry,
     read_entries,
 )
+from planloom.analysis.builtin.fields.candidates import (
+    ListSource,
+    ProseSource,
+    Source,
+    select_items,
+)
 from planloom.analysis.builtin.fields.findings import (
     Finding,
     convert_entry,
     convert_sentences,
     find_complements,
-    remove_duplicates,
 )
+from planloom.analysis.builtin.item_kinds import ItemKind
 from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import count_words, split_sentences
 from planloom.analysis.builtin.sections import (
@@ -31,6 +37,13 @@ from planloom.analysis.builtin.table_rows import find_column, get_headers
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
+# An item that starts with a verb is a mitigation.
+_KIND_WEIGHTS = {
+    ItemKind.STATEMENT: 0.5,
+    ItemKind.ACTION: -2.0,
+    ItemKind.CREATION: -3.0,
+    ItemKind.AIM: -3.0,
+}
 _COLUMN_TERMS = Terms(r"\b<columns.risks>\b")
 _RULES = EntryRules(
     frozenset([Topic.RISKS, Topic.CHALLENGES]),
@@ -53,19 +66,18 @@ _MAX_TERSE_WORD_COUNT = 12
 
 
 def extract_risks(sections: Sections) -> list[Finding]:
-    stated = select_project_level(sections.find_sections(Topic.RISKS))
-    challenges = sections.find_sections(Topic.CHALLENGES)
-    risks = (
-        _read_tables(sections)
-        or _read_lists(stated)
-        or _read_lists(sections.find_sections(Topic.RISKS, is_exact=False))
-        or _read_terse_prose(stated)
-        or _read_prose(stated)
-        or _read_lists(challenges)
-        or _read_prose(challenges)
-        or _read_stated(sections.opening_sentences)
-    )
-    return remove_duplicates(risks)
+    find = sections.find_sections
+    stated = select_project_level(find(Topic.RISKS))
+    sources: list[Source] = [
+        ListSource(6, lambda: [_read_tables(sections)]),
+        ListSource(6, lambda: [_read_lists(stated)]),
+        ListSource(4.5, lambda: [_read_lists(find(Topic.RISKS, is_exact=False))]),
+        ProseSource(4, lambda: _read_terse_prose(stated) or _read_prose(stated)),
+        ListSource(3.5, lambda: [_read_lists(find(Topic.CHALLENGES))]),
+        ProseSource(3, lambda: _read_prose(find(Topic.CHALLENGES))),
+        ProseSource(2.5, lambda: _read_stated(sections.opening_sentences)),
+    ]
+    return select_items(sources, _KIND_WEIGHTS)
 
 
 def _read_tables(sections: Sections) -> list[Finding]:

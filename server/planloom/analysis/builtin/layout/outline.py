@@ -12,6 +12,7 @@ from planloom.analysis.builtin.layout.headings import (
     split_label,
 )
 from planloom.analysis.builtin.layout.nodes import Node, NodeKind
+from planloom.analysis.builtin.layout.repairs import fill_empty_sections, remove_contents
 from planloom.analysis.builtin.layout.subjects import assign_subjects
 from planloom.analysis.builtin.layout.tables import Table
 from planloom.analysis.builtin.phrases import count_words
@@ -31,6 +32,7 @@ _TABULAR_TOPICS = frozenset(
 
 def build_outline(elements: list[Block | Table], body: BodyStyle) -> Node:
     builder = _OutlineBuilder(body)
+    elements = remove_contents(elements)
     for element, following in zip_longest(elements, elements[1:]):
         if isinstance(element, Table):
             builder.add_table(element)
@@ -39,6 +41,7 @@ def build_outline(elements: list[Block | Table], body: BodyStyle) -> Node:
     for index, node in enumerate(builder.root.walk_descendants()):
         node.index = index
     assign_subjects(builder.root)
+    fill_empty_sections(builder.root)
     return builder.root
 
 
@@ -186,6 +189,9 @@ def _is_child(block: Block, parent_block: Block, parent: Node) -> bool:
     if parent.kind == NodeKind.PARAGRAPH:
         if block.marker:
             return indent > -_INDENT_TOLERANCE or parent.text.endswith(":")
+        is_first_line_indent = abs(block.first.left - parent_block.first.left) < _INDENT_TOLERANCE
+        if is_first_line_indent and not parent.text.endswith(":"):
+            return False
         # Browsers draw bullets as graphics, which leaves only the indent.
         return indent > 2 * _INDENT_TOLERANCE and (
             parent.text.endswith(":") or len(block.lines) > 1 or indent < 45
