@@ -16,12 +16,7 @@ export function ProfileHeader({ account }: { account: Schemas['Account'] }) {
         <AppText variant="titleLarge" numberOfLines={2}>
           {account.displayName}
         </AppText>
-        <AppText
-          variant="labelLarge"
-          color="foregroundMedium"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-        >
+        <AppText variant="labelLarge" color="foregroundMedium">
           {account.email ?? 'No email'}
         </AppText>
       </View>
