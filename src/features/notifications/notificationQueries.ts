@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
+import { useAccount } from '../../api/queries';
 import { queryClient, refreshQueries } from '../../api/queryClient';
 import { getUserKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
@@ -63,9 +64,12 @@ export function useUpdatePreference() {
 }
 
 export function useLocalReminders({ enabled }: { enabled: boolean }) {
+  const timeZone = useAccount().data?.timeZone;
+  const disabledTypes = useNotificationPreferences({ enabled }).data?.disabledTypes;
+  const isSwitchedOff = disabledTypes?.includes('deadline');
   return useQuery({
-    // Every change to a task makes this topic stale.
-    queryKey: getUserKey('work', 'localReminders'),
+    // Every change to a task makes this topic stale. `work` omits an owner's unassigned tasks.
+    queryKey: getUserKey('projects', 'localReminders', { timeZone, isSwitchedOff }),
     queryFn: ({ signal }) => api.get('/local-reminders', { signal }),
     enabled,
   });

@@ -4,6 +4,9 @@ import { router } from 'expo-router';
 
 import {
   advanceTime,
+  buildAccount,
+  buildProjectChange,
+  buildTaskCard,
   device,
   pressButton,
   PROJECT_ID,
@@ -14,6 +17,9 @@ import {
   services,
   terminateApp,
 } from '../../../tests/render';
+import { getBoardQueryOptions } from '../../api/boardCache';
+import { queryClient } from '../../api/queryClient';
+import { getUserKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { clearSession } from '../auth/session';
 import { NotificationBell } from './NotificationBell';
@@ -253,6 +259,47 @@ describe('push', () => {
 
     expect(Object.values(data)).not.toContain(null);
     expect(screen).toHavePathname(`/projects/${PROJECT_UUID}/tasks/${TASK_ID}`);
+  });
+
+  test('local reminders follow a task that is not in My work', async () => {
+    arrangeLocalReminders();
+    await renderScreen(<PushConnection />);
+    queryClient.setQueryData(getUserKey('work'), { tasks: [] });
+    queryClient.setQueryData(getBoardQueryOptions(PROJECT_ID).queryKey, { revision: 1, tasks: [] });
+    arrangeLocalReminders(3_600_000);
+
+    const tasks = [buildTaskCard({ assigneeId: null })];
+    device.emitProjectChange(buildProjectChange({ revision: 2, tasks }));
+    await advanceTime(2000);
+
+    expect(device.push.schedule).toHaveLength(1);
+  });
+
+  test('local reminders follow the account’s time zone', async () => {
+    arrangeLocalReminders(3_600_000);
+    await renderScreen(<PushConnection />);
+    arrangeLocalReminders(7_200_000);
+    server.arrange('get', '/account', buildAccount({ timeZone: 'Asia/Tokyo' }));
+
+    device.emitUserChange({ staleTopics: ['account'] });
+    await advanceTime();
+
+    expect(device.push.schedule.map(({ body }) => body)).toEqual(['Task at 7200000']);
+  });
+
+  test('local reminders are canceled when their switch is turned off', async () => {
+    arrangeLocalReminders(3_600_000);
+    await renderScreen(<PushConnection />);
+    arrangeLocalReminders();
+    server.arrange('get', '/notification-preferences', {
+      disabledTypes: ['deadline'],
+      isPushAvailable: false,
+    });
+
+    device.emitUserChange({ staleTopics: ['account'] });
+    await advanceTime();
+
+    expect(device.push.schedule).toEqual([]);
   });
 
   test('local reminders are canceled once the server has a gateway', async () => {
