@@ -167,14 +167,11 @@ def split_enumeration(text: str, splits_phrases: bool) -> list[str]:
         return parts if has_own_statement else parts[1:]
     if len(parts := _split_text(text, _SEMICOLON_TERMS)) > (1 if splits_phrases else 2):
         return parts
-    if (
-        starts_with_verb(text)
-        and len(parts := _split_text(text, _INFINITIVE_CONJUNCTION_TERMS)) > 1
+    parts = _split_text(text, _INFINITIVE_CONJUNCTION_TERMS)
+    if all(
+        starts_with_verb(part) and count_words(part) >= _MIN_CLAUSE_WORD_COUNT for part in parts
     ):
-        if all(
-            starts_with_verb(part) and count_words(part) >= _MIN_CLAUSE_WORD_COUNT for part in parts
-        ):
-            return parts
+        return parts
     if splits_phrases and _are_parallel(parts := _split_text(text, _CONJUNCTION_TERMS), text):
         return parts
     return [text]

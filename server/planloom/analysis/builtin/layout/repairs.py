@@ -1,5 +1,6 @@
 """Corrects an outline where the fonts alone do not show how its sections nest."""
 
+from functools import partial
 from itertools import takewhile
 
 from planloom.analysis.builtin.layout.blocks import Block
@@ -34,8 +35,9 @@ def remove_contents(elements: list[Block | Table]) -> list[Block | Table]:
 
 
 def _get_name(element: Block | Table) -> str:
-    is_name = isinstance(element, Block) and count_words(element.text) <= _MAX_NAME_WORD_COUNT
-    return element.text.lower().rstrip(":") if is_name else ""
+    if isinstance(element, Table) or count_words(element.text) > _MAX_NAME_WORD_COUNT:
+        return ""
+    return element.text.lower().rstrip(":")
 
 
 def fill_empty_sections(parent: Node) -> None:
@@ -50,7 +52,7 @@ def fill_empty_sections(parent: Node) -> None:
             fill_empty_sections(node)
         elif node.subject.exact_topics & _LIST_TOPICS and not node.label:
             start = parent.children.index(node) + 1
-            items = list(takewhile(lambda other: _is_item(other, node), parent.children[start:]))
+            items = list(takewhile(partial(_is_item, node), parent.children[start:]))
             if len(items) > 1:
                 del parent.children[start : start + len(items)]
                 node.children = items
@@ -58,6 +60,6 @@ def fill_empty_sections(parent: Node) -> None:
                     item.parent = node
 
 
-def _is_item(node: Node, section: Node) -> bool:
+def _is_item(section: Node, node: Node) -> bool:
     is_numbered = all(other.block and other.block.is_numbered for other in (node, section))
     return node.kind == NodeKind.HEADING and not (node.subject.is_exact or is_numbered)
