@@ -82,10 +82,10 @@ def read_rows(node: Node, column_terms: Terms) -> list[TableRow]:
         if not headers or not _ATTRIBUTE_TERMS.search(headers[index])
     ]
     for index in (*named, *find_column(headers, _NAME_TERMS), *unnamed):
-        item_rows = [row for row in rows if _is_item(row[index])]
+        item_rows = [row for row in rows if is_item(row[index])]
         filled_count = sum(bool(row[index].blocks) for row in rows) if index in named else len(rows)
         if len(item_rows) > _MIN_ITEM_ROW_RATIO * filled_count:
-            return [TableRow(_split_cell(row[index]), row, headers) for row in item_rows]
+            return [TableRow(split_cell(row[index]), row, headers) for row in item_rows]
     return []
 
 
@@ -93,7 +93,7 @@ def _is_bold(row: Row) -> bool:
     return all(block.is_bold for cell in row for block in cell.blocks)
 
 
-def _is_item(cell: Cell) -> bool:
+def is_item(cell: Cell) -> bool:
     """Return whether cell has words besides identifiers, dates and periods."""
     text = cell.text
     for match in reversed(list(_NON_ITEM_TERMS.finditer(text[:80]))):
@@ -101,7 +101,7 @@ def _is_item(cell: Cell) -> bool:
     return bool(_WORD_PATTERN.search(text))
 
 
-def _split_cell(cell: Cell) -> list[Block]:
+def split_cell(cell: Cell) -> list[Block]:
     """Return each bullet of a cell that is a list, or else the cell's text before any bullet."""
     first, *others = cell.blocks
     if first.marker and others and all(block.marker for block in others):

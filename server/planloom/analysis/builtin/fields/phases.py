@@ -9,12 +9,12 @@ from planloom.analysis.builtin.entries import (
     Entry,
 )
 from planloom.analysis.builtin.fields.findings import Finding, remove_duplicates
-from planloom.analysis.builtin.fields.schedules import (
+from planloom.analysis.builtin.fields.schedule_scores import (
     MIN_PHASE_COUNT,
-    TIME_EXPRESSION,
-    find_schedules,
+    PHASE_NUMBER_EXPRESSION,
     get_time_texts,
 )
+from planloom.analysis.builtin.fields.schedules import find_schedule
 from planloom.analysis.builtin.layout.headings import split_label
 from planloom.analysis.builtin.layout.nodes import NodeKind
 from planloom.analysis.builtin.phrases import (
@@ -27,39 +27,35 @@ from planloom.analysis.builtin.sections import (
     Sections,
 )
 from planloom.analysis.builtin.table_rows import TableRow, find_column
+from planloom.analysis.builtin.times import TIME_EXPRESSION, TIME_RANGE_EXPRESSION
 from planloom.analysis.builtin.vocabulary import Terms, fold_text, get_words
 from planloom.analysis.schemas import MAX_PHASE_NAME_LENGTH
 
-_TIME_RANGE = rf"{TIME_EXPRESSION}(?:(?: ?[-–—&,/] ?| <dates.range> )(?:{TIME_EXPRESSION}|\d+\b))*"
 _SEPARATOR = r"[ :,.|–—-]"
 _PREFIX_TERMS = Terms(
-    rf"(?:(?:<numbered.phases>{NUMBER_EXPRESSION}|(?:<dates.prepositions> )?{_TIME_RANGE}"
+    rf"(?:(?:<numbered.phases>{PHASE_NUMBER_EXPRESSION}|(?:<dates.prepositions> )?{TIME_RANGE_EXPRESSION}"
     rf"|\([^()]{{0,20}}{TIME_EXPRESSION}[^()]{{0,30}}\)){_SEPARATOR}*)+"
 )
 _SUFFIX_TERMS = Terms(
-    rf" ?[(\[][^()]{{0,20}}?{TIME_EXPRESSION}"
-    rf"|{_SEPARATOR}+(?:<dates.prepositions>:? )*{_TIME_RANGE}(?= ?[:.(–—-]|$)"
+    rf" ?[(\[][^()]{{0,20}}?{TIME_EXPRESSION}| ?\(<numbered.phases>{NUMBER_EXPRESSION}\)"
+    rf"|{_SEPARATOR}+(?:<dates.prepositions>:? )*{TIME_RANGE_EXPRESSION}(?= ?[:.(–—-]|$)"
 )
 _STATE_WORDS = get_words("words.states")
 _NUMBER_ONLY_TERMS = Terms(rf"<numbered.phases>s?{NUMBER_EXPRESSION}(?: \w+)?")
 _DESCRIPTION_COLUMN_TERMS = Terms(r"\b<columns.names>\b")
-_PROJECT_DATE_TERMS = Terms(r"<dates.deadline>|<dates.start>")
 _MAX_NAME_WORD_COUNT = 12
 
 
 def extract_phases(sections: Sections, dates: DateReader) -> list[Finding]:
     """Read one schedule, because a document often states the same one in several forms."""
-    for entries in find_schedules(sections):
-        named = [entry for entry in entries if not _PROJECT_DATE_TERMS.fullmatch(entry.name)]
-        # A label that several entries share, such as a team's name, does not tell them apart.
-        label_counts = Counter(entry.name for entry in named)
-        phases = remove_duplicates(
-            _convert_entry(entry, dates, has_shared_label=label_counts[entry.name] > 1)
-            for entry in named
-        )
-        if len(phases) >= MIN_PHASE_COUNT:
-            return phases
-    return []
+    entries = find_schedule(sections)
+    # A label that several entries share, such as a team's name, does not tell them apart.
+    label_counts = Counter(entry.name for entry in entries)
+    phases = remove_duplicates(
+        _convert_entry(entry, dates, has_shared_label=label_counts[entry.name] > 1)
+        for entry in entries
+    )
+    return phases if len(phases) >= MIN_PHASE_COUNT else []
 
 
 def _convert_entry(entry: Entry, dates: DateReader, has_shared_label: bool) -> Finding:
@@ -73,7 +69,10 @@ def _convert_entry(entry: Entry, dates: DateReader, has_shared_label: bool) -> F
     mentions = next(filter(None, map(dates.find_dates, get_time_texts(entry))), [])
     if not mentions:
         return finding
-    first_day, last_day = mentions[0].first_day, mentions[:2][-1].last_day
+    # A row's dates include those of the rows nested in it. Later dates in a text are often asides.
+    mentions = mentions if entry.row else mentions[:2]
+    first_day = min(mention.first_day for mention in mentions)
+    last_day = max(mention.last_day for mention in mentions)
     return replace(
         finding, start_date=first_day if first_day < last_day else None, end_date=last_day
     )

@@ -1,144 +1,133 @@
 """Finds the lists, tables and numbered headings that can be a project's schedule."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
+from dataclasses import replace
 
-from planloom.analysis.builtin.dates import DATE_EXPRESSION
-from planloom.analysis.builtin.entries import (
-    NUMBER_EXPRESSION,
-    Entry,
-    EntryRules,
-    collect_entries,
-    create_entry,
-    read_entries,
-)
+from planloom.analysis.builtin.entries import Entry, EntryRules, collect_entries, create_entry
 from planloom.analysis.builtin.fields.findings import find_complements
-from planloom.analysis.builtin.layout.nodes import Node, NodeKind
-from planloom.analysis.builtin.sections import (
-    Sections,
-    compile_numbered_terms,
-    get_sentences,
-    select_project_level,
+from planloom.analysis.builtin.fields.schedule_scores import (
+    MIN_PHASE_COUNT,
+    MIN_SCORE,
+    PHASE_NUMBER_EXPRESSION,
+    SUFFICIENT_SCORE,
+    Schedule,
+    score_schedule,
 )
-from planloom.analysis.builtin.table_rows import find_column, get_headers
+from planloom.analysis.builtin.fields.schedule_tables import continues_table, read_table_schedule
+from planloom.analysis.builtin.layout.nodes import Node, NodeKind
+from planloom.analysis.builtin.sections import Sections, get_sentences
+from planloom.analysis.builtin.times import LEADING_TIME_TERMS
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
-TIME_EXPRESSION = (
-    rf"(?:{DATE_EXPRESSION}|\b<numbered.periods> ?\d+|\b\d+(?: ?[-–] ?\d+)? <numbered.periods>\b"
-    r"|\b\d\d?/\d\d?\b|\bq[1-4]\b|\b20\d\d\b|\btb[ad]\b|\b<dates.months>\b(?= ?[-–—:/)]|$))"
-)
-MIN_PHASE_COUNT = 2
-_COLUMN_TERMS = Terms(r"\b<columns.phases>\b")
 _RULES = EntryRules(
-    frozenset([Topic.MILESTONES, Topic.SCHEDULE]), _COLUMN_TERMS, groups_by_period=False
+    frozenset([Topic.MILESTONES, Topic.SCHEDULE]),
+    Terms(r"\b<columns.phases>\b"),
+    groups_by_period=False,
 )
-_METHOD_TERMS = Terms(r"\b<lead_ins.method>\b")
-_WORK_COLUMN_TERMS = Terms(r"\b<columns.work>\b")
-_NUMBERED_TERMS = compile_numbered_terms("phases")
+_SERIES_TERMS = Terms(
+    rf"(?P<word><numbered.phases>|<numbered.periods>)s?(?P<number>{PHASE_NUMBER_EXPRESSION})"
+    r"(?: ?[:.,(–—-]| |$)"
+)
+_FIRST_NUMBER_TERMS = Terms(r"\W*(?:0?[01]\b|[ia]$|one$|1\D)")
+_FIELD_TERMS = Terms(r"(?:<dates.deadline>|<dates.start>|<phases.fields>)[:.]?")
 _ORDINAL_TERMS = Terms(r"\b<sentences.phase> ")
-_PERIOD_TERMS = compile_numbered_terms("periods")
-_SCHEDULE_TERMS = Terms(
-    rf"{TIME_EXPRESSION}|\b<numbered.phases>{NUMBER_EXPRESSION}|^\d\d?(?: ?[-–] ?\d\d?)? \|"
-)
-_TIME_TERMS = Terms(rf"(?:<dates.prepositions> )?{TIME_EXPRESSION}")
-_MAX_DETAIL_LENGTH = 80
 _MAX_EXPANDED_COUNT = 3
+# A later candidate that is only slightly better usually restates the earlier one.
+_SCORE_MARGIN = 0.3
 
 
-def find_schedules(sections: Sections) -> Iterator[list[Entry]]:
-    """Yield the candidate lists of phases, the most reliable first."""
-    milestones = select_project_level(sections.find_sections(Topic.MILESTONES))
-    # Of two lists of milestones, the longer one is the plan and the shorter one its summary.
-    lists = [next(filter(_has_enough_entries, _read_section(node)), []) for node in milestones]
-    yield from sorted(lists, key=lambda entries: (not _is_scheduled(entries), -len(entries)))
-    schedules = sections.find_sections(Topic.SCHEDULE)
-    for section in schedules:
-        yield from filter(_is_scheduled, _read_section(section))
-    for table in sections.tables:
-        if find_column(get_headers(table)[:2], _COLUMN_TERMS):
-            yield read_entries(table, _RULES)
-    yield _select_series(sections.nodes, _NUMBERED_TERMS)
-    for section in schedules:
-        if Topic.GOALS not in section.subject.topics:
-            yield list(filter(_is_listed, collect_entries(section, _RULES)))
-    yield from _find_implied_schedules(sections)
+def find_schedule(sections: Sections) -> list[Entry]:
+    """Return the entries of the candidate with the most evidence, or none if it has too little."""
+    best: list[Entry] = []
+    min_score = MIN_SCORE
+    for find_candidates in (_find_named_schedules, _find_other_schedules):
+        for schedule in map(_remove_fields, find_candidates(sections)):
+            if (score := score_schedule(schedule)) > min_score:
+                best, min_score = schedule.entries, score + _SCORE_MARGIN
+        if min_score >= SUFFICIENT_SCORE:
+            break
+    return _expand_entries(best) or _read_ordinal_sentences(sections)
 
 
-def _find_implied_schedules(sections: Sections) -> Iterator[list[Entry]]:
-    """Yield the candidates that no heading names exactly."""
-    for section in sections.find_sections(Topic.MILESTONES, is_exact=False):
-        yield collect_entries(section, _RULES)
-    for section in sections.find_sections(Topic.SCHEDULE, is_exact=False):
-        yield from filter(_is_scheduled, _read_section(section))
-    yield _select_series(sections.nodes, _PERIOD_TERMS)
-    for table in sections.tables:
-        if find_column(get_headers(table), _WORK_COLUMN_TERMS):
-            yield from filter(_is_scheduled, [read_entries(table, _RULES)])
-    for section in sections.find_sections(Topic.MILESTONES, Topic.SCHEDULE, Topic.ACTIVITIES):
-        complements = find_complements(get_sentences(section), _ORDINAL_TERMS)
-        yield [Entry(phrase.text, "", phrase.node.page, phrase.node) for phrase in complements]
-    for section in sections.find_sections(Topic.ACTIVITIES, Topic.SCOPE):
-        yield from filter(_is_scheduled, [collect_entries(section, _RULES)])
-    for section in sections.find_sections(Topic.ACTIVITIES):
-        if _METHOD_TERMS.search(section.text):
-            yield from filter(_are_named_steps, [collect_entries(section, _RULES)])
+def _remove_fields(schedule: Schedule) -> Schedule:
+    """Remove entries such as "Start date", "Author" and "Total"."""
+    entries = [entry for entry in schedule.entries if not _FIELD_TERMS.fullmatch(entry.name)]
+    return replace(schedule, entries=entries)
 
 
-def _are_named_steps(entries: list[Entry]) -> bool:
-    """Return whether entries are a numbered list such as "1. Data collection: ..."."""
-    return len(entries) > MIN_PHASE_COUNT and all(
-        entry.description and entry.node.block and entry.node.block.is_numbered for entry in entries
-    )
+def _find_named_schedules(sections: Sections) -> Iterator[Schedule]:
+    """Yield the series such as "Phase 1", and the content of the sections about the schedule."""
+    yield from _find_series(sections.nodes)
+    for is_exact in (True, False):
+        for section in sections.find_sections(*_RULES.topics, is_exact=is_exact):
+            nodes = list(section.walk_descendants())
+            yield from _read_tables(node for node in nodes if node.table)
+            yield Schedule([entry for entry in collect_entries(section, _RULES) if not entry.row])
+            yield Schedule(_select_timeline(nodes))
 
 
-def _has_enough_entries(entries: list[Entry]) -> bool:
-    return len(entries) >= MIN_PHASE_COUNT
+def _find_other_schedules(sections: Sections) -> Iterator[Schedule]:
+    """Yield every table, list and sequence of subheadings."""
+    yield from _read_tables(sections.tables)
+    for parent in (sections.root, *sections.nodes):
+        if len(parent.children) > MIN_PHASE_COUNT:
+            for kind in (NodeKind.LIST_ITEM, NodeKind.HEADING, NodeKind.PARAGRAPH):
+                nodes = [node for node in parent.children if node.kind == kind]
+                if kind == NodeKind.PARAGRAPH:
+                    nodes = [node for node in nodes if node.label or node.text.endswith(":")]
+                if len(nodes) > MIN_PHASE_COUNT:
+                    yield Schedule(list(map(create_entry, nodes)))
 
 
-def _read_section(section: Node) -> Iterator[list[Entry]]:
-    nodes = list(section.walk_descendants())
-    yield _select_series(nodes, _NUMBERED_TERMS)
-    # A section can show its schedule both as a list and as a table.
-    entries = collect_entries(section, _RULES)
-    rows = [entry for entry in entries if entry.row]
-    yield rows if len(rows) >= MIN_PHASE_COUNT else _expand_entries(entries)
-    yield _select_series(nodes, _PERIOD_TERMS)
+def _read_tables(tables: Iterable[Node]) -> Iterator[Schedule]:
+    groups: list[list[Node]] = []
+    for table in tables:
+        if groups and continues_table(groups[-1][-1], table):
+            groups[-1].append(table)
+        else:
+            groups.append([table])
+    return map(read_table_schedule, groups)
 
 
-def _is_listed(entry: Entry) -> bool:
-    """Return False for the subsections of a plan, such as "3.2 Reporting"."""
-    block = entry.node.block
-    return entry.node.kind != NodeKind.HEADING or bool(block and "." not in block.marker[:-1])
-
-
-def _is_scheduled(entries: list[Entry]) -> bool:
-    """Return whether most entries have a date, a period or the number of a phase."""
-    count = sum(any(map(_SCHEDULE_TERMS.search, get_time_texts(entry))) for entry in entries)
-    return count > len(entries) / 2
-
-
-def get_time_texts(entry: Entry) -> list[str]:
-    """Return the texts that can state when entry takes place."""
-    if entry.row:
-        return [" | ".join(cell.text for cell in entry.row.cells)]
-    details = [
-        child.text for child in entry.node.children[:2] if len(child.text) < _MAX_DETAIL_LENGTH
-    ]
-    return [entry.node.text, *details]
-
-
-def _select_series(nodes: list[Node], terms: Terms) -> list[Entry]:
-    """Return the first node of each number, in the first series such as "Phase 1", "Phase 2"."""
-    series: dict[str, dict[str, Node]] = {}
+def _find_series(nodes: list[Node]) -> Iterator[Schedule]:
+    """Yield each series such as "Phase 1", "Phase 2". A number that recurs starts a new one."""
+    series_by_word: dict[str, list[dict[str, Node]]] = {}
     for node in nodes:
-        match = terms.match(node.text[:40])
-        # In "Sprint 1 was short", the number starts a sentence and not a name.
-        if match and not (match[0].endswith(" ") and node.text[match.end() :][:1].islower()):
-            word = match["word"].removesuffix("s")
-            series.setdefault(word, {}).setdefault(match["number"].strip(), node)
-    for members in series.values():
-        if len(members) >= MIN_PHASE_COUNT:
-            return [create_entry(node) for node in members.values()]
+        match = _SERIES_TERMS.match(node.text[:40])
+        if not match:
+            continue
+        # In "Phase 1 was short", the number starts a sentence and not a name.
+        if match[0].endswith(" ") and node.text[match.end() :][:1].islower():
+            continue
+        series = series_by_word.setdefault(match["word"].removesuffix("s"), [{}])
+        number = match["number"].strip()
+        if number in list(series[-1])[:-1]:
+            series.append({})
+        if "." not in number or number.partition(".")[0] not in series[-1]:
+            series[-1].setdefault(number, node)
+    for series in series_by_word.values():
+        for members in series:
+            is_partial = not _FIRST_NUMBER_TERMS.match(next(iter(members)))
+            yield Schedule(list(map(create_entry, members.values())), is_partial=is_partial)
+
+
+def _select_timeline(nodes: list[Node]) -> list[Entry]:
+    """Return the nodes that start with a date or a period, at the depth that has most of them."""
+    nodes_by_depth: dict[int, list[Node]] = {}
+    for node in nodes:
+        if LEADING_TIME_TERMS.match(node.text[:60]):
+            nodes_by_depth.setdefault(len(list(node.walk_ancestors())), []).append(node)
+    timeline = max([[], *nodes_by_depth.values()], key=len)
+    return list(map(create_entry, timeline))
+
+
+def _read_ordinal_sentences(sections: Sections) -> list[Entry]:
+    """Read prose such as "In the first phase, we will ..."."""
+    for section in sections.find_sections(*_RULES.topics, Topic.ACTIVITIES):
+        phrases = find_complements(get_sentences(section), _ORDINAL_TERMS)
+        if len(phrases) >= MIN_PHASE_COUNT:
+            return [Entry(phrase.text, "", phrase.node.page, phrase.node) for phrase in phrases]
     return []
 
 
@@ -149,6 +138,6 @@ def _expand_entries(entries: list[Entry]) -> list[Entry]:
     expanded = []
     for entry in entries:
         details = [] if entry.row else collect_entries(entry.node, _RULES)
-        is_timeline = all(_TIME_TERMS.match(detail.name) for detail in details)
+        is_timeline = all(LEADING_TIME_TERMS.match(detail.name) for detail in details)
         expanded += details if is_timeline and len(details) > len(entries) else [entry]
     return expanded

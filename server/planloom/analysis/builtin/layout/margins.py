@@ -2,7 +2,9 @@
 
 import re
 from bisect import bisect_left, bisect_right
-from collections import Counter
+from collections import defaultdict
+from itertools import chain
+from operator import attrgetter
 from statistics import median
 
 from planloom.analysis.builtin.vocabulary import Terms
@@ -11,6 +13,8 @@ from planloom.analysis.text.characters import BULLET
 from planloom.analysis.text.lines import Line
 
 _MARGIN_BASELINE_COUNT = 6
+_BASELINE_TOLERANCE = 1.0
+_MAX_RUNNING_SHIFT = 4.0
 _MIN_REPEATED_PAGE_RATIO = 0.4
 _MAX_RUNNING_SIZE_RATIO = 1.25
 _MIN_MARGIN_GAP_EM = 1.3
@@ -31,38 +35,59 @@ _LEADER_PATTERN = re.compile(r"(?:[.…_] ?){5}\s*(?:\d{1,3}|[ivx]+)$")
 
 def remove_margin_lines(document: PdfDocument) -> list[list[Line]]:
     """Return each page's lines without running headers, page numbers and contents entries."""
-    page_count = document.page_count
-    margins = [
-        [(line, _get_key(line, page_count)) for line in _find_margin_lines(page.lines)]
-        for page in document.pages
-    ]
-    counts = Counter(key for margin in margins for key in {key for _, key in margin})
-    min_count = max(2, _MIN_REPEATED_PAGE_RATIO * page_count)
+    margins = [_find_margin_lines(page.lines) for page in document.pages]
+    repeated_ids = _find_repeated_ids(margins)
     pages = []
     for page, margin in zip(document.pages, margins, strict=True):
-        margin_lines = [line for line, _ in margin]
-        repeated = [line for line, key in margin if counts[key] >= min_count]
+        repeated = [line for line in margin if id(line) in repeated_ids]
         removed_ids = {id(line) for line in _find_running_text(repeated, page.lines)}
-        removed_ids.update(id(line) for line in margin_lines if _is_page_number(line, margin_lines))
+        removed_ids.update(id(line) for line in margin if _is_page_number(line, margin))
         lines = [line for line in page.lines if id(line) not in removed_ids]
-        lines = _remove_contents(_remove_titled_contents(lines), page_count)
+        lines = _remove_contents(_remove_titled_contents(lines), document.page_count)
         pages.append([line for line in lines if not line.text.endswith(_LEADER)])
     return pages
 
 
 def _find_margin_lines(lines: list[Line]) -> list[Line]:
-    baselines = sorted({round(line.y) for line in lines})
-    outer = {*baselines[:_MARGIN_BASELINE_COUNT], *baselines[-_MARGIN_BASELINE_COUNT:]}
-    return [line for line in lines if round(line.y) in outer]
+    """Return the lines on the first and the last baselines of a page."""
+    baselines: list[float] = []
+    for y in sorted({line.y for line in lines}):
+        if not baselines or y - baselines[-1] > _BASELINE_TOLERANCE:
+            baselines.append(y)
+    if len(baselines) <= 2 * _MARGIN_BASELINE_COUNT:
+        return lines
+    top, bottom = baselines[_MARGIN_BASELINE_COUNT], baselines[-_MARGIN_BASELINE_COUNT]
+    return [line for line in lines if not top <= line.y < bottom]
 
 
-def _get_key(line: Line, page_count: int) -> tuple[str, int, float]:
-    """Ignore the numbers that can be page numbers."""
-    text = _DIGITS_PATTERN.sub(
-        lambda match: "" if int(match[0]) <= page_count + _MAX_PAGE_NUMBER_OFFSET else match[0],
-        line.text,
-    )
-    return text, round(line.y / 4), line.size
+def _find_repeated_ids(margins: list[list[Line]]) -> set[int]:
+    """Return the id of each line that many pages have at the same height."""
+    max_number = len(margins) + _MAX_PAGE_NUMBER_OFFSET
+    min_count = max(2, _MIN_REPEATED_PAGE_RATIO * len(margins))
+
+    def remove_page_number(match: re.Match[str]) -> str:
+        return "" if int(match[0]) <= max_number else match[0]
+
+    lines_by_key: defaultdict[tuple[str, float], list[Line]] = defaultdict(list)
+    for line in chain.from_iterable(margins):
+        lines_by_key[_DIGITS_PATTERN.sub(remove_page_number, line.text), line.size].append(line)
+    repeated_ids: set[int] = set()
+    for lines in lines_by_key.values():
+        if len(lines) >= min_count:
+            for group in _group_by_height(lines):
+                if len({line.page for line in group}) >= min_count:
+                    repeated_ids.update(map(id, group))
+    return repeated_ids
+
+
+def _group_by_height(lines: list[Line]) -> list[list[Line]]:
+    """Only distances decide, so that moving every page's content does not change the groups."""
+    groups: list[list[Line]] = []
+    for line in sorted(lines, key=attrgetter("y")):
+        if not groups or line.y - groups[-1][0].y > _MAX_RUNNING_SHIFT:
+            groups.append([])
+        groups[-1].append(line)
+    return groups
 
 
 def _is_page_number(line: Line, margin_lines: list[Line]) -> bool:

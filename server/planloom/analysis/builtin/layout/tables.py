@@ -6,14 +6,21 @@ right without moving down.
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from itertools import pairwise
 from math import inf
 
-from planloom.analysis.builtin.layout.blocks import Block, join_text
+from planloom.analysis.builtin.layout.blocks import Block, join_text, split_marker
 from planloom.analysis.builtin.topics import classify_heading
+from planloom.analysis.builtin.vocabulary import Terms
 
 _MAX_COLUMN_LINE_COUNT = 18
 _MAX_ROW_GAP_EM = 7
 _TOLERANCE = 2.0
+_MAX_LINE_SPACING_EM = 1.35
+# The header of a Gantt chart: five or more months, weeks, quarters or their initials.
+_TIME_SCALE_TERMS = Terms(
+    r"(?: (?:(?:<numbered.periods> ?|[qwms])?\d\d?|[jfmasond]|<dates.months>(?:[ '-]+\d+)?)){5}"
+)
 
 
 class Cell:
@@ -56,7 +63,14 @@ def find_tables(blocks: list[Block]) -> list[Block | Table]:
     """Return blocks with the cells of each table replaced by a Table."""
     elements: list[Block | Table] = []
     rows: list[Row] = []
-    for row in _group_rows(blocks):
+    for row, following in pairwise([*_group_rows(blocks), []]):
+        if rows and len(row) == 1:
+            if _starts_wrapped_cell(rows, row[0], following):
+                following[0] = Cell([*row[0].blocks, *following[0].blocks])
+                continue
+            if _is_chart_label(rows, row[0]):
+                rows += [[Cell([block])] for block in _split_lines(row[0].blocks[0])]
+                continue
         if rows and not _continues_table(rows, row):
             elements += _build_table(rows)
             rows = []
@@ -130,6 +144,51 @@ def _split_page_columns(row: Row) -> list[Row]:
     return [row]
 
 
+def _starts_wrapped_cell(rows: list[Row], cell: Cell, following: Row) -> bool:
+    """Return whether cell is the first line of the first cell of the following row."""
+    if len(following) < 2 or len(rows[-1]) < 2:
+        return False
+    last, first = cell.blocks[-1].last, following[0].blocks[0].first
+    return (
+        (last.page, last.size, last.is_bold) == (first.page, first.size, first.is_bold)
+        and 0 < first.y - last.y < _MAX_LINE_SPACING_EM * last.size
+        and abs(cell.left - rows[-1][0].left) < _TOLERANCE
+        and abs(cell.left - following[0].left) < _TOLERANCE
+        and cell.right < following[1].left
+        and not last.text[0].islower()
+        and _continues_table(rows, following)
+    )
+
+
+def _is_chart_label(rows: list[Row], cell: Cell) -> bool:
+    """Return whether cell names a row of a Gantt chart, whose bars are graphics with no text."""
+    scale = next((row for row in rows[:3] if len(row) > 2 and _is_time_scale(row)), None)
+    line, previous = cell.blocks[0].first, rows[-1][0].blocks[-1].last
+    return (
+        scale is not None
+        and cell.right < scale[1].left + _TOLERANCE
+        and line.page == previous.page
+        and 0 < line.y - previous.y < 4 * line.size
+        and line.size < 1.1 * previous.size
+    )
+
+
+def _is_time_scale(row: Row) -> bool:
+    return bool(_TIME_SCALE_TERMS.search("".join(f" {cell.text}" for cell in row)))
+
+
+def _split_lines(block: Block) -> list[Block]:
+    """Return a block for each line that does not continue a sentence."""
+    blocks: list[Block] = []
+    for line in block.lines:
+        if blocks and (line.text[0].islower() or blocks[-1].text.endswith((",", "&", "-"))):
+            blocks[-1].add_line(line, is_hyphenated=False)
+        else:
+            marker, text = split_marker(line.text)
+            blocks.append(Block(text, marker, [line], line.left, line.right))
+    return blocks
+
+
 def _continues_table(rows: list[Row], row: Row) -> bool:
     first = row[0].blocks[0].first
     previous = max(
@@ -165,7 +224,7 @@ def _build_table(rows: list[Row]) -> list[Block | Table]:
         if table.rows and [cell.text for cell in row] == header_texts:
             continue
         aligned = row if len(row) == column_count else _align_row(row, columns)
-        if table.rows and _continues_row(row, aligned):
+        if table.rows and (_is_level(row, table.rows[-1], aligned) or _continues_row(row, aligned)):
             for cell, continuation in zip(table.rows[-1], aligned, strict=True):
                 cell.add_blocks(continuation.blocks)
         else:
@@ -180,6 +239,15 @@ def _align_row(row: Row, columns: list[tuple[float, float]]) -> Row:
         overlaps = [min(cell.right, left + 80, end) - max(left, start) for start, end in columns]
         aligned[overlaps.index(max(overlaps))].add_blocks(cell.blocks)
     return aligned
+
+
+def _is_level(row: Row, previous: Row, aligned: Row) -> bool:
+    """Return whether an incomplete row starts no lower than the previous row ends."""
+    if len(row) == len(aligned):
+        return False
+    top = min((cell.blocks[0].first for cell in row), key=lambda line: line.y)
+    lines = [cell.blocks[0].first for cell in previous if cell.blocks]
+    return any(line.page == top.page and abs(line.y - top.y) < top.size / 2 for line in lines)
 
 
 def _continues_row(row: Row, aligned: Row) -> bool:

@@ -1,0 +1,197 @@
+"""Scores the evidence that a list, a table or a series is the project's schedule."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from planloom.analysis.builtin.entries import NUMBER_EXPRESSION, Entry
+from planloom.analysis.builtin.layout.nodes import Node, NodeKind
+from planloom.analysis.builtin.phrases import count_words, starts_with_verb
+from planloom.analysis.builtin.table_rows import find_column
+from planloom.analysis.builtin.times import TIME_TERMS
+from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.vocabulary import Terms
+
+MIN_PHASE_COUNT = 2
+MIN_SCORE = 3.0
+# No weaker source is searched once a candidate has this score.
+SUFFICIENT_SCORE = 4.5
+PHASE_NUMBER_EXPRESSION = rf"(?:{NUMBER_EXPRESSION}| <numbered.words>\b)"
+
+_WORK_TERMS = Terms(r"\b(?:<phases.early>|<phases.middle>|<phases.late>)|^\w{3,}ing\b")
+_EARLY_TERMS = Terms(r"\b<phases.early>")
+_LATE_TERMS = Terms(r"\b<phases.late>")
+_PHASE_TERMS = Terms(
+    rf"\b<numbered.phases>s?{PHASE_NUMBER_EXPRESSION}|\b<phases.kinds>(?: ?[:(–—-]|$)"
+    r"|^<phases.kinds> "
+)
+_PART_TERMS = Terms(rf"(?:<numbered.phases>|<numbered.periods>){PHASE_NUMBER_EXPRESSION}")
+_UNRELATED_TERMS = Terms(r"\b(?:<phases.procurement>|<phases.unrelated>)\b")
+_PHASE_COLUMN_TERMS = Terms(r"\b<columns.phases>\b")
+_WORK_COLUMN_TERMS = Terms(r"\b<columns.work>\b")
+_TIME_COLUMN_TERMS = Terms(r"\b(?:<columns.times>|<numbered.periods>|<dates.months>|[qwm]\d+)\b")
+_UNRELATED_COLUMN_TERMS = Terms(r"\b(?:<columns.records>|<columns.risks>)\b")
+_METHOD_TERMS = Terms(r"\b<lead_ins.method>\b")
+_SCHEDULE_TOPICS = frozenset([Topic.MILESTONES, Topic.SCHEDULE])
+_OTHER_LIST_TOPICS = (
+    frozenset(Topic) - _SCHEDULE_TOPICS - {Topic.ACTIVITIES, Topic.OVERVIEW, Topic.TITLE}
+)
+_MAX_DETAIL_LENGTH = 80
+_MAX_TIME_CELL_LENGTH = 50
+_MAX_NAME_WORD_COUNT = 15
+_MIN_SIGNIFICANT_RATIO = 0.35
+_SAMPLE_SIZE = 8
+
+
+@dataclass(frozen=True, slots=True)
+class Schedule:
+    """A candidate. header is that of the table column that names the entries. is_partial means
+    that the numbers of a series do not start at the beginning."""
+
+    entries: list[Entry]
+    header: str = ""
+    is_partial: bool = False
+
+
+def score_schedule(schedule: Schedule) -> float:
+    if len(schedule.entries) < MIN_PHASE_COUNT:
+        return 0
+    return sum(collect_evidence(schedule).values())
+
+
+def collect_evidence(schedule: Schedule) -> dict[str, float]:
+    """Return the points for each kind of evidence. No kind but a name for it makes a schedule."""
+    entries = schedule.entries
+    sample = entries[:: 1 + (len(entries) - 1) // _SAMPLE_SIZE]
+    headers = entries[0].row.headers if entries[0].row else []
+
+    def measure_ratio(predicate: Callable[[Entry], object]) -> float:
+        return sum(bool(predicate(entry)) for entry in sample) / len(sample)
+
+    def measure_majority(predicate: Callable[[Entry], object]) -> float:
+        ratio = measure_ratio(predicate)
+        return ratio if ratio >= _MIN_SIGNIFICANT_RATIO else 0
+
+    heading = _score_heading(entries[0].node)
+    column = _score_columns(schedule.header, headers)
+    numbering = 3 * measure_ratio(_is_named_phase)
+    names = sorted([max(heading, 0), max(column, 0), numbering])
+    has_time_column = any(map(_TIME_COLUMN_TERMS.search, headers))
+    return {
+        # A heading, a column header and numbering each say the same thing.
+        "named as phases": names[2] + (names[0] + names[1]) / 3,
+        "named as something else": min(heading, 0) + min(column, 0),
+        "times": 2 * max(measure_majority(_has_time), 0.75 * has_time_column),
+        "steps": 0.4 * (measure_majority(_is_numbered) + measure_majority(_is_described)),
+        "work": 1.5 * measure_ratio(lambda entry: is_work(_get_work_text(entry))),
+        "lifecycle order": 0.75 * _has_lifecycle_order(entries),
+        "unrelated items": -6 * measure_majority(_is_unrelated),
+        "prose": -measure_majority(lambda entry: count_words(entry.name) > _MAX_NAME_WORD_COUNT),
+        "length": min(len(entries), 7) / 8 - 0.5 - (len(entries) > 25) / 2,
+        "no name": -0.5 * (not names[2]),
+        "partial series": -1.5 * schedule.is_partial,
+    }
+
+
+def is_work(text: str) -> bool:
+    return starts_with_verb(text) or bool(_WORK_TERMS.search(text[:_MAX_DETAIL_LENGTH]))
+
+
+def get_time_texts(entry: Entry) -> list[str]:
+    """Return the texts that can state when entry takes place."""
+    if entry.row:
+        texts = [cell.text for cell in entry.row.cells]
+        short_texts = [text for text in texts if len(text) <= _MAX_TIME_CELL_LENGTH]
+        return [" | ".join(short_texts), *(text for text in texts if text not in short_texts)]
+    details = [
+        child.text for child in entry.node.children[:2] if len(child.text) < _MAX_DETAIL_LENGTH
+    ]
+    return [entry.node.text, *details]
+
+
+def _score_heading(node: Node) -> float:
+    """Score the nearest heading or list introduction above node that has a subject."""
+    # Each heading or list item in between makes node a detail of something else.
+    distance = 0
+    for ancestor in node.walk_ancestors():
+        topics, is_exact = ancestor.subject.topics, ancestor.subject.is_exact
+        if _PART_TERMS.match(ancestor.text) and ancestor.index > 1:
+            return -1.5
+        if topics & _SCHEDULE_TOPICS:
+            # The paragraphs, tables and subsections of a plan are often about something else.
+            is_plain_list = is_exact and ancestor is node.parent and node.kind == NodeKind.LIST_ITEM
+            score = 3.4 if Topic.MILESTONES in topics or is_plain_list else 2.0
+            is_mixed = (
+                not topics.isdisjoint([Topic.GOALS, Topic.OTHER]) and Topic.MILESTONES not in topics
+            )
+            return (0.75 if is_mixed else score if is_exact else score - 0.75) / (1 + distance)
+        if Topic.ACTIVITIES in topics and _METHOD_TERMS.search(ancestor.text):
+            return 1 if distance <= 1 else 0
+        if topics & _OTHER_LIST_TOPICS and not distance:
+            return -1.5
+        if topics and ancestor.kind == NodeKind.HEADING:
+            return 0
+        distance += ancestor.kind != NodeKind.PARAGRAPH
+    return 0
+
+
+def _score_columns(header: str, headers: list[str]) -> float:
+    if find_column([header], _PHASE_COLUMN_TERMS):
+        return 3
+    if any(map(_UNRELATED_COLUMN_TERMS.search, headers[:2])):
+        return -2
+    if any(map(_PHASE_COLUMN_TERMS.search, headers[:2])):
+        return 2
+    return 1 if _WORK_COLUMN_TERMS.search(header) else 0
+
+
+def _is_named_phase(entry: Entry) -> bool:
+    texts = [entry.name, entry.row.cells[0].text if entry.row else entry.node.text]
+    return any(_PHASE_TERMS.search(text[:40]) for text in set(texts))
+
+
+def _has_time(entry: Entry) -> bool:
+    """Return False for a time in the middle of a sentence, which is usually not the entry's own."""
+    return any(
+        TIME_TERMS.search(text)
+        if entry.row or len(text) < _MAX_DETAIL_LENGTH
+        else TIME_TERMS.search(f"{text[:40]} {text[-30:]}")
+        for text in get_time_texts(entry)
+    )
+
+
+def _get_work_text(entry: Entry) -> str:
+    """Return the name of entry, or what follows a name that is only a number or a time."""
+    if _PART_TERMS.match(entry.name) or TIME_TERMS.match(entry.name):
+        details = [child.text for child in entry.node.children[:2]]
+        return " ".join([entry.description or entry.name, *details])
+    return entry.name
+
+
+def _has_lifecycle_order(entries: list[Entry]) -> bool:
+    """Return whether entries lead from preparation to completion."""
+    return (
+        len(entries) > MIN_PHASE_COUNT
+        and bool(_EARLY_TERMS.search(_get_work_text(entries[0])))
+        and any(_LATE_TERMS.search(_get_work_text(entry)) for entry in entries[-2:])
+    )
+
+
+def _is_unrelated(entry: Entry) -> bool:
+    """Return whether entry is a step of a tender, a holiday, a person or a section's name."""
+    text = f"{entry.name} {entry.description}" if entry.description else entry.name
+    if _UNRELATED_TERMS.search(text[:_MAX_DETAIL_LENGTH]):
+        return True
+    return (
+        entry.node.kind == NodeKind.HEADING
+        and entry.node.subject.is_exact
+        and not (_is_named_phase(entry) or is_work(entry.name))
+    )
+
+
+def _is_numbered(entry: Entry) -> bool:
+    block = entry.node.block
+    return entry.node.kind == NodeKind.LIST_ITEM and bool(block and block.is_numbered)
+
+
+def _is_described(entry: Entry) -> bool:
+    return entry.node.kind != NodeKind.HEADING and bool(entry.description)

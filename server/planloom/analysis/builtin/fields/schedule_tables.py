@@ -1,0 +1,149 @@
+"""Reads the phases of a table: the column that names them, and the rows of the top level."""
+
+import re
+from collections.abc import Callable
+from dataclasses import replace
+
+from planloom.analysis.builtin.entries import NUMBER_EXPRESSION, Entry
+from planloom.analysis.builtin.fields.schedule_scores import Schedule, is_work
+from planloom.analysis.builtin.layout.blocks import Block
+from planloom.analysis.builtin.layout.headings import split_label
+from planloom.analysis.builtin.layout.nodes import Node
+from planloom.analysis.builtin.layout.tables import Cell, Row
+from planloom.analysis.builtin.table_rows import (
+    TableRow,
+    find_column,
+    get_headers,
+    is_item,
+    split_cell,
+)
+from planloom.analysis.builtin.vocabulary import Terms
+
+_HEADER_SCORES = (
+    (Terms(r"\b<columns.phases>\b"), 3.0),
+    (Terms(r"\b<columns.work>\b"), 2.0),
+    (Terms(r"\b<columns.names>\b"), 1.5),
+)
+_ATTRIBUTE_TERMS = Terms(r"\b(?:<columns.attributes>|<columns.remarks>)\b")
+_ATTRIBUTE_SCORE = -2.0
+_PHASE_NUMBER_TERMS = Terms(rf"<numbered.phases>{NUMBER_EXPRESSION}")
+_OUTLINE_NUMBER_PATTERN = re.compile(r"[A-Za-z]{0,2} ?\d{1,2}((?:\.[1-9]\d?)*)(?:\.0)?\.?(?: |$)")
+_TRAILING_NUMBER_PATTERN = re.compile(r" \d+$")
+_MAX_NAME_LENGTH = 60
+_MIN_GROUP_COUNT = 3
+_MIN_INDENT = 4.0
+_SAMPLE_ROW_COUNT = 12
+
+
+def read_table_schedule(tables: list[Node]) -> Schedule:
+    """tables are the parts of one table that page breaks or rows of a single cell divide."""
+    headers = get_headers(tables[0])
+    parts = [node.table.rows[bool(get_headers(node)) :] for node in tables if node.table]
+    rows = [row for part in parts for row in _align_rows(part, parts[0][0])]
+    scores = [_score_column(rows[:_SAMPLE_ROW_COUNT], headers, i) for i in range(len(rows[0]))]
+    index = scores.index(max(scores))
+    entries = [
+        _create_entry(
+            block, TableRow([block], [cell for row in group for cell in row], headers), tables[0]
+        )
+        for group in (_group_rows(rows, index) if scores[index] > 0 else [])
+        for block in _get_name_blocks(group[0], index, rows)
+    ]
+    return Schedule(entries, header=headers[index] if headers else "")
+
+
+def continues_table(previous: Node, node: Node) -> bool:
+    if not (previous.table and node.table) or previous.parent is not node.parent:
+        return False
+    if headers := get_headers(node):
+        return headers == get_headers(previous)
+    return node.index - previous.index <= _MIN_GROUP_COUNT
+
+
+def _align_rows(rows: list[Row], model: Row) -> list[Row]:
+    """Give rows as many cells as model has."""
+    return [[*row, *(Cell() for _ in model[len(row) :])][: len(model)] for row in rows]
+
+
+def _score_column(rows: list[Row], headers: list[str], index: int) -> float:
+    """Return how well a column names the rows. The score is 0 for a column of dates or numbers."""
+    filled = [row[index] for row in rows if row[index].blocks]
+    names = list({cell.text for cell in filled if is_item(cell)})
+    # A column that starts at the top can have merged or repeated cells, which group the rows.
+    is_grouping = len(names) >= _MIN_GROUP_COUNT and any(row[index].blocks for row in rows[:1])
+    header_score = _score_header(headers[index]) if headers else 0
+    is_named = header_score == _HEADER_SCORES[0][1] and is_grouping
+    coverage = len(names) / (len({cell.text for cell in filled}) if is_named else len(rows))
+    if coverage <= 0.5:
+        return 0
+    work_ratio = sum(map(is_work, names)) / len(names)
+    short_ratio = sum(len(name) <= _MAX_NAME_LENGTH for name in names) / len(names)
+    return header_score + 2 * coverage + work_ratio + short_ratio / 2 - index / 4
+
+
+def _score_header(header: str) -> float:
+    for terms, score in _HEADER_SCORES:
+        if find_column([header], terms):
+            return score
+    return _ATTRIBUTE_SCORE if _ATTRIBUTE_TERMS.search(header) else 0
+
+
+def _group_rows(rows: list[Row], index: int) -> list[list[Row]]:
+    """Return each row of the top level together with the rows that belong to it."""
+    named = [row for row in rows if is_item(row[index])]
+    top_ids = {id(row) for row in _select_top_level(named, index)}
+    groups: list[list[Row]] = []
+    for row in rows:
+        is_repeated = bool(groups) and row[index].text == groups[-1][0][index].text
+        if id(row) in top_ids and not is_repeated:
+            groups.append([row])
+        elif groups and (is_repeated or not row[index].blocks or is_item(row[index])):
+            groups[-1].append(row)
+    return groups
+
+
+def _select_top_level(rows: list[Row], index: int) -> list[Row]:
+    """Return the summary rows of a nested table, or all rows of a flat one."""
+    depth_getters: tuple[Callable[[Row], float], ...] = (
+        lambda row: _get_number_depth(row[0]),
+        lambda row: not _PHASE_NUMBER_TERMS.match(row[index].text),
+        lambda row: not row[index].blocks[0].is_bold,
+        lambda row: not row[index].text.isupper(),
+        lambda row: _get_indent_depth(row[index], rows[0][index]),
+    )
+    for get_depth in depth_getters:
+        depths = list(map(get_depth, rows))
+        # A first row that is above all others is the project itself.
+        start = len(rows) > 1 and depths[0] < min(depths[1:])
+        top_depth = min(depths[start:], default=0)
+        top = [row for row, depth in zip(rows, depths, strict=True) if depth == top_depth]
+        if _MIN_GROUP_COUNT <= len(top) <= len(rows) / 2 and depths[start] == top_depth:
+            return top
+    return rows
+
+
+def _get_number_depth(cell: Cell) -> int:
+    """Return 0 for a cell that starts with "2" or "2.0", and 1 for "2.1" or no number."""
+    marker = cell.blocks[0].marker if cell.blocks else ""
+    match = _OUTLINE_NUMBER_PATTERN.match(marker or cell.text)
+    return match[1].count(".") if match else 1
+
+
+def _get_indent_depth(cell: Cell, first: Cell) -> int:
+    is_centered = abs(cell.left + cell.right - first.left - first.right) < _MIN_INDENT
+    return 0 if is_centered else round((cell.left - first.left) / (2 * _MIN_INDENT))
+
+
+def _get_name_blocks(row: Row, index: int, rows: list[Row]) -> list[Block]:
+    blocks = split_cell(row[index])
+    # A narrow gap joins a name with the number in the next column.
+    if index + 1 < len(row) and not row[index + 1].text.isdecimal():
+        number_count = sum(other[index + 1].text.isdecimal() for other in rows)
+        if number_count > len(rows) / 2:
+            return [replace(blocks[0], text=_TRAILING_NUMBER_PATTERN.sub("", blocks[0].text))]
+    return blocks
+
+
+def _create_entry(block: Block, row: TableRow, table: Node) -> Entry:
+    label, body = split_label(block.text, block.bold_prefix)
+    return Entry(label or body, body if label else "", block.first.page, table, row)
