@@ -15,10 +15,12 @@ from planloom.database import get_session, roll_back_transaction
 from planloom.documents import attempts
 from planloom.documents.attempts import Attempt, AttemptCanceledError
 from planloom.documents.models import DocumentStatus, SourceDocument
-from planloom.job_recovery import MAX_ATTEMPT_COUNT as MAX_ATTEMPT_COUNT
-from planloom.job_recovery import QUEUE_TIMEOUT as QUEUE_TIMEOUT
-from planloom.job_recovery import RECOVERY_INTERVAL as RECOVERY_INTERVAL
-from planloom.job_recovery import RecoveryAction, choose_recovery, hold_worker_lock
+from planloom.job_recovery import (
+    RECOVERY_INTERVAL,
+    RecoveryAction,
+    choose_recovery,
+    hold_worker_lock,
+)
 from planloom.jobs import QueueName, define_job
 from planloom.realtime.events import publish_user_change
 from planloom.realtime.schemas import UserTopic

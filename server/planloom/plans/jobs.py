@@ -2,21 +2,20 @@
 
 import logging
 from collections.abc import Sequence
-from datetime import timedelta
 from uuid import UUID, uuid4
 
 from celery.exceptions import SoftTimeLimitExceeded
 from sqlalchemy import select
 
-from planloom.clock import get_now
 from planloom.database import commit_transaction, get_session
-from planloom.documents.jobs import (
-    MAX_ATTEMPT_COUNT,
-    QUEUE_TIMEOUT,
+from planloom.documents.jobs import get_time_limit_seconds
+from planloom.job_recovery import (
     RECOVERY_INTERVAL,
-    get_time_limit_seconds,
+    RecoveryAction,
+    choose_recovery,
+    hold_worker_lock,
 )
-from planloom.jobs import TERMINATION_DELAY_SECONDS, QueueName, define_job
+from planloom.jobs import QueueName, define_job
 from planloom.planning.drafts import DraftingError, TaskDraft
 from planloom.planning.errors import PlanningError
 from planloom.planning.plans import build_plan
@@ -30,18 +29,21 @@ logger = logging.getLogger(__name__)
 
 @define_job(QueueName.LONG, get_time_limit_seconds=get_time_limit_seconds)
 def run_generation(project_id: UUID) -> None:
-    attempt = attempts.start_attempt(project_id)
-    if attempt is None:
-        return
+    with hold_worker_lock(project_id):
+        if attempt := attempts.start_attempt(project_id):
+            _run_attempt(attempt)
+
+
+def _run_attempt(attempt: attempts.Attempt) -> None:
     plan = None
     try:
         drafts = get_services().engines.drafter.draft_tasks(attempt.request)
         drafts = replace_keys(drafts, attempt.inputs.deliverable_names)
         plan = build_plan(drafts, attempt.inputs.context)
     except (DraftingError, PlanningError, SoftTimeLimitExceeded) as error:
-        logger.info("The generation for project %s failed: %r", project_id, error)
+        logger.info("The generation for project %s failed: %r", attempt.project_id, error)
     except Exception:
-        logger.exception("The drafter raised an error on project %s", project_id)
+        logger.exception("The drafter raised an error on project %s", attempt.project_id)
     attempts.finish_attempt(attempt, plan)
 
 
@@ -72,19 +74,9 @@ def recover_generations() -> None:
 
 
 def _recover_generation(project: Project, preview: PlanPreview) -> None:
-    now = get_now()
-    if preview.attempt_started_at is None:
-        if now - preview.updated_at > QUEUE_TIMEOUT:
-            attempts.end_generation(project, preview, PlanStatus.FAILED)
-        elif now - preview.updated_at > RECOVERY_INTERVAL:
+    match choose_recovery(project.id, preview, get_time_limit_seconds()):
+        case RecoveryAction.ENQUEUE | RecoveryAction.REPEAT_ATTEMPT:
+            preview.attempt_started_at = None
             run_generation.enqueue(project.id)
-        return
-
-    hard_time_limit = timedelta(seconds=get_time_limit_seconds() + TERMINATION_DELAY_SECONDS)
-    if now - preview.attempt_started_at <= hard_time_limit:
-        return
-    if preview.attempt_count >= MAX_ATTEMPT_COUNT:
-        attempts.end_generation(project, preview, PlanStatus.FAILED)
-    else:
-        preview.attempt_started_at = None
-        run_generation.enqueue(project.id)
+        case RecoveryAction.FAIL_UNSTARTED | RecoveryAction.FAIL_EXHAUSTED:
+            attempts.end_generation(project, preview, PlanStatus.FAILED)
