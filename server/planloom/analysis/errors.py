@@ -10,6 +10,7 @@ class AnalysisErrorCode(StrEnum):
     NO_TEXT = "no_text"
     TOO_MANY_PAGES = "too_many_pages"
     FILE_TOO_LARGE = "file_too_large"
+    TOO_MUCH_CONTENT = "too_much_content"
     TIMEOUT = "timeout"
     ENGINE_FAILED = "engine_failed"
 

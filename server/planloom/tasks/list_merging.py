@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any, TypeVar
 
 from planloom.analysis.schemas import MAX_ITEM_COUNT
-from planloom.errors import ApiError, ErrorCode, InvalidFieldError
+from planloom.errors import ErrorCode, InvalidFieldError, require_count_limit
 from planloom.planning.drafts import MAX_DEPENDENCY_COUNT
 from planloom.tasks.deliverable_links import list_deliverable_ids
 from planloom.tasks.dependencies import list_dependency_ids
@@ -24,9 +24,12 @@ def merge_task_lists(task: Task, values: dict[str, Any], base: TaskLists) -> dic
     if base.depends_on is not None and "depends_on" in values:
         current_ids = list_dependency_ids(task)
         merged["depends_on"] = _merge_list(base.depends_on, values["depends_on"], current_ids)
-        if len(merged["depends_on"]) > MAX_DEPENDENCY_COUNT:
-            message = f"dependsOn: task {task.id} would exceed {MAX_DEPENDENCY_COUNT} dependencies"
-            raise ApiError(ErrorCode.DEPENDENCY_LIMIT_EXCEEDED, message)
+        require_count_limit(
+            ErrorCode.DEPENDENCY_LIMIT_EXCEEDED,
+            "dependencies",
+            len(merged["depends_on"]),
+            MAX_DEPENDENCY_COUNT,
+        )
     if base.deliverable_ids is not None and "deliverable_ids" in values:
         merged["deliverable_ids"] = _merge_list(
             base.deliverable_ids, values["deliverable_ids"], list_deliverable_ids(task)

@@ -94,6 +94,16 @@ def build_page(operations):
     return output.getvalue()
 
 
+@pytest.mark.parametrize("limit_name", ["MAX_CONTENT_BYTES", "MAX_OPERATION_COUNT"])
+def test_content_over_a_limit_reports_that_limit(read_content, monkeypatch, limit_name):
+    monkeypatch.setattr(f"planloom.analysis.text.content.{limit_name}", 25)
+
+    with pytest.raises(AnalysisError, match="over 25 ") as raised:
+        read_content(pdf.build_brief())
+
+    assert raised.value.code == AnalysisErrorCode.TOO_MUCH_CONTENT
+
+
 def test_cells_drawn_by_one_operator_are_separate_lines(read_content):
     content = build_page("BT /F1 10 Tf 72 700 Td [(Late permits) -9000 (Site manager)] TJ ET")
 

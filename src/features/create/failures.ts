@@ -28,6 +28,8 @@ const DOCUMENT_ERROR_MESSAGES: Record<DocumentError, string> = {
   not_pdf: 'This file isn’t a PDF.',
   too_many_pages: `This document has more than ${MAX_PAGE_COUNT} pages. Export only the pages you need.`,
   file_too_large: OVERSIZED_MESSAGE,
+  too_much_content:
+    'Its pages are too complex to read. Export it again without large drawings, or with fewer pages.',
   timeout: 'Reading it took too long. Try again, or export fewer pages.',
   engine_failed: 'Something went wrong while reading it.',
   summary_quota_exceeded: 'You’ve used all your free PDF summaries.',

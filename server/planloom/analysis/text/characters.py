@@ -7,7 +7,7 @@ from collections import Counter
 BULLET = "•"
 
 _LIGATURES = "ﬀﬁﬂﬃﬄﬅﬆ"
-_TRANSLATION: dict[int, str | None] = {
+_TRANSLATION: dict[int, int | str | None] = {
     **{ord(ligature): unicodedata.normalize("NFKC", ligature) for ligature in _LIGATURES},
     **dict.fromkeys(map(ord, "\x00\u200b\u200c\u200d\u200e\u200f\u2060\ufeff\ufe0f\u202c\u202d")),
     **dict.fromkeys(map(ord, "\u00ad\u2010\u2011"), "-"),

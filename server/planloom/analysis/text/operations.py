@@ -62,7 +62,7 @@ def read_text_operations(data: bytes) -> list[Operation]:
     for match in _OPERATION_PATTERN.finditer(data):
         operand_data, operator, remainder = match.groups()
         if operator is None:
-            return operations + _parse_operations(remainder)
+            return operations + _parse_operations(remainder.strip())
         byte_count += len(operand_data) + len(operator)
         if byte_count > MAX_TEXT_OPERATION_BYTES:
             raise LimitReachedError(f"Text operations exceed {MAX_TEXT_OPERATION_BYTES} bytes.")

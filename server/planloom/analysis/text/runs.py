@@ -8,7 +8,7 @@ from typing import Any
 
 from pypdf import PageObject, mult
 
-from planloom.analysis.text.content import simplify_page, transform_page
+from planloom.analysis.text.content import ContentSimplifier, transform_page
 from planloom.analysis.text.fonts import Font, read_font
 from planloom.analysis.text.spans import Cursor, ShowOperation, Spacing, measure_spans, split_text
 
@@ -38,16 +38,19 @@ class RunExtractor:
     def __init__(self, deadline: float) -> None:
         self._deadline = deadline
         self._fonts: dict[int, tuple[Any, Font]] = {}
+        self._simplifier = ContentSimplifier()
 
     def extract_runs(self, page: PageObject) -> list[Run]:
         """Return the runs of page in content stream order, or raise TimeoutError."""
-        simplify_page(page)
+        self._simplifier.simplify_page(page)
         visitor = self._visit_page(page)
         cosine, sine = visitor.find_main_direction()
         if (cosine, sine) != _LEFT_TO_RIGHT:
             # pypdf misplaces the spaces of sideways text, so the page is read again upright.
             transform_page(page, [cosine, -sine, sine, cosine, 0, 0])
             visitor = self._visit_page(page)
+        # The reader would otherwise hold the operations of every page.
+        page.pop("/Contents", None)
         return visitor.runs
 
     def _visit_page(self, page: PageObject) -> "_PageVisitor":
