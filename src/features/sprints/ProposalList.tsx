@@ -1,7 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { formatDate } from '../../lib/calendarDate';
@@ -19,6 +19,21 @@ interface ProposalListProps {
   tasks: readonly TaskCard[];
   members: readonly Schemas['ProjectMember'][];
 }
+
+const ProposedTaskRow = memo(function ProposedTaskRow({
+  task,
+  members,
+}: Pick<ProposalListProps, 'members'> & { task: TaskCard }) {
+  return (
+    <GroupedItem
+      variant="muted"
+      title={task.title}
+      value={task.dueDate ? formatDate(task.dueDate) : undefined}
+      valueColor="foregroundLow"
+      leading={<UserAvatar user={findAssignee(members, task.assigneeId)} size={22} />}
+    />
+  );
+});
 
 /** The proposed sprints. One at a time lists its tasks. */
 export function ProposalList({ proposals, tasks, members }: ProposalListProps) {
@@ -48,23 +63,13 @@ export function ProposalList({ proposals, tasks, members }: ProposalListProps) {
     );
   }
 
-  function renderTask(task: TaskCard) {
-    return (
-      <GroupedItem
-        variant="muted"
-        title={task.title}
-        value={task.dueDate ? formatDate(task.dueDate) : undefined}
-        valueColor="foregroundLow"
-        leading={<UserAvatar user={findAssignee(members, task.assigneeId)} size={22} />}
-      />
-    );
-  }
-
   return (
     <SheetList
       items={rows}
       getKey={(row) => row.id}
-      renderItem={(row) => ('taskIds' in row ? renderProposal(row) : renderTask(row))}
+      renderItem={(row) =>
+        'taskIds' in row ? renderProposal(row) : <ProposedTaskRow task={row} members={members} />
+      }
       emptyView={
         <PlaceholderView
           icon={CalendarCheck}
