@@ -68,8 +68,8 @@ export async function longPressAndDrag(source: Locator, target: Locator | Point)
   await touch.release();
 }
 
-/** Swipes from the center of `target` by `distance`. */
-export async function swipe(target: Locator, distance: Point): Promise<void> {
+/** Swipes from the center of `target` by `distance`. A pause before the release prevents a fling. */
+export async function swipe(target: Locator, distance: Point, pauseMs = 0): Promise<void> {
   const page = target.page();
   const session = await page.context().newCDPSession(page);
   const { x, y } = await getCenter(target);
@@ -82,6 +82,7 @@ export async function swipe(target: Locator, distance: Point): Promise<void> {
     dispatchTouch(session, 'touchMove', getPoints(0.25)),
   ]);
   await moveTouches(session, (progress) => getPoints(0.25 + 0.75 * progress));
+  if (pauseMs > 0) await sleep(pauseMs);
   await dispatchTouch(session, 'touchEnd', []);
   await session.detach();
 }
