@@ -83,24 +83,28 @@ export function IssueSheet({ project, taskId, onClose }: IssueSheetProps) {
         disabled={link.isPending}
         onPress={() => create.mutate(undefined, { onSuccess: onClose })}
       />
-      <Divider />
-      <FormTextField
-        control={control}
-        name="issue"
-        label="Or link an existing issue"
-        placeholder="#12 or link"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
-      />
-      <PressableButton
-        variant="tonal"
-        label="Link issue"
-        busy={link.isPending}
-        disabled={create.isPending}
-        onPress={submitForm}
-      />
+      {isOwner && (
+        <>
+          <Divider />
+          <FormTextField
+            control={control}
+            name="issue"
+            label="Or link an existing issue"
+            placeholder="#12 or link"
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="done"
+            onSubmitEditing={() => submitForm()}
+          />
+          <PressableButton
+            variant="tonal"
+            label="Link issue"
+            busy={link.isPending}
+            disabled={create.isPending}
+            onPress={submitForm}
+          />
+        </>
+      )}
     </ModalSheet>
   );
 }

@@ -52,7 +52,8 @@ export function LinkRepositorySheet({ projectId, onClose }: LinkRepositorySheetP
       }
     >
       <AppText color="foregroundMedium">
-        Its files stay as they are. Members can link and close its issues through your account.
+        Its files stay as they are. Members can create and close their tasks’ issues through your
+        account.
       </AppText>
       <FormTextField
         autoFocus
