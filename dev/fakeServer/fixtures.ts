@@ -31,6 +31,7 @@ export function buildIntegrations(
     appleSignIn: false,
     billingStores: ['app_store'],
     github: true,
+    legalDocuments: [],
     ...overrides,
   };
 }

@@ -37,7 +37,18 @@ class StoreSelection(_EnvironmentSettings):
     play_package_name: str | None = None
 
 
-class PremiumSettings(_EnvironmentSettings):
+class LegalSettings(_EnvironmentSettings):
+    terms_url: HttpUrl | None = None
+    privacy_url: HttpUrl | None = None
+
+    def collect_urls(self) -> dict[LegalDocument, str]:
+        urls = {LegalDocument.TERMS: self.terms_url, LegalDocument.PRIVACY: self.privacy_url}
+        return {document: str(url) for document, url in urls.items() if url}
+
+
+class PremiumSettings(LegalSettings):
+    """A paywall must link to both legal documents."""
+
     premium_product_ids: str
     terms_url: HttpUrl
     privacy_url: HttpUrl
@@ -58,7 +69,7 @@ class PlaySettings(_EnvironmentSettings):
 def create_billing() -> Billing:
     selection = StoreSelection()
     if not selection.app_store_bundle_id and not selection.play_package_name:
-        return Billing(store_clients={}, legal_urls={})
+        return Billing(store_clients={}, legal_urls=LegalSettings().collect_urls())
     settings = PremiumSettings()
     product_ids = settings.premium_product_ids.replace(",", " ").split()
     clients: dict[Store, StoreClient] = {}
@@ -69,11 +80,7 @@ def create_billing() -> Billing:
         key_file = PlaySettings().play_service_account_file
         account = ServiceAccount.model_validate_json(key_file.read_bytes())
         clients[Store.PLAY] = PlayClient(selection.play_package_name, account, product_ids)
-    legal_urls = {
-        LegalDocument.TERMS: str(settings.terms_url),
-        LegalDocument.PRIVACY: str(settings.privacy_url),
-    }
-    return Billing(clients, legal_urls)
+    return Billing(clients, settings.collect_urls())
 
 
 def _load_app_store_credentials(bundle_id: str) -> AppStoreCredentials:

@@ -27,5 +27,4 @@ def set_preference(user: User, notification_type: NotificationType, is_enabled: 
         if is_enabled
         else insert(DisabledNotificationType).values(key).on_conflict_do_nothing()
     )
-    # The user's devices reload their local reminders with the topic WORK.
-    publish_user_change([user.id], UserTopic.ACCOUNT, UserTopic.WORK)
+    publish_user_change([user.id], UserTopic.ACCOUNT)

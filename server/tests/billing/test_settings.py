@@ -116,3 +116,11 @@ def test_a_legal_link_leads_to_its_setting(configure_play, replace_services, ano
     replace_services(billing=create_billing())
 
     assert anonymous.get(f"/legal/{document}").location == f"https://example.com/{document}"
+
+
+def test_a_privacy_policy_needs_no_store(monkeypatch, replace_services, anonymous):
+    monkeypatch.setenv("PRIVACY_URL", "https://example.com/privacy")
+    replace_services(billing=create_billing())
+
+    assert anonymous.get("/integrations").json["legalDocuments"] == ["privacy"]
+    assert anonymous.get("/legal/privacy").location == "https://example.com/privacy"

@@ -13,6 +13,7 @@ import { GitHubAccountItem } from '../github/GitHubAccountItem';
 import { NotificationsSection } from '../notifications/NotificationsSection';
 import { PlanSection } from '../premium/PlanSection';
 import { goBack } from '../shell/navigation';
+import { LegalSection } from './LegalSection';
 import { PasswordItem } from './PasswordItem';
 import { ProfileHeader } from './ProfileHeader';
 import { SignOutItem } from './SignOutItem';
@@ -49,6 +50,7 @@ export function AccountScreen() {
           {accountQuery.data?.githubLinked && <GitHubAccountItem />}
           <ExportItem />
         </GroupedList>
+        <LegalSection style={styles.group} />
         <GroupedList style={styles.group}>
           <SignOutItem />
           <DeleteAccountItem />

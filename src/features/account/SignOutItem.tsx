@@ -13,7 +13,7 @@ function useSignOutWarning(): string | null {
   const { data: account } = useAccount();
   const moveCount = useQueuedMoveCount();
   if (account?.hasPassword && account.email === null) {
-    return 'This account has no email, so you can’t sign in to it again. Add an email first.';
+    return 'This account has no email, so a forgotten password can’t be reset. Add an email first.';
   }
   if (moveCount === 0) return null;
   return `${formatCount(moveCount, 'move')} on this phone will be lost. Reconnect first to sync.`;

@@ -10,7 +10,7 @@ import { AddEmailSheet } from './AddEmailSheet';
 import { VerifyEmailSheet } from './VerifyEmailSheet';
 
 const RELEASED_EMAIL_MESSAGE =
-  'Another account verified your old email. Without a new one, you can’t sign in again.';
+  'Another account verified your old email. Without a new one, you can’t reset your password.';
 
 interface VerifyEmailPromptProps {
   /** What verifying gives the user on this screen. */

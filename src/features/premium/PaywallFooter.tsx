@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../api/connectivity';
 import type { Offer } from '../../services/billing';
+import type { Schemas } from '../../api/types';
 import { useServices } from '../../services/services';
 import { AppText, InlineAlert, PressableButton, StickyFooter, TextLink } from '../../ui';
-import { openLink } from '../links/openLink';
+import { LEGAL_DOCUMENT_TITLES, openLegalDocument } from '../links/legalDocuments';
 import { goBack } from '../shell/navigation';
 import { describeRenewal } from './offers';
 import type { Checkout } from './useCheckout';
@@ -77,12 +78,12 @@ export function PaywallFooter({ isPremium, offersState, offer, checkout }: Paywa
 
 function RenewalTerms({ offer }: { offer: Offer }) {
   const { apiUrl } = useServices();
-  const renderLink = (label: string, document: 'terms' | 'privacy') => (
+  const renderLink = (document: Schemas['LegalDocument']) => (
     <TextLink
-      label={label}
+      label={LEGAL_DOCUMENT_TITLES[document]}
       variant="labelMedium"
       color="foregroundMedium"
-      onPress={() => openLink(`${apiUrl}/legal/${document}`)}
+      onPress={() => openLegalDocument(apiUrl, document)}
     />
   );
   return (
@@ -91,8 +92,8 @@ function RenewalTerms({ offer }: { offer: Offer }) {
         {describeRenewal(offer)}
       </AppText>
       <View style={styles.links}>
-        {renderLink('Terms of use', 'terms')}
-        {renderLink('Privacy policy', 'privacy')}
+        {renderLink('terms')}
+        {renderLink('privacy')}
       </View>
     </View>
   );
