@@ -177,6 +177,8 @@ def _is_group(node: Node, rules: EntryRules) -> bool:
     if node.kind == NodeKind.HEADING:
         if node.subject.exact_topics & rules.topics:
             return not node.label
+        if node.text.endswith("?") and any(child.children for child in node.children):
+            return True
         if node.parent and len(node.parent.children) == 1 and len(node.children) > 1:
             return True
     if any(child.kind != NodeKind.PARAGRAPH for child in node.children):

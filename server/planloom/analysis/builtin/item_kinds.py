@@ -2,7 +2,8 @@
 
 from enum import Enum, auto
 
-from planloom.analysis.builtin.phrases import starts_with_verb
+from planloom.analysis.builtin.phrases import count_words, starts_with_verb
+from planloom.analysis.builtin.topics import Topic, classify_heading
 from planloom.analysis.builtin.vocabulary import Terms
 
 ARTIFACT_EXPRESSION = r"(?:<sentences.artifact>|<items.artifacts>)(?:e?s)?\b"
@@ -10,12 +11,17 @@ ARTIFACT_EXPRESSION = r"(?:<sentences.artifact>|<items.artifacts>)(?:e?s)?\b"
 _NOISE_TERMS = Terms(r"<items.noise>")
 _AIM_TERMS = Terms(r"(?:to )?<items.aims>\b")
 _CREATION_TERMS = Terms(r"(?:to )?<items.creation>\b")
-_FEATURE_TERMS = Terms(r"(?:\S+ ){0,4}?<items.features>\b")
+_FEATURE_TERMS = Terms(r"(?:(?!<items.name_ends> )\S+ ){0,4}?<items.features>\b")
 _ARTIFACT_TERMS = Terms(rf"\b{ARTIFACT_EXPRESSION}")
 _COMPOUND_TERMS = Terms(rf"\S+ {ARTIFACT_EXPRESSION}")
 _OBJECT_TERMS = Terms(r"\w{4,} <items.objects> ")
 _AUXILIARY_TERMS = Terms(r"\b<sentences.auxiliary>\b")
 _NAME_END_TERMS = Terms(r"[:;(]| (?:[-–—]|<items.name_ends>) ")
+# A deliverable or a risk can be named like other sections, such as "Budget" or "Schedule".
+_HEADING_TOPICS = frozenset(
+    [Topic.BACKGROUND, Topic.OVERVIEW, Topic.PURPOSE, Topic.GOALS, Topic.DELIVERABLES]
+)
+_MAX_HEADING_WORD_COUNT = 4
 _MAX_NAME_WORD_COUNT = 9
 
 
@@ -27,6 +33,7 @@ class ItemKind(Enum):
     FEATURE = auto()  # Visitors can book a room
     STATEMENT = auto()  # The building is old
     NAME = auto()  # Reception
+    HEADING = auto()  # Project background
     NOISE = auto()  # Describe the goals here
 
 
@@ -47,6 +54,11 @@ def classify_item(text: str) -> ItemKind:
         name
     ):
         return ItemKind.ACTION
+    if (
+        count_words(text) <= _MAX_HEADING_WORD_COUNT
+        and classify_heading(text).exact_topics & _HEADING_TOPICS
+    ):
+        return ItemKind.HEADING
     return ItemKind.ARTIFACT if _ARTIFACT_TERMS.search(name) else ItemKind.NAME
 
 

@@ -18,6 +18,7 @@ _PART_TERMS = Terms(
 )
 _SECTION_TERMS = Terms(r"<numbered.sections> ")
 _MIN_SENTENCE_WORD_COUNT = 5
+_MIN_LIST_LENGTH = 3
 _MAX_SECTION_COUNT = 50
 _MAX_SECTION_DISTANCE = 3
 _MAX_SENTENCE_COUNT = 70
@@ -56,6 +57,7 @@ class Sections:
                     and node.parent.subject.topics == {Topic.OTHER}
                     and Topic.PURPOSE in node.subject.topics
                 )
+                and not _is_divided(node, topics)
                 and not (sections and sections[-1] in node.walk_ancestors())
             ):
                 sections.append(node)
@@ -76,7 +78,7 @@ class Sections:
         lists = (
             node
             for node in self.nodes
-            if sum(child.kind == NodeKind.LIST_ITEM for child in node.children) > 1
+            if sum(child.kind == NodeKind.LIST_ITEM for child in node.children) >= _MIN_LIST_LENGTH
             and node.kind != NodeKind.LIST_ITEM
             and set(_get_nearest_topics(node) or [None]).issubset(topics)
         )
@@ -85,21 +87,34 @@ class Sections:
     @cached_property
     def opening_sentences(self) -> list[Sentence]:
         """The first sentences of prose, where a document says what it is about."""
-        return self._collect_sentences(_MAX_SENTENCE_COUNT)
+        return self._collect_sentences(_split_prose, _MAX_SENTENCE_COUNT)
 
     @cached_property
     def all_sentences(self) -> list[Sentence]:
-        return self._collect_sentences(_MAX_DOCUMENT_SENTENCE_COUNT)
+        """The sentences of prose and of list items."""
+        return self._collect_sentences(_split_node, _MAX_DOCUMENT_SENTENCE_COUNT)
 
-    def _collect_sentences(self, max_count: int) -> list[Sentence]:
+    def _collect_sentences(
+        self, split_node: Callable[[Node], list[Sentence]], max_count: int
+    ) -> list[Sentence]:
         sentences: list[Sentence] = []
         for node in self.nodes:
             topics = get_topics(node)
             if not topics or not topics <= _UNRELATED_TOPICS:
-                sentences += _split_prose(node)
+                sentences += split_node(node)
             if len(sentences) >= max_count:
                 break
         return sentences
+
+
+def _is_divided(node: Node, topics: tuple[Topic, ...]) -> bool:
+    """Return whether a section such as "Purpose and audience" has a subsection on one of topics."""
+    return Topic.OTHER in node.subject.topics and any(
+        child.subject.is_exact
+        and child.subject.topics.issubset(topics)
+        and (child.children or child.label)
+        for child in node.children
+    )
 
 
 def _get_nearest_topics(node: Node) -> frozenset[Topic]:
@@ -140,6 +155,10 @@ def _split_prose(node: Node, is_section: bool = False) -> list[Sentence]:
             return []
     has_item_topic = node.parent and node.parent.subject.exact_topics & _ITEM_TOPICS
     min_word_count = 2 if is_section or has_item_topic else _MIN_SENTENCE_WORD_COUNT
+    return _split_node(node, min_word_count)
+
+
+def _split_node(node: Node, min_word_count: int = _MIN_SENTENCE_WORD_COUNT) -> list[Sentence]:
     if node.sentences is None:
         texts = split_sentences(node.body if node.subject.is_exact else node.text)
         node.sentences = [text for text in texts if not _REFERENCE_TERMS.search(text)]

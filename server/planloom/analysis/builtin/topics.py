@@ -46,6 +46,7 @@ NO_SUBJECT = Subject()
 
 _MAX_UNKNOWN_WORD_COUNT = 3
 _MAX_UNKNOWN_LEAD_IN_WORD_COUNT = 8
+_MAX_TERM_WORD_COUNT = 4
 _TOPIC_TERMS = Terms(
     r"\b(?:" + "|".join(f"<headings.{topic}>(?P<{topic}>)" for topic in Topic) + r")\b"
 )
@@ -53,6 +54,9 @@ _LEAD_IN_TERMS = {
     topic: Terms(rf"\b<lead_ins.{topic}>\b")
     for topic in (Topic.EXCLUDED, Topic.DELIVERABLES, Topic.GOALS, Topic.FEATURES, Topic.SCOPE)
 }
+_ANY_LEAD_IN_TERMS = Terms(
+    r"\b(?:" + "|".join(f"<lead_ins.{topic}>" for topic in _LEAD_IN_TERMS) + r")\b"
+)
 _IGNORED_WORDS = FUNCTION_WORDS | get_words("words.qualifiers")
 _PARENTHESES_PATTERN = re.compile(r"\(.*?(?:\)|$)")
 _SECONDARY_TOPICS = frozenset([Topic.EXCLUDED, Topic.OTHER, Topic.ACTIVITIES])
@@ -71,16 +75,24 @@ def classify_heading(text: str) -> Subject:
 
 def classify_lead_in(sentence: str) -> Subject:
     """Classify the sentence before a list, such as "We will deliver the following:"."""
-    if _LEAD_IN_TERMS[Topic.EXCLUDED].search(sentence):
-        return Subject(frozenset([Topic.EXCLUDED]), is_exact=True)
-    topics, unknown_count = _find_topics(sentence)
-    if not topics or unknown_count:
-        for topic, terms in _LEAD_IN_TERMS.items():
-            if terms.search(sentence):
-                return Subject(frozenset([topic]))
-    if unknown_count > _MAX_UNKNOWN_LEAD_IN_WORD_COUNT:
+    cue_topic = _find_cue_topic(sentence)
+    if cue_topic == Topic.EXCLUDED:
+        return Subject(frozenset([cue_topic]), is_exact=True)
+    word_count = sum(word not in _IGNORED_WORDS for word in sentence.lower().split())
+    is_short = word_count <= _MAX_UNKNOWN_LEAD_IN_WORD_COUNT + _MAX_TERM_WORD_COUNT
+    topics, unknown_count = _find_topics(sentence) if is_short else (frozenset(), 0)
+    if cue_topic and (not topics or unknown_count):
+        return Subject(frozenset([cue_topic]))
+    if not topics or unknown_count > _MAX_UNKNOWN_LEAD_IN_WORD_COUNT:
         return NO_SUBJECT
-    return Subject(topics, is_exact=bool(topics) and unknown_count == 0)
+    return Subject(topics, is_exact=unknown_count == 0)
+
+
+def _find_cue_topic(sentence: str) -> Topic | None:
+    # Most sentences have no cue, which a single search shows.
+    if not _ANY_LEAD_IN_TERMS.search(sentence):
+        return None
+    return next(topic for topic, terms in _LEAD_IN_TERMS.items() if terms.search(sentence))
 
 
 def _find_topics(text: str) -> tuple[frozenset[Topic], int]:

@@ -43,7 +43,7 @@ def select_items(
 ) -> list[Finding]:
     """Return the best candidate. sources are in descending weight, and the first of equals wins.
 
-    used holds the items of other fields, which count against a candidate that repeats them.
+    used holds the items of other fields, which count against a list that repeats them.
     """
     used_texts = {finding.text for finding in used}
     best: list[Finding] = []
@@ -68,16 +68,13 @@ def _score_candidate(
     used_texts: set[str],
 ) -> tuple[float, list[Finding]]:
     """Return the score of candidate and its items without the noise."""
-    items = []
-    total_weight = 0.0
-    for finding in candidate:
-        kind = classify_item(finding.text)
-        if kind == ItemKind.NOISE:
-            total_weight += _NOISE_WEIGHT
-        else:
-            items.append(finding)
-            total_weight += kind_weights.get(kind, 0) + _REUSE_WEIGHT * (finding.text in used_texts)
+    kinds = [classify_item(finding.text) for finding in candidate]
+    items = [item for item, kind in zip(candidate, kinds, strict=True) if kind != ItemKind.NOISE]
     if not items:
         return 0, []
-    is_single = isinstance(source, ListSource) and len(items) == 1
-    return source.weight + total_weight / len(candidate) + _SINGLE_ITEM_WEIGHT * is_single, items
+    total_weight = sum(kind_weights.get(kind, 0) for kind in kinds)
+    total_weight += _NOISE_WEIGHT * (len(candidate) - len(items))
+    if isinstance(source, ListSource):
+        total_weight += _REUSE_WEIGHT * sum(item.text in used_texts for item in items)
+        total_weight += _SINGLE_ITEM_WEIGHT * (len(items) == 1)
+    return source.weight + total_weight / len(candidate), items

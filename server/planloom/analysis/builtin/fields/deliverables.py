@@ -43,6 +43,7 @@ _KIND_WEIGHTS = {
     ItemKind.NAME: 0.5,
     ItemKind.AIM: -0.5,
     ItemKind.STATEMENT: -0.5,
+    ItemKind.HEADING: -1.5,
 }
 _COLUMN_TERMS = Terms(r"\b<columns.deliverables>\b")
 _RULES = EntryRules(frozenset([Topic.DELIVERABLES, Topic.OUTPUTS, Topic.OUTCOMES]), _COLUMN_TERMS)
@@ -53,6 +54,8 @@ _SCHEDULE_TOPICS = frozenset([Topic.MILESTONES, Topic.SCHEDULE])
 _NEUTRAL_TOPICS = (Topic.ACTIVITIES, Topic.PURPOSE, None)
 _HEADER_TERMS = Terms(r"\b(?:<headings.deliverables>|<headings.outputs>)\b")
 _NUMBERED_TERMS = compile_numbered_terms("deliverables")
+_PRECEDING_SERIES_TERMS = Terms(r"c1\b")
+_STORY_TERMS = Terms(r"\b<headings.stories>\b")
 _PHASE_TERMS = compile_numbered_terms("phases")
 _MIN_NAME_WORD_COUNT = 2
 
@@ -64,27 +67,28 @@ def extract_deliverables(sections: Sections, goals: list[Finding]) -> list[Findi
     unscheduled = [node for node in stated if node.subject.topics.isdisjoint(_SCHEDULE_TOPICS)]
     scheduled = [node for node in stated if node not in unscheduled]
     sources: list[Source] = [
-        ListSource(7, lambda: _read_numbered(chain(*map(Node.walk_descendants, stated)))),
+        ListSource(7, lambda: _read_numbered(sections, chain(*map(Node.walk_descendants, stated)))),
         ListSource(7, lambda: [_read_shared(unscheduled, goals)]),
         ListSource(6, lambda: _read_lists(unscheduled)),
         ListSource(5, lambda: _read_lists(scheduled)),
         ListSource(5, lambda: _read_lists(select_project_level(find(Topic.OUTPUTS)))),
-        ListSource(5, lambda: _read_numbered(sections.nodes)),
-        ListSource(4.5, lambda: [_read_columns(sections)]),
+        ListSource(5, lambda: _read_numbered(sections, sections.nodes)),
+        ListSource(4, lambda: _read_columns(sections)),
         ListSource(4, lambda: _read_lists(_find_mentions(sections))),
         ProseSource(4, lambda: read_section_prose(stated or find(Topic.OUTPUTS))),
         ListSource(3.5, lambda: _read_features(find(Topic.FEATURES))),
         ListSource(3.5, lambda: _read_features(find(Topic.SCOPE))),
-        ListSource(3, lambda: _read_features(find(Topic.FEATURES, is_exact=False))),
-        ListSource(2.5, lambda: _read_features(find(Topic.SCOPE, is_exact=False))),
         ProseSource(2.5, lambda: read_stated(sections.all_sentences)),
+        ListSource(2, lambda: _read_features(find(Topic.FEATURES, is_exact=False))),
         ListSource(2, lambda: _read_lists(find(Topic.OUTCOMES))),
-        ListSource(1.75, lambda: map(_read_feature_section, sections.find_lists(Topic.OVERVIEW))),
+        ListSource(2, lambda: _read_features(_find_stories(sections))),
+        ListSource(2, lambda: map(_read_feature_section, sections.find_lists(Topic.OVERVIEW))),
         ProseSource(1.5, lambda: read_described_features(find(Topic.FEATURES))),
         ProseSource(1.5, lambda: read_section_prose(find(Topic.OUTCOMES))),
-        ProseSource(1.5, lambda: read_promised(sections.opening_sentences)),
-        ListSource(1, lambda: map(_read_feature_section, sections.find_lists(*_NEUTRAL_TOPICS))),
-        ProseSource(1, lambda: read_created(goals)),
+        ListSource(1.25, lambda: _read_features(find(Topic.SCOPE, is_exact=False))),
+        ProseSource(0.75, lambda: read_promised(sections.all_sentences)),
+        ListSource(0.75, lambda: map(_read_feature_section, sections.find_lists(*_NEUTRAL_TOPICS))),
+        ProseSource(0.5, lambda: read_created(goals)),
     ]
     return select_items(sources, _KIND_WEIGHTS, used=goals)
 
@@ -96,6 +100,11 @@ def _find_mentions(sections: Sections) -> list[Node]:
         for section in sections.find_sections(Topic.DELIVERABLES, Topic.OUTPUTS, is_exact=False)
         if not all(_PHASE_TERMS.match(child.text) for child in section.children)
     ]
+
+
+def _find_stories(sections: Sections) -> list[Node]:
+    activities = sections.find_sections(Topic.ACTIVITIES)
+    return [node for node in activities if _STORY_TERMS.search(node.text)]
 
 
 def _read_lists(sections: list[Node]) -> Iterator[list[Finding]]:
@@ -112,22 +121,33 @@ def _read_feature_section(section: Node) -> list[Finding]:
 
 def _read_section(section: Node, rules: EntryRules = _RULES) -> list[Finding]:
     entries = collect_entries(section, rules)
-    return _convert_entries([member for entry in entries for member in _expand_group(entry)])
+    parents = [entry for entry in entries if entry.node.children]
+    groups = [entry for entry in parents if _is_group(entry)]
+    # One such entry among many is a deliverable whose parts happen to be things too.
+    if 2 * len(groups) < len(parents):
+        return _convert_entries(entries)
+    return _convert_entries(
+        [
+            item
+            for entry in entries
+            for item in (_collect_members(entry) if entry in groups else [entry])
+        ]
+    )
 
 
 def _convert_entries(entries: list[Entry]) -> list[Finding]:
     return [convert_entry(entry, _MIN_NAME_WORD_COUNT) for entry in entries]
 
 
-def _expand_group(entry: Entry) -> list[Entry]:
-    """Replace a group such as "Back end" with its members if they are the things handed over."""
+def _is_group(entry: Entry) -> bool:
+    """Return whether entry, such as "Back end", only groups the things that are handed over."""
     members = _collect_members(entry)
     if len(members) < 2 or entry.description:
-        return [entry]
+        return False
     if classify_item(entry.name) != ItemKind.NAME and not entry.node.text.endswith(":"):
-        return [entry]
+        return False
     artifact_count = sum(classify_item(member.name) == ItemKind.ARTIFACT for member in members)
-    return members if artifact_count > len(members) / 2 else [entry]
+    return artifact_count > len(members) / 2
 
 
 def _collect_members(entry: Entry) -> list[Entry]:
@@ -147,16 +167,23 @@ def _read_shared(sections: list[Node], goals: list[Finding]) -> list[Finding]:
     return others if len(others) < len(findings) else []
 
 
-def _read_numbered(nodes: Iterable[Node]) -> list[list[Finding]]:
-    entries = [create_entry(node) for node in nodes if _NUMBERED_TERMS.match(node.text[:40])]
-    return [_convert_entries(entries)] if len(entries) > 1 else []
+def _read_numbered(sections: Sections, nodes: Iterable[Node]) -> list[list[Finding]]:
+    """Read a series such as "D1", unless it is one of the series "C1", "D1" and "E1"."""
+    numbered = [node for node in nodes if _NUMBERED_TERMS.match(node.text[:40])]
+    if len(numbered) < 2 or any(
+        _PRECEDING_SERIES_TERMS.match(node.text) for node in sections.nodes
+    ):
+        return []
+    return [_convert_entries(list(map(create_entry, numbered)))]
 
 
-def _read_columns(sections: Sections) -> list[Finding]:
+def _read_columns(sections: Sections) -> Iterable[list[Finding]]:
+    """Read the deliverables column of each table. Tables with the same headers are one list."""
     rules = EntryRules(frozenset(), _HEADER_TERMS)
-    return [
-        finding
-        for table in sections.tables
-        if find_column(get_headers(table), _HEADER_TERMS)
-        for finding in _convert_entries(read_entries(table, rules))
-    ]
+    columns: dict[tuple[str, ...], list[Finding]] = {}
+    for table in sections.tables:
+        if find_column(headers := get_headers(table), _HEADER_TERMS):
+            columns.setdefault(tuple(headers), []).extend(
+                _convert_entries(read_entries(table, rules))
+            )
+    return columns.values()

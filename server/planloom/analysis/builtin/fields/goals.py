@@ -1,7 +1,6 @@
 """Extracts what the project is meant to achieve."""
 
 from collections.abc import Iterable
-from itertools import filterfalse
 
 from planloom.analysis.builtin.entries import EntryRules, collect_entries, create_entry
 from planloom.analysis.builtin.fields.candidates import (
@@ -33,12 +32,11 @@ from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
 _KIND_WEIGHTS = {
-    ItemKind.AIM: 1.5,
-    ItemKind.CREATION: 1.0,
+    ItemKind.AIM: 1.0,
+    ItemKind.CREATION: 0.75,
     ItemKind.ACTION: 0.5,
-    ItemKind.FEATURE: 0.25,
     ItemKind.ARTIFACT: -0.5,
-    ItemKind.STATEMENT: -0.5,
+    ItemKind.HEADING: -3.0,
 }
 _RULES = EntryRules(
     topics=frozenset([Topic.GOALS, Topic.PURPOSE, Topic.OUTCOMES]),
@@ -48,11 +46,16 @@ _RULES = EntryRules(
 _NUMBERED_TERMS = compile_numbered_terms("goals")
 _STATED_TERMS = Terms(r"\b<sentences.stated_goal>(?: |(?<='))")
 _IMPLIED_TERMS = Terms(r"\b<sentences.implied_goal>(?: |(?<='))")
+_INTENTION_TERMS = Terms(r"\b(?:<sentences.implied_goal>|<sentences.intention>)(?: |(?<='))")
 _MAIN_CLAUSE_TERMS = Terms(r", <sentences.authors> ")
-_PROJECT_TERMS = Terms(r"\b(?:<sentences.description>|<titles.possessive>|<titles.labels>)\b")
+_PROJECT_TERMS = Terms(
+    r"\b(?:<sentences.description>|<titles.possessive>|<titles.labels>|<sentences.authors>"
+    r"|^the (?:\w+ )?<headings.goals> is)\b"
+)
 _OVERVIEW_TOPICS = frozenset([Topic.OVERVIEW, Topic.SCOPE])
 _MIN_NAME_WORD_COUNT = 3
 _MAX_PROSE_GOAL_COUNT = 3
+_MAX_PASSAGE_LENGTH = 15
 
 
 def extract_goals(sections: Sections) -> list[Finding]:
@@ -62,13 +65,10 @@ def extract_goals(sections: Sections) -> list[Finding]:
         ProseSource(6, lambda: _read_sections(select_project_level(find(Topic.GOALS)))),
         ProseSource(4.5, lambda: _read_sections(find(Topic.GOALS, is_exact=False)[:2])),
         ProseSource(4, lambda: _read_sections(find(Topic.PURPOSE)[:2])),
-        ProseSource(
-            3.5, lambda: _read_stated(filterfalse(_is_background, sections.opening_sentences))
-        ),
-        ProseSource(2.5, lambda: _read_stated(sections.opening_sentences)),
+        ProseSource(3.5, lambda: _read_project_aims(sections.all_sentences)),
+        ProseSource(3, lambda: _read_sections(find(Topic.OUTCOMES)[:1])),
+        ProseSource(2.5, lambda: _read_stated(sections.opening_sentences)[:1]),
         ProseSource(2.5, lambda: _read_imperative_overview(sections)),
-        ListSource(2.5, lambda: [_read_sections(find(Topic.OUTCOMES)[:1])]),
-        ProseSource(2, lambda: _read_stated(sections.all_sentences)[:1]),
         ProseSource(2, lambda: _read_implied(sections.opening_sentences)),
         ListSource(1.25, lambda: map(_read_list, sections.find_lists(*INTRODUCTORY_TOPICS, None))),
     ]
@@ -124,18 +124,32 @@ def _opens_paragraph(sentence: Sentence) -> bool:
 
 
 def _find_intentions(sentence: Sentence) -> list[Sentence]:
-    return [sentence] if _is_imperative(sentence) else find_complements([sentence], _IMPLIED_TERMS)
+    return (
+        [sentence] if _is_imperative(sentence) else find_complements([sentence], _INTENTION_TERMS)
+    )
 
 
 def _is_imperative(sentence: Sentence) -> bool:
     return starts_with_verb(sentence.text) and not _MAIN_CLAUSE_TERMS.search(sentence.text)
 
 
-def _is_background(sentence: Sentence) -> bool:
-    """An aim in a problem statement is often that of another product or organization."""
-    return get_topics(sentence.node) == {Topic.BACKGROUND} and not _PROJECT_TERMS.search(
-        sentence.text
+def _read_project_aims(sentences: list[Sentence]) -> list[Finding]:
+    """Read the first passage on the aims of the project, and not those of a tool or a method."""
+    aims = [
+        sentence
+        for sentence in sentences
+        if (cue := _STATED_TERMS.search(sentence.text))
+        and _is_about_project(sentence, sentence.text[: cue.end()])
+    ]
+    return _read_stated(
+        aim for aim in aims if aim.node.index - aims[0].node.index <= _MAX_PASSAGE_LENGTH
     )
+
+
+def _is_about_project(sentence: Sentence, subject: str) -> bool:
+    if _PROJECT_TERMS.search(subject):
+        return True
+    return bool(get_topics(sentence.node) & (_OVERVIEW_TOPICS | {Topic.PURPOSE}))
 
 
 def _read_stated(sentences: Iterable[Sentence]) -> list[Finding]:

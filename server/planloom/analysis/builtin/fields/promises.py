@@ -2,7 +2,12 @@
 
 from dataclasses import replace
 
-from planloom.analysis.builtin.fields.findings import Finding, convert_sentences, find_complements
+from planloom.analysis.builtin.fields.findings import (
+    Finding,
+    convert_sentences,
+    create_finding,
+    find_complements,
+)
 from planloom.analysis.builtin.item_kinds import names_artifact
 from planloom.analysis.builtin.layout.nodes import Node
 from planloom.analysis.builtin.phrases import polish_phrase
@@ -13,7 +18,8 @@ from planloom.analysis.schemas import MAX_ITEM_LENGTH
 _STATED_TERMS = Terms(r"\b<sentences.stated_deliverable>:? ")
 _CUE_TERMS = Terms(r"\b(?:<sentences.stated_deliverable>|<sentences.deliverable>):? ")
 _PASSIVE_TERMS = Terms(
-    r"(?P<subject><sentences.article> [^,]{3,80}?) <sentences.passive_deliverable>\b"
+    r"(?:[^,]+, )?(?!<sentences.continuation> )(?P<subject>(?:[^, ]+ ){1,8}?)"
+    r"<sentences.passive_deliverable>\b(?P<topic> <sentences.about> .*)?"
 )
 _FINITE_VERB_TERMS = Terms(r"\b<sentences.auxiliary>\b|^<sentences.continuation>\b")
 _FEATURE_TERMS = Terms(r"\b<items.features>\b")
@@ -52,20 +58,25 @@ def read_stated(sentences: list[Sentence]) -> list[Finding]:
 
 def read_promised(sentences: list[Sentence]) -> list[Finding]:
     """Return the things that sentences such as "We will build a dashboard" promise."""
-    complements = [
-        complement
-        for sentence in sentences
-        for complement in find_complements([sentence], _CUE_TERMS)
-        or _find_passive_subjects(sentence)
-        if names_artifact(complement.text)
-    ]
-    return convert_sentences(complements[:_MAX_PROMISE_COUNT], splits_phrases=True)
+    findings = []
+    for sentence in sentences:
+        if complements := find_complements([sentence], _CUE_TERMS):
+            findings += _split_artifacts(complements[0])
+        elif match := _PASSIVE_TERMS.match(sentence.text):
+            # "A report will be written on the trial" gives "A report on the trial".
+            subject, topic = (
+                sentence.text[slice(*match.span(name))] for name in ("subject", "topic")
+            )
+            quote = sentence.text[match.start("subject") :]
+            findings.append(create_finding(subject.strip() + topic, sentence.node.page, quote))
+    return [finding for finding in findings if names_artifact(finding.text)][:_MAX_PROMISE_COUNT]
 
 
-def _find_passive_subjects(sentence: Sentence) -> list[Sentence]:
-    """Return the subject of a sentence such as "A report will be written"."""
-    match = _PASSIVE_TERMS.match(sentence.text)
-    return [replace(sentence, text=sentence.text[: match.end("subject")])] if match else []
+def _split_artifacts(phrase: Sentence) -> list[Finding]:
+    """Return the members of phrase if each is a thing, and otherwise phrase whole."""
+    members = convert_sentences([phrase], splits_phrases=True)
+    is_list = all(names_artifact(member.text) for member in members)
+    return members if is_list else convert_sentences([phrase])
 
 
 def read_created(goals: list[Finding]) -> list[Finding]:

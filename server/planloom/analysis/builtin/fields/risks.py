@@ -56,28 +56,49 @@ _NUMBERED_TERMS = compile_numbered_terms("risks")
 _STATED_TERMS = Terms(r"\b<sentences.stated_risk> ")
 _RISK_TERMS = Terms(r"\b<sentences.risk>\b")
 _MITIGATION_TERMS = Terms(r"\b<sentences.mitigation>\b")
+_RESPONSE_TERMS = Terms(r"\b(?:<sentences.mitigation>|<sentences.risk_process>)\b")
+_CONDITION_TERMS = Terms(
+    r"(?P<condition><sentences.condition> [^,]+), (?:\w+ )?<sentences.authors> "
+)
 _NON_RISK_TERMS = Terms(
     r"\b(?:<sentences.mitigation>|<sentences.reference>|<headings.risks>)\b|:$|^<sentences.none>\b"
 )
 _ARROW_PATTERN = re.compile(r"(?<=.) ?(?:→|⇒|->|=>)")
 _MIN_NAME_WORD_COUNT = 2
 _MAX_RISKS_PER_PARAGRAPH = 2
+_MAX_RISKS_PER_SECTION = 4
 _MAX_TERSE_WORD_COUNT = 12
 
 
 def extract_risks(sections: Sections) -> list[Finding]:
     find = sections.find_sections
     stated = select_project_level(find(Topic.RISKS))
+    mentions = find(Topic.RISKS, is_exact=False)
     sources: list[Source] = [
         ListSource(6, lambda: [_read_tables(sections)]),
         ListSource(6, lambda: [_read_lists(stated)]),
-        ListSource(4.5, lambda: [_read_lists(find(Topic.RISKS, is_exact=False))]),
+        ListSource(4.5, lambda: [_read_lists(mentions)]),
         ProseSource(4, lambda: _read_terse_prose(stated) or _read_prose(stated)),
         ListSource(3.5, lambda: [_read_lists(find(Topic.CHALLENGES))]),
         ProseSource(3, lambda: _read_prose(find(Topic.CHALLENGES))),
+        ProseSource(
+            3, lambda: _read_prose([node for node in mentions if node.kind == NodeKind.HEADING])
+        ),
+        ListSource(2.5, lambda: [_read_lists(_find_challenges(sections))]),
         ProseSource(2.5, lambda: _read_stated(sections.opening_sentences)),
     ]
     return select_items(sources, _KIND_WEIGHTS)
+
+
+def _find_challenges(sections: Sections) -> list[Node]:
+    """Return the sections that mention challenges, except those that the project is to solve."""
+    return [
+        section
+        for section in sections.find_sections(Topic.CHALLENGES, is_exact=False)
+        if not any(
+            Topic.BACKGROUND in node.subject.topics for node in (section, *section.walk_ancestors())
+        )
+    ]
 
 
 def _read_tables(sections: Sections) -> list[Finding]:
@@ -123,14 +144,22 @@ def _read_prose(sections: list[Node]) -> list[Finding]:
     for section in sections:
         for sentence in get_sentences(section):
             is_labelled = sentence.node is section and section.body.startswith(sentence.text)
-            is_risk = is_labelled or _RISK_TERMS.search(sentence.text)
-            if is_risk and not _MITIGATION_TERMS.search(sentence.text):
-                paragraphs.setdefault(sentence.node, []).append(sentence)
+            threat = replace(sentence, text=_remove_plan(sentence.text))
+            is_risk = is_labelled or _RISK_TERMS.search(threat.text)
+            if is_risk and not _RESPONSE_TERMS.search(threat.text):
+                paragraphs.setdefault(sentence.node, []).append(threat)
     risks = []
     for sentences in paragraphs.values():
         stated = find_complements(sentences, _STATED_TERMS)
-        risks += convert_sentences(stated or sentences[:_MAX_RISKS_PER_PARAGRAPH])
+        max_count = _MAX_RISKS_PER_PARAGRAPH if len(paragraphs) > 1 else _MAX_RISKS_PER_SECTION
+        risks += convert_sentences(stated or sentences[:max_count])
     return risks
+
+
+def _remove_plan(sentence: str) -> str:
+    """Return only the condition of a sentence such as "If the supplier is late, we will rent"."""
+    match = _CONDITION_TERMS.match(sentence)
+    return sentence[: match.end("condition")] if match else sentence
 
 
 def _read_stated(sentences: list[Sentence]) -> list[Finding]:

@@ -94,10 +94,11 @@ def _read_node(node: Node, parent_text: str) -> Iterator[tuple[str, int, str]]:
                 yield create_finding(sentence, node.page).text, node.page, parent_text
     else:
         entry = create_entry(node)
-        name = create_finding(entry.name, node.page).text
-        if count_words(entry.description) > 3:
+        has_details, is_item = count_words(entry.description) > 3, not _is_summary_entry(node)
+        name = create_finding(entry.name, node.page).text if has_details or is_item else ""
+        if has_details:
             yield create_finding(entry.description, node.page).text, node.page, name
-        if not _is_summary_entry(node):
+        if is_item:
             yield name, node.page, parent_text
 
 
