@@ -61,5 +61,5 @@ class FakeStores:
 
 
 def _show_legal_document(document: str) -> Response:
-    text = f"In production this link opens {document.upper()}_URL. See docs/billing.md."
+    text = f"In production this link opens {document.upper()}_URL. See docs/configuration.md."
     return Response(text, mimetype="text/plain")
