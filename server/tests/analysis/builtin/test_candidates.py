@@ -1,6 +1,6 @@
 """How a field chooses among the lists and sentences that could hold its items."""
 
-from tests.pdf_builder import create_heading, create_list, create_paragraph
+from tests.pdf_builder import create_heading, create_list, create_paragraph, create_table
 
 ARTIFACTS = ["Planting plan", "Visitor map", "Maintenance manual"]
 AIMS = ["Reduce litter", "Attract young families", "Improve access to the river"]
@@ -198,3 +198,34 @@ def test_question_is_a_group_and_not_an_item(summarize_elements):
     )
 
     assert get_texts(summary.risks) == risks
+
+
+def test_risk_loses_its_link_to_the_previous_sentence(summarize_elements):
+    paragraph = create_paragraph(
+        "We walked the site in May. In addition, the east bank may subside."
+    )
+
+    summary = summarize_elements(create_heading("Risks"), paragraph)
+
+    assert get_texts(summary.risks) == ["The east bank may subside"]
+
+
+def test_one_entry_with_parts_among_many_is_not_a_group(summarize_elements):
+    items = ["Lighting", ["Lamps", "Cables"], "Seating", ["Benches", "Stools"]]
+
+    summary = summarize_elements(
+        create_heading("Deliverables"), create_list([*items, "Wayfinding", ARTIFACTS])
+    )
+
+    assert get_texts(summary.deliverables) == ["Lighting", "Seating", "Wayfinding"]
+
+
+def test_columns_of_different_tables_are_alternatives(summarize_elements):
+    roles = [["Role", "Deliverable"], *(["Gardener", text] for text in ARTIFACTS)]
+    steps = [["Week", "Output"], ["1", "Meet the clubs"], ["2", "Walk the site"]]
+
+    summary = summarize_elements(
+        create_heading("Crew"), create_table(roles), create_heading("Diary"), create_table(steps)
+    )
+
+    assert get_texts(summary.deliverables) == ARTIFACTS

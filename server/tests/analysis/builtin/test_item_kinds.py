@@ -16,6 +16,7 @@ from planloom.analysis.builtin.item_kinds import ItemKind, classify_item
         ("Neighbors who read the report", ItemKind.NAME),
         ("Visitors can book a pitch", ItemKind.FEATURE),
         ("The website is ten years old", ItemKind.STATEMENT),
+        ("Project background", ItemKind.HEADING),
         ("Describe what the works achieve", ItemKind.NOISE),
         ("Deliverables (continued)", ItemKind.NOISE),
         ("Due date: March 3", ItemKind.NOISE),

@@ -1,6 +1,7 @@
 """How the sections of a document are recognized, whatever field they hold."""
 
 import pytest
+from reportlab.lib.styles import ParagraphStyle
 
 from tests import pdf_builder as pdf
 
@@ -158,3 +159,16 @@ def test_empty_section_holds_the_headings_that_follow_it(summarize_elements):
     summary = summarize_elements([pdf.create_heading(text) for text in headings])
 
     assert get_texts(summary.deliverables) == ITEMS
+
+
+def test_paragraph_with_an_indented_first_line_is_not_a_list_item(summarize_elements):
+    style = ParagraphStyle("Indented", pdf.STYLES["BodyText"], firstLineIndent=24)
+    first = "The east bank has been closed since the flood of last winter. " * 3
+
+    summary = summarize_elements(
+        pdf.create_heading("Risks"),
+        pdf.Paragraph(f"{first}The towpath may collapse in the next one.", style),
+        pdf.Paragraph("The council meets again in the spring.", style),
+    )
+
+    assert get_texts(summary.risks) == ["The towpath may collapse in the next one"]

@@ -46,10 +46,11 @@ def select_items(
     used holds the items of other fields, which count against a list that repeats them.
     """
     used_texts = {finding.text for finding in used}
+    max_kind_weight = max(0, *kind_weights.values())
     best: list[Finding] = []
     best_score = _MIN_SCORE
     for source in sources:
-        if best_score > source.weight + max(kind_weights.values()):
+        if best_score > source.weight + max_kind_weight:
             break
         candidates = source.read() if isinstance(source, ListSource) else [source.read()]
         for candidate in filter(None, candidates):

@@ -120,19 +120,20 @@ def _read_feature_section(section: Node) -> list[Finding]:
 
 
 def _read_section(section: Node, rules: EntryRules = _RULES) -> list[Finding]:
-    entries = collect_entries(section, rules)
+    return _convert_entries(_expand_groups(collect_entries(section, rules)))
+
+
+def _expand_groups(entries: list[Entry]) -> list[Entry]:
+    """Replace the groups with their members, if most entries that have members are groups."""
     parents = [entry for entry in entries if entry.node.children]
-    groups = [entry for entry in parents if _is_group(entry)]
-    # One such entry among many is a deliverable whose parts happen to be things too.
-    if 2 * len(groups) < len(parents):
-        return _convert_entries(entries)
-    return _convert_entries(
-        [
-            item
-            for entry in entries
-            for item in (_collect_members(entry) if entry in groups else [entry])
-        ]
-    )
+    group_nodes = {entry.node for entry in parents if _is_group(entry)}
+    if 2 * len(group_nodes) < len(parents):
+        return entries
+    return [
+        member
+        for entry in entries
+        for member in (_collect_members(entry) if entry.node in group_nodes else [entry])
+    ]
 
 
 def _convert_entries(entries: list[Entry]) -> list[Finding]:

@@ -22,7 +22,7 @@ MAX_ITEM_WORD_COUNT = 26
 
 _MAX_LABELLED_WORD_COUNT = 18
 _DUPLICATE_OVERLAP = 0.8
-_OBLIGATION_TERMS = Terms(r"<sentences.obligation> |to (?=\w)")
+_PREAMBLE_TERMS = Terms(r"(?:<sentences.connective>, )?(?:<sentences.obligation> |to (?=\w))?")
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,7 +38,7 @@ class Finding:
 
 def create_finding(text: str, page: int, quote: str = "") -> Finding:
     phrase = shorten_phrase(text, MAX_ITEM_WORD_COUNT)
-    if match := _OBLIGATION_TERMS.match(phrase):
+    if match := _PREAMBLE_TERMS.match(phrase):
         phrase = phrase[match.end() :]
     return Finding(polish_phrase(phrase, MAX_ITEM_LENGTH), quote or text, page)
 

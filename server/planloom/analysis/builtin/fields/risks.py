@@ -39,7 +39,6 @@ from planloom.analysis.builtin.vocabulary import Terms
 
 # An item that starts with a verb is a mitigation.
 _KIND_WEIGHTS = {
-    ItemKind.STATEMENT: 0.5,
     ItemKind.ACTION: -2.0,
     ItemKind.CREATION: -3.0,
     ItemKind.AIM: -3.0,
@@ -63,6 +62,7 @@ _CONDITION_TERMS = Terms(
 _NON_RISK_TERMS = Terms(
     r"\b(?:<sentences.mitigation>|<sentences.reference>|<headings.risks>)\b|:$|^<sentences.none>\b"
 )
+_AUTHOR_TERMS = Terms(r"<sentences.authors> ")
 _ARROW_PATTERN = re.compile(r"(?<=.) ?(?:→|⇒|->|=>)")
 _MIN_NAME_WORD_COUNT = 2
 _MAX_RISKS_PER_PARAGRAPH = 2
@@ -135,8 +135,17 @@ def _read_terse_prose(sections: list[Node]) -> list[Finding]:
         texts = split_sentences(prose)
         is_terse = len(texts) == 1 or median(map(count_words, texts)) <= _MAX_TERSE_WORD_COUNT
         if is_terse and not _NON_RISK_TERMS.search(prose):
-            risks += convert_sentences(Sentence(text, paragraph) for text in texts)
+            risks += convert_sentences(
+                Sentence(text, paragraph)
+                for text in texts
+                if len(texts) == 1 or not _is_narration(text)
+            )
     return risks
+
+
+def _is_narration(sentence: str) -> bool:
+    """Return whether sentence only says what the authors did, as "We visited the site" does."""
+    return bool(_AUTHOR_TERMS.match(sentence)) and not _RISK_TERMS.search(sentence)
 
 
 def _read_prose(sections: list[Node]) -> list[Finding]:
