@@ -1,5 +1,6 @@
 """The built-in engine, which reads a document's layout and wording and needs no model."""
 
+from collections.abc import Iterator
 from pathlib import Path
 
 from planloom.analysis.analyzer import StageCallback
@@ -30,6 +31,7 @@ from planloom.analysis.schemas import (
     ProjectSummary,
     SummaryItem,
 )
+from planloom.analysis.text.lines import Line
 
 DEFAULT_TITLE = "Untitled project"
 
@@ -57,7 +59,7 @@ def _analyze_pages(document: PdfDocument, report_stage: StageCallback) -> Docume
     risks = extract_risks(sections)
     phases = extract_phases(sections, dates)
     deadline = extract_deadline(document, phases, dates)
-    title = extract_title(document.pages[0], blocks, body, sections, goals)
+    title = extract_title(blocks, _find_running_lines(document, pages), body, goals)
     scope = extract_scope(sections, title.text if title else "")
     work_items = extract_work_items(sections)
 
@@ -90,6 +92,13 @@ def _analyze_pages(document: PdfDocument, report_stage: StageCallback) -> Docume
         page_count=document.page_count,
         pages_without_text=document.pages_without_text,
     )
+
+
+def _find_running_lines(document: PdfDocument, pages: list[list[Line]]) -> Iterator[Line]:
+    """Yield the lines at the top and bottom of the first two pages that pages no longer has."""
+    for page, lines in zip(document.pages[:2], pages, strict=False):
+        kept_ids = set(map(id, lines))
+        yield from (line for line in page.lines[:3] + page.lines[-3:] if id(line) not in kept_ids)
 
 
 def _create_items(findings: list[Finding], finder: CitationFinder) -> list[SummaryItem]:

@@ -1,210 +1,247 @@
-"""Picks the project's name among the lines of a cover page."""
+"""Finds title candidates in a document's layout: labels, the cover and running headers."""
 
-import re
-from itertools import takewhile
+from collections.abc import Iterable, Iterator
 
-from planloom.analysis.builtin.dates import DATE_EXPRESSION
-from planloom.analysis.builtin.fields.findings import Finding
-from planloom.analysis.builtin.layout.blocks import Block, BodyStyle
-from planloom.analysis.builtin.phrases import (
-    count_words,
-    get_content_words,
+from planloom.analysis.builtin.fields.names import (
+    extract_name,
+    get_subject_words,
+    is_generic,
+    names_product,
 )
+from planloom.analysis.builtin.fields.title_evidence import BodyText, TitleCandidate
+from planloom.analysis.builtin.layout.blocks import Block, BodyStyle
+from planloom.analysis.builtin.phrases import count_words, split_sentences
 from planloom.analysis.builtin.sections import INTRODUCTORY_TOPICS
 from planloom.analysis.builtin.topics import Topic, classify_heading
 from planloom.analysis.builtin.vocabulary import Terms
+from planloom.analysis.schemas import MAX_TITLE_LENGTH
+from planloom.analysis.text.lines import Line
 
-_KIND_PREFIX_TERMS = Terms(
-    r"(?P<kind><titles.document_kinds>)(?: ?\(\w+\))?(?:(?P<connector> <titles.connectors> |$)| )"
-)
-_KIND_SUFFIX_TERMS = Terms(r"[ (]+<titles.document_kinds>(?: ?\(\w+\))?\)?(?: v?[\d.]+)?$")
-_COVER_TERMS = Terms(
-    rf"\b<titles.cover>\b|{DATE_EXPRESSION}|@|https?:|www\.|^[a-z]{{1,4}}[ -]?\d{{1,5}}[a-z]?$"
-    r"|^[a-z]{2,4} ?\d{4}\b|^[\d\W]+$"
-)
-_COVER_LABEL_TERMS = Terms(
-    r"(?:\w+ )?(?:<titles.cover>|<titles.cover_labels>)(?: name| id)?(?:\(s\))? ?:"
-)
-# A version, a status in brackets, or a remark of several words in parentheses.
-_REMARK_PATTERN = re.compile(
-    r" (?:\(?[vV] ?\d+(?:\.\d+)*\)?|\[[\w ]+\]|\((?:[a-z]+ ){2,}[a-z]+\))$"
-)
+_LABEL_TERMS = Terms(r"(?:(?P<explicit><headings.title>)|<titles.labels>) ?(?:[:–—-] ?|$)")
+_PARTY_LABEL_TERMS = Terms(r"(?:\w+ ){0,2}<titles.cover_labels>(?: \w+)?(?:\(s\))? ?(?::|$)")
 _KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
-_INNER_KIND_TERMS = Terms(
-    r"(?<=\w) <titles.labels> <titles.document_kinds> (?!<titles.connectors> )(?=\w)"
-)
-_AUTHOR_SUFFIX_TERMS = Terms(r"[ ,–—-]+<titles.author_suffix>$")
-_OPENING_TOPICS = INTRODUCTORY_TOPICS | {Topic.GOALS, Topic.SCOPE}
-_PRODUCT_TERMS = Terms(r"\b<titles.products>\b")
+_SENTENCE_TERMS = Terms(r" <sentences.auxiliary> |<sentences.description>")
 _ACTIVITY_NOUN_TERMS = Terms(r"\w{4,}(?:[cst]ion|cao|ung)")
-_SEPARATOR_PATTERN = re.compile(r" ?: | [–—|·-] |—")
-_MAX_CANDIDATE_COUNT = 14
-MAX_CANDIDATE_WORD_COUNT = 28
+_OPENING_TOPICS = INTRODUCTORY_TOPICS | {Topic.GOALS, Topic.SCOPE}
+_LABEL_SEARCH_PAGE_COUNT = 4
+_MAX_COVER_BLOCK_COUNT = 18
+_MAX_NAME_WORD_COUNT = 28
+_MAX_SHORT_NAME_WORD_COUNT = 4
+_HEADING_SEARCH_BLOCK_COUNT = 60
+_TITLE_SIZE_RATIO = 1.7
+_MIN_SUBTITLE_VOCABULARY = 0.4
+
+_VOCABULARY_WEIGHT = 4.0
+_MENTION_WEIGHT = 2.5
+_PRODUCT_WEIGHT = 0.8
+_EXPLICIT_LABEL_WEIGHT = 15.0
+_LABEL_WEIGHT = 6.0
+_RUNNING_TEXT_WEIGHT = 0.5
+_SIZE_WEIGHT = 2.5
+_LARGEST_WEIGHT = 2.5
+_EMPHASIS_WEIGHT = 0.8
+_FIRST_LINE_WEIGHT = 1.0
+_KIND_WEIGHT = 1.0
+_POSITION_PENALTY = 0.1
+_PAGE_PENALTY = 4.0
+_PERSON_PENALTY = 3.0
+_COURSE_PENALTY = 1.5
+_SECTION_HEADING_PENALTY = 3.0
+_SENTENCE_PENALTY = 4.0
 
 
-def find_cover_title(
-    blocks: list[Block],
-    body: BodyStyle,
-    prose: str,
-    is_required: bool,
-    needs_prominence: bool = False,
-) -> Finding | None:
-    """Unless is_required, reject a title that shares no word with the document's prose.
-
-    With needs_prominence, reject one that is neither first nor larger than the body text.
-    """
-    cover = list(takewhile(lambda block: _is_on_cover(block, blocks[0]), blocks))
-    cover = cover[:_MAX_CANDIDATE_COUNT]
-    prose_words = get_content_words(prose)
-    candidates = [
-        (_score_candidate(cover, index, name, prose, prose_words), -index, name)
-        for index, block in enumerate(cover)
-        if _is_candidate(block, index, body)
-        and not _follows_cover_label(cover, index)
-        and not _is_row_label(block, cover[index + 1 : index + 2], body)
-        and (name := _remove_document_kind(block.text))
-        and not _is_personal_name(name, block, cover, prose)
-    ]
-    if not candidates:
-        return None
-    _, negated_index, name = max(candidates)
-    block = cover[-negated_index]
-    is_unrelated = get_content_words(name).isdisjoint(prose_words)
-    if is_unrelated and not is_required and not _KIND_TERMS.search(block.text):
-        return None
-    if needs_prominence and negated_index and block.first.size <= body.size + 0.4:
-        return None
-    if (
-        count_words(name) == 1
-        and negated_index
-        and _is_same_title(cover[-negated_index - 1], block)
-    ):
-        name = f"{cover[-negated_index - 1].text}: {name}"
-    return Finding(name, block.text, block.first.page)
+def select_cover_lines(blocks: list[Block], style: BodyStyle) -> list[int]:
+    """Return the indexes of the blocks that can be a title. They precede the prose and sections."""
+    indexes = []
+    for index, block in enumerate(blocks[:_MAX_COVER_BLOCK_COUNT]):
+        if block.first.page != blocks[0].first.page or _starts_body(block):
+            break
+        if _can_be_title(blocks, index, style):
+            indexes.append(index)
+    return indexes
 
 
-def is_cover_label(text: str) -> bool:
-    """Return whether text is a label or a heading, and so not the value of another label."""
-    return bool(
-        text.endswith(":")
-        or classify_heading(text).is_exact
-        or _COVER_TERMS.match(text)
-        or _COVER_LABEL_TERMS.fullmatch(f"{text}:")
+def _starts_body(block: Block) -> bool:
+    if len(block.text) >= 40:
+        return count_words(block.text) > _MAX_NAME_WORD_COUNT and not block.is_bold
+    topics = classify_heading(block.text).exact_topics
+    return not topics.isdisjoint(_OPENING_TOPICS) and not _KIND_TERMS.search(block.text)
+
+
+def find_labelled_names(blocks: list[Block], body: BodyText) -> Iterator[TitleCandidate]:
+    """Yield the value of each label such as "Project name" or "Topic"."""
+    for index, block in enumerate(blocks):
+        page = block.first.page
+        if page > _LABEL_SEARCH_PAGE_COUNT:
+            return
+        match = _LABEL_TERMS.match(block.text[:60])
+        # A bare "Title" on a later page is a person's, in a signature block.
+        if not match or (page > 1 and " " not in match[0].strip(" :")):
+            continue
+        text = block.text[match.end() :] or _find_value(block, blocks[index + 1 : index + 5])
+        if len(text) > MAX_TITLE_LENGTH:
+            text = split_sentences(text)[0]
+        if count_words(text) <= _MAX_NAME_WORD_COUNT and (name := _read_name(text)):
+            weight = _LABEL_WEIGHT - _PERSON_PENALTY * body.is_personal_name(name)
+            weight = _EXPLICIT_LABEL_WEIGHT if match["explicit"] else weight
+            weight -= _PAGE_PENALTY * (page - 1)
+            weight -= _SENTENCE_PENALTY * bool(_SENTENCE_TERMS.search(name))
+            yield TitleCandidate(name, text, page, weight + _score_name(name, body))
+
+
+def _score_name(name: str, body: BodyText) -> float:
+    """Return the evidence that does not depend on name's position or style."""
+    if not get_subject_words(name):
+        return 0
+    return (
+        _VOCABULARY_WEIGHT * body.measure_vocabulary(name)
+        + _MENTION_WEIGHT * body.measure_mentions(name.partition(": ")[0])
+        + _PRODUCT_WEIGHT * names_product(name)
     )
 
 
-def _is_same_title(previous: Block, block: Block) -> bool:
-    """Return whether previous is the first line of a title whose second line is a common noun."""
+def _find_value(label: Block, following: list[Block]) -> str:
+    """Return the text beside label, or the text below it if label heads a column."""
+    if not following:
+        return ""
+    below = [block for block in following if not block.first.shares_baseline(label.first)]
+    is_bold_row = label.is_bold and following[0].is_bold and below and not below[0].is_bold
+    is_header = below and (is_bold_row or is_generic(following[0].text))
+    return (below if is_header else following)[0].text
+
+
+def _read_name(text: str) -> str:
+    is_label = text.endswith(":") and count_words(text) <= _MAX_SHORT_NAME_WORD_COUNT
+    return "" if is_label or _PARTY_LABEL_TERMS.match(text) else extract_name(text.rstrip(":"))
+
+
+def find_running_names(lines: Iterable[Line], body: BodyText) -> Iterator[TitleCandidate]:
+    """Yield the names in lines, which are a page's running header and footer."""
+    for line in lines:
+        label = _LABEL_TERMS.match(line.text)
+        if name := _read_name(line.text[label.end() if label else 0 :]):
+            weight = _LABEL_WEIGHT if label else _RUNNING_TEXT_WEIGHT
+            weight += _KIND_WEIGHT * bool(_KIND_TERMS.search(line.text))
+            weight -= _PERSON_PENALTY * body.is_personal_name(name)
+            weight -= _COURSE_PENALTY * body.is_course_line(line.text)
+            yield TitleCandidate(name, line.text, line.page, weight + _score_name(name, body))
+
+
+def find_cover_names(
+    indexes: list[int], blocks: list[Block], style: BodyStyle, body: BodyText
+) -> Iterator[TitleCandidate]:
+    """Yield the name in each of the blocks at indexes."""
+    names = {index: name for index in indexes if (name := _read_cover_name(blocks[index], style))}
+    sizes = sorted([style.size, *(blocks[index].first.size for index in indexes)])
+    # The largest line of a cover is its title, even if it looks like a person's name.
+    persons = {
+        index
+        for index, name in names.items()
+        if blocks[index].first.size <= sizes[-2] and body.is_personal_name(name)
+    }
+    title_size = max((blocks[index].first.size for index in names.keys() - persons), default=0)
+    for index, name in names.items():
+        block = blocks[index]
+        neighbors = blocks[max(index - 1, 0) : index + 2]
+        score = (
+            _score_name(name, body)
+            + _SIZE_WEIGHT * _measure_size(block, style)
+            + _LARGEST_WEIGHT * (block.first.size == title_size > style.size + 0.4)
+            + _EMPHASIS_WEIGHT * (block.is_bold or block.text.isupper())
+            + _FIRST_LINE_WEIGHT * (index == min(names) < 2)
+            + _KIND_WEIGHT * bool(_KIND_TERMS.search(block.text))
+            + _KIND_WEIGHT * any(_KIND_TERMS.search(other.text) for other in neighbors)
+            - _POSITION_PENALTY * index
+            - _PERSON_PENALTY * (index in persons)
+            - _COURSE_PENALTY * body.is_course_line(block.text)
+            - _SECTION_HEADING_PENALTY * _is_section_heading(blocks, index)
+        )
+        title = _join_subtitle(names, index, body)
+        if index and " " not in title and _continues_line(blocks[index - 1], block):
+            title = f"{blocks[index - 1].text}: {title}"
+        yield TitleCandidate(title, block.text, block.first.page, score)
+
+
+def _continues_line(previous: Block, block: Block) -> bool:
+    """Return whether block is a common noun that only completes the generic line above it."""
     return (
         (previous.first.size, previous.first.font_name) == (block.first.size, block.first.font_name)
         and bool(_ACTIVITY_NOUN_TERMS.fullmatch(block.text))
-        and not _COVER_TERMS.search(previous.text)
+        and is_generic(previous.text)
     )
 
 
-def _is_on_cover(block: Block, first: Block) -> bool:
-    """Return whether block precedes the document's prose and sections, on its first page."""
-    is_prose = count_words(block.text) > 2 * MAX_CANDIDATE_WORD_COUNT and not block.is_bold
-    topics = classify_heading(block.text).exact_topics if len(block.text) < 40 else frozenset()
-    is_section = not topics.isdisjoint(_OPENING_TOPICS) and not _KIND_TERMS.search(block.text)
-    return block.first.page == first.first.page and not (is_prose or is_section)
+def _read_cover_name(block: Block, style: BodyStyle) -> str:
+    """In the size of a title, a colon introduces a subtitle and does not end a label."""
+    return _read_name(block.text.rstrip(":") if _measure_size(block, style) == 1 else block.text)
 
 
-def _is_personal_name(name: str, block: Block, blocks: list[Block], prose: str) -> bool:
-    """Return whether name is a few capitalized words that the prose never uses in lowercase."""
-    words = re.findall(r"[^\W\d_]{3,}", name.partition(" (")[0])
-    is_largest = all(other.first.size < block.first.size for other in blocks if other is not block)
+def _measure_size(block: Block, style: BodyStyle) -> float:
+    """Return 0 for the size of the body text, and 1 for that of a typical title or more."""
+    return min((block.first.size / style.size - 1) / (_TITLE_SIZE_RATIO - 1), 1)
+
+
+def _is_prominent(block: Block, style: BodyStyle) -> bool:
+    return block.is_bold or block.first.size > style.size + 0.4 or block.text.isupper()
+
+
+def _can_be_title(blocks: list[Block], index: int, style: BodyStyle) -> bool:
+    block = blocks[index]
+    is_prominent = _is_prominent(block, style)
+    is_prose = block.text.endswith(".") and not (index == 0 and is_prominent)
     return (
-        len(words) > 1
-        and not (is_largest or _KIND_TERMS.search(block.text) or _is_descriptive(name))
-        and all(word[0].isupper() for word in words)
-        and not any(f" {word.lower()} " in prose for word in words)
-        and any(separator in block.text for separator in (",", " - ", " · ", " | "))
-    )
-
-
-def _is_candidate(block: Block, index: int, body: BodyStyle) -> bool:
-    is_prominent = block.is_bold or block.first.size > body.size + 0.4 or block.text.isupper()
-    is_prose = block.text.endswith((".", ":")) and not (index == 0 and is_prominent)
-    has_room = is_prominent or (index < 3 and len(block.lines) == 1)
-    return (
-        has_room
+        (is_prominent or (index < 4 and len(block.lines) == 1))
         and not (is_prose or block.marker)
-        and count_words(block.text) <= MAX_CANDIDATE_WORD_COUNT
+        and count_words(block.text) <= _MAX_NAME_WORD_COUNT
+        and not _follows_party_label(blocks, index)
+        and not _is_row_label(block, blocks[index + 1 : index + 2], style)
     )
 
 
-def _follows_cover_label(cover: list[Block], index: int) -> bool:
+def _follows_party_label(blocks: list[Block], index: int) -> bool:
     """Return whether a block is one of the values below a label such as "Prepared by:"."""
-    style = (cover[index].first.size, cover[index].is_bold)
-    for block in reversed(cover[:index]):
-        if block.text.endswith(":"):
-            is_label = _COVER_TERMS.search(block.text) or _COVER_LABEL_TERMS.match(block.text)
-            return bool(is_label) and style[0] <= block.first.size
+    style = (blocks[index].first.size, blocks[index].is_bold)
+    for block in reversed(blocks[:index]):
+        if _PARTY_LABEL_TERMS.fullmatch(block.text):
+            return style[0] <= block.first.size
         if (block.first.size, block.is_bold) != style:
             break
     return False
 
 
-def _is_row_label(block: Block, following: list[Block], body: BodyStyle) -> bool:
-    return block.first.size <= body.size + 0.4 and any(
+def _is_row_label(block: Block, following: list[Block], style: BodyStyle) -> bool:
+    return block.first.size <= style.size + 0.4 and any(
         other.first.shares_baseline(block.first) and other.first.size == block.first.size
         for other in following
     )
 
 
-def _remove_document_kind(text: str) -> str:
-    """Return the parts of text that can name a project, or an empty string."""
-    if _COVER_LABEL_TERMS.match(text):
-        return ""
-    parts: list[str] = []
-    for part in _split_title(text):
-        match = _KIND_PREFIX_TERMS.match(part)
-        # A single word such as "Plan" can also start a name.
-        if match and (" " in match["kind"] or match["connector"] is not None):
-            part = part[match.end() :]
-        if match := _KIND_SUFFIX_TERMS.search(part):
-            part = part[: match.start()]
-        if part.startswith("(") and part.endswith(")"):
-            part = part[1:-1]
-        is_cover_text = _COVER_TERMS.search(part) and not _is_descriptive(part)
-        is_generic = classify_heading(part).is_exact or _KIND_TERMS.fullmatch(part)
-        if (
-            sum(map(str.isalpha, part)) > 1
-            and get_content_words(part)
-            and not (is_cover_text or is_generic)
-        ):
-            parts.append(part)
-    return ": ".join(parts[:2])
-
-
-def _split_title(text: str) -> list[str]:
-    text = _REMARK_PATTERN.sub("", text)
-    if authors := _AUTHOR_SUFFIX_TERMS.search(text):
-        text = text[: authors.start()]
-    if kind := _INNER_KIND_TERMS.search(text):
-        text = f"{text[: kind.start()]}: {text[kind.end() :]}"
-    return _SEPARATOR_PATTERN.split(text)
-
-
-def _is_descriptive(text: str) -> bool:
-    return bool(_PRODUCT_TERMS.search(text))
-
-
-def _score_candidate(
-    cover: list[Block], index: int, name: str, prose: str, prose_words: frozenset[str]
-) -> float:
-    """Favor large, early text that is next to the kind of document and that recurs in the prose."""
-    block = cover[index]
-    words = get_content_words(name)
-    neighbors = cover[max(index - 1, 0) : index + 2]
-    signs = (
-        block.is_bold,
-        _KIND_TERMS.search(block.text)
-        or any(_KIND_TERMS.fullmatch(other.text) for other in neighbors),
-        name.partition(":")[0].lower() in prose.lower(),
-        _is_descriptive(name),
+def _is_section_heading(blocks: list[Block], index: int) -> bool:
+    """Return whether a block is smaller than an earlier one and looks like a later heading."""
+    line = blocks[index].first
+    return any(block.first.size > line.size for block in blocks[:index]) and any(
+        (block.first.size, block.first.font_name) == (line.size, line.font_name)
+        and len(block.text) < 40
+        and classify_heading(block.text).is_exact
+        for block in blocks[index + 1 : index + _HEADING_SEARCH_BLOCK_COUNT]
     )
-    prominence = block.first.size * (1 - 0.025 * index)
-    recurrence = 0.55 + 0.45 * len(words & prose_words) / len(words)
-    return prominence * recurrence * (1 + 0.12 * sum(map(bool, signs)))
+
+
+def _join_subtitle(names: dict[int, str], index: int, body: BodyText) -> str:
+    """Join a short name and the description below it, if one of them is names[index]."""
+    for start in (index, index - 1):
+        name, subtitle = names.get(start, ""), names.get(start + 1, "")
+        title = f"{name}: {subtitle}"
+        if (
+            0 < count_words(name) <= _MAX_SHORT_NAME_WORD_COUNT
+            and count_words(subtitle) > 1
+            and title.count(": ") == 1
+            and len(title) <= MAX_TITLE_LENGTH
+            and get_subject_words(subtitle)
+            and not (body.is_personal_name(subtitle) or body.is_course_line(subtitle))
+            and name.lower() not in subtitle.lower()
+            and body.measure_vocabulary(subtitle) >= _MIN_SUBTITLE_VOCABULARY
+            and (start == index or count_words(name) == 1 or body.measure_mentions(name))
+        ):
+            return title
+    return names[index]
