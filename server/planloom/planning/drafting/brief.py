@@ -24,9 +24,11 @@ MAX_SCORED_DELIVERABLE_COUNT = 20
 MIN_TYPE_SCORE = 4
 MIN_SECONDARY_SCORE_RATIO = 0.5
 
-# A capitalized word in running text, as opposed to a heading.
+# One or two capitalized words in running text, as opposed to a heading.
 PROPER_NOUN_PATTERN = re.compile(
-    r" [a-zà-ÿ]+ [a-zà-ÿ]+ ([A-ZÀ-Ý]\w+)(?= [a-zà-ÿ]{4}|[,.;]|$)", re.MULTILINE
+    r" (?:[a-zà-ÿ]+ [a-zà-ÿ]+|\d+) ([A-ZÀ-Ý]\w+)(?=(?: [A-Z]\w+)? [a-zà-ÿ]{4}|[,.;]|$)"
+    r"(?: ([A-Z]\w+))?",
+    re.MULTILINE,
 )
 
 
@@ -89,10 +91,11 @@ def rank_project_types(
 
 def find_proper_nouns(prose: str, language: Language) -> frozenset[str]:
     lowercase_words = set(prose.split())
-    return language.proper_nouns.union(
-        word
-        for word in PROPER_NOUN_PATTERN.findall(prose)
-        if word.lower() not in lowercase_words
-        and get_key(word) not in language.kinds_by_noun
-        and get_key(word) not in language.ignored_keys
-    )
+
+    def is_name(word: str) -> bool:
+        key = get_key(word)
+        is_known = key in language.kinds_by_noun or key in language.ignored_keys
+        return not is_known and word.lower() not in lowercase_words
+
+    names = (list(filter(None, words)) for words in PROPER_NOUN_PATTERN.findall(prose))
+    return language.proper_nouns.union(*(words for words in names if all(map(is_name, words))))

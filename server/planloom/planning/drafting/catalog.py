@@ -21,6 +21,7 @@ RESEARCH_KIND_NAME = "research"
 EVALUATION_KIND_NAME = "evaluation"
 IMPROVEMENT_KIND_NAME = "improvement"
 DELIVERED_WORK_KIND_NAME = "delivered_work"
+CRITERIA_KIND_NAME = "criteria"
 MILESTONE_KIND_NAME = "milestone"
 PRODUCT_KIND_NAMES = (PRODUCT_KIND_NAME, MOBILE_KIND_NAME)
 
@@ -71,6 +72,7 @@ class Kind(DataModel):
     follows_stages: bool = False
     is_feature: bool = False
     is_document: bool = False
+    is_procedure: bool = False
     split_count: int | None = None
 
 

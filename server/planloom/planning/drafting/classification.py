@@ -15,7 +15,7 @@ from planloom.planning.drafting.catalog import (
 )
 from planloom.planning.drafting.heads import NounGroup
 from planloom.planning.drafting.language import Language
-from planloom.planning.drafting.phrases import Form, Phrase
+from planloom.planning.drafting.phrases import Form, Phrase, find_action_verb
 from planloom.planning.drafting.words import get_key
 
 VERB_SCORE = 13.0
@@ -40,11 +40,13 @@ def classify_phrase(phrase: Phrase, brief: Brief) -> Classification | None:
     kinds, language = load_kinds(), brief.language
     scores: dict[str, float] = defaultdict(float)
     head_kind_names = set()
-    verb = phrase.verb.rstrip(",")
-    verb_kind_name = language.kinds_by_verb.get(verb)
-    if verb_kind_name and kinds[verb_kind_name].domain in brief.domains:
-        is_weak = verb in language.kinds[verb_kind_name].weak_verbs
-        scores[verb_kind_name] = WEAK_VERB_SCORE if is_weak else VERB_SCORE
+    verb = find_action_verb(phrase, language)
+    verb_kind = kinds.get(language.kinds_by_verb.get(verb, ""))
+    # Users who select or order something do not make a decision or a purchase of the project.
+    is_allowed = verb_kind and (verb_kind.is_feature or phrase.form is not Form.CAPABILITY)
+    if verb_kind and is_allowed and verb_kind.domain in brief.domains:
+        is_weak = verb in language.kinds[verb_kind.name].weak_verbs
+        scores[verb_kind.name] = WEAK_VERB_SCORE if is_weak else VERB_SCORE
     for noun, score in score_nouns(phrase, language):
         for name in language.kinds_by_noun[noun]:
             is_weak = noun in language.kinds[name].weak_nouns
@@ -72,17 +74,9 @@ def is_plausible(kind: Kind, phrase: Phrase, brief: Brief, score: float, is_weak
         return kind.is_feature
     if kind.domain not in brief.domains:
         return is_head and not is_weak and not (phrase.verb and kind.domain is Domain.PHYSICAL)
-    if brief.is_software_product and kind.domain is not Domain.SOFTWARE:
-        # In a software project, "export the photos" is a feature and not photography.
-        is_made = not phrase.verb or phrase.verb in brief.language.grammar.making_verbs
-        if kind.stage is Stage.BUILD:
-            return is_head and is_made and not is_weak
-        if is_weak and not is_made:
-            return False
-        # "Donation history page" is a page and not fundraising.
-        head_kind_names = brief.language.kinds_by_noun.get(phrase.noun_group.head_key, ())
-        if not is_head and any(load_kinds()[name].is_feature for name in head_kind_names):
-            return False
+    is_foreign = brief.is_software_product and kind.domain is not Domain.SOFTWARE
+    if is_foreign and not is_plausible_in_software(kind, phrase, brief.language, is_head, is_weak):
+        return False
     if is_head:
         return True
     # A modifier says what the work is about, and seldom that it comes first or last.
@@ -90,6 +84,20 @@ def is_plausible(kind: Kind, phrase: Phrase, brief: Brief, score: float, is_weak
         return score > OUTSIDE_HEAD_SCORE or not is_weak
     is_near = score >= ADJACENT_SCORE if kind.stage is Stage.CLOSE else score > OUTSIDE_HEAD_SCORE
     return is_near and not is_weak
+
+
+def is_plausible_in_software(
+    kind: Kind, phrase: Phrase, language: Language, is_head: bool, is_weak: bool
+) -> bool:
+    """In a software project, "export the photos" is a feature and not photography."""
+    is_made = not phrase.verb or phrase.verb in language.grammar.making_verbs
+    if kind.stage is Stage.BUILD:
+        return is_head and is_made and not is_weak
+    if phrase.verb in language.grammar.behavior_verbs or (is_weak and not is_made):
+        return False
+    # "Donation history page" is a page and not fundraising.
+    head_kind_names = language.kinds_by_noun.get(phrase.noun_group.head_key, ())
+    return is_head or not any(load_kinds()[name].is_feature for name in head_kind_names)
 
 
 def score_nouns(phrase: Phrase, language: Language) -> Iterator[tuple[str, float]]:

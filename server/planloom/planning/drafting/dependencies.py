@@ -8,11 +8,10 @@ from planloom.planning.drafting.catalog import (
     IMPROVEMENT_KIND_NAME,
     PLAN_KIND_NAME,
     PRODUCT_KIND_NAME,
-    Domain,
     Stage,
 )
 from planloom.planning.drafting.matching import TermIndex
-from planloom.planning.drafting.tasks import Origin, Task, get_core
+from planloom.planning.drafting.tasks import Origin, Task, get_core, is_software_build
 from planloom.planning.drafting.words import get_stem
 from planloom.planning.drafts import MAX_DEPENDENCY_COUNT
 
@@ -75,10 +74,6 @@ def find_dependencies(tasks: list[Task], has_stated_phases: bool) -> list[list[i
         earlier.add_task(task, index)
         bits_by_task[task] = 1 << index
     return remove_redundant_edges(prerequisite_masks)
-
-
-def is_software_build(task: Task) -> bool:
-    return task.kind.domain is Domain.SOFTWARE and task.kind.stage is Stage.BUILD
 
 
 def find_shared_terms(tasks: list[Task]) -> dict[str, frozenset[str]]:

@@ -26,7 +26,7 @@ def write_descriptions(tasks: list[Task], brief: Brief) -> list[str]:
     sentence_index = TermIndex(map(language.extract_terms, sentences))
     descriptions = []
     for task in tasks:
-        done_text = get_step_texts(task, brief).done or language.kinds[task.kind.name].done
+        done_text = get_step_texts(task, brief).done or language.kinds[task.step_kind_name].done
         paragraphs = [describe_origin(task, brief), done_text]
         index = goal_index.find_best_match(task.terms, MIN_GOAL_SCORE)
         # Every task supports a project's only goal.

@@ -10,10 +10,12 @@ from planloom.planning.drafting.descriptions import write_descriptions
 from planloom.planning.drafting.duplicates import resolve_duplicates
 from planloom.planning.drafting.estimates import estimate_days
 from planloom.planning.drafting.overlaps import merge_overlapping_tasks
-from planloom.planning.drafting.phase_assignment import assign_remaining_phases, fill_empty_phases
+from planloom.planning.drafting.phase_assignment import assign_phases
 from planloom.planning.drafting.phase_matching import match_named_phases
-from planloom.planning.drafting.phases import list_phase_names, read_phases
+from planloom.planning.drafting.phases import StatedPhase, read_phases
 from planloom.planning.drafting.risks import attach_risks
+from planloom.planning.drafting.rules import fold_rules
+from planloom.planning.drafting.sections import assign_section_phases
 from planloom.planning.drafting.sizing import split_large_tasks
 from planloom.planning.drafting.sources import create_deliverable_tasks, create_outline_tasks
 from planloom.planning.drafting.steps import write_steps
@@ -30,33 +32,32 @@ MIN_STATED_TASK_COUNT = 4
 class BuiltinDrafter:
     def draft_tasks(self, request: DraftRequest) -> list[TaskDraft]:
         brief = read_brief(request.summary, request.work_items)
-        tasks = resolve_duplicates(create_tasks(request, brief), brief)
+        phases = read_phases(brief)
+        tasks = create_tasks(request, phases, brief)
+        phase_names = assign_phases(tasks, phases, brief)
+        select_variants(tasks, brief)
+        tasks = resolve_duplicates(sort_tasks(tasks), brief)
         attach_risks(tasks, brief)
         if request.existing_tasks:
             tasks = select_uncovered_tasks(tasks, request.existing_tasks, brief)
-        return convert_to_drafts(tasks, brief)
+        return convert_to_drafts(tasks, phase_names, brief)
 
 
-def create_tasks(request: DraftRequest, brief: Brief) -> list[Task]:
-    phases = read_phases(brief)
+def create_tasks(request: DraftRequest, phases: list[StatedPhase], brief: Brief) -> list[Task]:
     tasks = create_deliverable_tasks(brief)
     groups = group_work_items(request.work_items, request.analyzed_deliverables, brief)
     tasks += WorkItemRouter(tasks, phases, brief).route_items(groups)
+    assign_section_phases(tasks, brief)
+    tasks = fold_rules(tasks, brief)
     if not brief.summary.deliverables and len(tasks) < MIN_STATED_TASK_COUNT:
         tasks += create_outline_tasks(brief)
     tasks += match_named_phases(tasks, phases)
-    tasks = merge_overlapping_tasks(split_large_tasks(tasks, brief))
+    tasks = merge_overlapping_tasks(split_large_tasks(tasks, brief), brief)
     mark_delivered_tasks(tasks, phases)
-    tasks = replace_delivered_tasks(tasks + create_supporting_tasks(tasks, brief), brief)
-    open_phases = [phase for phase in phases if not phase.task.is_delivered]
-    assign_remaining_phases(tasks, open_phases or phases)
-    tasks += fill_empty_phases(tasks, open_phases, brief)
-    select_variants(tasks, brief)
-    return sort_tasks(tasks)
+    return replace_delivered_tasks(tasks + create_supporting_tasks(tasks, brief), brief)
 
 
-def convert_to_drafts(tasks: list[Task], brief: Brief) -> list[TaskDraft]:
-    phase_names = list_phase_names(brief)
+def convert_to_drafts(tasks: list[Task], phase_names: list[str], brief: Brief) -> list[TaskDraft]:
     descriptions = write_descriptions(tasks, brief)
     dependencies = find_dependencies(tasks, has_stated_phases=bool(brief.summary.phases))
     ids = [f"task-{number}" for number in range(1, len(tasks) + 1)]

@@ -4,13 +4,14 @@ import math
 import re
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.phrases import Form
+from planloom.planning.drafting.phrases import QUOTED_FORMS
 from planloom.planning.drafting.tasks import Origin, Task
 from planloom.planning.drafting.variants import get_variant
 from planloom.planning.drafting.words import add_key_pairs
 
 MAX_ESTIMATE_DAYS = 10
 MAX_PART_DAYS = 4
+MAX_CHORE_DAYS = 2
 WORKING_DAYS_PER_WEEK = 5
 CORE_RATIO = 0.6
 SMALL_RATIO = 0.55
@@ -41,6 +42,8 @@ def measure_days(task: Task, brief: Brief) -> int:
         base_days = variant.days
     else:
         base_days = task.kind.days if is_full_size else min(task.kind.days, MAX_PART_DAYS)
+    if task.phrase.verb in brief.language.grammar.chore_verbs:
+        base_days = min(base_days, MAX_CHORE_DAYS)
     extra_count = max(len(task.subtasks) - 1, 0)
     if task.kind.is_document or task.origin is Origin.PROJECT_TYPE:
         extra_ratio = min(extra_count, MAX_SECTION_COUNT) * DAYS_PER_SECTION_RATIO
@@ -64,7 +67,7 @@ def find_stated_days(text: str, brief: Brief) -> int:
 def measure_size_ratio(task: Task, brief: Brief) -> float:
     if task.is_core:
         return CORE_RATIO
-    if task.phrase.form is Form.PROSE:
+    if task.phrase.form in QUOTED_FORMS:
         return 1
     grammar = brief.language.grammar
     keywords = add_key_pairs(task.phrase.noun_group.keys)

@@ -51,16 +51,20 @@ class Grammar(DataModel):
     head_is_last: bool
     function_words: WordSet
     determiners: WordSet
+    particles: WordSet
     vague_words: KeywordSet
     proper_nouns: WordSet
     name_prepositions: WordSet
     verbs: WordSet
+    sentence_verbs: WordSet
     compounds: list[Compounds]
     adjectives: WordSet
     noun_gerunds: WordSet
     user_verbs: WordSet
     making_verbs: WordSet
     checking_verbs: WordSet
+    behavior_verbs: WordSet
+    chore_verbs: WordSet
     small_words: KeywordSet
     large_words: KeywordSet
     irregular_forms: WordMap
@@ -73,6 +77,8 @@ class Grammar(DataModel):
     finite_verb: Pattern
     unlisted_verb: Pattern
     noun_continuation: Pattern
+    malformed_noun_group: Pattern
+    condition: Pattern
     noun_rewrites: Rewrites
     non_heads: KeywordSet
     head_verbs: WordMap
@@ -80,6 +86,7 @@ class Grammar(DataModel):
     obligation: Pattern
     non_work: Pattern
     section_name: Pattern
+    priority_name: Pattern
     delivered_marker: Pattern
     milestone_name: Pattern
     vague_object: Pattern
@@ -141,6 +148,7 @@ class Wording(DataModel):
     """data/en/projects.toml documents the fields."""
 
     general_headings: KeywordSet
+    criteria_headings: KeywordSet
     stage_names: list[KeywordSet]
     capability: str
     statement: str
@@ -149,6 +157,8 @@ class Wording(DataModel):
     feature_title: str
     requirement_step: str
     milestone_title: str
+    phase_title: str
+    criteria_title: str
     delivered_title: str
     quotation: str
     part_title: str
@@ -198,6 +208,11 @@ class Language(DataModel):
         return frozenset(get_stem(noun) for text in self.kinds.values() for noun in text.weak_nouns)
 
     @cached_property
+    def general_terms(self) -> frozenset[str]:
+        """Terms such as "management", which two texts on different subjects can share."""
+        return self.weak_terms.union(map(get_stem, self.compound_heads))
+
+    @cached_property
     def kinds_by_verb(self) -> dict[str, str]:
         return {
             verb: name for name, text in self.kinds.items() for verb in text.verbs | text.weak_verbs
@@ -215,6 +230,16 @@ class Language(DataModel):
     def verbs(self) -> frozenset[str]:
         grammar = self.grammar
         return grammar.verbs.union(self.heads_by_modifier, grammar.user_verbs, self.kinds_by_verb)
+
+    @cached_property
+    def present_forms(self) -> frozenset[str]:
+        """Each of sentence_verbs with every present ending. The invalid forms match no text."""
+        return frozenset(
+            verb.removesuffix(replacement) + ending
+            for verb in self.grammar.sentence_verbs
+            for ending, replacement in self.grammar.present_endings
+            if verb.endswith(replacement)
+        )
 
     @cached_property
     def proper_nouns(self) -> frozenset[str]:

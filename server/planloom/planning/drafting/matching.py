@@ -40,7 +40,11 @@ class TermIndex:
         required_count = math.ceil(len(terms) * min_similarity / (2 - min_similarity))
         index_lists = sorted((self._indexes_by_term.get(term, []) for term in terms), key=len)
         indexes = set().union(*index_lists[: len(terms) - required_count + 1])
-        ranking = sorted((-measure_similarity(terms, self._term_sets[i]), i) for i in indexes)
+        ranking = sorted(
+            (-measure_similarity(terms, self._term_sets[index]), index)
+            for index in indexes
+            if len(terms & self._term_sets[index]) >= required_count
+        )
         return [index for negated, index in ranking if -negated >= min_similarity]
 
     def find_best_match(self, terms: frozenset[str], min_score: float) -> int | None:

@@ -2,10 +2,11 @@
 
 from collections import defaultdict
 
+from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.tasks import Origin, Task
 
 
-def merge_overlapping_tasks(tasks: list[Task]) -> list[Task]:
+def merge_overlapping_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
     """Return tasks without the activities that repeat or refine another task of their kind."""
     tasks_by_kind: dict[str, list[Task]] = defaultdict(list)
     names_by_whole: dict[Task, list[Task]] = defaultdict(list)
@@ -16,7 +17,7 @@ def merge_overlapping_tasks(tasks: list[Task]) -> list[Task]:
         elif task.whole:
             target = find_named_part(task, names_by_whole[task.whole])
         else:
-            target = find_overlapping_task(task, tasks_by_kind[task.kind.name])
+            target = find_overlapping_task(task, tasks_by_kind[task.kind.name], brief)
         if target:
             merge_activity(task, target)
             merged_tasks.add(task)
@@ -33,8 +34,8 @@ def find_named_part(part: Task, named_parts: list[Task]) -> Task | None:
     return next((other for other in candidates if other.terms < part.terms), None)
 
 
-def find_overlapping_task(task: Task, candidates: list[Task]) -> Task | None:
-    return next((other for other in candidates if is_overlapping(task, other)), None)
+def find_overlapping_task(task: Task, candidates: list[Task], brief: Brief) -> Task | None:
+    return next((other for other in candidates if is_overlapping(task, other, brief)), None)
 
 
 def merge_activity(task: Task, target: Task) -> None:
@@ -45,7 +46,7 @@ def merge_activity(task: Task, target: Task) -> None:
         target.phase_index = task.phase_index
 
 
-def is_overlapping(task: Task, other: Task) -> bool:
+def is_overlapping(task: Task, other: Task, brief: Brief) -> bool:
     is_nested = task.terms <= other.terms or other.terms <= task.terms
     if not is_nested or not task.terms or not other.terms:
         return False
@@ -53,6 +54,8 @@ def is_overlapping(task: Task, other: Task) -> bool:
     if None not in (task.phase_index, other.phase_index) and task.phase_index != other.phase_index:
         return False
     if task.terms == other.terms:
-        return task.phrase.verb == other.phrase.verb or task.kind.is_document
+        verbs = {task.phrase.verb, other.phrase.verb}
+        are_synonyms = verbs - {""} <= brief.language.grammar.making_verbs
+        return len(verbs) == 1 or are_synonyms or task.kind.is_document
     has_same_head = task.phrase.noun_group.head_key == other.phrase.noun_group.head_key
     return has_same_head and task.origin is not Origin.PHASE

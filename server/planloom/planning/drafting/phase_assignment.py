@@ -2,16 +2,32 @@
 
 import math
 from collections import defaultdict
+from itertools import takewhile
 
 from planloom.planning.drafting.brief import GENERAL_TYPE_NAME, Brief
 from planloom.planning.drafting.catalog import Stage
-from planloom.planning.drafting.phases import StatedPhase
+from planloom.planning.drafting.matching import TermIndex
+from planloom.planning.drafting.phases import StatedPhase, list_phase_names
+from planloom.planning.drafting.phrases import NOUN_FORMS
 from planloom.planning.drafting.supporting import create_type_tasks
 from planloom.planning.drafting.tasks import Origin, Task
 
+MIN_SHARED_TERM_SCORE = 0.6
+MIN_ROADMAP_LENGTH = 3
 
-def assign_remaining_phases(tasks: list[Task], phases: list[StatedPhase]) -> None:
-    """Put each task in a phase of its stage, spreading the tasks over equally good phases."""
+
+def assign_phases(tasks: list[Task], phases: list[StatedPhase], brief: Brief) -> list[str]:
+    """Give every task a phase, and add tasks for empty phases. Return the names of the phases."""
+    if is_roadmap(tasks, phases, brief):
+        return assign_around_roadmap(tasks, brief)
+    open_phases = [phase for phase in phases if not phase.task.is_delivered]
+    assign_remaining_phases(tasks, open_phases or phases, brief)
+    tasks += fill_empty_phases(tasks, open_phases, brief)
+    return list_phase_names(brief)
+
+
+def assign_remaining_phases(tasks: list[Task], phases: list[StatedPhase], brief: Brief) -> None:
+    """Put each task in the phase of its stage that fits best. Only general phases share tasks."""
     unassigned_tasks = sorted(
         (task for task in tasks if task.phase_index is None), key=lambda task: task.kind.rank
     )
@@ -20,9 +36,10 @@ def assign_remaining_phases(tasks: list[Task], phases: list[StatedPhase]) -> Non
             task.phase_index = task.kind.stage.value
         return
     indexes_by_stage = {stage: find_stage_phases(stage, phases) for stage in Stage}
+    term_index = TermIndex(phase.task.terms - brief.language.general_terms for phase in phases)
     tasks_by_indexes = defaultdict(list)
     for task in unassigned_tasks:
-        indexes = select_closest_phases(task, indexes_by_stage[task.kind.stage], phases)
+        indexes = select_phases(task, indexes_by_stage[task.kind.stage], phases, term_index)
         tasks_by_indexes[indexes].append(task)
     for indexes, group in tasks_by_indexes.items():
         for position, task in enumerate(group):
@@ -38,22 +55,30 @@ def find_stage_phases(stage: Stage, phases: list[StatedPhase]) -> list[int]:
         return [0]
     if stage is Stage.CLOSE:
         return [len(phases) - 1]
+    if stage is Stage.PREPARE:
+        # A phase after the start of the build is too late for preparations that it does not name.
+        phases = list(takewhile(lambda phase: phase.stage is not Stage.BUILD, phases))
     if indexes := [index for index, phase in enumerate(phases) if phase.stage is stage]:
         return [index for index in indexes if phases[index].is_general] or indexes
     earlier_indexes = [index for index, phase in enumerate(phases) if phase.stage < stage]
     return earlier_indexes[-1:] if earlier_indexes and stage is not Stage.PREPARE else [0]
 
 
-def select_closest_phases(
-    task: Task, indexes: list[int], phases: list[StatedPhase]
+def select_phases(
+    task: Task, indexes: list[int], phases: list[StatedPhase], term_index: TermIndex
 ) -> tuple[int, ...]:
-    """Return those of indexes whose own kind of work is nearest to that of task."""
-    distances = {
-        index: 0 if phases[index].is_general else abs(phases[index].task.kind.rank - task.kind.rank)
-        for index in indexes
-    }
-    min_distance = min(distances.values())
-    return tuple(index for index in indexes if distances[index] == min_distance)
+    """Return the phase that shares distinctive terms with task, or else the best of indexes."""
+    scores = term_index.score_matches(task.terms)
+    named_indexes = [
+        index
+        for index in sorted(scores)
+        if phases[index].stage is task.kind.stage and scores[index] >= MIN_SHARED_TERM_SCORE
+    ]
+    if named_indexes:
+        return (max(named_indexes, key=scores.__getitem__),)
+    if phases[indexes[0]].is_general:
+        return tuple(indexes)
+    return (min(indexes, key=lambda index: abs(phases[index].task.kind.rank - task.kind.rank)),)
 
 
 def restore_stage_order(movable_tasks: list[Task], tasks: list[Task]) -> None:
@@ -101,3 +126,40 @@ def fill_empty_phases(tasks: list[Task], phases: list[StatedPhase], brief: Brief
             spare_task.phase_index = index
             new_tasks.append(spare_task)
     return new_tasks
+
+
+def is_roadmap(tasks: list[Task], phases: list[StatedPhase], brief: Brief) -> bool:
+    """Return whether the phases name features of a product that are none of its deliverables."""
+    deliverable_tasks = [task for task in tasks if task.deliverables]
+    phase_terms = frozenset().union(*(phase.task.terms for phase in phases))
+    return (
+        brief.is_software_product
+        and min(len(phases), len(deliverable_tasks)) >= MIN_ROADMAP_LENGTH
+        and all(
+            phase.stage is Stage.BUILD
+            and not phase.is_general
+            and phase.task.phrase.form in NOUN_FORMS
+            for phase in phases
+        )
+        and all(
+            task.phase_index is None and task.terms.isdisjoint(phase_terms)
+            for task in deliverable_tasks
+        )
+    )
+
+
+def assign_around_roadmap(tasks: list[Task], brief: Brief) -> list[str]:
+    """Put the other tasks in the type's phases, with the summary's after its build phase.
+
+    Return the names of all phases.
+    """
+    stated_names = [phase.name for phase in brief.summary.phases]
+    type_names = brief.language.wording.types[brief.project_type.name].phases
+    offset = Stage.BUILD + 1
+    for task in tasks:
+        if task.phase_index is not None:
+            task.phase_index += offset
+        else:
+            stage = task.kind.stage
+            task.phase_index = stage + (len(stated_names) if stage > Stage.BUILD else 0)
+    return type_names[:offset] + stated_names + type_names[offset:]

@@ -7,10 +7,10 @@ from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import MILESTONE_KIND_NAME, Stage, load_kinds
 from planloom.planning.drafting.cleaning import split_name
 from planloom.planning.drafting.language import Language
-from planloom.planning.drafting.phrases import Form
-from planloom.planning.drafting.tasks import Origin, Task, create_task
+from planloom.planning.drafting.phrases import SENTENCE_FORMS, Form
+from planloom.planning.drafting.tasks import Origin, Task, create_task, is_named
 from planloom.planning.drafting.titles import write_quotation
-from planloom.planning.drafting.words import join_keys, split_keys
+from planloom.planning.drafting.words import join_keys, list_key_pairs, split_keys
 
 
 @dataclass(frozen=True)
@@ -38,9 +38,13 @@ def read_phase(phase: Phase, brief: Brief) -> StatedPhase:
     task.phase_index = phase.order
     name, _ = split_name(phase.name, language)
     keys = split_keys(name)
+    keys = list_key_pairs(keys) + keys
     stages = [language.stages_by_key[key] for key in keys if key in language.stages_by_key]
-    is_milestone = names_no_work(name, task, language)
-    is_general = not is_milestone and is_general_name(name, task, bool(stages), language)
+    is_priority = bool(language.grammar.priority_name.fullmatch(name))
+    is_milestone = not is_priority and names_no_work(name, task, language)
+    is_general = is_priority or (
+        not is_milestone and is_general_name(name, task, bool(stages), language)
+    )
     if stages and (is_general or not task.is_classified):
         stage = stages[0]
     else:
@@ -48,6 +52,8 @@ def read_phase(phase: Phase, brief: Brief) -> StatedPhase:
     if is_milestone:
         task.kind = load_kinds()[MILESTONE_KIND_NAME]
         task.title = language.wording.milestone_title.format(text=write_quotation(name, brief))
+    elif task.phrase.form is Form.NOUN and not has_fitting_verb(task, language):
+        task.title = language.wording.phase_title.format(text=write_quotation(name, brief))
     return StatedPhase(task, join_keys(name), stage, is_general)
 
 
@@ -66,7 +72,14 @@ def is_general_name(name: str, task: Task, has_stage_word: bool, language: Langu
     )
 
 
+def has_fitting_verb(task: Task, language: Language) -> bool:
+    """Return whether a verb is known to fit the noun phrase of task, which is otherwise quoted."""
+    group = task.phrase.noun_group
+    is_known = is_named(task, language) or group.head_key in language.verbs_by_head
+    return is_known and not language.grammar.list_separator.search(group.text)
+
+
 def names_no_work(name: str, task: Task, language: Language) -> bool:
     """Return whether name is a state or a moment, such as "Registration opens"."""
-    is_sentence = task.phrase.form in (Form.STATEMENT, Form.PROSE)
+    is_sentence = task.phrase.form in SENTENCE_FORMS
     return is_sentence or bool(language.grammar.milestone_name.search(name))

@@ -12,6 +12,7 @@ from planloom.planning.drafting.language import Language, apply_rewrites
 from planloom.planning.drafting.verbs import (
     find_participle_verb,
     has_finite_verb,
+    has_subject_and_verb,
     parse_imperative,
     parse_opened_clause,
     parse_passive,
@@ -19,6 +20,7 @@ from planloom.planning.drafting.verbs import (
 from planloom.planning.drafting.words import split_keys
 
 MAX_PARSED_LENGTH = 400
+MAX_USER_VERB_INDEX = 3
 
 
 class Form(StrEnum):
@@ -27,11 +29,15 @@ class Form(StrEnum):
     RESULT = auto()  # "Server installed", "Updated form", "Data migration"
     NOUN = auto()  # "User guide"
     STATEMENT = auto()  # "Pages must load in two seconds"
+    SENTENCE = auto()  # "The search ignores accents"
     PROSE = auto()  # Any other sentence or fragment
 
 
 INSTRUCTION_FORMS = frozenset({Form.IMPERATIVE, Form.CAPABILITY})
 NOUN_FORMS = frozenset({Form.NOUN, Form.RESULT})
+RULE_FORMS = frozenset({Form.STATEMENT, Form.SENTENCE})
+QUOTED_FORMS = frozenset({Form.SENTENCE, Form.PROSE})
+SENTENCE_FORMS = RULE_FORMS | QUOTED_FORMS
 
 
 class Phrase(NamedTuple):
@@ -54,6 +60,8 @@ def parse_phrase(text: str, brief: Brief) -> Phrase:
     name, explanation = split_name(text[:MAX_PARSED_LENGTH], brief.language)
     form, verb, complement = parse_clause(normalize_case(name or text, brief), brief)
     group = find_noun_group(complement, brief.language)
+    if form is Form.NOUN:
+        form = check_noun_group(group, brief.language)
     keys = group.keys + split_keys(complement[len(group.text) :])
     return Phrase(form, verb, complement, explanation, group, keys)
 
@@ -79,9 +87,16 @@ def parse_clause(original_clause: str, brief: Brief) -> tuple[Form, str, str]:
     if grammar.statement.match(clause):
         return Form.STATEMENT, "", clause
     if has_finite_verb(clause, language):
-        return Form.PROSE, "", original_clause
+        return Form.SENTENCE, "", clause
     verb, noun_phrase = parse_noun_phrase(clause, language)
     return Form.RESULT if verb else Form.NOUN, verb, noun_phrase
+
+
+def check_noun_group(group: NounGroup, language: Language) -> Form:
+    """Return NOUN only when a verb can precede group. Any other form is quoted as it stands."""
+    if has_subject_and_verb(group.text, language):
+        return Form.SENTENCE
+    return Form.PROSE if language.grammar.malformed_noun_group.search(group.text) else Form.NOUN
 
 
 def find_action(clause: str, imperative: tuple[str, str] | None, language: Language) -> str:
@@ -95,6 +110,24 @@ def find_action(clause: str, imperative: tuple[str, str] | None, language: Langu
     if imperative[0] in grammar.user_verbs or grammar.user_reference.match(imperative[1]):
         return apply_rewrites(action, grammar.capability_rewrites)
     return ""
+
+
+def find_action_verb(phrase: Phrase, language: Language) -> str:
+    """Return the verb of phrase, which for "let users pay" is "pay", or "" when it has none."""
+    if phrase.form is not Form.CAPABILITY:
+        return phrase.verb.rstrip(",")
+    words = phrase.complement.split()[:MAX_USER_VERB_INDEX]
+    return next((word for word in words if word in language.verbs), "")
+
+
+def names_result(phrase: Phrase, language: Language) -> bool:
+    """Return whether phrase is an instruction whose complement is the thing that it makes."""
+    grammar = language.grammar
+    return (
+        phrase.form is Form.IMPERATIVE
+        and phrase.verb in grammar.making_verbs
+        and phrase.complement.partition(" ")[0] not in grammar.particles
+    )
 
 
 def parse_noun_phrase(clause: str, language: Language) -> tuple[str, str]:

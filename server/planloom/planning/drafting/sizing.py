@@ -14,7 +14,14 @@ from planloom.planning.drafting.catalog import (
 )
 from planloom.planning.drafting.estimates import MAX_ESTIMATE_DAYS, measure_days
 from planloom.planning.drafting.language import apply_rewrites
-from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, NOUN_FORMS, Form, Phrase
+from planloom.planning.drafting.phrases import (
+    INSTRUCTION_FORMS,
+    NOUN_FORMS,
+    QUOTED_FORMS,
+    RULE_FORMS,
+    Form,
+    Phrase,
+)
 from planloom.planning.drafting.sources import create_entry_tasks
 from planloom.planning.drafting.tasks import Origin, Task, create_task, write_task_title
 from planloom.planning.drafting.titles import add_article
@@ -49,7 +56,7 @@ def list_product_parts(task: Task, brief: Brief) -> list[Task]:
     language = brief.language
     match = BRACKETED_LIST_PATTERN.search(task.source_text)
     if match and (entries := create_entry_tasks(match[1], task.page, brief)):
-        return entries if all(entry.phrase.form is not Form.PROSE for entry in entries) else []
+        return entries if all(entry.phrase.form not in QUOTED_FORMS for entry in entries) else []
     _, *rest = language.grammar.purpose_opener.split(task.phrase.complement, maxsplit=1)
     entries = create_entry_tasks("".join(rest), task.page, brief)
     if any(entry.phrase.form in INSTRUCTION_FORMS for entry in entries):
@@ -81,9 +88,9 @@ def split_large_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
 
 
 def split_task(task: Task, brief: Brief) -> list[Task]:
-    """Split large production work. A document or a meeting stays one task, however detailed."""
+    """Split large production work. A document or a purchase stays one task, however detailed."""
     subtask_count = len(task.subtasks)
-    if not subtask_count or task.kind.is_document:
+    if not subtask_count or task.kind.is_document or task.kind.is_procedure:
         return [task]
     is_large = (
         subtask_count >= (task.kind.split_count or MAX_SUBTASKS_PER_TASK + 1)
@@ -124,8 +131,13 @@ def is_step(item: Task, whole: Task, brief: Brief) -> bool:
     is_product = item.kind.name == PRODUCT_KIND_NAME and (
         has_same_name or item.terms <= whole.terms
     )
-    is_check = item.phrase.verb in brief.language.grammar.checking_verbs
-    return item.phrase.form is Form.STATEMENT or is_check or is_product
+    return is_product or is_constraint(item, brief)
+
+
+def is_constraint(item: Task, brief: Brief) -> bool:
+    """Return whether item is a rule or a check, which says nothing of how to do the work."""
+    phrase = item.phrase
+    return phrase.form in RULE_FORMS or phrase.verb in brief.language.grammar.checking_verbs
 
 
 def choose_part_kind(part: Task, whole: Task) -> Kind:

@@ -5,7 +5,7 @@ from collections import defaultdict
 from planloom.planning.drafting.brief import GENERAL_TYPE_NAME, Brief
 from planloom.planning.drafting.catalog import IMPROVEMENT_KIND_NAME, RESEARCH_KIND_NAME
 from planloom.planning.drafting.cleaning import split_name, split_sentences
-from planloom.planning.drafting.phrases import NOUN_FORMS, Form, split_list
+from planloom.planning.drafting.phrases import NOUN_FORMS, QUOTED_FORMS, Form, split_list
 from planloom.planning.drafting.tasks import Origin, Task, create_task
 from planloom.planning.drafting.words import join_keys
 
@@ -94,7 +94,7 @@ def create_scope_tasks(brief: Brief) -> list[Task]:
         opening, *rest = grammar.list_opener.split(sentence, maxsplit=1)
         entry_tasks = create_entry_tasks("".join(rest), page, brief)
         task = create_task(opening if entry_tasks else sentence, Origin.SCOPE, brief, page)
-        entry_tasks = [entry for entry in entry_tasks if entry.phrase.form is not Form.PROSE]
+        entry_tasks = [entry for entry in entry_tasks if entry.phrase.form not in QUOTED_FORMS]
         if task.terms and is_stated_work(task):
             tasks.append(task)
             if task.kind.split_count:

@@ -13,6 +13,7 @@ from planloom.planning.drafting.words import join_keys
 from planloom.planning.drafts import DraftRequest
 
 MAX_NOUN_WORD_COUNT = 9
+MAX_SENTENCE_WORD_COUNT = 10
 MAX_RESULT_WORD_COUNT = 16
 MIN_REWORDING_SIMILARITY = 0.5
 MIN_RESTATEMENT_SIMILARITY = 0.85
@@ -132,6 +133,8 @@ def is_actionable(subtask: Task, brief: Brief) -> bool:
     match phrase.form:
         case Form.NOUN:
             return word_count <= MAX_NOUN_WORD_COUNT
+        case Form.SENTENCE:
+            return word_count <= MAX_SENTENCE_WORD_COUNT
         case Form.RESULT:
             return word_count <= MAX_RESULT_WORD_COUNT
         case Form.STATEMENT:

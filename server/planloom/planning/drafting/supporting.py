@@ -4,9 +4,9 @@ from dataclasses import replace
 
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import PLAN_KIND_NAME, load_kinds
-from planloom.planning.drafting.phrases import NOUN_FORMS, Form, Phrase
+from planloom.planning.drafting.phrases import NOUN_FORMS, QUOTED_FORMS, Form, Phrase, names_result
 from planloom.planning.drafting.tasks import Origin, Task, create_titled_task
-from planloom.planning.drafting.titles import write_title
+from planloom.planning.drafting.titles import write_quotation, write_title
 
 MIN_DETAILED_TASK_COUNT = 3
 MAX_COVERED_COUNT = 16
@@ -46,7 +46,11 @@ def create_supporting_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
 def list_covered_results(task: Task, tasks: list[Task], brief: Brief) -> list[Task]:
     """Return the results that task tests or designs."""
     covered_tasks = [
-        other for other in tasks if other.kind.name in task.kind.covers and not other.is_delivered
+        other
+        for other in tasks
+        if other.kind.name in task.kind.covers
+        and not other.is_delivered
+        and other.phrase.verb not in brief.language.grammar.chore_verbs
     ]
     return [convert_to_result(other, brief) for other in covered_tasks[:MAX_COVERED_COUNT]]
 
@@ -54,8 +58,9 @@ def list_covered_results(task: Task, tasks: list[Task], brief: Brief) -> list[Ta
 def convert_to_result(task: Task, brief: Brief) -> Task:
     """Return task as a short noun phrase, which can follow the step verb of another task."""
     language, phrase = brief.language, task.phrase
-    is_made = phrase.form is Form.IMPERATIVE and phrase.verb in language.grammar.making_verbs
-    if phrase.form not in NOUN_FORMS and not is_made:
+    if phrase.form in QUOTED_FORMS:
+        name = language.wording.quotation.format(text=write_quotation(phrase.complement, brief))
+    elif phrase.form not in NOUN_FORMS and not names_result(phrase, language):
         name = language.wording.quotation.format(text=write_title(phrase, "", brief))
     elif len(phrase.complement) > MAX_RESULT_NAME_LENGTH and phrase.noun_group.text:
         name = phrase.noun_group.text

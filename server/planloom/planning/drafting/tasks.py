@@ -9,9 +9,11 @@ from planloom.planning.drafting.catalog import (
     GENERAL_KIND_NAME,
     Domain,
     Kind,
+    Stage,
     load_kinds,
 )
 from planloom.planning.drafting.classification import classify_phrase
+from planloom.planning.drafting.language import Language
 from planloom.planning.drafting.phrases import Form, Phrase, parse_phrase
 from planloom.planning.drafting.titles import write_quotation, write_title
 
@@ -32,7 +34,8 @@ class Task:
 
     notes are the document's sentences about the task that state no work. whole is the task that
     this one was split from, and is_core marks what remains of a product after such a split.
-    is_delivered marks work that the brief reports as done.
+    is_delivered marks work that the brief reports as done. step_kind_name is the kind whose steps
+    and variants apply, which is a neutral one when kind is in doubt.
     """
 
     origin: Origin
@@ -44,6 +47,7 @@ class Task:
     is_named_by_head: bool = False
     is_core: bool = False
     is_delivered: bool = False
+    step_kind_name: str = ""
     variant_name: str = ""
     title: str = ""
     whole: "Task | None" = None
@@ -111,3 +115,15 @@ def get_core(task: Task) -> Task | None:
     whole = task.whole
     is_feature = whole and whole.is_core and (task.kind.is_feature or task.kind is whole.kind)
     return whole if is_feature else None
+
+
+def is_software_build(task: Task) -> bool:
+    return task.kind.domain is Domain.SOFTWARE and task.kind.stage is Stage.BUILD
+
+
+def is_named(task: Task, language: Language) -> bool:
+    """Return whether the head noun gives the kind, or is too general to, as in "search page"."""
+    kind = task.kind
+    has_general_head = task.phrase.noun_group.head_key in language.compound_heads
+    is_artifact = task.is_classified and (kind.is_document or kind.domain is Domain.SOFTWARE)
+    return task.is_named_by_head or (has_general_head and is_artifact)

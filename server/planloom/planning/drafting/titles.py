@@ -2,7 +2,7 @@
 
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.language import apply_rewrites
-from planloom.planning.drafting.phrases import Form, Phrase
+from planloom.planning.drafting.phrases import QUOTED_FORMS, Form, Phrase
 from planloom.planning.drafting.shortening import shorten_text
 from planloom.planning.drafting.words import capitalize_first
 
@@ -35,6 +35,9 @@ def write_instruction(phrase: Phrase, default_verb: str, brief: Brief) -> str:
         case Form.STATEMENT:
             statement = apply_rewrites(phrase.complement, language.grammar.statement_rewrites)
             instruction = language.wording.statement.format(statement=statement)
+        case Form.SENTENCE:
+            quotation = write_quotation(phrase.complement, brief)
+            instruction = language.wording.requirement_step.format(text=quotation)
         case Form.PROSE:
             quotation = write_quotation(phrase.complement, brief)
             instruction = language.wording.prose_title.format(text=quotation)
@@ -43,4 +46,6 @@ def write_instruction(phrase: Phrase, default_verb: str, brief: Brief) -> str:
 
 def write_title(phrase: Phrase, default_verb: str, brief: Brief) -> str:
     instruction = write_instruction(phrase, default_verb, brief)
+    if phrase.form in QUOTED_FORMS:
+        return instruction
     return shorten_text(instruction, brief.language, TARGET_TITLE_LENGTH)

@@ -70,7 +70,11 @@ def parse_gerund(verb: str, rest: str, language: Language) -> tuple[str, str] | 
     converted = " ".join(words)
     if len(words) == 1 or is_noun_before(converted, language.compound_heads, language):
         return None
-    return verb, converted
+    # In "selecting a room opens the form", the gerund starts the subject.
+    has_verb = not language.present_forms.isdisjoint(
+        find_noun_group(converted, language).text.split()
+    )
+    return None if has_verb and not grammar.vague_object.match(rest) else (verb, converted)
 
 
 def is_noun_before(rest: str, heads: frozenset[str], language: Language) -> bool:
@@ -116,9 +120,30 @@ def has_finite_verb(clause: str, language: Language) -> bool:
     )
 
 
-def hides_verb(noun_group_text: str, language: Language) -> bool:
-    """Return whether apparent nouns are a plural subject and a verb: "guests upload files"."""
+def has_subject_and_verb(noun_group_text: str, language: Language) -> bool:
+    """Return whether apparent nouns are a sentence: "guests upload a file", "the cache expires"."""
+    grammar = language.grammar
+    words = noun_group_text.split()
+    for (subject, word), next_word in zip(pairwise(words), [*words[2:], ""], strict=False):
+        if word in language.present_forms and subject not in grammar.function_words:
+            return True
+        if word in language.verbs or word in grammar.sentence_verbs:
+            is_verb = word in grammar.sentence_verbs or next_word in grammar.determiners
+            if is_verb and is_plural(subject):
+                return True
+    return False
+
+
+def hides_verb(text: str, noun_group_text: str, language: Language) -> bool:
+    """Return whether the nouns that start text can include a verb: "the desk files a claim"."""
+    words = text.split()[:-1][: len(noun_group_text.split())]
     return any(
-        subject.endswith("s") and not subject.endswith("ss") and word in language.verbs
-        for subject, word in pairwise(noun_group_text.split()[:-1])
+        word in language.verbs
+        if is_plural(subject)
+        else find_infinitive(word, language.grammar.present_endings, language)
+        for subject, word in pairwise(words)
     )
+
+
+def is_plural(word: str) -> bool:
+    return word.endswith("s") and not word.endswith("ss")

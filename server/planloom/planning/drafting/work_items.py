@@ -2,6 +2,7 @@
 
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.catalog import (
+    CRITERIA_KIND_NAME,
     GENERAL_KIND_NAME,
     PRODUCT_KIND_NAMES,
     RESEARCH_KIND_NAME,
@@ -11,13 +12,13 @@ from planloom.planning.drafting.catalog import (
 from planloom.planning.drafting.cleaning import remove_label
 from planloom.planning.drafting.matching import TermIndex, measure_containment
 from planloom.planning.drafting.phases import StatedPhase
-from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, Form
+from planloom.planning.drafting.phrases import INSTRUCTION_FORMS, Form, names_result
 from planloom.planning.drafting.subtasks import (
     MIN_RESTATEMENT_SIMILARITY,
     WorkItemGroups,
     extract_name_terms,
 )
-from planloom.planning.drafting.tasks import Origin, Task, create_task
+from planloom.planning.drafting.tasks import Origin, Task, create_task, create_titled_task
 from planloom.planning.drafting.words import join_keys, list_keywords
 
 MIN_PARENT_SIMILARITY = 0.7
@@ -44,6 +45,7 @@ class WorkItemRouter:
             text: task for task in tasks for text in (*task.deliverables, task.source_text)
         }
         self._new_tasks: list[Task] = []
+        self._criteria: list[Task] = []
 
     def route_items(self, groups: WorkItemGroups) -> list[Task]:
         """Fill the subtasks and notes of the tasks. Return the items that are new tasks."""
@@ -57,15 +59,24 @@ class WorkItemRouter:
         for text in parent_texts:
             if task := self._find_named_task(text):
                 subtasks, notes = groups.take_items(text)
-                task.subtasks += [item for item in subtasks if not self._find_restated_task(item)]
+                task.subtasks += [item for item in subtasks if not self._is_repeated(item, task)]
                 task.notes += notes
         for text in parent_texts:
             if phase := self._find_named_phase(text):
                 self._route_phase_items(phase, *groups.take_items(text))
         for text in general_texts:
-            self._route_general_items(groups.take_items(text)[0])
+            self._route_general_items(groups.take_items(text)[0], text)
         self._route_numbered_headings(parent_texts, groups)
-        return self._new_tasks
+        return self._new_tasks + self._create_criteria_tasks()
+
+    def _create_criteria_tasks(self) -> list[Task]:
+        """Return one task for the criteria that concern no particular task, if there are any."""
+        if not self._criteria:
+            return []
+        title = self._brief.language.wording.criteria_title
+        task = create_titled_task(title, Origin.SCOPE, CRITERIA_KIND_NAME)
+        task.subtasks, task.page = self._criteria, self._criteria[0].page
+        return [task]
 
     def _route_phase_items(self, phase: StatedPhase, items: list[Task], notes: list[str]) -> None:
         for text in notes:
@@ -93,16 +104,21 @@ class WorkItemRouter:
                 if not other.is_classified and phase.stage > Stage.BUILD:
                     other.kind = load_kinds()[GENERAL_KIND_NAME]
 
-    def _route_general_items(self, items: list[Task]) -> None:
+    def _route_general_items(self, items: list[Task], heading: str) -> None:
         other_items = [item for item in items if not self._find_restated_task(item)]
         # When the summary was made from this list, the owner deleted the entries that it lacks.
         is_summarized = 2 * len(other_items) <= len(items)
         products = [task for task in self._tasks if task.kind.name in PRODUCT_KIND_NAMES]
+        are_criteria = not self._brief.language.wording.criteria_headings.isdisjoint(
+            list_keywords(heading)
+        )
         for item in [] if is_summarized else other_items:
             is_instruction = item.phrase.form in INSTRUCTION_FORMS
             is_feature = item.kind.is_feature and item.kind.name not in PRODUCT_KIND_NAMES
             if task := self._find_described_task(item):
                 task.subtasks.append(item)
+            elif are_criteria and not names_own_work(item, self._brief):
+                self._criteria.append(item)
             elif products and is_feature and (item.phrase.form is not Form.NOUN or item.subtasks):
                 find_named_product(item, products).subtasks.append(item)
             elif is_instruction and len(self._tasks) < MIN_EXHAUSTIVE_TASK_COUNT:
@@ -145,6 +161,14 @@ class WorkItemRouter:
                 return phase
         return None
 
+    def _is_repeated(self, item: Task, parent: Task) -> bool:
+        """Return whether item restates a task. "Install kiosks" is still a step of "Kiosks"."""
+        task = self._find_restated_task(item)
+        if task is not parent:
+            return task is not None
+        verb = item.phrase.verb
+        return verb in ("", parent.phrase.verb) or verb in self._brief.language.grammar.making_verbs
+
     def _find_restated_task(self, item: Task) -> Task | None:
         """Return the task that item repeats, as each entry of a list of deliverables does."""
         if item.source_text in self._tasks_by_text:
@@ -164,6 +188,12 @@ class WorkItemRouter:
                 scores[task] = score + is_named + SAME_KIND_SCORE * is_same_kind
         best = max(scores, key=scores.__getitem__, default=None)
         return best if best and scores[best] >= MIN_DESCRIPTION_SCORE else None
+
+
+def names_own_work(item: Task, brief: Brief) -> bool:
+    """Return whether item is a feature or a thing to make, even where criteria are listed."""
+    is_made = item.is_named_by_head and names_result(item.phrase, brief.language)
+    return is_made or item.phrase.form is Form.CAPABILITY
 
 
 def find_named_product(item: Task, products: list[Task]) -> Task:

@@ -73,10 +73,11 @@ class SkillMatcher:
         term_weights: dict[str, float] = {}
         field_weights: dict[str, float] = {}
         for term, weight in self._find_task_terms(title, step_texts, skill_hints):
-            if term in self._skills_by_term:
-                term_weights[term] = max(weight, term_weights.get(term, 0))
+            if term in self._skills_by_term and weight > term_weights.get(term, 0):
+                term_weights[term] = weight
             for field in self._vocabulary.fields_by_term.get(term, ()):
-                field_weights[field] = max(weight, field_weights.get(field, 0))
+                if weight > field_weights.get(field, 0):
+                    field_weights[field] = weight
         needs = (tuple(term_weights.items()), tuple(field_weights.items()))
         if needs not in self._matches_by_needs:
             self._matches_by_needs[needs] = self._select_matches(term_weights, field_weights)

@@ -18,7 +18,8 @@ def draft_plan():
         for name in ("goals", "deliverables", "risks"):
             items = fields.get(name, [])
             fields[name] = [{"text": item} if isinstance(item, str) else item for item in items]
-        summary = ProjectSummary(title=title, phases=[{"name": name} for name in phases], **fields)
+        phase_fields = [{"name": item} if isinstance(item, str) else item for item in phases]
+        summary = ProjectSummary(title=title, phases=phase_fields, **fields)
         items = [WorkItem(parent_text=parent, text=text, page=3) for parent, text in work_items]
         request = DraftRequest(summary=summary, work_items=items, **request_fields)
         return BuiltinDrafter().draft_tasks(request)

@@ -94,3 +94,67 @@ def test_work_of_no_known_kind_follows_the_earlier_phases(draft_by_title):
     )
 
     assert drafts["Obtain the waste permit"].id in drafts["Sweep the quay"].depends_on
+
+
+def test_deliverables_join_the_phase_whose_heading_precedes_them(draft_by_title):
+    def cite(text, context):
+        return {"text": text, "page": 1, "quote": text, "context_before": context}
+
+    drafts = draft_by_title(
+        phases=[
+            {"name": "Arrivals", "page": 1, "context_after": "Features: Room search"},
+            {"name": "Departures", "page": 1, "context_after": "Features: Guest database"},
+        ],
+        deliverables=[
+            cite("Room search", "Milestone 1: Arrivals Features:"),
+            cite("Sales dashboard", "Room search"),
+            cite("Guest database", "Milestone 2: Departures Features:"),
+        ],
+    )
+
+    assert drafts["Build the sales dashboard"].phase == "Arrivals"
+    assert drafts["Build the guest database"].phase == "Departures"
+
+
+def test_task_joins_the_only_phase_that_shares_its_subject(draft_by_title):
+    drafts = draft_by_title(
+        deliverables=["Print the breakfast orders for the kitchen"],
+        phases=["Room calendar", "Breakfast and dinner menus", "Spa vouchers"],
+    )
+
+    draft = drafts["Let users print the breakfast orders for the kitchen"]
+    assert draft.phase == "Breakfast and dinner menus"
+
+
+def test_unmatched_tasks_are_not_spread_over_phases_of_other_work(draft_plan):
+    drafts = draft_plan(deliverables=["Coupons", "Ratings"], phases=["Sauna slots", "Spa visits"])
+
+    assert len({draft.phase for draft in drafts if draft.deliverables}) == 1
+
+
+def test_product_gets_its_own_phases_when_the_summary_lists_only_other_features(draft_by_title):
+    drafts = draft_by_title(
+        deliverables=["Coupons", "Ratings", "Room search"],
+        phases=["Voice assistant", "Loyalty tiers", "Channel sync"],
+    )
+
+    assert drafts["Implement the coupons"].phase == "Build"
+    assert drafts["Test the main workflows end to end"].phase == "Testing"
+
+
+def test_unrecognized_phase_name_is_quoted(draft_by_title):
+    drafts = draft_by_title(deliverables=DELIVERABLES, phases=["Build", "Harbor Wing"])
+
+    assert drafts["Complete “Harbor Wing”"].phase == "Harbor Wing"
+
+
+def test_phase_that_names_a_priority_gets_no_task(draft_plan):
+    drafts = draft_plan(deliverables=DELIVERABLES, phases=["Build", "Optional, if time remains"])
+
+    assert not any("optional" in draft.title.lower() for draft in drafts)
+
+
+def test_final_delivery_is_not_a_phase_for_building(draft_by_title):
+    drafts = draft_by_title(deliverables=DELIVERABLES, phases=["Guest portal", "Final delivery"])
+
+    assert drafts["Build the booking API"].phase == "Guest portal"

@@ -293,3 +293,32 @@ def test_stated_duration_is_the_estimate(draft_by_title, text, expected_days):
     drafts = draft_by_title(deliverables=[text])
 
     assert drafts["Write the user guide"].estimate_days == expected_days
+
+
+@pytest.mark.parametrize(
+    "text", ["Initialize the backend", "Apply rate limiting", "Sign the lease"]
+)
+def test_chore_takes_at_most_two_days(draft_by_title, text):
+    assert draft_by_title(deliverables=[text])[text].estimate_days <= 2
+
+
+def test_rate_limiting_does_not_wait_for_the_features(draft_by_title):
+    drafts = draft_by_title(deliverables=[*DELIVERABLES, "Apply rate limiting"])
+
+    assert "Build the sales dashboard" not in find_ancestor_titles(drafts, "Apply rate limiting")
+
+
+def test_setup_does_not_wait_for_an_unrelated_decision(draft_by_title):
+    drafts = draft_by_title(deliverables=[*DELIVERABLES, "Choose the slogan"])
+
+    assert "Choose the slogan" not in find_ancestor_titles(drafts, "Set up the repository and CI")
+
+
+def test_phase_does_not_repeat_a_task_with_a_synonymous_verb(draft_plan):
+    items = [("Web app", text) for text in ("Provide late checkout", "Send a receipt")]
+
+    drafts = draft_plan(
+        deliverables=["Web app"], phases=["Late checkout implementation"], work_items=items
+    )
+
+    assert len([draft for draft in drafts if "late checkout" in draft.title]) == 1

@@ -37,6 +37,11 @@ def get_title(draft_plan, text, title="Booking web app"):
         ("Proof of concept report", "Write the proof of concept report"),
         ("Access layer", "Implement the access layer"),
         ("Geocode every address", "Geocode every address"),
+        ("Complete, tested Android app", "Build the Android app"),
+        ("Process flow", "Implement the process flow"),
+        ("Registered guests can rate a stay", "Let registered guests rate a stay"),
+        ("Can pause a stay", "Let users pause a stay"),
+        ("The system supports late checkout", "Support late checkout"),
         ("It should feel calm", "Deliver “It should feel calm”"),
     ],
 )
@@ -71,3 +76,17 @@ def test_proper_noun_of_the_scope_keeps_its_capital(draft_by_title):
     drafts = draft_by_title(scope="We send bookings to Ledgerly.", deliverables=["Ledgerly Plugin"])
 
     assert "Build the Ledgerly plugin" in drafts
+
+
+def test_equipment_is_set_up_and_keeps_its_brand(draft_by_title):
+    name = "Norvik Halo access points"
+
+    drafts = draft_by_title(
+        "Office move", deliverables=[name], work_items=[(name, "Order 4 Norvik Halo units")]
+    )
+
+    assert "Set up the Norvik Halo access points" in drafts
+
+
+def test_unrecognized_deliverable_gets_a_neutral_verb(draft_plan):
+    assert get_title(draft_plan, "Harbor mural", "Town square") == "Deliver the harbor mural"
