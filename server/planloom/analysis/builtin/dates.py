@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from datetime import date
 from functools import cached_property
 
-from planloom.analysis.builtin.vocabulary import Terms, get_lines
+from planloom.analysis.builtin.vocabulary import Terms, fold_text, get_lines
 from planloom.schema import MAX_DATE, MIN_DATE
 
 _MONTH_LINES = get_lines("dates.months")
@@ -15,17 +15,23 @@ _MONTH_PATTERNS = [re.compile("|".join(_MONTH_LINES[index::12])) for index in ra
 _DAY = r"\d{1,2}(?:st|nd|rd|th|er)?"
 _YEAR = r"(?:,? (?:del? )?|,|-)(?:19|20)\d\d"
 DATE_EXPRESSION = (
-    r"\b(?:20\d\d[-/]\d\d?[-/]\d\d?|\d\d?[-/.]\d\d?[-/.]20\d\d|\d\d?/\d\d?/\d\d"
+    r"\b(?:20\d\d[-/.]\d\d?[-/.]\d\d?|\d\d?[-/.]\d\d?[-/.]20\d\d|\d\d?/\d\d?/\d\d"
+    r"|\d\d?[-.]\d\d[-.][1-3]\d|\d\d?-<dates.months>-\d\d"
     rf"|{_DAY}(?: of | de |\.? |-)<dates.months>\b\.?(?:{_YEAR})?"
     rf"|<dates.months>\.?(?: {_DAY}\b(?:{_YEAR})?|{_YEAR})|q[1-4] 20\d\d)(?!\w)"
 )
 _DATE_TERMS = Terms(DATE_EXPRESSION)
-_NUMERIC_DATE_PATTERN = re.compile(r"(\d\d?)[-/.](\d\d?)[-/.](?:20)?\d\d\b")
+# "10/13" is a date only if it stands alone, because it can be a fraction or a pair of numbers.
+_SHORT_DATE_EXPRESSION = r"(?:^|(?<=[(–-])|(?<=[|:–-] ))(?!24/7)\d\d?/\d\d?(?= ?[|:)–-]|$)"
+_ANY_DATE_TERMS = Terms(rf"{DATE_EXPRESSION}|{_SHORT_DATE_EXPRESSION}")
+_NUMERIC_DATE_PATTERN = re.compile(r"\b(?!24/7\b)(\d\d?)(?:/|[-.](?=\d\d?[-.]\d\d))(\d\d?)\b")
 _RANGE_START_TERMS = Terms(
-    r"(?:^|[|:(,] ?|[a-z] )"
-    r"(?:(?P<day>\d\d?)[-–]|(?<!\d )(?P<month><dates.months>)(?: ?[-–] ?| <dates.range> ))$"
+    # In "Week 3 - 5 May", the first number is not a day.
+    r"(?:(?:^|[|:(,] ?|\b<dates.prepositions> |[a-z] (?=\d+[-–]$))(?P<day>\d\d?)(?:st|nd|rd|th)?"
+    r"|(?:^|[|:(,] ?|[a-z] )(?<!\d )(?P<month><dates.months>))(?: ?[-–] ?| <dates.range> )$"
 )
 _RANGE_SEARCH_LENGTH = 24
+_MAX_MONTHS_BACK = 6
 _YEAR_PATTERN = re.compile(r"20\d\d\b")
 _ENGLISH_PATTERN = re.compile(r" (?:the|and) ")
 
@@ -46,42 +52,49 @@ class DateReader:
     def __init__(self, document_text: str) -> None:
         self._document_text = document_text
 
-    def find_dates(self, text: str) -> list[DateMention]:
+    def find_dates(self, text: str, previous_day: date | None = None) -> list[DateMention]:
+        """A date without a year follows previous_day, the date before text in a schedule."""
         if not any(map(str.isdigit, text)):
             return []
-        mentions = []
-        for match in _DATE_TERMS.finditer(text):
+        mentions: list[DateMention] = []
+        for match in _ANY_DATE_TERMS.finditer(text):
             try:
-                first_day, last_day = self._parse_date(match[0], text[match.end() :])
+                first_day, last_day = self._parse_date(match[0], text[match.end() :], previous_day)
             except ValueError:
                 continue
-            first_day = _find_range_start(text[: match.start()], first_day)
+            start = mentions[-1].end if mentions else 0
+            first_day = _find_range_start(text[start : match.start()], first_day)
             if MIN_DATE <= first_day <= MAX_DATE:
                 mentions.append(DateMention(first_day, last_day, *match.span()))
+                previous_day = last_day
         return mentions
 
-    def _parse_date(self, text: str, following_text: str) -> tuple[date, date]:
+    def _parse_date(
+        self, text: str, following_text: str, previous_day: date | None
+    ) -> tuple[date, date]:
         numbers = [int(number) for number in re.findall(r"\d+", text)]
         if text[0] == "q":
             return _get_month_range(numbers[1], numbers[0] * 3 - 2, numbers[0] * 3)
         month = _find_month(text)
-        if month and numbers[0] > 31:
-            return _get_month_range(numbers[0], month, month)
+        if numbers[0] > 99:
+            return _get_month_range(numbers[0], month, month) if month else (date(*numbers),) * 2
         if month:
-            year = numbers[1] if len(numbers) > 1 else self._infer_year(following_text)
-            day = date(year, month, numbers[0])
-        elif numbers[0] > 31:
-            day = date(*numbers)
+            day, *years = numbers
         else:
-            first, second, year = numbers
-            if first > 12 or (second <= 12 and self._is_day_first):
-                first, second = second, first
-            day = date(2000 + year % 100, first, second)
-        return day, day
+            month, day, *years = numbers
+            if month > 12 or (day <= 12 and self._is_day_first):
+                month, day = day, month
+        if not years:
+            years = [self._infer_year(month, following_text, previous_day)]
+        return (date(years[0] + 2000 * (years[0] < 100), month, day),) * 2
 
-    def _infer_year(self, following_text: str) -> int:
+    def _infer_year(self, month: int, following_text: str, previous_day: date | None) -> int:
         if match := _YEAR_PATTERN.search(following_text):
-            return int(match[0])
+            # In "15 November to 3 February 2032", the first date is in the year before.
+            next_month = _find_month(fold_text(following_text[: match.start()])) or month
+            return int(match[0]) - (month > next_month)
+        if previous_day:
+            return previous_day.year + (previous_day.month - month > _MAX_MONTHS_BACK)
         if self._only_year is None:
             raise ValueError("The date has no year, and the document has no predominant year.")
         return self._only_year

@@ -61,3 +61,14 @@ def test_running_header_is_removed_at_any_height(shift):
     remaining = remove_margin_lines(PdfDocument(pages))
 
     assert [[line.text for line in lines] for lines in remaining] == [["Paths"], ["Borders"]]
+
+
+def test_tall_row_stays_in_its_table():
+    rows = [["Survey", "Ines", "May"], ["Paths", "Tom", "June"]]
+    texts = [
+        (text, 50 + 100 * column, 100 + 90 * index)
+        for index, row in enumerate(rows)
+        for column, text in enumerate(row)
+    ]
+
+    assert read_table(*texts) == rows

@@ -15,6 +15,9 @@ from tests.pdf_builder import create_heading, create_list, create_paragraph, cre
         ["March 3, 2031 – Site survey", "May 2031: Planting"],
         ["Start date: 2031-03-03", "M1 Site survey", "M2 Planting", "End date: 2031-05-30"],
         ["<b>Site survey</b>: two surveyors map the grounds", "<b>Planting</b>: crews add trees"],
+        ["First phase: Site survey", "Second phase: Planting"],
+        ["Phase one - Site survey", "Phase two - Planting"],
+        ["Mid-March - Site survey", "By Friday, May 2nd: Planting"],
         ["Phase 1 (March): Site survey", "Phase 2 (April to May): Planting"],
     ],
 )
@@ -74,6 +77,9 @@ def test_date_of_the_document_is_not_a_deadline(summarize_elements):
         ("7th of June, 2031", "", date(2031, 6, 7)),
         ("7 de junio de 2031", "", date(2031, 6, 7)),
         ("1er août 2031", "", date(2031, 8, 1)),
+        ("07-Jun-31", "", date(2031, 6, 7)),
+        ("17.06.31", "", date(2031, 6, 17)),
+        ("6/17 - Opening", "Signed on 3 March 2031.", date(2031, 6, 17)),
         ("Q2 2031", "", date(2031, 6, 30)),
         ("February 2032", "", date(2032, 2, 29)),
         ("06/07/2031", "Signed on 25/03/2031 by the mayor.", date(2031, 7, 6)),
@@ -117,6 +123,7 @@ def test_subsections_of_a_plan_are_not_phases(summarize_elements):
     ("text", "expected_range"),
     [
         ("3–5 September 2031", (date(2031, 9, 3), date(2031, 9, 5))),
+        ("3rd - 5th September 2031", (date(2031, 9, 3), date(2031, 9, 5))),
         ("November to February 2031", (date(2030, 11, 1), date(2031, 2, 28))),
     ],
 )
@@ -199,3 +206,30 @@ def test_task_column_is_told_from_task_attributes(summarize_elements):
     summary = summarize_elements(create_heading("Schedule"), create_table(rows))
 
     assert get_names(summary.phases) == ["Survey", "Planting"]
+
+
+@pytest.mark.parametrize("text", ["open 24/7", "24/7", "allow 1/2 day", "45/12"])
+def test_pair_of_numbers_is_not_a_date(text):
+    assert DateReader("Signed on 3 March 2031.").find_dates(text) == []
+
+
+def test_each_end_of_a_range_has_its_own_year():
+    mentions = DateReader("").find_dates("15 de noviembre al 3 de febrero de 2032")
+
+    assert [mention.first_day for mention in mentions] == [date(2031, 11, 15), date(2032, 2, 3)]
+
+
+def test_date_without_a_year_follows_the_previous_phase(summarize_elements):
+    items = create_list(["Survey: November 3, 2031", "Planting: February 9"])
+
+    phases = summarize_elements(create_heading("Timeline"), items).phases
+
+    assert phases[1].end_date == date(2032, 2, 9)
+
+
+def test_long_sequence_of_years_is_analyzed(summarize_elements):
+    items = create_list(["Survey: May 2031", "Planting: June 2031", "2031 - " * 60 + "x"])
+
+    phases = summarize_elements(create_heading("Timeline"), items).phases
+
+    assert get_names(phases)[:2] == ["Survey", "Planting"]

@@ -1,5 +1,7 @@
 """Which of a document's lists and tables becomes its phases."""
 
+import pytest
+
 from tests.pdf_builder import create_heading, create_list, create_paragraph, create_table
 
 WORK_NAMES = ["Site survey", "Path construction", "Final inspection"]
@@ -84,3 +86,65 @@ def test_other_matters_in_a_schedule_are_not_phases(summarize_elements):
     items = create_list([*DATED_WORK, "Other aspects: all year", "Total: 13 weeks"])
 
     assert get_names(summarize_elements(create_heading("Timeline"), items)) == WORK_NAMES
+
+
+def test_stages_of_a_lifecycle_need_no_heading_or_dates(summarize_elements):
+    names = ["Requirements", "Design", "Construction", "Handover"]
+
+    assert get_names(summarize_elements(create_heading("In turn"), create_list(names))) == names
+
+
+def test_unnumbered_items_stay_in_a_list_of_milestones(summarize_elements):
+    items = ["Kickoff", "Milestone 1: Design, May 2031", "Milestone 2: Build, June 2031"]
+
+    summary = summarize_elements(create_heading("Timeline"), create_list(items))
+
+    assert get_names(summary) == ["Kickoff", "Design", "Build"]
+
+
+def test_past_work_is_not_a_schedule(summarize_elements):
+    assert (
+        summarize_elements(create_heading("Our experience"), create_list(DATED_WORK)).phases == []
+    )
+
+
+def test_revisions_of_the_document_are_not_phases(summarize_elements):
+    changes = ["Initial draft", "Review comments", "Final version"]
+    rows = [[day, change, "Ines"] for day, change in zip(DATES, changes, strict=True)]
+
+    assert summarize_elements(create_table([["Date", "Summary", "Author"], *rows])).phases == []
+
+
+@pytest.mark.parametrize("step", [1, -1], ids=["date first", "name first"])
+def test_line_with_only_a_date_belongs_to_its_neighbor(summarize_elements, step):
+    texts = [text for pair in zip(DATES, WORK_NAMES, strict=True) for text in pair[::step]]
+
+    summary = summarize_elements(create_heading("Timeline"), list(map(create_paragraph, texts)))
+
+    assert [(phase.name, phase.end_date.month) for phase in summary.phases] == list(
+        zip(WORK_NAMES, [3, 4, 6], strict=True)
+    )
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "The work has three phases: survey the site, build the paths and plant the borders.",
+        "There are 3 stages: (1) survey the site, (2) build the paths, and (3) plant the borders.",
+        "In March 2031, we will survey the site. During month 2 we will build the paths. "
+        "In the third month, the team will plant the borders.",
+    ],
+    ids=["enumeration", "numbers", "times"],
+)
+def test_phases_are_read_from_prose(summarize_elements, text):
+    summary = summarize_elements(create_heading("Timeline"), create_paragraph(text))
+
+    assert get_names(summary) == ["Survey the site", "Build the paths", "Plant the borders"]
+
+
+def test_sentence_that_dates_a_sprint_gives_its_number(summarize_elements):
+    texts = ["Sprint 1 will end on 3 March 2031.", "Sprint 2 will end on 7 April 2031."]
+
+    summary = summarize_elements(create_heading("Pace"), list(map(create_paragraph, texts)))
+
+    assert get_names(summary) == ["Sprint 1", "Sprint 2"]

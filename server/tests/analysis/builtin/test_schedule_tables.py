@@ -93,3 +93,51 @@ def test_duration_beside_a_name_is_not_part_of_it(read_phases):
     ]
 
     assert get_names(read_phases(rows)) == PHASE_NAMES
+
+
+@pytest.mark.parametrize(
+    "rows",
+    [
+        [["Week 1", "Week 2", "Week 3"], PHASE_NAMES],
+        [PHASE_NAMES, ["May 2031", "June 2031", "July 2031"]],
+    ],
+    ids=["times above", "times below"],
+)
+def test_horizontal_table_has_a_phase_in_each_column(read_phases, rows):
+    assert get_names(read_phases(rows)) == PHASE_NAMES
+
+
+def test_rows_with_only_a_bold_name_are_the_phases(read_phases):
+    rows = [["Task", "Owner", "Due"]]
+    for name, task_names in zip(PHASE_NAMES, TASK_NAMES, strict=True):
+        rows += [[f"<b>{name}</b>", "", ""], *([text, "Ines", "May 2031"] for text in task_names)]
+
+    assert get_names(read_phases(rows)) == PHASE_NAMES
+
+
+def test_row_without_a_date_does_not_end_the_table(read_phases):
+    rows = [["Milestone", "Due"], ["Survey", "May 2031"], ["Paths", ""], ["Planting", "July 2031"]]
+
+    assert get_names(read_phases(rows)) == PHASE_NAMES
+
+
+def test_details_below_a_name_are_not_part_of_it(read_phases):
+    details = "Two crews work on this from Monday to Friday"
+    rows = [[f"{name}<br/>{details}", "May 2031"] for name in PHASE_NAMES]
+
+    assert get_names(read_phases([["Milestone", "Due"], *rows])) == PHASE_NAMES
+
+
+def test_word_that_a_narrow_column_divides_is_joined(read_phases):
+    rows = [["Phase", "Due"], ["Inceptio<br/>n", "May 2031"], ["Elaborat<br/>ion", "June 2031"]]
+
+    assert get_names(read_phases(rows)) == ["Inception", "Elaboration"]
+
+
+def test_table_continues_on_the_next_page(read_phases):
+    names = [f"Inspect plot {number}" for number in range(1, 50)]
+
+    phases = read_phases([[name, "May 2031"] for name in names], has_header=False)
+
+    assert get_names(phases) == names
+    assert {phase.page for phase in phases} == {1, 2}

@@ -1,41 +1,51 @@
 """Scores the evidence that a list, a table or a series is the project's schedule."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 
-from planloom.analysis.builtin.entries import NUMBER_EXPRESSION, Entry
+from planloom.analysis.builtin.entries import Entry
+from planloom.analysis.builtin.fields.phase_names import (
+    PHASE_LABEL_EXPRESSION,
+    PHASE_NUMBER_EXPRESSION,
+    get_full_text,
+)
 from planloom.analysis.builtin.layout.nodes import Node, NodeKind
-from planloom.analysis.builtin.phrases import count_words, starts_with_verb
+from planloom.analysis.builtin.phrases import count_words, get_content_words, starts_with_verb
 from planloom.analysis.builtin.table_rows import find_column
-from planloom.analysis.builtin.times import TIME_TERMS
-from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.times import TIME_HEADER_TERMS, TIME_TERMS
+from planloom.analysis.builtin.topics import Subject, Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
 MIN_PHASE_COUNT = 2
 MIN_SCORE = 3.0
 # No weaker source is searched once a candidate has this score.
 SUFFICIENT_SCORE = 4.5
-PHASE_NUMBER_EXPRESSION = rf"(?:{NUMBER_EXPRESSION}| <numbered.words>\b)"
+SCHEDULE_TOPICS = frozenset([Topic.MILESTONES, Topic.SCHEDULE])
 
 _WORK_TERMS = Terms(r"\b(?:<phases.early>|<phases.middle>|<phases.late>)|^\w{3,}ing\b")
+_CUE_TERMS = Terms(
+    r"\b(?:<phases.early>|<phases.middle>|20\d\d|\d\d?/\d|q[1-4]"
+    r"|(?:<dates.months>|<numbered.periods>|<columns.phases>|<columns.work>|<columns.times>)\b)"
+)
 _EARLY_TERMS = Terms(r"\b<phases.early>")
 _LATE_TERMS = Terms(r"\b<phases.late>")
 _PHASE_TERMS = Terms(
-    rf"\b<numbered.phases>s?{PHASE_NUMBER_EXPRESSION}|\b<phases.kinds>(?: ?[:(–—-]|$)"
+    rf"\b{PHASE_LABEL_EXPRESSION}|\b<phases.kinds>(?: ?[:(–—-]|$)"
     r"|^<phases.kinds> "
 )
-_PART_TERMS = Terms(rf"(?:<numbered.phases>|<numbered.periods>){PHASE_NUMBER_EXPRESSION}")
+_PART_TERMS = Terms(rf"{PHASE_LABEL_EXPRESSION}|<numbered.periods>{PHASE_NUMBER_EXPRESSION}")
 _UNRELATED_TERMS = Terms(r"\b(?:<phases.procurement>|<phases.unrelated>)\b")
 _PHASE_COLUMN_TERMS = Terms(r"\b<columns.phases>\b")
 _WORK_COLUMN_TERMS = Terms(r"\b<columns.work>\b")
-_TIME_COLUMN_TERMS = Terms(r"\b(?:<columns.times>|<numbered.periods>|<dates.months>|[qwm]\d+)\b")
-_UNRELATED_COLUMN_TERMS = Terms(r"\b(?:<columns.records>|<columns.risks>)\b")
+_PERIOD_COLUMN_TERMS = Terms(r"<numbered.periods>\b")
+_UNRELATED_COLUMN_TERMS = Terms(r"\b<columns.records>\b|^<columns.risks>\b")
+_HISTORY_TERMS = Terms(r"\b<lead_ins.history>\b")
 _METHOD_TERMS = Terms(r"\b<lead_ins.method>\b")
-_SCHEDULE_TOPICS = frozenset([Topic.MILESTONES, Topic.SCHEDULE])
 _OTHER_LIST_TOPICS = (
-    frozenset(Topic) - _SCHEDULE_TOPICS - {Topic.ACTIVITIES, Topic.OVERVIEW, Topic.TITLE}
+    frozenset(Topic) - SCHEDULE_TOPICS - {Topic.ACTIVITIES, Topic.OVERVIEW, Topic.TITLE}
 )
 _MAX_DETAIL_LENGTH = 80
+_MAX_WORK_OFFSET = 45
 _MAX_TIME_CELL_LENGTH = 50
 _MAX_NAME_WORD_COUNT = 15
 _MIN_SIGNIFICANT_RATIO = 0.35
@@ -45,11 +55,13 @@ _SAMPLE_SIZE = 8
 @dataclass(frozen=True, slots=True)
 class Schedule:
     """A candidate. header is that of the table column that names the entries. is_partial means
-    that the numbers of a series do not start at the beginning."""
+    that the entries leave out some of their series or list, and is_restated that an earlier series
+    has the same numbers."""
 
     entries: list[Entry]
     header: str = ""
     is_partial: bool = False
+    is_restated: bool = False
 
 
 def score_schedule(schedule: Schedule) -> float:
@@ -59,7 +71,7 @@ def score_schedule(schedule: Schedule) -> float:
 
 
 def collect_evidence(schedule: Schedule) -> dict[str, float]:
-    """Return the points for each kind of evidence. No kind but a name for it makes a schedule."""
+    """Return the points for each kind of evidence. Their sum is the score."""
     entries = schedule.entries
     sample = entries[:: 1 + (len(entries) - 1) // _SAMPLE_SIZE]
     headers = entries[0].row.headers if entries[0].row else []
@@ -74,26 +86,34 @@ def collect_evidence(schedule: Schedule) -> dict[str, float]:
     heading = _score_heading(entries[0].node)
     column = _score_columns(schedule.header, headers)
     numbering = 3 * measure_ratio(_is_named_phase)
-    names = sorted([max(heading, 0), max(column, 0), numbering])
-    has_time_column = any(map(_TIME_COLUMN_TERMS.search, headers))
+    periods = 1.5 * measure_majority(lambda entry: _PART_TERMS.match(entry.name))
+    names = sorted([max(heading, 0), max(column, 0), max(numbering, periods)])
+    times = max(measure_majority(_has_time), 0.75 * any(map(TIME_HEADER_TERMS.search, headers)))
     return {
         # A heading, a column header and numbering each say the same thing.
         "named as phases": names[2] + (names[0] + names[1]) / 3,
-        "named as something else": min(heading, 0) + min(column, 0),
-        "times": 2 * max(measure_majority(_has_time), 0.75 * has_time_column),
+        "named as something else": (min(heading, 0) + min(column, 0)) * (1 - numbering / 3),
+        "times": 2 * times,
         "steps": 0.4 * (measure_majority(_is_numbered) + measure_majority(_is_described)),
         "work": 1.5 * measure_ratio(lambda entry: is_work(_get_work_text(entry))),
-        "lifecycle order": 0.75 * _has_lifecycle_order(entries),
+        "lifecycle order": _has_lifecycle_order(entries)
+        * (0.75 + 1.5 * measure_majority(_is_stage_name)),
         "unrelated items": -6 * measure_majority(_is_unrelated),
         "prose": -measure_majority(lambda entry: count_words(entry.name) > _MAX_NAME_WORD_COUNT),
-        "length": min(len(entries), 7) / 8 - 0.5 - (len(entries) > 25) / 2,
-        "no name": -0.5 * (not names[2]),
+        "length": min(len(entries), 7) / 8 - 0.5 - (len(entries) > 20) / 2,
+        "neither named nor timed": -0.5 * (not names[2] and times < 1),
         "partial series": -1.5 * schedule.is_partial,
+        "restated series": -1.0 * schedule.is_restated,
     }
 
 
+def has_cue(texts: Iterable[str]) -> bool:
+    """Return whether the first texts of a candidate make it worth the cost of scoring."""
+    return bool(_CUE_TERMS.search(" | ".join(text[:_MAX_DETAIL_LENGTH] for text in texts)))
+
+
 def is_work(text: str) -> bool:
-    return starts_with_verb(text) or bool(_WORK_TERMS.search(text[:_MAX_DETAIL_LENGTH]))
+    return starts_with_verb(text) or bool(_WORK_TERMS.search(text[:_MAX_WORK_OFFSET]))
 
 
 def get_time_texts(entry: Entry) -> list[str]:
@@ -103,9 +123,13 @@ def get_time_texts(entry: Entry) -> list[str]:
         short_texts = [text for text in texts if len(text) <= _MAX_TIME_CELL_LENGTH]
         return [" | ".join(short_texts), *(text for text in texts if text not in short_texts)]
     details = [
-        child.text for child in entry.node.children[:2] if len(child.text) < _MAX_DETAIL_LENGTH
+        child.text
+        for index, child in enumerate(entry.node.children)
+        if len(child.text) < _MAX_DETAIL_LENGTH
+        and (index < 2 or (child.label and TIME_HEADER_TERMS.search(child.label)))
     ]
-    return [entry.node.text, *details]
+    texts = [get_full_text(entry), entry.node.text, " | ".join(details)]
+    return list(filter(None, dict.fromkeys(texts)))
 
 
 def _score_heading(node: Node) -> float:
@@ -113,33 +137,43 @@ def _score_heading(node: Node) -> float:
     # Each heading or list item in between makes node a detail of something else.
     distance = 0
     for ancestor in node.walk_ancestors():
-        topics, is_exact = ancestor.subject.topics, ancestor.subject.is_exact
+        topics = ancestor.subject.topics
         if _PART_TERMS.match(ancestor.text) and ancestor.index > 1:
             return -1.5
-        if topics & _SCHEDULE_TOPICS:
-            # The paragraphs, tables and subsections of a plan are often about something else.
-            is_plain_list = is_exact and ancestor is node.parent and node.kind == NodeKind.LIST_ITEM
-            score = 3.4 if Topic.MILESTONES in topics or is_plain_list else 2.0
-            is_mixed = (
-                not topics.isdisjoint([Topic.GOALS, Topic.OTHER]) and Topic.MILESTONES not in topics
-            )
-            return (0.75 if is_mixed else score if is_exact else score - 0.75) / (1 + distance)
-        if Topic.ACTIVITIES in topics and _METHOD_TERMS.search(ancestor.text):
-            return 1 if distance <= 1 else 0
-        if topics & _OTHER_LIST_TOPICS and not distance:
-            return -1.5
+        if topics & SCHEDULE_TOPICS:
+            is_plain_list = ancestor is node.parent and node.kind == NodeKind.LIST_ITEM
+            return _score_schedule_heading(ancestor.subject, is_plain_list) / (1 + distance)
+        if ancestor.kind == NodeKind.HEADING and _METHOD_TERMS.search(ancestor.text[:40]):
+            return 1.25 if distance <= 1 else 0
+        if not distance and (
+            topics & _OTHER_LIST_TOPICS or _HISTORY_TERMS.search(ancestor.text[:40])
+        ):
+            return -2.5
         if topics and ancestor.kind == NodeKind.HEADING:
             return 0
         distance += ancestor.kind != NodeKind.PARAGRAPH
     return 0
 
 
+def _score_schedule_heading(subject: Subject, is_plain_list: bool) -> float:
+    if Topic.MILESTONES in subject.topics:
+        return 3.4 if subject.is_exact else 2.6
+    if Topic.GOALS in subject.topics:
+        return 0
+    if not subject.is_exact or Topic.OTHER in subject.topics:
+        return 1.25
+    # The paragraphs, tables and subsections of a plan are often about something else.
+    return 3.4 if is_plain_list else 2
+
+
 def _score_columns(header: str, headers: list[str]) -> float:
     if find_column([header], _PHASE_COLUMN_TERMS):
         return 3
-    if any(map(_UNRELATED_COLUMN_TERMS.search, headers[:2])):
+    if any(map(_UNRELATED_COLUMN_TERMS.search, headers)) and not _WORK_COLUMN_TERMS.search(header):
         return -2
-    if any(map(_PHASE_COLUMN_TERMS.search, headers[:2])):
+    if any(map(_PHASE_COLUMN_TERMS.search, headers[:3])) or any(
+        map(_PERIOD_COLUMN_TERMS.match, headers[:1])
+    ):
         return 2
     return 1 if _WORK_COLUMN_TERMS.search(header) else 0
 
@@ -167,6 +201,12 @@ def _get_work_text(entry: Entry) -> str:
     return entry.name
 
 
+def _is_stage_name(entry: Entry) -> bool:
+    """Return whether the name has only words such as "Design and development"."""
+    words = get_content_words(entry.name)
+    return bool(words) and all(map(_WORK_TERMS.match, words))
+
+
 def _has_lifecycle_order(entries: list[Entry]) -> bool:
     """Return whether entries lead from preparation to completion."""
     return (
@@ -178,8 +218,9 @@ def _has_lifecycle_order(entries: list[Entry]) -> bool:
 
 def _is_unrelated(entry: Entry) -> bool:
     """Return whether entry is a step of a tender, a holiday, a person or a section's name."""
-    text = f"{entry.name} {entry.description}" if entry.description else entry.name
-    if _UNRELATED_TERMS.search(text[:_MAX_DETAIL_LENGTH]):
+    if entry.name.endswith("?") or _UNRELATED_TERMS.search(
+        get_full_text(entry)[:_MAX_DETAIL_LENGTH]
+    ):
         return True
     return (
         entry.node.kind == NodeKind.HEADING

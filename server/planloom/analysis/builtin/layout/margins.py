@@ -40,8 +40,8 @@ def remove_margin_lines(document: PdfDocument) -> list[list[Line]]:
     pages = []
     for page, margin in zip(document.pages, margins, strict=True):
         repeated = [line for line in margin if id(line) in repeated_ids]
-        removed_ids = {id(line) for line in _find_running_text(repeated, page.lines)}
-        removed_ids.update(id(line) for line in margin if _is_page_number(line, margin))
+        removed = _find_running_text(repeated, page.lines) + _find_page_numbers(margin)
+        removed_ids = set(map(id, removed))
         lines = [line for line in page.lines if id(line) not in removed_ids]
         lines = _remove_contents(_remove_titled_contents(lines), document.page_count)
         pages.append([line for line in lines if not line.text.endswith(_LEADER)])
@@ -90,11 +90,15 @@ def _group_by_height(lines: list[Line]) -> list[list[Line]]:
     return groups
 
 
-def _is_page_number(line: Line, margin_lines: list[Line]) -> bool:
-    if not _PAGE_NUMBER_PATTERN.fullmatch(line.text):
-        return False
-    others = [other.y for other in margin_lines if other is not line]
-    return all(y < line.y - 2 for y in others) or all(y > line.y + 2 for y in others)
+def _find_page_numbers(margin: list[Line]) -> list[Line]:
+    """Return the first and the last line, if it is a number alone on its baseline."""
+    lines = sorted(margin, key=attrgetter("y"))
+    return [
+        line
+        for line, *others in filter(None, (lines[:2], lines[:-3:-1]))
+        if _PAGE_NUMBER_PATTERN.fullmatch(line.text)
+        and all(abs(other.y - line.y) > 2 for other in others)
+    ]
 
 
 def _find_running_text(repeated: list[Line], lines: list[Line]) -> list[Line]:
@@ -102,7 +106,7 @@ def _find_running_text(repeated: list[Line], lines: list[Line]) -> list[Line]:
     slide or the row of a table."""
     if not repeated:
         return []
-    max_size = _MAX_RUNNING_SIZE_RATIO * median(line.size for line in lines)
+    max_size = _MAX_RUNNING_SIZE_RATIO * median([line.size for line in lines])
     baselines = sorted({line.y for line in lines} - {line.y for line in repeated})
     return [
         line
@@ -117,7 +121,8 @@ def _has_adjacent_baseline(line: Line, sorted_baselines: list[float]) -> bool:
     gap = _MIN_MARGIN_GAP_EM * line.size
     start = bisect_right(sorted_baselines, line.y - gap)
     end = bisect_left(sorted_baselines, line.y + gap)
-    return any(abs(y - line.y) > 0.5 * line.size for y in sorted_baselines[start:end])
+    nearby = sorted_baselines[start:end]
+    return bool(nearby) and max(line.y - nearby[0], nearby[-1] - line.y) > 0.5 * line.size
 
 
 def _remove_titled_contents(lines: list[Line]) -> list[Line]:
@@ -140,6 +145,8 @@ def _remove_contents(lines: list[Line], page_count: int) -> list[Line]:
     sequences: list[list[int]] = []
     previous_number = 0
     for index, line in enumerate(lines):
+        if not line.text[-1].isdecimal():
+            continue
         number = _get_entry_page_number(lines, index)
         if number is None or (number > page_count + 10 and not _LEADER_PATTERN.search(line.text)):
             continue
@@ -164,8 +171,6 @@ def _remove_contents(lines: list[Line], page_count: int) -> list[Line]:
 
 def _get_entry_page_number(lines: list[Line], index: int) -> int | None:
     line = lines[index]
-    if not line.text[-1].isdecimal():
-        return None
     if index + 1 < len(lines) and lines[index + 1].shares_baseline(line):
         return None
     is_separate = line.text.isdecimal() and index > 0 and line.shares_baseline(lines[index - 1])

@@ -10,6 +10,7 @@ from itertools import pairwise
 from math import inf
 
 from planloom.analysis.builtin.layout.blocks import Block, join_text, split_marker
+from planloom.analysis.builtin.times import TIME_HEADER_TERMS
 from planloom.analysis.builtin.topics import classify_heading
 from planloom.analysis.builtin.vocabulary import Terms
 
@@ -17,9 +18,11 @@ _MAX_COLUMN_LINE_COUNT = 18
 _MAX_ROW_GAP_EM = 7
 _TOLERANCE = 2.0
 _MAX_LINE_SPACING_EM = 1.35
-# The header of a Gantt chart: five or more months, weeks, quarters or their initials.
+_MAX_LABEL_GAP_EM = 4
+_MAX_INDENT = 60
+# The header of a Gantt chart: four or more months, weeks, quarters or their initials.
 _TIME_SCALE_TERMS = Terms(
-    r"(?: (?:(?:<numbered.periods> ?|[qwms])?\d\d?|[jfmasond]|<dates.months>(?:[ '-]+\d+)?)){5}"
+    r"(?: (?:(?:<numbered.periods> ?|[qwms])?\d\d?|[jfmasond]|<dates.months>(?:[ '-]+\d+)?)){4}"
 )
 
 
@@ -68,8 +71,8 @@ def find_tables(blocks: list[Block]) -> list[Block | Table]:
             if _starts_wrapped_cell(rows, row[0], following):
                 following[0] = Cell([*row[0].blocks, *following[0].blocks])
                 continue
-            if _is_chart_label(rows, row[0]):
-                rows += [[Cell([block])] for block in _split_lines(row[0].blocks[0])]
+            if _is_row_label(rows, row[0], following):
+                rows += [[Cell([block])] for block in _split_rows(row[0].blocks[0], rows[-1])]
                 continue
         if rows and not _continues_table(rows, row):
             elements += _build_table(rows)
@@ -93,15 +96,15 @@ def _group_rows(blocks: list[Block]) -> list[Row]:
             row[-1].add_blocks([block])
         else:
             rows.append([Cell([block])])
-    return [part for row in rows for part in _split_page_columns(row)]
+    return [part for row in rows for part in (_split_page_columns(row) if len(row) > 1 else [row])]
 
 
 def _starts_cell(row: Row, block: Block) -> bool:
     previous = row[-1].blocks[-1].last
     if block.first.page != previous.page or block.left < row[-1].right - _TOLERANCE:
         return False
-    bottom = max(cell.blocks[-1].last.y for cell in row)
-    return block.first.y <= bottom + 0.8 * previous.size
+    top = block.first.y - 0.8 * previous.size
+    return top <= previous.y or any(top <= cell.blocks[-1].last.y for cell in row)
 
 
 def _starts_page_column(rows: list[Row], block: Block) -> bool:
@@ -137,10 +140,11 @@ def _continues_cell(row: Row, block: Block) -> bool:
 
 def _split_page_columns(row: Row) -> list[Row]:
     """Return the blocks of a multi-column page as separate rows, and a table row unchanged."""
-    if len(row) > 1:
-        line_counts = sorted(sum(len(block.lines) for block in cell.blocks) for cell in row)
-        if line_counts[-2] > _MAX_COLUMN_LINE_COUNT and len(row) <= 3:
-            return [[Cell([block])] for cell in row for block in cell.blocks]
+    long_count = 0
+    for cell in row:
+        long_count += sum([len(block.lines) for block in cell.blocks]) > _MAX_COLUMN_LINE_COUNT
+    if long_count > 1 and len(row) <= 3:
+        return [[Cell([block])] for cell in row for block in cell.blocks]
     return [row]
 
 
@@ -160,28 +164,38 @@ def _starts_wrapped_cell(rows: list[Row], cell: Cell, following: Row) -> bool:
     )
 
 
-def _is_chart_label(rows: list[Row], cell: Cell) -> bool:
-    """Return whether cell names a row of a Gantt chart, whose bars are graphics with no text."""
-    scale = next((row for row in rows[:3] if len(row) > 2 and _is_time_scale(row)), None)
+def _is_row_label(rows: list[Row], cell: Cell, following: Row) -> bool:
+    """Return whether cell is a row of a schedule: a group's name, a task with no dates, or a task
+    of a Gantt chart, whose bars are graphics."""
+    header = max(reversed(rows[:2]), key=len)
     line, previous = cell.blocks[0].first, rows[-1][0].blocks[-1].last
-    return (
-        scale is not None
-        and cell.right < scale[1].left + _TOLERANCE
+    if not (
+        cell.right < header[1].left + _TOLERANCE
         and line.page == previous.page
-        and 0 < line.y - previous.y < 4 * line.size
+        and 0 < line.y - previous.y < _MAX_LABEL_GAP_EM * line.size
         and line.size < 1.1 * previous.size
+        and not line.text[0].islower()
+    ):
+        return False
+    if _TIME_SCALE_TERMS.search("".join(f" {other.text}" for row in rows[:2] for other in row)):
+        return True
+    is_between_rows = len(following) == len(header) and not all(
+        other.blocks[0].is_bold for other in following
+    )
+    is_like_row = abs(cell.left - rows[-1][0].left) < 0.5 and line.is_bold == previous.is_bold
+    return (
+        cell.left > header[0].left - _MAX_INDENT
+        and (is_between_rows or (is_like_row and len(rows) > 1))
+        and any(TIME_HEADER_TERMS.search(other.text[:30]) for other in rows[0][1:])
     )
 
 
-def _is_time_scale(row: Row) -> bool:
-    return bool(_TIME_SCALE_TERMS.search("".join(f" {cell.text}" for cell in row)))
-
-
-def _split_lines(block: Block) -> list[Block]:
-    """Return a block for each line that does not continue a sentence."""
+def _split_rows(block: Block, previous: Row) -> list[Block]:
+    """Divide block at each line that is as far from the one above as a row is from the next."""
+    row_gap = block.first.y - previous[0].blocks[-1].last.y
     blocks: list[Block] = []
     for line in block.lines:
-        if blocks and (line.text[0].islower() or blocks[-1].text.endswith((",", "&", "-"))):
+        if blocks and (line.text[0].islower() or line.y - blocks[-1].last.y < 0.9 * row_gap):
             blocks[-1].add_line(line, is_hyphenated=False)
         else:
             marker, text = split_marker(line.text)
@@ -194,7 +208,8 @@ def _continues_table(rows: list[Row], row: Row) -> bool:
     previous = max(
         (cell.blocks[-1].last for cell in rows[-1]), key=lambda line: (line.page, line.y)
     )
-    if first.page == previous.page and first.y - previous.y > _MAX_ROW_GAP_EM * first.size:
+    is_distant = first.page == previous.page and first.y - previous.y > _MAX_ROW_GAP_EM * first.size
+    if is_distant and not _has_same_columns(row, rows[-1]):
         return False
     if first.size > 1.25 * previous.size:
         return False
@@ -207,6 +222,14 @@ def _continues_table(rows: list[Row], row: Row) -> bool:
     )
     is_wrapped_cell = first.text[0].islower() and row[0].right < columns[1].left
     return is_inner_cell or is_wrapped_cell
+
+
+def _has_same_columns(row: Row, other: Row) -> bool:
+    return len(row) == len(other) > 2 and all(
+        abs(cell.left - above.left) < _TOLERANCE
+        and cell.blocks[0].is_bold == above.blocks[0].is_bold
+        for cell, above in zip(row, other, strict=True)
+    )
 
 
 def _build_table(rows: list[Row]) -> list[Block | Table]:
