@@ -49,17 +49,28 @@ const httpClient = axios.create({
 });
 
 let credentials: Credentials | null = null;
+/** The session that owns the device's data: `credentials`, or the last ones if they expired. */
+let ownerCredentials: Credentials | null = null;
 
 export function configureApi({ apiUrl, httpAdapter }: Pick<Services, 'apiUrl' | 'httpAdapter'>) {
   httpClient.defaults.baseURL = apiUrl;
   httpClient.defaults.adapter = httpAdapter;
 }
 
+/** Also cancels the outcome of each request in flight that has the previous credentials. */
 export function setCredentials(newCredentials: Credentials | null): void {
   credentials = newCredentials;
+  ownerCredentials = newCredentials;
 }
 
-export function getAuthorizationHeaders(): Record<string, string> {
+function expireCredentials(): void {
+  const expiredCredentials = credentials;
+  expiredCredentials?.onExpired();
+  // The data stays until the next sign-in, and an account deletion answers after its session ends.
+  ownerCredentials = expiredCredentials;
+}
+
+function getAuthorizationHeaders(): Record<string, string> {
   return credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
 }
 
@@ -68,26 +79,42 @@ export function buildUrl(template: string, { path, query }: UntypedOptions): str
 }
 
 /**
- * Runs `send` with the authorization header, and applies what its outcome implies: the server is
- * or is not reachable, or the session has expired.
+ * Runs `send` with the authorization header. If the user signs out or anyone signs in before it
+ * settles, this rejects with `canceled`, so that no caller applies its outcome to another session.
  */
-export async function sendAuthorized<Result>(
+export function runInSession<Result>(
+  send: (headers: Record<string, string>) => Promise<Result>,
+): Promise<Result> {
+  const sentCredentials = credentials;
+  return send(getAuthorizationHeaders()).finally(() => {
+    if (sentCredentials === null || sentCredentials === ownerCredentials) return;
+    throw new ApiError('canceled', 'The session that sent the request has ended');
+  });
+}
+
+/**
+ * Like `runInSession`, and applies what the outcome implies: the server is or is not reachable, or
+ * the session has expired.
+ */
+export function sendAuthorized<Result>(
   send: (headers: Record<string, string>) => Promise<{ status: number; data: Result }>,
 ): Promise<Result> {
   const sentCredentials = credentials;
-  try {
-    const { status, data } = await send(getAuthorizationHeaders());
-    if (status >= 400) throw parseErrorResponse(status, data);
-    setServerReachable(true);
-    return data;
-  } catch (error) {
-    if (error instanceof ApiError && error.code !== 'canceled') {
-      setServerReachable(!isConnectionError(error));
-      const isCurrentSession = sentCredentials === credentials;
-      if (error.code === 'unauthenticated' && isCurrentSession) credentials?.onExpired();
+  return runInSession(async (headers) => {
+    try {
+      const { status, data } = await send(headers);
+      if (status >= 400) throw parseErrorResponse(status, data);
+      setServerReachable(true);
+      return data;
+    } catch (error) {
+      if (error instanceof ApiError && error.code !== 'canceled') {
+        setServerReachable(!isConnectionError(error));
+        const isCurrentSession = credentials !== null && sentCredentials === credentials;
+        if (error.code === 'unauthenticated' && isCurrentSession) expireCredentials();
+      }
+      throw error;
     }
-    throw error;
-  }
+  });
 }
 
 function convertAxiosError(error: unknown): unknown {

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { parseJson } from '../lib/parseJson';
 import type { FileTransfer, PickedFile } from '../services/files';
-import { ApiError } from './apiError';
-import { buildUrl, getAuthorizationHeaders, sendAuthorized } from './client';
+import { ApiError, hasErrorCode } from './apiError';
+import { buildUrl, runInSession, sendAuthorized } from './client';
 import type { EndpointParameters, EndpointPath, PathParameters, ResponseBody } from './endpoints';
 
 const UPLOAD_STALL_TIMEOUT_MS = 30_000;
@@ -88,8 +88,13 @@ export async function shareFile<Path extends EndpointPath<'get'>>(
   const fileName = sanitizeFileName(options.fileName);
   let uri: string;
   try {
-    uri = await fileTransfer.download({ url, headers: getAuthorizationHeaders(), fileName });
+    uri = await runInSession((headers) => fileTransfer.download({ url, headers, fileName }));
   } catch (error) {
+    if (hasErrorCode(error, 'canceled')) {
+      // The file was written after the end of the session had deleted the others.
+      fileTransfer.deleteCachedFiles();
+      throw error;
+    }
     // The native download reports a refusal and a lost connection in the same way.
     throw new ApiError('download_failed', String(error));
   }
