@@ -4,6 +4,7 @@ import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
 import type { Schemas } from '../../api/types';
@@ -13,14 +14,20 @@ import { InviteSheet } from '../invites/InviteSheet';
 import { MemberRow } from '../team/MemberRow';
 import { RemovalSheet } from '../team/RemovalSheet';
 import { sortMembers } from '../team/teamRows';
+import { MemberListSheet } from './MemberListSheet';
 import type { SectionProps } from './sectionProps';
 import { useRemoveMember, useTransferOwnership } from './settingsMutations';
+
+const MAX_INLINE_MEMBER_COUNT = 6;
 
 type OpenSheet =
   { name: 'invite' } | { name: 'menu' | 'transfer' | 'removal'; member: Schemas['ProjectMember'] };
 
 export function MembersSection({ project, isOwner, canEdit }: SectionProps) {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  // Separate from `sheet`, because a member's menu opens over the list.
+  const [isListOpen, setIsListOpen] = useState(false);
+  const members = sortMembers(project.members);
   const removeMember = useRemoveMember(project.id);
   const transferOwnership = useTransferOwnership(project.id);
 
@@ -33,11 +40,15 @@ export function MembersSection({ project, isOwner, canEdit }: SectionProps) {
     return isOwner ? () => openSheet({ name: 'menu', member }) : undefined;
   }
 
+  function renderMember(member: Schemas['ProjectMember']) {
+    return <MemberRow key={member.userId} member={member} onPress={getPressHandler(member)} />;
+  }
+
   return (
     <>
       <SectionHeader
         label="Members"
-        count={project.members.length}
+        count={members.length}
         action={
           canEdit
             ? { label: 'Add', accessibilityLabel: 'Add members', icon: Plus, onPress: openTeam }
@@ -45,9 +56,15 @@ export function MembersSection({ project, isOwner, canEdit }: SectionProps) {
         }
       />
       <GroupedList>
-        {sortMembers(project.members).map((member) => (
-          <MemberRow key={member.userId} member={member} onPress={getPressHandler(member)} />
-        ))}
+        {members.slice(0, MAX_INLINE_MEMBER_COUNT).map(renderMember)}
+        {members.length > MAX_INLINE_MEMBER_COUNT && (
+          <GroupedItem
+            icon={Users}
+            title={`See all ${members.length} members`}
+            chevron
+            onPress={() => setIsListOpen(true)}
+          />
+        )}
         {canEdit && (
           <GroupedItem
             variant="link"
@@ -57,6 +74,13 @@ export function MembersSection({ project, isOwner, canEdit }: SectionProps) {
           />
         )}
       </GroupedList>
+      {isListOpen && (
+        <MemberListSheet
+          members={members}
+          renderMember={renderMember}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
       {sheet?.name === 'invite' && <InviteSheet project={project} onClose={closeSheet} />}
       {sheet?.name === 'menu' && (
         <ActionsSheet

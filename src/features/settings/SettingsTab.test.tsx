@@ -102,6 +102,30 @@ test('a removed member leaves the list', async () => {
   expect(screen.queryByRole('button', { name: /^Tom Lindqvist/ })).toBeNull();
 });
 
+describe('a team of 100', () => {
+  const others = Array.from({ length: 98 }, (_, index) =>
+    buildMember({ userId: `user-${index}`, displayName: `Teammate ${index}`, role: 'member' }),
+  );
+
+  beforeEach(() => renderSettings({ members: [buildMember(), ...others, tom] }));
+
+  test('shows only the owner and five members inline', () => {
+    expect(screen.getAllByText(/^Teammate/)).toHaveLength(5);
+  });
+
+  test('the last member can be found and removed', async () => {
+    server.arrange('delete', MEMBER_PATH, undefined);
+
+    await pressButton('See all 100 members');
+    fireEvent.changeText(screen.getByPlaceholderText('Search members'), 'lindq');
+    await pressButton(/Tom Lindqvist/);
+    await pressButton('Remove from project');
+    await pressButton('Remove');
+
+    expect(server.getRequests('delete', MEMBER_PATH)[0]?.path.user_id).toBe(tom.userId);
+  });
+});
+
 test('after a transfer the previous owner sees a member’s settings', async () => {
   await renderSettings();
   server.arrange('put', '/projects/{project_id}/owner', () => arrangeProject(OWNED_BY_TOM));
