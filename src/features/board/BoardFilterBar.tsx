@@ -1,8 +1,10 @@
+import { useFocusEffect } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useState } from 'react';
+import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
+import { useStableCallback } from '../../lib/useStableCallback';
 import { spacing } from '../../theme';
 import { FilterToggle, IconButton, SearchField, TextLink } from '../../ui';
 import { useUserId } from '../auth/sessionStore';
@@ -31,10 +33,25 @@ export function BoardFilterBar({ filter, members, sprints, onChange }: BoardFilt
     onChange({ ...filter, assigneeId: newAssigneeId });
   }
 
-  function closeSearch() {
+  const closeSearch = useStableCallback(() => {
     setIsSearching(false);
     onChange({ ...filter, query: '' });
-  }
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearching) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        closeSearch();
+        return true;
+      });
+      return () => {
+        subscription.remove();
+        // The field stays mounted, and focused, behind another tab or screen.
+        Keyboard.dismiss();
+      };
+    }, [closeSearch, isSearching]),
+  );
 
   return (
     <View>

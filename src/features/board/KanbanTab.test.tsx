@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import {
@@ -262,6 +263,16 @@ describe('filters', () => {
 
     expect(screen.getByText('Café menu')).toBeOnTheScreen();
     expect(screen.queryByText('Dock API')).toBeNull();
+  });
+
+  test('the system back action closes the search', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await searchTasks('lighthouse');
+
+    act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(screen.queryByPlaceholderText('Search tasks')).toBeNull();
+    expect(screen.getByText('Dock API')).toBeOnTheScreen();
   });
 
   test('Clear filters follows a search without matches', async () => {
