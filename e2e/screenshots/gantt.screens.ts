@@ -1,4 +1,5 @@
 import {
+  captureQueryStates,
   createProject,
   createTask,
   createUser,
@@ -70,4 +71,20 @@ test('few dates', async ({ page, openApp, captureScreen }) => {
   await expect(page.getByText('No dates')).toBeVisible();
   await page.context().setOffline(true);
   await captureScreen('undated-offline');
+  await page.getByRole('tab', { name: 'Calendar' }).tap();
+  await captureScreen('calendar-offline');
+});
+
+test('the chart and the calendar without data', async ({ page, openApp, captureScreen }) => {
+  const owner = await createUser();
+  const projectPath = `/projects/${await createProject(owner)}`;
+  for (const name of ['gantt', 'calendar']) {
+    await captureQueryStates({
+      page,
+      captureScreen,
+      name,
+      apiPath: `${projectPath}/board`,
+      openScreen: () => openApp(owner, `${projectPath}?tab=${name}`),
+    });
+  }
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { addDays, formatDatePattern, getToday } from '../../src/lib/calendarDate';
 import {
+  captureQueryStates,
   createProject,
   createSprint,
   createTask,
@@ -102,4 +103,52 @@ test('an overlap and an archived project', async ({ page, openApp, captureScreen
   await tapButton(page, 'Discard');
   await expect(page.getByText('Restore it in Settings')).toBeVisible();
   await captureScreen('archived');
+});
+
+test('a sprint that spans two years', async ({ page, openApp, captureScreen }) => {
+  const owner = await createUser();
+  const projectId = await createProject(owner);
+  const year = Number(getToday().slice(0, 4));
+  const dates = { startDate: `${year}-12-20`, endDate: `${year + 1}-01-14` };
+  await createSprint(owner, projectId, { name: 'Sprint 1', ...dates });
+  await openApp(owner, `/projects/${projectId}?tab=sprint`);
+  await expect(page.getByRole('button', { name: 'Edit Sprint 1' })).toBeVisible();
+  await captureScreen('two-years');
+  await tapButton(page, 'Edit Sprint 1');
+  await captureScreen('two-years-edit');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Choose tasks for Sprint 1');
+  await captureScreen('task-picker-empty');
+
+  const taskId = await createTask(owner, projectId, {
+    title: 'Survey the sites',
+    startDate: dates.startDate,
+    dueDate: dates.endDate,
+  });
+  await openApp(owner, `/projects/${projectId}/tasks/${taskId}`);
+  await expect(page.getByText('Technical steps')).toBeVisible();
+  await captureScreen('two-years-task');
+  await tapButton(page, /^Dates/);
+  await captureScreen('two-years-dates');
+});
+
+test('the timeline and the plan without data', async ({ page, openApp, captureScreen }) => {
+  const owner = await createUser();
+  const projectId = await createProject(owner);
+  await createTask(owner, projectId, { title: 'Survey the sites', dueDate: getToday() });
+  const openScreen = () => openApp(owner, `/projects/${projectId}?tab=sprint`);
+  await captureQueryStates({
+    page,
+    captureScreen,
+    name: 'timeline',
+    apiPath: `/projects/${projectId}/board`,
+    openScreen,
+  });
+  await captureQueryStates({
+    page,
+    captureScreen,
+    name: 'plan',
+    apiPath: `/projects/${projectId}/sprint-plan?weekCount=2`,
+    openScreen: () => openScreen().then(() => tapButton(page, 'Plan sprints')),
+  });
 });
