@@ -18,12 +18,14 @@ interface OfflineBannerProps {
 export function OfflineBanner({ updatedAt, message, style }: OfflineBannerProps) {
   const isOnline = useIsOnline();
   if (isOnline || updatedAt === 0) return null;
+  // No-break spaces keep "AM" on the line of its time.
+  const time = formatDateTime(updatedAt).replaceAll(' ', '\u00a0');
   return (
     <InlineAlert
       tone="warning"
       icon={WifiOff}
       title="Offline"
-      titleDetail={`showing your copy from ${formatDateTime(updatedAt)}`}
+      titleDetail={`showing your copy from ${time}`}
       message={message}
       style={[styles.banner, style]}
     />

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import {
@@ -14,6 +14,7 @@ import {
   device,
   pressButton,
   PROJECT_ID,
+  refuseWith,
   renderScreen,
   server,
   terminateApp,
@@ -189,6 +190,17 @@ test('an offline cold start shows the saved list under the banner', async () => 
 
   expect(screen.getByText(/showing your copy/)).toBeOnTheScreen();
   expect(screen.getByText('Riverside Bike Share')).toBeOnTheScreen();
+});
+
+test('offline, My work without saved data claims no copy', async () => {
+  server.arrange('get', '/my-work', refuseWith(500, 'internal_error'));
+  await renderScreen(<HomeScreen />);
+  act(() => device.setHasNetwork(false));
+
+  fireEvent.press(screen.getByRole('tab', { name: 'My work' }));
+
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.queryByText(/showing your copy/)).toBeNull();
 });
 
 test('a timeout offers Retry', async () => {

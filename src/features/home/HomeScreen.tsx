@@ -1,9 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { Screen, ViewTabs } from '../../ui';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { useQueuedMovesMessage } from '../moves/ProjectOfflineBanner';
 import { MyWorkTab } from '../myWork/MyWorkTab';
+import { myWorkQueryOptions } from '../myWork/useMyWork';
 import type { WorkGroup } from '../myWork/workGroups';
 import { TabPanel } from '../shell/TabPanel';
 import { HomeBar } from './HomeBar';
@@ -20,9 +22,11 @@ export function HomeScreen() {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('projects');
   // A new key remounts My work, which then starts at the group.
   const [workTarget, setWorkTarget] = useState<{ key: number; group?: WorkGroup }>({ key: 0 });
-  const { data: projectList, dataUpdatedAt } = useProjectList();
+  const projectsQuery = useProjectList();
+  const workQuery = useQuery(myWorkQueryOptions);
+  const { dataUpdatedAt } = tab === 'work' ? workQuery : projectsQuery;
   const queuedMovesMessage = useQueuedMovesMessage();
-  useProjectPrefetch(projectList?.projects);
+  useProjectPrefetch(projectsQuery.data?.projects);
 
   function openWorkGroup(group: WorkGroup) {
     setWorkTarget({ key: workTarget.key + 1, group });

@@ -92,7 +92,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
         <AppText
           variant="labelMedium"
           color="foregroundMedium"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.delay}
         >
           {delayText}

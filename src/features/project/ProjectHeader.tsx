@@ -23,11 +23,11 @@ export function ProjectHeader({ projectId, children }: { projectId: string; chil
       <AppBar
         tinted
         title={project?.name}
-        // The space reserves the line, so that the title stays in place when the progress loads.
+        // The no-break space reserves the line, so that the title stays in place when the progress loads.
         subtitle={
           project && tasks
             ? `${describeActiveSprint(project.sprints)} · ${getProgress(tasks)}% done`
-            : ' '
+            : '\u00a0'
         }
         onBack={goBack}
         actions={

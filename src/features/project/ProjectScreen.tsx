@@ -50,10 +50,10 @@ export function ProjectScreen({ projectId, tab }: ProjectScreenProps) {
           />
         </ProjectHeader>
       )}
-      <ProjectOfflineBanner projectId={projectId} />
       <QueryContent query={query} subject="this project" skeleton={<OverviewSkeleton />}>
         {(project) => (
           <>
+            <ProjectOfflineBanner projectId={projectId} />
             {project.archived && <ArchivedNotice ownerId={project.ownerId} />}
             {PROJECT_TABS.map(({ value, Content }) => (
               <ProjectTabPanel
