@@ -4,18 +4,12 @@ import { useMemo } from 'react';
 
 import { formatDayHeading } from '../../lib/calendarDate';
 import { useToday } from '../../lib/useToday';
-import {
-  PlaceholderView,
-  SectionHeader,
-  Skeleton,
-  SkeletonRows,
-  useContentPadding,
-  useRefreshControl,
-} from '../../ui';
+import { PlaceholderView, SectionHeader, useContentPadding, useRefreshControl } from '../../ui';
 import { QueryContent } from '../connectivity/QueryContent';
 import { PagingFooter } from '../messages/PagingFooter';
 import { buildFeedRows } from './activityPages';
 import { ActivityRow } from './ActivityRow';
+import { ActivitySkeleton } from './ActivitySkeleton';
 import { useActivityFeed } from './useActivityFeed';
 
 /** A new event scrolls into view unless the user has scrolled further down than this. */
@@ -28,14 +22,9 @@ export function ActivityTab({ projectId }: { projectId: string }) {
   const refreshControl = useRefreshControl(query.refetch);
   const items = query.data?.items;
   const rows = useMemo(() => buildFeedRows(items ?? []), [items]);
-  const skeleton = (
-    <Skeleton accessibilityLabel="Loading activity" style={contentPadding}>
-      <SkeletonRows rowCount={7} />
-    </Skeleton>
-  );
 
   return (
-    <QueryContent query={query} subject="activity" skeleton={skeleton}>
+    <QueryContent query={query} subject="activity" skeleton={<ActivitySkeleton />}>
       {({ nextCursor }) =>
         rows.length === 0 ? (
           <PlaceholderView

@@ -6,7 +6,6 @@ import { formatDate } from '../../lib/calendarDate';
 import { formatCount } from '../../lib/format';
 import { spacing } from '../../theme';
 import {
-  AppText,
   BottomBar,
   createStyles,
   Icon,
@@ -21,6 +20,7 @@ import { describeDelayCause } from '../forecast/forecastText';
 import { useForecast } from '../forecast/useForecast';
 import { canReschedule, openReschedule } from '../reschedule/rescheduleAccess';
 import { openTask } from '../tasks/openTask';
+import { ChartText } from './chart/ChartText';
 
 interface ForecastFooterProps {
   project: Schemas['ProjectDetail'];
@@ -45,22 +45,18 @@ export function ForecastFooter({ project, tasks }: ForecastFooterProps) {
         <View style={styles.lines}>
           <View style={styles.line}>
             <Icon icon={Flag} size={14} />
-            <AppText variant="labelLarge" color="foregroundMedium">
+            <ChartText variant="labelLarge" weight="400" color="foregroundMedium">
               {finishDate ? finishLabel : 'No forecast yet'}
-            </AppText>
-            {!!finishDate && (
-              <AppText variant="labelLarge" weight="600">
-                {formatDate(finishDate)}
-              </AppText>
-            )}
+            </ChartText>
+            {!!finishDate && <ChartText variant="labelLarge">{formatDate(finishDate)}</ChartText>}
           </View>
           <View style={styles.line}>
             {criticalCount > 0 && (
               <>
                 <StatusSymbol status="critical" size={14} />
-                <AppText variant="labelMedium" color="foregroundMedium">
+                <ChartText variant="labelMedium" weight="400" color="foregroundMedium">
                   {`${formatCount(criticalCount, 'critical task')} left`}
-                </AppText>
+                </ChartText>
               </>
             )}
             <ForecastTag daysToSpare={forecast?.daysToSpare ?? null} />

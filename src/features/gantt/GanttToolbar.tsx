@@ -1,10 +1,10 @@
+import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { createStyles, FilterToggle, SegmentedControl, StatusSymbol } from '../../ui';
 import type { ScaleName } from './geometry/dimensions';
 
-const MIN_WIDTH_FOR_FULL_LABEL = 360;
 const SCALE_OPTIONS = [
   { value: 'day', label: 'Day' },
   { value: 'week', label: 'Week' },
@@ -27,11 +27,15 @@ export function GanttToolbar({
 }: GanttToolbarProps) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const [hasOverflowed, setHasOverflowed] = useState(false);
   return (
     <ScrollView
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
+      onContentSizeChange={(contentWidth) => {
+        if (Math.floor(contentWidth) > Math.ceil(width)) setHasOverflowed(true);
+      }}
       style={styles.toolbar}
       contentContainerStyle={styles.content}
     >
@@ -44,7 +48,7 @@ export function GanttToolbar({
       />
       <View style={styles.spacer} />
       <FilterToggle
-        label={width < MIN_WIDTH_FOR_FULL_LABEL ? 'Critical' : 'Critical path'}
+        label={hasOverflowed ? 'Critical' : 'Critical path'}
         accessibilityLabel="Critical path"
         leading={<StatusSymbol status="critical" size={12} />}
         selected={showsCriticalPath}

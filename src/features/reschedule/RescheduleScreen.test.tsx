@@ -51,6 +51,7 @@ test('the preview compares the finish dates and shows each change', async () => 
   expect(screen.getByText('4 days later than the forecast')).toBeOnTheScreen();
   expect(screen.getByText(/^No dates → Mar 17/)).toBeOnTheScreen();
   expect(screen.getByText('Unassigned → Maya · Lists SQL as a skill')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/was No dates, Maya, was Unassigned/)).toBeOnTheScreen();
 });
 
 test('a refused reschedule is replaced by a fresh preview', async () => {

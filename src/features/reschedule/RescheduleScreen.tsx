@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useProject } from '../../api/queries';
 import type { Schemas } from '../../api/types';
 import { formatCount, formatNumber } from '../../lib/format';
+import { corners, spacing } from '../../theme';
 import {
   AppBar,
   GroupedCell,
@@ -15,6 +17,7 @@ import {
   ScrollBody,
   SectionHeader,
   Skeleton,
+  SkeletonBlock,
   SkeletonRows,
   StickyFooter,
   useContentPadding,
@@ -67,7 +70,11 @@ export function RescheduleScreen({ projectId }: { projectId: string }) {
               />
               <SectionHeader
                 label="Changes"
-                count={`${formatNumber(changes.length)} of ${formatCount(preview.unfinishedTaskCount, 'unfinished task')}`}
+                count={
+                  changes.length > 0
+                    ? `${formatNumber(changes.length)} of ${formatCount(preview.unfinishedTaskCount, 'unfinished task')}`
+                    : undefined
+                }
               />
             </>
           }
@@ -103,7 +110,9 @@ export function RescheduleScreen({ projectId }: { projectId: string }) {
 
   const skeleton = (
     <ScrollBody>
-      <Skeleton>
+      <Skeleton style={styles.skeleton}>
+        <SkeletonBlock height={156} style={corners.large} />
+        <SkeletonBlock height={57} style={corners.medium} />
         <SkeletonRows />
       </Skeleton>
     </ScrollBody>
@@ -119,3 +128,5 @@ export function RescheduleScreen({ projectId }: { projectId: string }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.cardGap } });

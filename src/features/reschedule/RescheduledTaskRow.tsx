@@ -20,15 +20,25 @@ export function RescheduledTaskRow({ change, members }: RescheduledTaskRowProps)
     return assignee ? getFirstName(assignee) : 'Unassigned';
   }
 
+  const isReassigned = before.assigneeId !== after.assigneeId;
+  const labelParts = [
+    title,
+    `${describeDates(after)}, was ${describeDates(before)}`,
+    shift,
+    describeAssignee(after),
+    isReassigned && `was ${describeAssignee(before)}`,
+    isReassigned && after.assignmentReason,
+  ];
+
   return (
-    <View accessible style={styles.row}>
+    <View accessible aria-label={labelParts.filter(Boolean).join(', ')} style={styles.row}>
       <UserAvatar user={findAssignee(members, after.assigneeId)} size={32} />
       <View style={styles.text}>
         <AppText weight="500" numberOfLines={2}>
           {title}
         </AppText>
         <ValueChange before={describeDates(before)} after={describeDates(after)} detail={shift} />
-        {before.assigneeId !== after.assigneeId && (
+        {isReassigned && (
           <ValueChange
             before={describeAssignee(before)}
             after={describeAssignee(after)}

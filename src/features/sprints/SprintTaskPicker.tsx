@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
 
@@ -124,10 +125,15 @@ export function SprintTaskPicker({
         getKey={(task) => task.id}
         renderItem={renderTask}
         emptyView={
-          <PlaceholderView
-            icon={SearchX}
-            title={hasCandidates ? 'No tasks match' : 'No open tasks in this project'}
-          />
+          hasCandidates ? (
+            <PlaceholderView icon={SearchX} title="No tasks match" />
+          ) : (
+            <PlaceholderView
+              icon={ListChecks}
+              title="No open tasks in this project"
+              message="Add a task to the project, then choose it here."
+            />
+          )
         }
       />
     </ModalSheet>

@@ -1,7 +1,7 @@
 import { COMPACT_FONT_SCALE_LIMIT } from '../../../theme';
 import { AppText, type AppTextProps } from '../../../ui';
 
-/** Text in a cell of the chart, which cannot grow with the system's text size. */
+/** Text in the chart's cells and footer, which have little room to grow with the text size. */
 export function ChartText(props: AppTextProps) {
   return (
     <AppText

@@ -2,7 +2,12 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type CalendarDate, formatDateWithWeekday } from '../../../lib/calendarDate';
+import {
+  type CalendarDate,
+  formatDate,
+  formatDateWithWeekday,
+  getToday,
+} from '../../../lib/calendarDate';
 import { DateSheet, FormField, PickerField } from '../../../ui';
 import type { SprintDates } from '../sprintRules';
 import type { DateError } from './sprintFormSchema';
@@ -18,6 +23,12 @@ interface SprintDateFieldsProps {
   onChange: (field: keyof SprintDates, date: CalendarDate) => void;
 }
 
+/** A field of half the width has room for the weekday or the year, but not both. */
+function formatFieldDate(date: CalendarDate): string {
+  const isCurrentYear = date.startsWith(getToday().slice(0, 4));
+  return isCurrentYear ? formatDateWithWeekday(date) : formatDate(date);
+}
+
 export function SprintDateFields({ dates, error, onChange }: SprintDateFieldsProps) {
   const [openField, setOpenField] = useState<(typeof FIELDS)[number] | null>(null);
   return (
@@ -28,7 +39,7 @@ export function SprintDateFields({ dates, error, onChange }: SprintDateFieldsPro
             key={field.name}
             icon={Calendar}
             label={field.label}
-            value={formatDateWithWeekday(dates[field.name])}
+            value={formatFieldDate(dates[field.name])}
             isInvalid={error?.field === field.name}
             style={styles.field}
             onPress={() => setOpenField(field)}

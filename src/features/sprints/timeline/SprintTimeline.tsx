@@ -39,10 +39,12 @@ export function SprintTimeline({ project, tasks, onAction }: SprintTimelineProps
   const [initialIndex] = useState(() => rows.findIndex((row) => row.sprint === currentSprint) - 1);
   const unplannedCount = tasks.filter(isTaskUnplanned).length;
 
-  function renderContent(row: TimelineRow) {
+  function renderContent(row: TimelineRow, nextRow: TimelineRow | undefined) {
     const { sprint } = row;
     const setExpansion = (expansion: Expansion) =>
       setExpansions((previous) => ({ ...previous, [sprint.id]: expansion }));
+    // An archived project's sprint has no actions below its last task.
+    const isLastContent = project.archived && nextRow?.type === 'actions' && !nextRow.hiddenCount;
     switch (row.type) {
       case 'heading':
         return (
@@ -63,7 +65,7 @@ export function SprintTimeline({ project, tasks, onAction }: SprintTimelineProps
               assignee={findAssignee(project.members, row.task.assigneeId)}
               symbol={isTaskLocked(row.task, indexTasks(tasks)) ? 'locked' : undefined}
             />
-            <Divider style={styles.divider} />
+            {!isLastContent && <Divider style={styles.divider} />}
           </>
         );
       case 'actions':
@@ -84,9 +86,9 @@ export function SprintTimeline({ project, tasks, onAction }: SprintTimelineProps
   return (
     <FlashList
       data={rows}
-      renderItem={({ item: row }) => (
+      renderItem={({ item: row, index }) => (
         <TimelineCell row={row} isLastSprint={row.sprint === sprints.at(-1)}>
-          {renderContent(row)}
+          {renderContent(row, rows[index + 1])}
         </TimelineCell>
       )}
       keyExtractor={(row) => row.key}
