@@ -7,7 +7,7 @@ TIME_EXPRESSION = (
     rf"(?:{DATE_EXPRESSION}|\b<numbered.periods>(?: ?#?\d+|-\d+| <numbered.words>\b)"
     r"|\b\d+(?:\.\d)?(?:st|nd|rd|th)?(?: ?[-–] ?\d+(?:st|nd|rd|th)?)? ?<numbered.periods>\b"
     r"|\b(?:<numbered.words>|<numbered.ordinals>) <numbered.periods>\b"
-    r"|\b\d\d?/\d\d?\b|\bq[1-4]\b|\b<dates.seasons>,? 20\d\d\b|\b20\d\d\b|\btb[ad]\b"
+    r"|\b\d\d?/\d\d?\b|\bq[1-4]\b|\b<dates.seasons>(?:,? 20\d\d\b|(?=:))|\b20\d\d\b|\btb[ad]\b"
     r"|\b<dates.months>\b(?= ?[-–—:/)|]|$))"
 )
 # The repetition is bounded because a year matches both alternatives, which backtracking multiplies.

@@ -15,6 +15,8 @@ from tests.pdf_builder import create_heading, create_list, create_paragraph, cre
         ["March 3, 2031 – Site survey", "May 2031: Planting"],
         ["Start date: 2031-03-03", "M1 Site survey", "M2 Planting", "End date: 2031-05-30"],
         ["<b>Site survey</b>: two surveyors map the grounds", "<b>Planting</b>: crews add trees"],
+        ["Sprints 1-2: Site survey", "Sprints 3 and 4: Planting"],
+        ["WP1 Site survey (M1-M3)", "WP2 Planting (M4-M9)"],
         ["First phase: Site survey", "Second phase: Planting"],
         ["Phase one - Site survey", "Phase two - Planting"],
         ["Mid-March - Site survey", "By Friday, May 2nd: Planting"],

@@ -148,3 +148,34 @@ def test_sentence_that_dates_a_sprint_gives_its_number(summarize_elements):
     summary = summarize_elements(create_heading("Pace"), list(map(create_paragraph, texts)))
 
     assert get_names(summary) == ["Sprint 1", "Sprint 2"]
+
+
+def test_dated_headings_after_an_empty_schedule_heading_are_its_phases(summarize_elements):
+    sections = [
+        [create_heading(text), create_paragraph("The crew does this in dry weather.")]
+        for text in ("Paths (May 2031)", "Borders (June 2031)", "Access", "Parking", "Wildlife")
+    ]
+
+    summary = summarize_elements(create_heading("Timeline"), *sections)
+
+    assert get_names(summary) == ["Paths", "Borders"]
+
+
+def test_dated_names_in_one_sentence_are_phases(summarize_elements):
+    text = ", ".join(f"{name} ({day})" for name, day in zip(WORK_NAMES, DATES, strict=True))
+
+    assert (
+        get_names(summarize_elements(create_paragraph(f"<b>Milestones:</b> {text}."))) == WORK_NAMES
+    )
+
+
+def test_start_and_end_of_the_project_are_not_phases(summarize_elements):
+    text = "The work starts on 3 March 2031. It has to be over by 2 June 2031."
+
+    assert summarize_elements(create_heading("Timeline"), create_paragraph(text)).phases == []
+
+
+def test_times_of_day_are_not_a_schedule(summarize_elements):
+    items = create_list(["9:00 Welcome", "10:00 Tour", "12:00 Lunch"])
+
+    assert summarize_elements(create_heading("Schedule"), items).phases == []

@@ -141,3 +141,21 @@ def test_table_continues_on_the_next_page(read_phases):
 
     assert get_names(phases) == names
     assert {phase.page for phase in phases} == {1, 2}
+
+
+def test_numbered_group_of_rows_is_named_after_its_first_task(read_phases):
+    rows = [["Phase", "Task", "Due"]]
+    for number, (first, second) in enumerate(TASK_NAMES, 1):
+        rows += [[f"Phase {number}", first, "May 2031"], ["", second, "May 2031"]]
+
+    assert get_names(read_phases(rows)) == [
+        "Phase 1: Map trees",
+        "Phase 2: Dig base",
+        "Phase 3: Buy oaks",
+    ]
+
+
+def test_dated_versions_under_a_schedule_heading_are_phases(read_phases):
+    rows = [[f"v0.{number}", name, "May 2031"] for number, name in enumerate(PHASE_NAMES)]
+
+    assert get_names(read_phases([["Version", "Features", "Date"], *rows])) == PHASE_NAMES

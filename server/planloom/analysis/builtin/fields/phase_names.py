@@ -11,17 +11,18 @@ from planloom.analysis.builtin.vocabulary import Terms
 PHASE_NUMBER_EXPRESSION = rf"(?:{NUMBER_EXPRESSION}| <numbered.words>\b)"
 # "Phase 2", "Phase two" or "Second phase".
 PHASE_LABEL_EXPRESSION = (
-    rf"(?:<numbered.phases>s?{PHASE_NUMBER_EXPRESSION}|<numbered.ordinals> <numbered.phases>\b)"
+    rf"(?:<numbered.phases>s?{PHASE_NUMBER_EXPRESSION}(?:(?:[-–]| ?& ?| and )\d\d?\b(?![/.]\d))?"
+    r"|<numbered.ordinals> <numbered.phases>\b)"
 )
 
-_SEPARATOR = r"[ :,.|–—-]"
+_SEPARATOR = r"[ :,.|~–—-]"
 _PREFIX_TERMS = Terms(
     rf"(?:(?:{PHASE_LABEL_EXPRESSION}|(?:<dates.prepositions>[ -])*{TIME_RANGE_EXPRESSION}"
     rf"|\([^()]{{0,20}}(?:{TIME_EXPRESSION}[^()]{{0,30}}|<numbered.sections> \d)\))"
     rf"{_SEPARATOR}*){{1,4}}"
 )
 _SUFFIX_TERMS = Terms(
-    rf" ?[(\[][^()]{{0,20}}?{TIME_EXPRESSION}| ?\({PHASE_LABEL_EXPRESSION}\)"
+    rf" ?[(\[][^()]{{0,20}}?{TIME_EXPRESSION}| ?\((?:{PHASE_LABEL_EXPRESSION}[ –-]*){{1,2}}\)"
     rf"|{_SEPARATOR}+(?:<dates.prepositions>:?[ -])*{TIME_RANGE_EXPRESSION}(?= ?[:.(–—-]|$)"
 )
 # "Phase 2 completion" has no name besides its number.

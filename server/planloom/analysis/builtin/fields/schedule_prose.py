@@ -9,7 +9,7 @@ from planloom.analysis.builtin.fields.schedule_scores import MIN_PHASE_COUNT, SC
 from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import split_enumeration
 from planloom.analysis.builtin.sections import Sections, Sentence, get_sentences
-from planloom.analysis.builtin.times import TIME_RANGE_EXPRESSION
+from planloom.analysis.builtin.times import TIME_ONLY_TERMS, TIME_RANGE_EXPRESSION, TIME_TERMS
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
@@ -24,7 +24,7 @@ _TIMED_TERMS = Terms(rf"(?:<dates.prepositions> )+(?:{TIME_RANGE_EXPRESSION}|<da
 
 
 def read_prose_schedule(sections: Sections) -> list[Entry]:
-    """Return the first sentences that name several phases, each with an explicit cue."""
+    """Return the first sentences that name several phases, each with a number or a time."""
     for section in sections.find_sections(*SCHEDULE_TOPICS, Topic.ACTIVITIES, Topic.SCOPE):
         is_schedule = not SCHEDULE_TOPICS.isdisjoint(section.subject.topics)
         for phrases in _find_phrases(get_sentences(section), is_schedule):
@@ -46,6 +46,21 @@ def _find_phrases(sentences: list[Sentence], is_schedule: bool) -> Iterator[list
         yield [Sentence(text, complement.node) for text in _split_names(complement.text)]
     if is_schedule:
         yield [sentence for sentence in sentences if _TIMED_TERMS.match(sentence.text)]
+        for sentence in sentences:
+            phrases = [Sentence(text, sentence.node) for text in _split_names(sentence.text)]
+            if len(_select_dated(phrases)) == len(phrases):
+                yield phrases
+        yield _select_dated(sentences)
+
+
+def _select_dated(phrases: list[Sentence]) -> list[Sentence]:
+    """Return none if only two have a time, because those state the project's start and end."""
+    dated = [
+        phrase
+        for phrase in phrases
+        if TIME_TERMS.search(phrase.text) and not TIME_ONLY_TERMS.fullmatch(phrase.text)
+    ]
+    return dated if len(dated) > MIN_PHASE_COUNT and len(dated) > len(phrases) / 2 else []
 
 
 def _split_names(text: str) -> list[str]:

@@ -84,11 +84,11 @@ def collect_evidence(schedule: Schedule) -> dict[str, float]:
         return ratio if ratio >= _MIN_SIGNIFICANT_RATIO else 0
 
     heading = _score_heading(entries[0].node)
-    column = _score_columns(schedule.header, headers)
+    times = max(measure_majority(_has_time), 0.75 * any(map(TIME_HEADER_TERMS.search, headers)))
+    column = _score_columns(schedule.header, headers, is_dated_section=heading >= 2 and times > 0)
     numbering = 3 * measure_ratio(_is_named_phase)
     periods = 1.5 * measure_majority(lambda entry: _PART_TERMS.match(entry.name))
     names = sorted([max(heading, 0), max(column, 0), max(numbering, periods)])
-    times = max(measure_majority(_has_time), 0.75 * any(map(TIME_HEADER_TERMS.search, headers)))
     return {
         # A heading, a column header and numbering each say the same thing.
         "named as phases": names[2] + (names[0] + names[1]) / 3,
@@ -166,16 +166,20 @@ def _score_schedule_heading(subject: Subject, is_plain_list: bool) -> float:
     return 3.4 if is_plain_list else 2
 
 
-def _score_columns(header: str, headers: list[str]) -> float:
+def _score_columns(header: str, headers: list[str], is_dated_section: bool) -> float:
+    """A column such as "Version" or "Role" counts against a table that nothing else supports."""
     if find_column([header], _PHASE_COLUMN_TERMS):
         return 3
-    if any(map(_UNRELATED_COLUMN_TERMS.search, headers)) and not _WORK_COLUMN_TERMS.search(header):
+    is_work_column = bool(_WORK_COLUMN_TERMS.search(header))
+    if not (is_work_column or is_dated_section) and any(
+        map(_UNRELATED_COLUMN_TERMS.search, headers)
+    ):
         return -2
     if any(map(_PHASE_COLUMN_TERMS.search, headers[:3])) or any(
         map(_PERIOD_COLUMN_TERMS.match, headers[:1])
     ):
         return 2
-    return 1 if _WORK_COLUMN_TERMS.search(header) else 0
+    return 1 if is_work_column else 0
 
 
 def _is_named_phase(entry: Entry) -> bool:

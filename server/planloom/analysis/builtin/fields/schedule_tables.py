@@ -49,13 +49,14 @@ def read_table_schedule(tables: list[Node]) -> Schedule:
     rows = [row for part in parts for row in _align_rows(part, parts[0][0])][:_MAX_ROW_COUNT]
     if tables[0].table and _is_horizontal(tables[0].table.rows):
         headers, rows = [], [list(cells) for cells in zip(*tables[0].table.rows, strict=True)]
-    scores = [_score_column(rows[:_SAMPLE_ROW_COUNT], headers, i) for i in range(len(rows[0]))]
-    index = scores.index(max(scores))
+    index = _find_name_column(rows[:_SAMPLE_ROW_COUNT], headers)
+    if index is None:
+        return Schedule([])
     entries = [
         _create_entry(
             block, TableRow([block], [cell for row in group for cell in row], headers), tables[0]
         )
-        for group in (_group_rows(rows, index) if scores[index] > 0 else [])
+        for group in _group_rows(rows, index)
         for block in _get_name_blocks(group[0], index, rows)
     ]
     return Schedule(entries, header=headers[index] if headers else "")
@@ -85,16 +86,31 @@ def _align_rows(rows: list[Row], model: Row) -> list[Row]:
     return [[*row, *(Cell() for _ in model[len(row) :])][: len(model)] for row in rows]
 
 
-def _score_column(rows: list[Row], headers: list[str], index: int) -> float:
+def _find_name_column(rows: list[Row], headers: list[str]) -> int | None:
+    """Return the best column. One headed like an attribute is read only if no other has names."""
+    header_scores = list(map(_score_header, headers)) or [0] * len(rows[0])
+    for is_attribute in (False, True):
+        scores = {
+            index: _score_column(rows, index, header_score)
+            for index, header_score in enumerate(header_scores)
+            if (header_score < 0) == is_attribute
+        }
+        if max(scores.values(), default=0) > 0:
+            return max(scores, key=scores.__getitem__)
+    return None
+
+
+def _score_column(rows: list[Row], index: int, header_score: float) -> float:
     """Return how well a column names the rows. The score is 0 for a column of dates or numbers."""
     filled = [row[index] for row in rows if row[index].blocks]
     names = list({cell.text for cell in filled if _is_name(cell)})
     # A column that starts at the top can have merged or repeated cells, which group the rows.
     is_grouping = len(names) >= _MIN_GROUP_COUNT and any(row[index].blocks for row in rows[:1])
-    header_score = _score_header(headers[index]) if headers else 0
     is_named = header_score == _HEADER_SCORES[0][1] and is_grouping
     coverage = len(names) / (len({cell.text for cell in filled}) if is_named else len(rows))
-    if coverage <= 0.5 or not any(map(is_item, filled)):
+    # Numbers such as "Phase 1" name only groups of rows. Single rows have a better name.
+    has_names = any(map(is_item, filled)) or (is_named and len(names) <= len(rows) / 2)
+    if coverage <= 0.5 or not has_names:
         return 0
     work_ratio = sum(map(is_work, names)) / len(names)
     short_ratio = sum(len(name) <= _MAX_NAME_LENGTH for name in names) / len(names)

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Iterator
 from dataclasses import replace
-from itertools import islice
+from itertools import islice, takewhile
 
 from planloom.analysis.builtin.entries import Entry, EntryRules, collect_entries, create_entry
 from planloom.analysis.builtin.fields.phase_names import PHASE_NUMBER_EXPRESSION
@@ -66,9 +66,8 @@ def _remove_fields(schedule: Schedule) -> Schedule:
 def _find_named_schedules(sections: Sections) -> Iterator[Schedule]:
     """Yield the series such as "Phase 1", and the content of the sections about the schedule."""
     yield from _find_series(sections.nodes)
-    named = [
-        node for node in sections.nodes if node.children and node.subject.topics & SCHEDULE_TOPICS
-    ]
+    named = [node for node in sections.nodes if node.subject.topics & SCHEDULE_TOPICS]
+    yield from map(_read_following_siblings, (node for node in named if not node.children))
     read_nodes: set[Node] = set()
     for section in sorted(named, key=lambda node: Topic.MILESTONES not in node.subject.topics):
         entries = [entry for entry in collect_entries(section, _RULES) if not entry.row]
@@ -78,6 +77,14 @@ def _find_named_schedules(sections: Sections) -> Iterator[Schedule]:
         yield from map(read_table_schedule, _group_tables(node for node in nodes if node.table))
         timeline = _select_timeline(nodes)
         yield Schedule(timeline, is_partial=_omits_items(timeline))
+
+
+def _read_following_siblings(heading: Node) -> Schedule:
+    """Read the dated headings after an empty section, whose subheadings have its own style."""
+    siblings = heading.parent.children if heading.parent else []
+    following = siblings[siblings.index(heading) + 1 :] if heading.kind == NodeKind.HEADING else []
+    nodes = takewhile(lambda node: TIME_TERMS.search(node.text), following)
+    return Schedule([create_entry(replace(node, parent=heading)) for node in nodes])
 
 
 def _find_other_schedules(sections: Sections) -> Iterator[Schedule]:

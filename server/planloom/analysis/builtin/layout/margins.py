@@ -127,7 +127,7 @@ def _has_adjacent_baseline(line: Line, sorted_baselines: list[float]) -> bool:
 
 def _remove_titled_contents(lines: list[Line]) -> list[Line]:
     """Remove a "Contents" heading and the entries that follow it and end in page numbers."""
-    for start, heading in enumerate(lines):
+    for start, heading in enumerate(lines[:-_MIN_CONTENTS_ENTRY_COUNT]):
         if len(heading.text) < 24 and _CONTENTS_TERMS.fullmatch(heading.text):
             end = start
             for index in range(start + 1, len(lines)):
