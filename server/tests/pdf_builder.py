@@ -117,14 +117,14 @@ def encrypt_pdf(content, user_password="open-sesame"):
     """With an empty user_password, the result has only an owner password."""
     writer = PdfWriter(clone_from=PdfReader(io.BytesIO(content)))
     writer.encrypt(user_password, owner_password="owner-secret", algorithm="AES-128")
-    return _write_pdf(writer)
+    return write_pdf(writer)
 
 
 def merge_pdfs(*contents):
     writer = PdfWriter()
     for content in contents:
         writer.append(io.BytesIO(content))
-    return _write_pdf(writer)
+    return write_pdf(writer)
 
 
 def rotate_pdf(content, degrees):
@@ -132,10 +132,10 @@ def rotate_pdf(content, degrees):
     writer = PdfWriter(clone_from=PdfReader(io.BytesIO(content)))
     for page in writer.pages:
         page.rotate(degrees).transfer_rotation_to_content()
-    return _write_pdf(writer)
+    return write_pdf(writer)
 
 
-def _write_pdf(writer):
+def write_pdf(writer):
     output = io.BytesIO()
     writer.write(output)
     return output.getvalue()

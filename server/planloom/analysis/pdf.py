@@ -9,7 +9,6 @@ from itertools import chain
 from pathlib import Path
 
 from pypdf import PasswordType, PdfReader
-from pypdf.errors import LimitReachedError
 
 from planloom.analysis.errors import AnalysisError, AnalysisErrorCode
 from planloom.analysis.schemas import MAX_PAGE_COUNT
@@ -69,8 +68,6 @@ def read_pdf(pdf_path: Path, timeout_seconds: float = EXTRACTION_TIMEOUT_SECONDS
         document = _extract_document(content, deadline)
     except AnalysisError:
         raise
-    except LimitReachedError as error:
-        raise AnalysisError(AnalysisErrorCode.TOO_MUCH_CONTENT, str(error)) from error
     except Exception as error:  # pypdf raises arbitrary built-in exceptions for corrupt files.
         if time.monotonic() >= deadline:
             message = f"Text extraction exceeded timeout_seconds={timeout_seconds:g}."

@@ -64,6 +64,20 @@ def test_data_that_only_resembles_an_operation_shows_no_text(prefix):
     assert [operands for operands, operator in operations if operator == b"Tj"] == [[b"Hi"]]
 
 
+@pytest.mark.parametrize(
+    "prefix",
+    [
+        b"BI /W 1 /H 1 /BPC 8 /CS /G ID a EI",
+        b"% Logo\n",
+        b"/Span <</Hidden true /Alt (a (b (c)))>> BDC",
+        b"r\xffg",
+    ],
+    ids=["inline_image", "comment", "boolean_property", "corrupt_operator"],
+)
+def test_paths_after_unusual_syntax_are_skipped(prefix):
+    assert read_text_operations(prefix + b" 5 5 m 9 9 l S (Hi) Tj") == [([b"Hi"], b"Tj")]
+
+
 def test_oversized_text_operations_are_refused():
     with pytest.raises(LimitReachedError):
         read_text_operations(b"(%b) Tj" % (b"a" * MAX_TEXT_OPERATION_BYTES))

@@ -1,6 +1,15 @@
 import io
+import re
 
 import pytest
+from pypdf import PdfWriter
+from pypdf.generic import (
+    ArrayObject,
+    DecodedStreamObject,
+    DictionaryObject,
+    NameObject,
+    NumberObject,
+)
 from reportlab.pdfgen.canvas import Canvas
 
 from planloom.analysis.errors import AnalysisError, AnalysisErrorCode
@@ -104,6 +113,34 @@ def test_content_over_a_limit_reports_that_limit(read_content, monkeypatch, limi
     assert raised.value.code == AnalysisErrorCode.TOO_MUCH_CONTENT
 
 
+def test_font_that_exceeds_a_limit_of_pypdf_is_reported_as_damage(read_content):
+    writer = PdfWriter(clone_from=io.BytesIO(pdf.build_brief()))
+    character_map = DecodedStreamObject()
+    character_map.set_data(b"1 beginbfchar\n<%b> <0041>\nendbfchar" % (b"41" * 99))
+    writer.pages[0]["/Resources"]["/Font"]["/F1"][NameObject("/ToUnicode")] = character_map
+
+    with pytest.raises(AnalysisError) as raised:
+        read_content(pdf.write_pdf(writer))
+
+    assert raised.value.code == AnalysisErrorCode.DAMAGED
+
+
+def test_form_with_a_cyclic_reference_is_skipped(read_content):
+    output = io.BytesIO()
+    canvas = Canvas(output)
+    canvas.beginForm("Logo")
+    canvas.endForm()
+    canvas.doForm("Logo")
+    canvas.drawString(72, 720, "Late building permits may delay the work on the new site")
+    canvas.save()
+    form = re.search(rb"(\d+) 0 obj\s+<<\s+/BBox", output.getvalue())
+    content = re.sub(
+        rb"(/BBox.*?/Length) \d+", rb"\1 %b 0 R" % form[1], output.getvalue(), flags=re.DOTALL
+    )
+
+    assert read_content(content).pages[0].text.startswith("Late building permits")
+
+
 def test_cells_drawn_by_one_operator_are_separate_lines(read_content):
     content = build_page("BT /F1 10 Tf 72 700 Td [(Late permits) -9000 (Site manager)] TJ ET")
 
@@ -121,6 +158,29 @@ def test_font_change_continues_at_the_end_of_the_shown_text(read_content):
     lines = read_content(content).pages[0].lines
 
     assert [line.text for line in lines[1:]] == ["Permits for the site are Overdue"]
+
+
+def test_lines_that_only_the_transformation_matrix_positions_are_read(read_content):
+    content = build_page(
+        "q 1 0 0 1 72 700 cm BT /F1 10 Tf (Late permits) Tj ET Q "
+        "q 1 0 0 1 72 680 cm BT /F1 10 Tf (Site manager) Tj ET Q"
+    )
+
+    lines = read_content(content).pages[0].lines
+
+    assert [line.text for line in lines[1:]] == ["Late permits", "Site manager"]
+
+
+def test_string_with_a_right_to_left_word_is_read_whole(read_content):
+    content = build_page("BT /F1 10 Tf 72 700 Td (Open the + branch) Tj ET")
+    writer = PdfWriter(clone_from=io.BytesIO(content))
+    differences = ArrayObject([NumberObject(ord("+")), NameObject("/alef")])
+    font = writer.pages[0]["/Resources"]["/Font"]["/F1"]
+    font[NameObject("/Encoding")] = DictionaryObject({NameObject("/Differences"): differences})
+
+    lines = read_content(pdf.write_pdf(writer)).pages[0].lines
+
+    assert lines[1].text.replace(" ", "") == "Openthe\u05d0branch"
 
 
 def test_cells_of_a_sideways_table_are_separate_lines(read_content):

@@ -4,9 +4,10 @@ from contextlib import suppress
 from typing import Any, cast
 
 from pypdf import PageObject
-from pypdf.errors import LimitReachedError, PdfReadError
+from pypdf.errors import LimitReachedError, PdfReadError, PyPdfError
 from pypdf.generic import ContentStream, EncodedStreamObject, NameObject
 
+from planloom.analysis.errors import AnalysisError, AnalysisErrorCode
 from planloom.analysis.text.operations import read_text_operations
 
 # A small file can expand to any size. These bound the time and the memory of a whole document.
@@ -18,7 +19,7 @@ _FORM_KEYS = tuple(map(NameObject, ("/Subtype", "/Matrix", "/Resources")))
 
 
 class ContentSimplifier:
-    """Simplifies the pages of one document, and raises LimitReachedError past its limits."""
+    """Simplifies the pages of one document, and raises AnalysisError past its limits."""
 
     def __init__(self) -> None:
         self._byte_count = 0
@@ -26,11 +27,15 @@ class ContentSimplifier:
 
     def simplify_page(self, page: PageObject) -> None:
         """Replace the content of page, and of the forms that it paints, in the reader's memory."""
-        content = page.get_contents()
-        if content is not None:
-            stream = self._create_stream(content.get_data())
-            page[NameObject("/Contents")] = stream
-            self._simplify_forms(stream, page.get_inherited("/Resources"), _MAX_FORM_DEPTH)
+        try:
+            content = page.get_contents()
+            if content is not None:
+                stream = self._create_stream(content.get_data())
+                page[NameObject("/Contents")] = stream
+                self._simplify_forms(stream, page.get_inherited("/Resources"), _MAX_FORM_DEPTH)
+        except LimitReachedError as error:
+            # Elsewhere, pypdf raises this error for a corrupt font or a cyclic reference.
+            raise AnalysisError(AnalysisErrorCode.TOO_MUCH_CONTENT, str(error)) from error
 
     def _create_stream(self, data: bytes) -> ContentStream:
         self._byte_count += len(data)
@@ -72,5 +77,9 @@ def _list_painted_names(content: ContentStream) -> set[NameObject]:
 
 
 def _get_dictionary(reference: Any) -> dict[Any, Any]:
-    value = None if reference is None else reference.get_object()
+    """Return an empty dictionary for a missing or corrupt object, which pypdf skips too."""
+    try:
+        value = None if reference is None else reference.get_object()
+    except PyPdfError:
+        return {}
     return value if isinstance(value, dict) else {}

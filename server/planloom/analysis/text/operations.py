@@ -23,17 +23,24 @@ _STRING = rb"\((?:[^\\()]++|\\.|\((?:[^\\()]++|\\.)*+\))*+\)"
 _HEXADECIMAL_STRING = rb"<[\dA-Fa-f\s]*+>"
 _NUMBER = rb"[-+]?+(?:\d++\.?+\d*+|\.\d++)(?![-+.])"
 _NAME = rb"/[^\s/\[\]()<>%]*+"
-_OPERANDS = rb"(?:[-+.\d\s\[\]>]++|%b|%b|<<|%b)*+" % (_STRING, _NAME, _HEXADECIMAL_STRING)
-_TEXT_OPERATOR = rb"""(?:T[cwzLfdDmjJ*]|[BE]T|[qQ'"]|cm|Do)(?![A-Za-z*])"""
+_OPERANDS = rb"(?:[-+.\d\s\[\]>]++|%b|%b|<<|%b|true|false|null)*+" % (
+    _STRING,
+    _NAME,
+    _HEXADECIMAL_STRING,
+)
+_REGULAR_CHARACTER = rb"[^\s\0/\[\](){}<>%]"
+_TEXT_OPERATOR = rb"""(?:T[cwzLfdDmjJ*]|[BE]T|[qQ'"]|cm|Do)(?!%b)""" % _REGULAR_CHARACTER
+_COMMENT = rb"\s*+%[^\r\n]*+"
 _FINAL_MOVE = rb"\s*+T\*(?:[-+.\d\s]++Td)?+(?=\s++ET)"
-_OTHER_OPERATION = rb"%b(?!%b|BI)[A-Za-z][A-Za-z*]*+" % (_OPERANDS, _TEXT_OPERATOR)
+_OTHER_OPERATION = rb"%b(?!%b|BI)[A-Za-z]%b*+" % (_OPERANDS, _TEXT_OPERATOR, _REGULAR_CHARACTER)
 _GROUP_WITHOUT_TEXT = rb"\s*+q\s(?:%b|[-+.\d\s]++cm)*+\s*+Q(?![A-Za-z*])" % _OTHER_OPERATION
-# The last group takes all that follows an inline image, a comment or a deeply nested string.
+# The last group takes all that follows an inline image, a deeply nested string or a syntax error.
 _OPERATION_PATTERN = re.compile(
-    rb"(?:%b|%b|%b)*+(?:(%b)(%b)|(.*))"
-    % (_OTHER_OPERATION, _GROUP_WITHOUT_TEXT, _FINAL_MOVE, _OPERANDS, _TEXT_OPERATOR),
+    rb"(?:%b|%b|%b|%b)*+(?:(%b)(%b)|(.*))"
+    % (_OTHER_OPERATION, _GROUP_WITHOUT_TEXT, _FINAL_MOVE, _COMMENT, _OPERANDS, _TEXT_OPERATOR),
     re.DOTALL,
 )
+_TEXT_OPERATOR_PATTERN = re.compile(_TEXT_OPERATOR)
 
 
 def _read_pdf_object(token: bytes) -> Any:
@@ -62,7 +69,7 @@ def read_text_operations(data: bytes) -> list[Operation]:
     for match in _OPERATION_PATTERN.finditer(data):
         operand_data, operator, remainder = match.groups()
         if operator is None:
-            return operations + _parse_operations(remainder.strip())
+            return operations + _parse_text_operations(remainder.strip())
         byte_count += len(operand_data) + len(operator)
         if byte_count > MAX_TEXT_OPERATION_BYTES:
             raise LimitReachedError(f"Text operations exceed {MAX_TEXT_OPERATION_BYTES} bytes.")
@@ -80,7 +87,8 @@ def _read_operands(data: bytes, operator: bytes) -> list[Any]:
     return [ArrayObject(operands)] if operator == b"TJ" else operands
 
 
-def _parse_operations(data: bytes) -> list[Operation]:
+def _parse_text_operations(data: bytes) -> list[Operation]:
     stream = DecodedStreamObject()
     stream.set_data(data)
-    return ContentStream(stream, None, "bytes").operations
+    operations = ContentStream(stream, None, "bytes").operations
+    return [operation for operation in operations if _TEXT_OPERATOR_PATTERN.match(operation[1])]

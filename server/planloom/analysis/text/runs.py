@@ -71,6 +71,7 @@ class _PageVisitor:
         self._fonts = fonts
         self._deadline = deadline
         self._operations: list[ShowOperation] = []
+        self._pending_text = ""
         self._cursor: Cursor | None = None
         self._spacing = Spacing()
         self._saved_spacings: list[Spacing] = []
@@ -106,8 +107,12 @@ class _PageVisitor:
     def add_text(self, text: str, _cm: Any, _tm: Any, resource: Any, font_size: float) -> None:
         operations = self._operations
         if not operations:
+            # pypdf reports text before its operation where the writing direction changes, and where
+            # only the transformation matrix has moved it.
+            self._pending_text = (self._pending_text + text).lstrip()
             return
-        self._operations = []
+        text = self._pending_text + text
+        self._operations, self._pending_text = [], ""
         self.check_deadline()
         _, matrix, cursor, _ = operations[0]
         a, b, c, d, e, f = mult(cursor.text_matrix, matrix)
