@@ -7,7 +7,7 @@ from sqlalchemy import delete, select, update
 
 from planloom.accounts.models import User
 from planloom.clock import get_now
-from planloom.documents.jobs import delete_abandoned_documents, recover_analyses
+from planloom.documents.jobs import delete_abandoned_documents, recover_analyses, run_analysis
 from planloom.documents.models import SourceDocument
 from planloom.job_recovery import MAX_ATTEMPT_COUNT, hold_worker_lock
 from planloom.storage_cleanup import delete_unreferenced_files
@@ -64,6 +64,34 @@ def test_connected_worker_keeps_its_attempt_until_the_time_limit(
         document = recover_document(attempt_count=1, attempt_started_at=started_at)
 
     assert document["status"] == expected_status
+
+
+def test_recovery_leaves_a_running_analysis_alone(app, owner, intercept_analysis, job_queue):
+    intercept_analysis(lambda _: recover_analyses.run(app))
+    path = start_analysis(owner)
+    job_queue.messages.clear()
+
+    run_analysis.run(app, UUID(path.rpartition("/")[2]))
+
+    assert owner.get(path).json["status"] == "done"
+
+
+def test_attempt_that_lost_its_lock_and_its_repetition_count_once(
+    app, owner, intercept_analysis, run_jobs, monkeypatch
+):
+    def repeat_attempt(_report_stage):
+        intercept_analysis(lambda _: None)
+        recover_analyses.run(app)
+        run_jobs()
+
+    monkeypatch.setattr("planloom.job_recovery._is_worker_connected", lambda _: False)
+    intercept_analysis(repeat_attempt)
+    path = start_analysis(owner)
+
+    run_jobs()
+
+    assert owner.get(path).json["status"] == "done"
+    assert owner.get("/account").json["summariesUsed"] == 1
 
 
 def test_attempt_of_a_dead_worker_is_repeated(recover_document):

@@ -9,6 +9,7 @@ from sqlalchemy.exc import IntegrityError
 from planloom.accounts.models import User
 from planloom.activity.models import ActivityEvent
 from planloom.sprints.models import Sprint
+from planloom.tasks.models import MAX_TASK_COUNT
 from tests.api_client import get_error, receive_events
 from tests.concurrency import run_concurrently
 
@@ -133,6 +134,13 @@ def test_member_adds_and_removes_tasks(factory, project, add_sprint, member, get
 
     expected_names = {"Removed": None, "Added": "Sprint 1", "Moved by a teammate": "Sprint 2"}
     assert get_sprint_names() == expected_names
+
+
+def test_largest_update_is_within_the_body_limits(add_sprint, member):
+    task_ids = [uuid4() for _ in range(MAX_TASK_COUNT)]
+    body = {"addedTaskIds": task_ids, "removedTaskIds": task_ids}
+
+    assert member.patch(f"/sprints/{add_sprint(1).id}", body).status_code == 200
 
 
 def test_task_of_another_project_is_not_added(factory, add_sprint, owner):
