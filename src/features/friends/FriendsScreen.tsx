@@ -8,11 +8,10 @@ import {
   AppBar,
   GroupedItem,
   GroupedList,
+  ListSkeleton,
   Screen,
   ScrollBody,
   SearchField,
-  Skeleton,
-  SkeletonRows,
 } from '../../ui';
 import { VerifyEmailPrompt } from '../auth/VerifyEmailPrompt';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
@@ -55,7 +54,7 @@ export function FriendsScreen() {
           style={styles.search}
         />
       )}
-      <QueryContent query={friendsQuery} subject="friends" skeleton={<FriendsSkeleton />}>
+      <QueryContent query={friendsQuery} subject="friends" skeleton={<ListSkeleton />}>
         {(friendList) =>
           searchText.trim() ? (
             <ScrollBody>
@@ -68,16 +67,6 @@ export function FriendsScreen() {
       </QueryContent>
       {isJoining && <JoinSheet onClose={() => setIsJoining(false)} />}
     </Screen>
-  );
-}
-
-function FriendsSkeleton() {
-  return (
-    <ScrollBody>
-      <Skeleton>
-        <SkeletonRows />
-      </Skeleton>
-    </ScrollBody>
   );
 }
 

@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useMemo } from 'react';
 
-import { AppBar, PlaceholderView, Screen, ScrollBody, Skeleton, SkeletonRows } from '../../ui';
+import { AppBar, ListSkeleton, PlaceholderView, Screen, ScrollBody } from '../../ui';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryContent } from '../connectivity/QueryContent';
 import { requireOnline } from '../connectivity/requireOnline';
@@ -24,13 +24,6 @@ export function NotificationsScreen() {
   const rows = useMemo(() => buildRows(pages ?? []), [pages]);
   const latestUnread = pages?.[0]?.items.find((item) => !item.read);
 
-  const skeleton = (
-    <ScrollBody>
-      <Skeleton>
-        <SkeletonRows />
-      </Skeleton>
-    </ScrollBody>
-  );
   const emptyView = (
     <ScrollBody onRefresh={refreshNotifications}>
       <PushPrompt />
@@ -55,7 +48,7 @@ export function NotificationsScreen() {
         }
       />
       <OfflineBanner updatedAt={query.dataUpdatedAt} />
-      <QueryContent query={query} subject="notifications" skeleton={skeleton}>
+      <QueryContent query={query} subject="notifications" skeleton={<ListSkeleton />}>
         {() =>
           rows.length > 0 ? (
             <NotificationList rows={rows} unreadCount={unreadCount} query={query} />

@@ -1,23 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import type { Schemas } from '../../api/types';
 import { formatCount, formatNumber } from '../../lib/format';
 import { useStableCallback } from '../../lib/useStableCallback';
-import {
-  InlineAlert,
-  ModalSheet,
-  PlaceholderView,
-  PressableButton,
-  SearchField,
-  SheetList,
-} from '../../ui';
+import { PressableButton } from '../../ui';
+import { TaskPickerSheet } from '../tasks/TaskPickerSheet';
 import { indexTasks, isTaskLocked } from '../tasks/taskRules';
-import { searchCandidates } from '../tasks/taskSearch';
 import { SprintCandidateRow } from './SprintCandidateRow';
 import { listDueTaskIds, listSprintCandidates } from './sprintCandidates';
 import type { SprintDates } from './sprintRules';
@@ -41,14 +32,9 @@ export function SprintTaskPicker({
   const [initialIds] = useState(value);
   const [selectedIds, setSelectedIds] = useState(() => new Set(value));
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const candidates = useMemo(
     () => listSprintCandidates(tasks, sprint.id, initialIds),
     [tasks, sprint.id, initialIds],
-  );
-  const matches = useMemo(
-    () => searchCandidates(candidates, deferredQuery),
-    [candidates, deferredQuery],
   );
   const save = useMutation({
     mutationFn: async () => onSave([...selectedIds], initialIds),
@@ -61,7 +47,6 @@ export function SprintTaskPicker({
     () => listDueTaskIds(tasks, { startDate, endDate }).filter((id) => !selectedIds.has(id)),
     [tasks, startDate, endDate, selectedIds],
   );
-  const hasCandidates = candidates.length > 0;
   const isDirty =
     selectedIds.size !== initialIds.length || initialIds.some((id) => !selectedIds.has(id));
 
@@ -85,57 +70,36 @@ export function SprintTaskPicker({
   }
 
   return (
-    <ModalSheet
-      visible
-      tall
+    <TaskPickerSheet
       title="Choose tasks"
       subtitle={[sprint.name, `${formatNumber(selectedIds.size)} selected`]
         .filter(Boolean)
         .join(' · ')}
+      emptyTitle="No open tasks in this project"
+      candidates={candidates}
+      query={query}
+      onChangeQuery={setQuery}
+      renderTask={renderTask}
       isDirty={isDirty}
       onClose={onClose}
-      header={
-        hasCandidates && (
-          <SearchField placeholder="Search tasks" value={query} onChangeText={setQuery} />
-        )
-      }
+      error={save.isError && getErrorMessage(save.error)}
       footer={
-        hasCandidates && (
-          <>
-            {save.isError && <InlineAlert tone="error" message={getErrorMessage(save.error)} />}
-            {dueIds.length > 0 && query === '' && (
-              <PressableButton
-                variant="tonal"
-                icon={CalendarCheck}
-                label={`Add ${formatCount(dueIds.length, 'task')} due in this sprint`}
-                onPress={() => setSelectedIds(new Set([...selectedIds, ...dueIds]))}
-              />
-            )}
+        <>
+          {dueIds.length > 0 && query === '' && (
             <PressableButton
-              label="Done"
-              busy={save.isPending}
-              onPress={isDirty ? () => save.mutate() : onClose}
+              variant="tonal"
+              icon={CalendarCheck}
+              label={`Add ${formatCount(dueIds.length, 'task')} due in this sprint`}
+              onPress={() => setSelectedIds(new Set([...selectedIds, ...dueIds]))}
             />
-          </>
-        )
+          )}
+          <PressableButton
+            label="Done"
+            busy={save.isPending}
+            onPress={isDirty ? () => save.mutate() : onClose}
+          />
+        </>
       }
-    >
-      <SheetList
-        items={matches}
-        getKey={(task) => task.id}
-        renderItem={renderTask}
-        emptyView={
-          hasCandidates ? (
-            <PlaceholderView icon={SearchX} title="No tasks match" />
-          ) : (
-            <PlaceholderView
-              icon={ListChecks}
-              title="No open tasks in this project"
-              message="Add a task to the project, then choose it here."
-            />
-          )
-        }
-      />
-    </ModalSheet>
+    />
   );
 }

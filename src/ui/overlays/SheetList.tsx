@@ -26,6 +26,8 @@ export function SheetList<Item>({ items, getKey, renderItem, emptyView }: SheetL
       )}
       ListEmptyComponent={emptyView}
       initialNumToRender={15}
+      // Each keystroke of a search renders every mounted row, and the default is 21 screens.
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

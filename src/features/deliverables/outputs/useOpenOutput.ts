@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { openURL } from 'expo-linking';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import { shareFile } from '../../../api/fileTransfers';
 import { useServices } from '../../../services/services';
 import { showSnackbar } from '../../../ui';
+import { openLink } from '../../links/openLink';
 import type { Output } from './outputQueries';
 
 /** Opens a link in the browser, or downloads a file and opens the share sheet for it. */
@@ -24,13 +24,8 @@ export function useOpenOutput({ id, name, url }: Output) {
   });
 
   function openOutput(): void {
-    if (url) {
-      openURL(url).catch(() =>
-        showSnackbar({ message: 'Couldn’t open this link.', tone: 'error' }),
-      );
-    } else if (!download.isPending) {
-      download.mutate();
-    }
+    if (url) openLink(url);
+    else if (!download.isPending) download.mutate();
   }
 
   return { openOutput, isDownloading: download.isPending };

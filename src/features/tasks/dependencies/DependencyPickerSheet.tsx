@@ -1,23 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { ApiError } from '../../../api/apiError';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { fieldLimits } from '../../../api/generated/fieldLimits';
 import type { Schemas } from '../../../api/types';
-import {
-  ModalSheet,
-  PlaceholderView,
-  PressableButton,
-  SearchField,
-  SheetList,
-  showSnackbar,
-  triggerHaptic,
-} from '../../../ui';
+import { PressableButton, showSnackbar, triggerHaptic } from '../../../ui';
 import { findAssignee } from '../assignees';
+import { TaskPickerSheet } from '../TaskPickerSheet';
 import { indexTasks, isTaskLocked } from '../taskRules';
-import { searchCandidates } from '../taskSearch';
 import { CandidateRow } from './CandidateRow';
 import { listCandidates } from './dependencyCandidates';
 import { collectDescendantIds } from './dependencyGraph';
@@ -54,17 +45,12 @@ export function DependencyPickerSheet({
   const [selectedIds, setSelectedIds] = useState(value);
   const [rejectedId, setRejectedId] = useState<string>();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
 
   const taskId = task?.id;
   const tasksById = indexTasks(tasks);
   const candidates = useMemo(
     () => listCandidates(tasks, taskId, initialIds),
     [tasks, taskId, initialIds],
-  );
-  const matches = useMemo(
-    () => searchCandidates(candidates, deferredQuery),
-    [candidates, deferredQuery],
   );
 
   function rejectCandidate(candidateId: string) {
@@ -107,52 +93,35 @@ export function DependencyPickerSheet({
 
   const isDirty =
     selectedIds.length !== initialIds.length || selectedIds.some((id) => !initialIds.includes(id));
-  const hasCandidates = candidates.length > 0;
 
   return (
-    <ModalSheet
-      visible
-      tall
+    <TaskPickerSheet
       title="Blocked by"
       subtitle={`What must finish before ${task ? `“${task.title}”` : 'this task'}?`}
+      emptyTitle="No other tasks in this project"
+      candidates={candidates}
+      query={query}
+      onChangeQuery={setQuery}
+      renderTask={(candidate) => (
+        <CandidateRow
+          task={candidate}
+          assignee={findAssignee(members, candidate.assigneeId)}
+          isLocked={isTaskLocked(candidate, tasksById)}
+          isChecked={selectedIds.includes(candidate.id)}
+          isRejected={candidate.id === rejectedId}
+          onPress={() => toggleCandidate(candidate.id)}
+        />
+      )}
       isDirty={isDirty}
       onClose={onClose}
-      header={
-        hasCandidates && (
-          <SearchField placeholder="Search tasks" value={query} onChangeText={setQuery} />
-        )
-      }
       error={save.isError && !findCycleTaskId(save.error) && getErrorMessage(save.error)}
       footer={
-        hasCandidates && (
-          <PressableButton
-            label="Save"
-            busy={save.isPending}
-            onPress={isDirty ? () => save.mutate() : onClose}
-          />
-        )
+        <PressableButton
+          label="Save"
+          busy={save.isPending}
+          onPress={isDirty ? () => save.mutate() : onClose}
+        />
       }
-    >
-      <SheetList
-        items={matches}
-        getKey={(candidate) => candidate.id}
-        renderItem={(candidate) => (
-          <CandidateRow
-            task={candidate}
-            assignee={findAssignee(members, candidate.assigneeId)}
-            isLocked={isTaskLocked(candidate, tasksById)}
-            isChecked={selectedIds.includes(candidate.id)}
-            isRejected={candidate.id === rejectedId}
-            onPress={() => toggleCandidate(candidate.id)}
-          />
-        )}
-        emptyView={
-          <PlaceholderView
-            icon={SearchX}
-            title={hasCandidates ? 'No tasks match' : 'No other tasks in this project'}
-          />
-        }
-      />
-    </ModalSheet>
+    />
   );
 }
