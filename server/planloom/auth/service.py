@@ -12,6 +12,9 @@ from planloom.auth.schemas import SignUpRequest
 from planloom.database import get_session
 from planloom.errors import ApiError, ErrorCode
 
+# Each account that a sign-in tries costs a hash, and an address can be released repeatedly.
+MAX_CANDIDATE_COUNT = 3
+
 
 def register_user(request: SignUpRequest) -> User:
     user = get_session().scalar(
@@ -37,6 +40,7 @@ def authenticate_user(email: str, password: str) -> User:
         select(User)
         .where(or_(User.email == email, User.released_email == email))
         .order_by(User.email.nulls_last(), User.created_at)
+        .limit(MAX_CANDIDATE_COUNT)
         # The lock makes a concurrent password reset wait, so that it also ends the new session.
         .with_for_update(read=True)
     )

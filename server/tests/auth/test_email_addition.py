@@ -1,5 +1,8 @@
+from unittest.mock import Mock
+
 import pytest
 
+from planloom.auth.service import MAX_CANDIDATE_COUNT
 from tests.api_client import get_error
 from tests.factory import PASSWORD
 
@@ -78,6 +81,19 @@ class TestReleasedAccount:
         verify_code(holder, read_code())
 
         assert get_error(sign_in(PASSWORD)) == (401, "invalid_credentials")
+
+
+def test_address_released_many_times_costs_a_bounded_number_of_hashes(
+    anonymous, factory, monkeypatch
+):
+    for _ in range(MAX_CANDIDATE_COUNT + 1):
+        factory.create_user(email=None, email_verified=False, released_email=EMAIL)
+    check_password = Mock(return_value=False)
+    monkeypatch.setattr("planloom.auth.service.check_password", check_password)
+
+    anonymous.post("/auth/login", {"email": EMAIL, "password": PASSWORD})
+
+    assert check_password.call_count == MAX_CANDIDATE_COUNT
 
 
 def test_verified_address_is_refused(client, factory):
