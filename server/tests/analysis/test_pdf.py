@@ -125,6 +125,21 @@ def test_font_that_exceeds_a_limit_of_pypdf_is_reported_as_damage(read_content):
     assert raised.value.code == AnalysisErrorCode.DAMAGED
 
 
+def test_text_of_a_form_has_its_position_and_size_on_the_page(read_content):
+    output = io.BytesIO()
+    canvas = Canvas(output)
+    canvas.beginForm("Box")
+    canvas.drawString(10, 20, "Late building permits may delay the work")
+    canvas.endForm()
+    canvas.transform(2, 0, 0, 2, 100, 500)
+    canvas.doForm("Box")
+    canvas.save()
+
+    [line] = read_content(output.getvalue()).pages[0].lines
+
+    assert (line.left, line.y, line.size) == (120, -540, 24)
+
+
 def test_form_with_a_cyclic_reference_is_skipped(read_content):
     output = io.BytesIO()
     canvas = Canvas(output)

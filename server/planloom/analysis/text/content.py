@@ -1,5 +1,6 @@
 """Reduces a page to its text operations, before pypdf extracts the text."""
 
+from collections.abc import Iterator
 from contextlib import suppress
 from typing import Any, cast
 
@@ -8,14 +9,19 @@ from pypdf.errors import LimitReachedError, PdfReadError, PyPdfError
 from pypdf.generic import ContentStream, EncodedStreamObject, NameObject
 
 from planloom.analysis.errors import AnalysisError, AnalysisErrorCode
-from planloom.analysis.text.operations import read_text_operations
+from planloom.analysis.text.operations import Operation, read_text_operations
 
 # A small file can expand to any size. These bound the time and the memory of a whole document.
 MAX_CONTENT_BYTES = 200 * 1024 * 1024
 MAX_OPERATION_COUNT = 2_000_000
 
+# pypdf reports a form's text in the form's own coordinates. These operators, which it ignores,
+# surround each "Do" so that a visitor can map that text to the page.
+BEGIN_XOBJECT = b"BeginXObject"
+END_XOBJECT = b"EndXObject"
+
 _MAX_FORM_DEPTH = 4
-_FORM_KEYS = tuple(map(NameObject, ("/Subtype", "/Matrix", "/Resources")))
+_FORM_KEYS = tuple(map(NameObject, ("/Subtype", "/Resources")))
 
 
 class ContentSimplifier:
@@ -52,6 +58,7 @@ class ContentSimplifier:
         xobjects = _get_dictionary(_get_dictionary(resources).get("/XObject"))
         if not (xobjects and depth):
             return
+        content.operations = list(_mark_xobjects(content.operations))
         for name in _list_painted_names(content):
             # pypdf skips a form that it cannot decode, so such a form stays as it is.
             with suppress(PdfReadError, NotImplementedError):
@@ -59,6 +66,8 @@ class ContentSimplifier:
                 if isinstance(form, EncodedStreamObject) and form.get("/Subtype") == "/Form":
                     stream = self._create_stream(form.get_data())
                     stream.update({key: form[key] for key in _FORM_KEYS if key in form})
+                    if isinstance(matrix := form.get("/Matrix"), list):
+                        stream.operations.insert(0, (matrix, b"cm"))
                     xobjects[name] = stream
                     self._simplify_forms(stream, form.get("/Resources"), depth - 1)
 
@@ -66,6 +75,14 @@ class ContentSimplifier:
 def transform_page(page: PageObject, matrix: list[float]) -> None:
     """Apply matrix to the content of a page that a ContentSimplifier has replaced."""
     cast(ContentStream, page["/Contents"]).operations.insert(0, (matrix, b"cm"))
+
+
+def _mark_xobjects(operations: list[Operation]) -> Iterator[Operation]:
+    for operation in operations:
+        if operation[1] == b"Do":
+            yield from [([], BEGIN_XOBJECT), operation, ([], END_XOBJECT)]
+        else:
+            yield operation
 
 
 def _list_painted_names(content: ContentStream) -> set[NameObject]:

@@ -31,14 +31,15 @@ _OPERANDS = rb"(?:[-+.\d\s\[\]>]++|%b|%b|<<|%b|true|false|null)*+" % (
 _REGULAR_CHARACTER = rb"[^\s\0/\[\](){}<>%]"
 _TEXT_OPERATOR = rb"""(?:T[cwzLfdDmjJ*]|[BE]T|[qQ'"]|cm|Do)(?!%b)""" % _REGULAR_CHARACTER
 _COMMENT = rb"\s*+%[^\r\n]*+"
+# The format recommends at most 4 kB of data. Unlike "EI" inside the data, the end precedes ASCII.
+_INLINE_IMAGE = rb"\s*+BI[\s/].{1,5000}?\sEI(?=\s[\s -~]{10})"
 _FINAL_MOVE = rb"\s*+T\*(?:[-+.\d\s]++Td)?+(?=\s++ET)"
 _OTHER_OPERATION = rb"%b(?!%b|BI)[A-Za-z]%b*+" % (_OPERANDS, _TEXT_OPERATOR, _REGULAR_CHARACTER)
 _GROUP_WITHOUT_TEXT = rb"\s*+q\s(?:%b|[-+.\d\s]++cm)*+\s*+Q(?![A-Za-z*])" % _OTHER_OPERATION
-# The last group takes all that follows an inline image, a deeply nested string or a syntax error.
+_SKIPPED = b"|".join([_OTHER_OPERATION, _GROUP_WITHOUT_TEXT, _FINAL_MOVE, _COMMENT, _INLINE_IMAGE])
+# The last group takes all that follows a large inline image, a deeply nested string or an error.
 _OPERATION_PATTERN = re.compile(
-    rb"(?:%b|%b|%b|%b)*+(?:(%b)(%b)|(.*))"
-    % (_OTHER_OPERATION, _GROUP_WITHOUT_TEXT, _FINAL_MOVE, _COMMENT, _OPERANDS, _TEXT_OPERATOR),
-    re.DOTALL,
+    rb"(?:%b)*+(?:(%b)(%b)|(.*))" % (_SKIPPED, _OPERANDS, _TEXT_OPERATOR), re.DOTALL
 )
 _TEXT_OPERATOR_PATTERN = re.compile(_TEXT_OPERATOR)
 

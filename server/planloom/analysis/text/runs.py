@@ -8,13 +8,19 @@ from typing import Any
 
 from pypdf import PageObject, mult
 
-from planloom.analysis.text.content import ContentSimplifier, transform_page
+from planloom.analysis.text.content import (
+    BEGIN_XOBJECT,
+    END_XOBJECT,
+    ContentSimplifier,
+    transform_page,
+)
 from planloom.analysis.text.fonts import Font, read_font
 from planloom.analysis.text.spans import Cursor, ShowOperation, Spacing, measure_spans, split_text
 
 _SHOW_OPERATORS = frozenset((b"Tj", b"TJ", b"'", b'"'))
 _MOVE_OPERATORS = frozenset((b"BT", b"Td", b"TD", b"Tm", b"T*", b"'", b'"'))
-_RECORDED_OPERATORS = _SHOW_OPERATORS | _MOVE_OPERATORS | {b"q", b"Q", b"Tc", b"Tw"}
+_STATE_OPERATORS = frozenset((b"q", b"Q", b"Tc", b"Tw", BEGIN_XOBJECT, END_XOBJECT))
+_RECORDED_OPERATORS = _SHOW_OPERATORS | _MOVE_OPERATORS | _STATE_OPERATORS
 _MAX_SKEW = 0.1
 # The cosine and sine of a reading direction.
 _LEFT_TO_RIGHT = (1, 0)
@@ -75,6 +81,7 @@ class _PageVisitor:
         self._cursor: Cursor | None = None
         self._spacing = Spacing()
         self._saved_spacings: list[Spacing] = []
+        self._form_matrices: list[list[float]] = []
         self._character_counts: defaultdict[tuple[int, int], int] = defaultdict(int)
 
     def find_main_direction(self) -> tuple[int, int]:
@@ -90,11 +97,17 @@ class _PageVisitor:
     ) -> None:
         if operator not in _RECORDED_OPERATORS:
             return
+        if self._form_matrices:
+            matrix = mult(matrix, self._form_matrices[-1])
         if operator in _MOVE_OPERATORS:
             self._cursor = None
         if operator in _SHOW_OPERATORS and operands:
             self._cursor = self._cursor or Cursor(text_matrix[:])
             self._operations.append((operands[-1], matrix, self._cursor, self._spacing))
+        elif operator == BEGIN_XOBJECT:
+            self._form_matrices.append(matrix)
+        elif operator == END_XOBJECT:
+            self._form_matrices.pop()
         elif operator == b"q":
             self._saved_spacings.append(self._spacing)
         elif operator == b"Q":
