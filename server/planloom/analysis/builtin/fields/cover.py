@@ -1,6 +1,7 @@
 """Finds title candidates in a document's layout: labels, the cover and running headers."""
 
 from collections.abc import Iterable, Iterator
+from itertools import takewhile
 
 from planloom.analysis.builtin.fields.names import (
     extract_name,
@@ -17,7 +18,7 @@ from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.schemas import MAX_TITLE_LENGTH
 from planloom.analysis.text.lines import Line
 
-_LABEL_TERMS = Terms(r"(?:(?P<explicit><headings.title>)|<titles.labels>) ?(?:[:–—-] ?|$)")
+_LABEL_TERMS = Terms(r"(?:(?P<explicit><headings.title>)|<titles.labels>)(?: \([\w ]+\))? ?(?:[:–—-] ?|$)")
 _PARTY_LABEL_TERMS = Terms(r"(?:\w+ ){0,2}<titles.cover_labels>(?: \w+)?(?:\(s\))? ?(?::|$)")
 _KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
 _SENTENCE_TERMS = Terms(r" <sentences.auxiliary> |<sentences.description>")
@@ -31,11 +32,11 @@ _HEADING_SEARCH_BLOCK_COUNT = 60
 _TITLE_SIZE_RATIO = 1.7
 _MIN_SUBTITLE_VOCABULARY = 0.4
 
-_VOCABULARY_WEIGHT = 4.0
+_VOCABULARY_WEIGHT = 4.6
 _MENTION_WEIGHT = 2.5
 _PRODUCT_WEIGHT = 0.8
 _EXPLICIT_LABEL_WEIGHT = 15.0
-_LABEL_WEIGHT = 6.0
+_LABEL_WEIGHT = 7.5
 _RUNNING_TEXT_WEIGHT = 0.5
 _SIZE_WEIGHT = 2.5
 _LARGEST_WEIGHT = 2.5
@@ -107,7 +108,19 @@ def _find_value(label: Block, following: list[Block]) -> str:
     below = [block for block in following if not block.first.shares_baseline(label.first)]
     is_bold_row = label.is_bold and following[0].is_bold and below and not below[0].is_bold
     is_header = below and (is_bold_row or is_generic(following[0].text))
-    return (below if is_header else following)[0].text
+    value, *rest = below if is_header else following
+    continuation = takewhile(lambda block: _continues_value(value, block), rest)
+    return " ".join(block.text for block in (value, *continuation))
+
+
+def _continues_value(value: Block, block: Block) -> bool:
+    """Return whether block is more of value's line, which wide spaces have divided."""
+    return (
+        block.first.shares_baseline(value.first)
+        and block.first.font_name == value.first.font_name
+        and count_words(value.text) == 1
+        and ":" not in block.text
+    )
 
 
 def _read_name(text: str) -> str:

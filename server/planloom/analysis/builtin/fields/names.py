@@ -31,7 +31,7 @@ _DANGLING_WORDS = FUNCTION_WORDS - {"it", "in", "on"}
 _KIND_TERMS = Terms(
     r"^(?:<titles.articles> )?(?:(?=\S+ \S)<titles.document_kinds>(?<=\w)(?P<prefix>)"
     r"(?: <titles.connectors>)? )"
-    r"|(?:^| )<titles.document_kinds>$"
+    r"|(?:^| )<titles.document_kinds>(?: ?\(\w+\))?$"
     r"| <titles.labels> <titles.document_kinds>(?: <titles.connectors>)? "
 )
 _COURSE_TERMS = Terms("<titles.courses>")

@@ -20,12 +20,12 @@ from planloom.analysis.builtin.vocabulary import FUNCTION_WORDS, Terms, fold_tex
 _PROPER_NAME_PATTERN = re.compile(
     r'[“"«] ?(?P<quoted>[A-Z][^“”"»]{2,60}?)[,.]? ?[”"»]'
     r"|\b(?:[A-Z]|[a-z]+[A-Z])[\w’-]*(?:\.[a-zA-Z]+)?"
-    r"(?: (?:and |of |& |de )?(?:[A-Z][\w’-]*|\([A-Z]+\)))*"
+    r"(?: (?:(?:and|of|&|d[eu]s?|del|de la) )?(?:[A-Z][\w’-]*|\([A-Z]+\)))*"
 )
 _OPENER_TERMS = Terms(r"(?:<titles.articles>|<sentences.continuation>|<titles.pronouns>)(?: |$)")
 _NAMING_TERMS = Terms(r"\b<titles.naming> $")
 _APPOSITION_TERMS = Terms(r"\b<titles.apposition> $")
-_DEFINITION_TERMS = Terms(r"(?:\.? <titles.definition>|, <sentences.article>) (?:\S+ ){0,6}\w+")
+_DEFINITION_TERMS = Terms(r"(?:\.? <titles.definition>|(?:,| ?[:–—]) <sentences.article>) (?:\S+ ){0,6}\w+")
 _PREDICATE_TERMS = Terms(r" <titles.predicates>\b")
 _SUBJECT_TERMS = Terms(r"\b<titles.subject> (?=\w)")
 _SUBJECT_END_TERMS = Terms(r"[,;:] |[.!?:]$| \(| [–—-] | (?=<titles.clauses> )|$")

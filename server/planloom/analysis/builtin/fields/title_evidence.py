@@ -51,9 +51,10 @@ class BodyText:
     def measure_mentions(self, name: str) -> float:
         """Return from 0 to 1 how often the body has the whole of name.
 
-        A single capitalized word does not count where it is in lowercase.
+        Its words can be joined, as in CamelCase. A single capitalized word does not count where it is in lowercase.
         """
-        count = self._folded_text.count(fold_text(name))
+        spellings = {fold_text(name), fold_text(name).replace(" ", "")}
+        count = sum(map(self._folded_text.count, spellings))
         if count and " " not in name and not name.islower():
             count -= self._text.count(name.lower())
         return count / (count + 3)
@@ -62,7 +63,7 @@ class BodyText:
         """Return from 0 to 1 how many of name's words the body uses. Repetition adds little."""
         stems = [f" {word[:_STEM_LENGTH]}" for word in get_name_words(name)]
         counts = map(self._folded_text.count, stems)
-        return sum(count / (count + 0.5) for count in counts) / (len(stems) + 0.2)
+        return sum(count / (count + 0.5) for count in counts) / (len(stems) + 0.6)
 
     def measure_relevance(self, text: str) -> float:
         """Return from 0 to 1 the count of text's words, against that of the top two keywords."""
@@ -90,6 +91,7 @@ class BodyText:
             and all(word[0].isupper() for word in words)
             and not any(len(word) > 3 and self.has_lowercase(word) for word in words)
             and not (CAMEL_CASE_PATTERN.search(name) or names_product(name))
+            and fold_text("".join(words)) not in self._folded_text
         )
 
     def is_course_line(self, text: str) -> bool:
