@@ -266,3 +266,48 @@ def test_scope_prefers_the_product_to_team_arrangements(analyze_content):
     summary = analyze_content(pdf.build_brief("Ferry Times", sections)).summary
 
     assert summary.scope == description
+
+
+@pytest.mark.parametrize(
+    "instruction",
+    [
+        "Describe the project and the reason for it in a few lines.",
+        "Who are the people that will use your product?",
+        "Describa brevemente el proyecto y sus destinatarios.",
+    ],
+)
+def test_scope_omits_the_instructions_of_a_template(analyze_content, instruction):
+    expected = "This project shows ferry departures on a screen."
+
+    content = pdf.build_brief("Ferry Times", {"Overview": f"{instruction} {expected}"})
+
+    assert analyze_content(content).summary.scope == expected
+
+
+def test_scope_uses_the_list_items_of_a_document_without_prose(analyze_content):
+    items = ["One screen on each pier of the harbor", "Live departures for all five ferry lines"]
+
+    content = pdf.build_brief("Ferry Times", {"At the pier": items})
+
+    assert analyze_content(content).summary.scope == f"{items[0]}. {items[1]}."
+
+
+def test_scope_prefers_a_capability_to_a_problem(analyze_content):
+    # Only two of the three paragraphs fit in MAX_SCOPE_WORD_COUNT.
+    opening = f"This project puts {' and '.join(['one screen on a pier'] * 8)}."
+    problem = f"Commuters often {' or '.join(['stand in the cold rain'] * 8)}."
+    capability = f"Passengers will {' or '.join(['follow their boat by map'] * 8)}."
+    content = pdf.build_pdf(
+        pdf.create_title("Ferry Times"),
+        pdf.create_heading("Overview"),
+        pdf.create_list([opening, problem, capability], marker="{number}."),
+    )
+
+    assert analyze_content(content).summary.scope == f"{opening} {capability}"
+
+
+def test_long_title_is_cut_before_its_last_adjunct(analyze_content):
+    expected = "A route planner for cyclists in the old town"
+    heading = f"{expected} with a focus on the safety of children and parents"
+
+    assert analyze_content(pdf.build_brief(heading)).summary.title == expected

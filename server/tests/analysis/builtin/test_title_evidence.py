@@ -171,3 +171,30 @@ def test_subject_with_the_keywords_beats_an_earlier_subject(read_prose_title):
     )
 
     assert read_prose_title(prose) == "Ferry timetable screen"
+
+
+def test_label_can_have_a_remark(analyze_content):
+    content = pdf.build_pdf(
+        pdf.create_title("Eastmoor Placement Scheme"),
+        pdf.create_paragraph("Project title (at most ten words): Ferry Timetable"),
+    )
+
+    assert analyze_content(content).summary.title == "Ferry Timetable"
+
+
+def test_value_divided_by_wide_spaces_is_read_whole(analyze_content):
+    rows = [["Title:", "Harbor", "Tide", "Display"]]
+
+    content = pdf.build_pdf(pdf.create_title("Proposal"), pdf.create_table(rows, has_header=False))
+
+    assert analyze_content(content).summary.title == "Harbor Tide Display"
+
+
+def test_name_recurs_with_its_words_joined(read_cover_title):
+    prose = "Commuters open PierSide to see the next boat. PierSide also warns about delays."
+
+    assert read_cover_title("Nightowls", "Version 2", "Pier Side", prose=prose) == "Pier Side"
+
+
+def test_name_before_a_colon_is_defined_by_what_follows(read_prose_title):
+    assert read_prose_title("Pierside: a website that shows the next boat to all.") == "Pierside"

@@ -18,7 +18,9 @@ from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.schemas import MAX_TITLE_LENGTH
 from planloom.analysis.text.lines import Line
 
-_LABEL_TERMS = Terms(r"(?:(?P<explicit><headings.title>)|<titles.labels>)(?: \([\w ]+\))? ?(?:[:–—-] ?|$)")
+_LABEL_TERMS = Terms(
+    r"(?:(?P<explicit><headings.title>)|<titles.labels>)(?: \([\w ]+\))? ?(?:[:–—-] ?|$)"
+)
 _PARTY_LABEL_TERMS = Terms(r"(?:\w+ ){0,2}<titles.cover_labels>(?: \w+)?(?:\(s\))? ?(?::|$)")
 _KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
 _SENTENCE_TERMS = Terms(r" <sentences.auxiliary> |<sentences.description>")
@@ -46,6 +48,7 @@ _KIND_WEIGHT = 1.0
 _POSITION_PENALTY = 0.1
 _PAGE_PENALTY = 4.0
 _PERSON_PENALTY = 3.0
+_NO_SUBJECT_PENALTY = 3.0
 _COURSE_PENALTY = 1.5
 _SECTION_HEADING_PENALTY = 3.0
 _SENTENCE_PENALTY = 4.0
@@ -64,7 +67,8 @@ def select_cover_lines(blocks: list[Block], style: BodyStyle) -> list[int]:
 
 def _starts_body(block: Block) -> bool:
     if len(block.text) >= 40:
-        return count_words(block.text) > _MAX_NAME_WORD_COUNT and not block.is_bold
+        max_word_count = _MAX_NAME_WORD_COUNT / (2 if block.text.endswith(".") else 1)
+        return count_words(block.text) > max_word_count and not block.is_bold
     topics = classify_heading(block.text).exact_topics
     return not topics.isdisjoint(_OPENING_TOPICS) and not _KIND_TERMS.search(block.text)
 
@@ -93,7 +97,7 @@ def find_labelled_names(blocks: list[Block], body: BodyText) -> Iterator[TitleCa
 def _score_name(name: str, body: BodyText) -> float:
     """Return the evidence that does not depend on name's position or style."""
     if not get_subject_words(name):
-        return 0
+        return -_NO_SUBJECT_PENALTY
     return (
         _VOCABULARY_WEIGHT * body.measure_vocabulary(name)
         + _MENTION_WEIGHT * body.measure_mentions(name.partition(": ")[0])
@@ -204,7 +208,7 @@ def _can_be_title(blocks: list[Block], index: int, style: BodyStyle) -> bool:
     is_prose = block.text.endswith(".") and not (index == 0 and is_prominent)
     return (
         (is_prominent or (index < 4 and len(block.lines) == 1))
-        and not (is_prose or block.marker)
+        and not (is_prose or block.marker or ";" in block.text)
         and count_words(block.text) <= _MAX_NAME_WORD_COUNT
         and not _follows_party_label(blocks, index)
         and not _is_row_label(block, blocks[index + 1 : index + 2], style)

@@ -20,7 +20,7 @@ _UNSPECIFIC_WORDS = (
 # A number, an ordinal, a version, a course's or a student's code, or a single letter.
 _IDENTIFIER_PATTERN = re.compile(r"[a-z]?\d+[a-z]{0,2}|[a-z]{1,4}\d{3,}[a-z]?|[ivx]{1,3}|\w")
 CAMEL_CASE_PATTERN = re.compile(r"[a-z]{2}[A-Z]\w")
-COURSE_CODE_PATTERN = re.compile(r"\b[A-Z]{2,6}[ -]?\d{3,5}[A-Z]?\b")
+COURSE_CODE_PATTERN = re.compile(r"\b[A-Z]{2,6}[ -]?[A-Z]?\d{3,5}[A-Z]?\b")
 _SEPARATOR_PATTERN = re.compile(r" ?: | ?[–—|·•] ?|(?: |(?<=\d))- | -(?=\w)")
 # A status in brackets, or a remark of several words in parentheses.
 _REMARK_PATTERN = re.compile(r" (?:\[[\w ]+\]|\((?:[a-z]+ ){2,}[a-z]+\))$")
@@ -30,7 +30,7 @@ _TRAILING_IDENTIFIER_PATTERN = re.compile(r"[ ,-]+(?:[^\W\d]{4,} ?#?|[vV] ?)\d+(
 _DANGLING_WORDS = FUNCTION_WORDS - {"it", "in", "on"}
 _KIND_TERMS = Terms(
     r"^(?:<titles.articles> )?(?:(?=\S+ \S)<titles.document_kinds>(?<=\w)(?P<prefix>)"
-    r"(?: <titles.connectors>)? )"
+    r"(?: <titles.connectors>|\.)? )"
     r"|(?:^| )<titles.document_kinds>(?: ?\(\w+\))?$"
     r"| <titles.labels> <titles.document_kinds>(?: <titles.connectors>)? "
 )

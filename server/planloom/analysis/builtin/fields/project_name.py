@@ -25,10 +25,13 @@ _PROPER_NAME_PATTERN = re.compile(
 _OPENER_TERMS = Terms(r"(?:<titles.articles>|<sentences.continuation>|<titles.pronouns>)(?: |$)")
 _NAMING_TERMS = Terms(r"\b<titles.naming> $")
 _APPOSITION_TERMS = Terms(r"\b<titles.apposition> $")
-_DEFINITION_TERMS = Terms(r"(?:\.? <titles.definition>|(?:,| ?[:–—]) <sentences.article>) (?:\S+ ){0,6}\w+")
+_DEFINITION_TERMS = Terms(
+    r"(?:\.? <titles.definition>|(?:,| ?[:–—]) <sentences.article>) (?:\S+ ){0,6}\w+"
+)
 _PREDICATE_TERMS = Terms(r" <titles.predicates>\b")
 _SUBJECT_TERMS = Terms(r"\b<titles.subject> (?=\w)")
 _SUBJECT_END_TERMS = Terms(r"[,;:] |[.!?:]$| \(| [–—-] | (?=<titles.clauses> )|$")
+_CREATION_TERMS = Terms(r"<titles.creation> <sentences.article> ")
 _PROJECT_TERMS = Terms(r"\b(?:<sentences.description>|<sentences.stated_goal>)\b")
 _CONTEXT_LENGTH = 40
 _MIN_STATEMENT_WORD_COUNT = 7
@@ -82,7 +85,9 @@ def find_prose_names(body: BodyText, goals: list[Finding]) -> Iterator[TitleCand
     yield from _find_proper_names(statements, body)
     yield from _find_subjects(statements, body)
     for goal in goals[:1]:
-        yield TitleCandidate(goal.text, goal.quote, goal.page, _score_subject(goal.text, body))
+        verb = _CREATION_TERMS.match(goal.text)
+        subject = goal.text[verb.end() if verb else 0 :]
+        yield TitleCandidate(subject, goal.quote, goal.page, _score_subject(subject, body))
 
 
 def _find_proper_names(statements: list[Finding], body: BodyText) -> Iterator[TitleCandidate]:

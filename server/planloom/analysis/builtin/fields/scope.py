@@ -17,7 +17,7 @@ from planloom.analysis.builtin.sections import (
     get_topics,
 )
 from planloom.analysis.builtin.topics import Topic
-from planloom.analysis.builtin.vocabulary import Terms, get_words
+from planloom.analysis.builtin.vocabulary import Terms, fold_text, get_words
 from planloom.analysis.schemas import MAX_SCOPE_LENGTH
 
 MAX_SCOPE_WORD_COUNT = 130
@@ -30,17 +30,17 @@ _TOPIC_WEIGHTS = {
 }
 _UNKNOWN_TOPIC_WEIGHT = 1.0
 _CONTINUATION_BONUS = 1.5
-_MIN_RELATIVE_SCORE = 0.55
-_MAX_PASSAGE_COUNT = 4
+_MIN_RELATIVE_SCORE = 0.48
+_MAX_PASSAGE_COUNT = 5
 _MIN_STATED_WORD_COUNT = 25
 _MAX_SHARED_WORD_RATIO = 0.7
 _OPENING_SENTENCE_COUNT = 6
 _OPENING_WEIGHT = 2.0
 _SCOPE_LEAD_WEIGHT = 2.5
 _ELABORATION_BONUS = 1.0
-_MIN_WORD_COUNT = 50
-_MIN_FILLER_RELATIVE_SCORE = 0.4
 _ADMINISTRATIVE_WORDS = get_content_words(" ".join(get_words("words.administration")))
+_CAPABILITY_WORDS = get_words("scope.capabilities")
+_PROBLEM_WORDS = get_content_words(" ".join(get_words("scope.problems")))
 _DIAGRAM_PATTERN = re.compile(r"-->|<--|\| ")
 _DEFINITION_TERMS = Terms(r"(?:\S+ ){1,6}<titles.definition> (?:\S+ ){0,5}<sentences.artifact>\b")
 _DESCRIPTION_TERMS = Terms(r"\b<sentences.description>\b")
@@ -97,11 +97,8 @@ def _select_next(
 ) -> _Candidate | None:
     word_count = sum(other.word_count for other in selected.values())
     can_start_passage = sum(index - 1 not in selected for index in selected) < _MAX_PASSAGE_COUNT
-    min_relative_score = (
-        _MIN_RELATIVE_SCORE if word_count >= _MIN_WORD_COUNT else _MIN_FILLER_RELATIVE_SCORE
-    )
     best = None
-    best_score = min_relative_score * max((other.score for other in selected.values()), default=0)
+    best_score = _MIN_RELATIVE_SCORE * max((other.score for other in selected.values()), default=0)
     for candidate in candidates:
         previous = selected.get(candidate.index - 1)
         is_continuation = previous is not None and previous.sentence.node is candidate.sentence.node
@@ -155,7 +152,9 @@ def _score_sentences(sentences: list[Sentence], title_words: frozenset[str]) -> 
             + 2.0 / (1 + index / 10)
             + 1.5 * len(words & title_words) / (len(title_words) or 1)
             + 2.0 * len(words & frequent_words) / (len(words) + 4)
-            - 2.5 * (not words.isdisjoint(_ADMINISTRATIVE_WORDS))
+            + 1.0 * (not _CAPABILITY_WORDS.isdisjoint(fold_text(text).split()))
+            - 1.0 * (not words.isdisjoint(_PROBLEM_WORDS) or text.endswith("?"))
+            - 3.5 * (not words.isdisjoint(_ADMINISTRATIVE_WORDS))
         )
         candidates.append(
             _Candidate(

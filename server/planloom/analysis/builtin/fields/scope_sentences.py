@@ -23,6 +23,10 @@ _MIN_UNPUNCTUATED_WORD_COUNT = 12
 _MAX_LIST_ITEM_WORD_COUNT = 12
 _MAX_LIST_WORD_COUNT = 60
 _MAX_GOAL_COUNT = 3
+_MIN_PROSE_SENTENCE_COUNT = 3
+_MIN_ITEM_WORD_COUNT = 6
+_MAX_ITEM_COUNT = 10
+_INSTRUCTION_TERMS = Terms(r"<scope.instructions>\b")
 _COVER_TERMS = Terms(r"<titles.attribution>\b")
 
 
@@ -37,19 +41,29 @@ def collect_sentences(sections: Sections) -> list[Sentence]:
             if node.subject.exact_topics == {Topic.SCOPE} and not node.label
         ]
     if not summaries:
-        sentences += _collect_goal_sentences(sections)
+        for section in sections.find_sections(Topic.GOALS)[:1]:
+            sentences += _convert_items(section.children[:_MAX_GOAL_COUNT])
+    if len(sentences) < _MIN_PROSE_SENTENCE_COUNT:
+        items = [node for node in sections.nodes if count_words(node.text) >= _MIN_ITEM_WORD_COUNT]
+        sentences += _convert_items(items)[:_MAX_ITEM_COUNT]
     cover_nodes = {sentence.node for sentence in sentences if _COVER_TERMS.match(sentence.text)}
-    sentences = [sentence for sentence in sentences if sentence.node not in cover_nodes]
+    sentences = [
+        sentence
+        for sentence in sentences
+        if sentence.node not in cover_nodes and not _INSTRUCTION_TERMS.match(sentence.text)
+    ]
     return sorted(dict.fromkeys(sentences), key=lambda sentence: sentence.node.index)
 
 
-def _collect_goal_sentences(sections: Sections) -> list[Sentence]:
-    """Without an overview, the first listed goals say what the project does."""
+def _convert_items(nodes: list[Node]) -> list[Sentence]:
+    """Return list items as sentences, which stand in for a missing overview or for all prose."""
+    texts = [
+        (split_sentences(node.text)[0], node) for node in nodes if node.kind == NodeKind.LIST_ITEM
+    ]
     return [
-        Sentence(split_sentences(node.text)[0].removesuffix(".") + ".", node)
-        for section in sections.find_sections(Topic.GOALS)[:1]
-        for node in section.children[:_MAX_GOAL_COUNT]
-        if node.kind == NodeKind.LIST_ITEM and not node.text.endswith(":")
+        Sentence(text if text.endswith((".", "?")) else f"{text}.", node)
+        for text, node in texts
+        if not node.text.endswith(":")
     ]
 
 

@@ -18,8 +18,12 @@ from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.schemas import MAX_TITLE_LENGTH
 from planloom.analysis.text.lines import Line
 
-_APPOSITIVE_TERMS = Terms(r", <sentences.article> | ?[–—] ")
-_TRAILING_PHRASE_TERMS = Terms(r",| (?=<titles.prepositions> )")
+_BOUNDARY_TERMS = (
+    Terms(r", <sentences.article> | ?[–—] "),
+    Terms(r" (?=<titles.adjuncts> )"),
+    Terms(r",| (?=<titles.prepositions> )"),
+)
+_MIN_CUT_LENGTH = 40
 _MIN_STANDALONE_WORD_COUNT = 5
 _CONFIDENT_SCORE = 7.0
 
@@ -44,19 +48,24 @@ def extract_title(
 
 def _fit_title(text: str) -> str:
     """Shorten text to MAX_TITLE_LENGTH by dropping its subtitle or its last phrases."""
-    max_length = MAX_TITLE_LENGTH
-    if len(text) > max_length:
+    if len(text) > MAX_TITLE_LENGTH:
         name = text.partition(": ")[0]
-        appositive = _APPOSITIVE_TERMS.search(text[:max_length])
-        ends = [match.start() for match in _TRAILING_PHRASE_TERMS.finditer(text[: max_length + 12])]
-        ends = [end for end in ends if max_length / 2 < end <= max_length]
-        has_short_subtitle = bool(ends) and count_words(text[len(name) : ends[-1]]) > 2
+        end = _find_phrase_end(text)
+        has_short_subtitle = count_words(text[len(name) : end]) > 2 and end < len(text)
         if (
             name != text
             and count_words(name) >= _MIN_STANDALONE_WORD_COUNT
             and not has_short_subtitle
         ):
             return _fit_title(name)
-        if appositive or ends:
-            text = text[: appositive.start() if appositive else ends[-1]]
+        text = text[:end]
     return polish_phrase(text, MAX_TITLE_LENGTH)
+
+
+def _find_phrase_end(text: str) -> int:
+    """Return the last offset that fits, at the strongest kind of boundary that text has."""
+    for terms in _BOUNDARY_TERMS:
+        ends = [match.start() for match in terms.finditer(text[: MAX_TITLE_LENGTH + 20])]
+        if ends := [end for end in ends if _MIN_CUT_LENGTH <= end <= MAX_TITLE_LENGTH]:
+            return ends[-1]
+    return len(text)

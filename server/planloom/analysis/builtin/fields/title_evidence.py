@@ -51,7 +51,8 @@ class BodyText:
     def measure_mentions(self, name: str) -> float:
         """Return from 0 to 1 how often the body has the whole of name.
 
-        Its words can be joined, as in CamelCase. A single capitalized word does not count where it is in lowercase.
+        Its words can be joined, as in CamelCase. A single capitalized word does not count where it
+        is in lowercase.
         """
         spellings = {fold_text(name), fold_text(name).replace(" ", "")}
         count = sum(map(self._folded_text.count, spellings))
