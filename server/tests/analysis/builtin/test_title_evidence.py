@@ -38,6 +38,8 @@ def read_prose_title(analyze_content):
         "Semester 2 Coursework: Final Submission",
         "CS 4120 Term Project",
         "Machine Learning Capstone",
+        "Detailed Design Specification",
+        "Sprint 2 Planning Document",
         "Informe final del equipo",
         "Dossier de cadrage - Groupe 3",
     ],
@@ -48,7 +50,7 @@ def test_generic_heading_is_not_the_title(analyze_content, heading):
     assert summary.title == "Ferry timetable for commuters"
 
 
-@pytest.mark.parametrize("heading", ["Task Manager", "Course Registration System", "NYC 311 Map"])
+@pytest.mark.parametrize("heading", ["Task Manager", "Student Management System", "NYC 311 Map"])
 def test_name_can_have_generic_words_and_numbers(analyze_content, heading):
     assert analyze_content(pdf.build_brief(heading, GOALS)).summary.title == heading
 
@@ -171,6 +173,10 @@ def test_subject_with_the_keywords_beats_an_earlier_subject(read_prose_title):
     )
 
     assert read_prose_title(prose) == "Ferry timetable screen"
+
+
+def test_uppercase_name_is_recased_beside_its_subtitle(read_cover_title):
+    assert read_cover_title("HARBOR SCREENS: ferry times") == "Harbor Screens: ferry times"
 
 
 def test_label_can_have_a_remark(analyze_content):

@@ -1,57 +1,38 @@
-"""Finds title candidates in a document's layout: labels, the cover and running headers."""
+"""Finds title candidates among the lines of a cover page."""
 
-from collections.abc import Iterable, Iterator
-from itertools import takewhile
+from collections.abc import Iterator
 
 from planloom.analysis.builtin.fields.names import (
+    MAX_NAME_WORD_COUNT,
     extract_name,
     get_subject_words,
     is_generic,
-    names_product,
+    is_party_label,
 )
 from planloom.analysis.builtin.fields.title_evidence import BodyText, TitleCandidate
 from planloom.analysis.builtin.layout.blocks import Block, BodyStyle
-from planloom.analysis.builtin.phrases import count_words, split_sentences
+from planloom.analysis.builtin.phrases import count_words
 from planloom.analysis.builtin.sections import INTRODUCTORY_TOPICS
 from planloom.analysis.builtin.topics import Topic, classify_heading
 from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.schemas import MAX_TITLE_LENGTH
-from planloom.analysis.text.lines import Line
 
-_LABEL_TERMS = Terms(
-    r"(?:(?P<explicit><headings.title>)|<titles.labels>)(?: \([\w ]+\))? ?(?:[:–—-] ?|$)"
-)
-_PARTY_LABEL_TERMS = Terms(r"(?:\w+ ){0,2}<titles.cover_labels>(?: \w+)?(?:\(s\))? ?(?::|$)")
 _KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
-_SENTENCE_TERMS = Terms(r" <sentences.auxiliary> |<sentences.description>")
 _ACTIVITY_NOUN_TERMS = Terms(r"\w{4,}(?:[cst]ion|cao|ung)")
 _OPENING_TOPICS = INTRODUCTORY_TOPICS | {Topic.GOALS, Topic.SCOPE}
-_LABEL_SEARCH_PAGE_COUNT = 4
 _MAX_COVER_BLOCK_COUNT = 18
-_MAX_NAME_WORD_COUNT = 28
 _MAX_SHORT_NAME_WORD_COUNT = 4
 _HEADING_SEARCH_BLOCK_COUNT = 60
 _TITLE_SIZE_RATIO = 1.7
 _MIN_SUBTITLE_VOCABULARY = 0.4
 
-_VOCABULARY_WEIGHT = 4.6
-_MENTION_WEIGHT = 2.5
-_PRODUCT_WEIGHT = 0.8
-_EXPLICIT_LABEL_WEIGHT = 15.0
-_LABEL_WEIGHT = 7.5
-_RUNNING_TEXT_WEIGHT = 0.5
 _SIZE_WEIGHT = 2.5
 _LARGEST_WEIGHT = 2.5
 _EMPHASIS_WEIGHT = 0.8
 _FIRST_LINE_WEIGHT = 1.0
 _KIND_WEIGHT = 1.0
 _POSITION_PENALTY = 0.1
-_PAGE_PENALTY = 4.0
-_PERSON_PENALTY = 3.0
-_NO_SUBJECT_PENALTY = 3.0
-_COURSE_PENALTY = 1.5
 _SECTION_HEADING_PENALTY = 3.0
-_SENTENCE_PENALTY = 4.0
 
 
 def select_cover_lines(blocks: list[Block], style: BodyStyle) -> list[int]:
@@ -67,81 +48,10 @@ def select_cover_lines(blocks: list[Block], style: BodyStyle) -> list[int]:
 
 def _starts_body(block: Block) -> bool:
     if len(block.text) >= 40:
-        max_word_count = _MAX_NAME_WORD_COUNT / (2 if block.text.endswith(".") else 1)
+        max_word_count = MAX_NAME_WORD_COUNT / (2 if block.text.endswith(".") else 1)
         return count_words(block.text) > max_word_count and not block.is_bold
     topics = classify_heading(block.text).exact_topics
     return not topics.isdisjoint(_OPENING_TOPICS) and not _KIND_TERMS.search(block.text)
-
-
-def find_labelled_names(blocks: list[Block], body: BodyText) -> Iterator[TitleCandidate]:
-    """Yield the value of each label such as "Project name" or "Topic"."""
-    for index, block in enumerate(blocks):
-        page = block.first.page
-        if page > _LABEL_SEARCH_PAGE_COUNT:
-            return
-        match = _LABEL_TERMS.match(block.text[:60])
-        # A bare "Title" on a later page is a person's, in a signature block.
-        if not match or (page > 1 and " " not in match[0].strip(" :")):
-            continue
-        text = block.text[match.end() :] or _find_value(block, blocks[index + 1 : index + 5])
-        if len(text) > MAX_TITLE_LENGTH:
-            text = split_sentences(text)[0]
-        if count_words(text) <= _MAX_NAME_WORD_COUNT and (name := _read_name(text)):
-            weight = _LABEL_WEIGHT - _PERSON_PENALTY * body.is_personal_name(name)
-            weight = _EXPLICIT_LABEL_WEIGHT if match["explicit"] else weight
-            weight -= _PAGE_PENALTY * (page - 1)
-            weight -= _SENTENCE_PENALTY * bool(_SENTENCE_TERMS.search(name))
-            yield TitleCandidate(name, text, page, weight + _score_name(name, body))
-
-
-def _score_name(name: str, body: BodyText) -> float:
-    """Return the evidence that does not depend on name's position or style."""
-    if not get_subject_words(name):
-        return -_NO_SUBJECT_PENALTY
-    return (
-        _VOCABULARY_WEIGHT * body.measure_vocabulary(name)
-        + _MENTION_WEIGHT * body.measure_mentions(name.partition(": ")[0])
-        + _PRODUCT_WEIGHT * names_product(name)
-    )
-
-
-def _find_value(label: Block, following: list[Block]) -> str:
-    """Return the text beside label, or the text below it if label heads a column."""
-    if not following:
-        return ""
-    below = [block for block in following if not block.first.shares_baseline(label.first)]
-    is_bold_row = label.is_bold and following[0].is_bold and below and not below[0].is_bold
-    is_header = below and (is_bold_row or is_generic(following[0].text))
-    value, *rest = below if is_header else following
-    continuation = takewhile(lambda block: _continues_value(value, block), rest)
-    return " ".join(block.text for block in (value, *continuation))
-
-
-def _continues_value(value: Block, block: Block) -> bool:
-    """Return whether block is more of value's line, which wide spaces have divided."""
-    return (
-        block.first.shares_baseline(value.first)
-        and block.first.font_name == value.first.font_name
-        and count_words(value.text) == 1
-        and ":" not in block.text
-    )
-
-
-def _read_name(text: str) -> str:
-    is_label = text.endswith(":") and count_words(text) <= _MAX_SHORT_NAME_WORD_COUNT
-    return "" if is_label or _PARTY_LABEL_TERMS.match(text) else extract_name(text.rstrip(":"))
-
-
-def find_running_names(lines: Iterable[Line], body: BodyText) -> Iterator[TitleCandidate]:
-    """Yield the names in lines, which are a page's running header and footer."""
-    for line in lines:
-        label = _LABEL_TERMS.match(line.text)
-        if name := _read_name(line.text[label.end() if label else 0 :]):
-            weight = _LABEL_WEIGHT if label else _RUNNING_TEXT_WEIGHT
-            weight += _KIND_WEIGHT * bool(_KIND_TERMS.search(line.text))
-            weight -= _PERSON_PENALTY * body.is_personal_name(name)
-            weight -= _COURSE_PENALTY * body.is_course_line(line.text)
-            yield TitleCandidate(name, line.text, line.page, weight + _score_name(name, body))
 
 
 def find_cover_names(
@@ -157,11 +67,16 @@ def find_cover_names(
         if blocks[index].first.size <= sizes[-2] and body.is_personal_name(name)
     }
     title_size = max((blocks[index].first.size for index in names.keys() - persons), default=0)
+    joinable = {
+        index: name
+        for index, name in names.items()
+        if index not in persons and not body.is_course_line(blocks[index].text)
+    }
     for index, name in names.items():
         block = blocks[index]
         neighbors = blocks[max(index - 1, 0) : index + 2]
         score = (
-            _score_name(name, body)
+            body.score_name(name, block.text, index in persons)
             + _SIZE_WEIGHT * _measure_size(block, style)
             + _LARGEST_WEIGHT * (block.first.size == title_size > style.size + 0.4)
             + _EMPHASIS_WEIGHT * (block.is_bold or block.text.isupper())
@@ -169,17 +84,15 @@ def find_cover_names(
             + _KIND_WEIGHT * bool(_KIND_TERMS.search(block.text))
             + _KIND_WEIGHT * any(_KIND_TERMS.search(other.text) for other in neighbors)
             - _POSITION_PENALTY * index
-            - _PERSON_PENALTY * (index in persons)
-            - _COURSE_PENALTY * body.is_course_line(block.text)
             - _SECTION_HEADING_PENALTY * _is_section_heading(blocks, index)
         )
-        title = _join_subtitle(names, index, body)
-        if index and " " not in title and _continues_line(blocks[index - 1], block):
+        title = _join_subtitle(joinable, index, body) or name
+        if index and " " not in title and _completes_line(blocks[index - 1], block):
             title = f"{blocks[index - 1].text}: {title}"
         yield TitleCandidate(title, block.text, block.first.page, score)
 
 
-def _continues_line(previous: Block, block: Block) -> bool:
+def _completes_line(previous: Block, block: Block) -> bool:
     """Return whether block is a common noun that only completes the generic line above it."""
     return (
         (previous.first.size, previous.first.font_name) == (block.first.size, block.first.font_name)
@@ -190,12 +103,12 @@ def _continues_line(previous: Block, block: Block) -> bool:
 
 def _read_cover_name(block: Block, style: BodyStyle) -> str:
     """In the size of a title, a colon introduces a subtitle and does not end a label."""
-    return _read_name(block.text.rstrip(":") if _measure_size(block, style) == 1 else block.text)
+    return extract_name(block.text.rstrip(":") if _measure_size(block, style) == 1 else block.text)
 
 
 def _measure_size(block: Block, style: BodyStyle) -> float:
     """Return 0 for the size of the body text, and 1 for that of a typical title or more."""
-    return min((block.first.size / style.size - 1) / (_TITLE_SIZE_RATIO - 1), 1)
+    return min((block.first.size / (style.size or 1) - 1) / (_TITLE_SIZE_RATIO - 1), 1)
 
 
 def _is_prominent(block: Block, style: BodyStyle) -> bool:
@@ -209,7 +122,7 @@ def _can_be_title(blocks: list[Block], index: int, style: BodyStyle) -> bool:
     return (
         (is_prominent or (index < 4 and len(block.lines) == 1))
         and not (is_prose or block.marker or ";" in block.text)
-        and count_words(block.text) <= _MAX_NAME_WORD_COUNT
+        and count_words(block.text) <= MAX_NAME_WORD_COUNT
         and not _follows_party_label(blocks, index)
         and not _is_row_label(block, blocks[index + 1 : index + 2], style)
     )
@@ -219,7 +132,7 @@ def _follows_party_label(blocks: list[Block], index: int) -> bool:
     """Return whether a block is one of the values below a label such as "Prepared by:"."""
     style = (blocks[index].first.size, blocks[index].is_bold)
     for block in reversed(blocks[:index]):
-        if _PARTY_LABEL_TERMS.fullmatch(block.text):
+        if is_party_label(block.text):
             return style[0] <= block.first.size
         if (block.first.size, block.is_bold) != style:
             break
@@ -245,7 +158,7 @@ def _is_section_heading(blocks: list[Block], index: int) -> bool:
 
 
 def _join_subtitle(names: dict[int, str], index: int, body: BodyText) -> str:
-    """Join a short name and the description below it, if one of them is names[index]."""
+    """Return a short name and the description below it, if one of them is names[index]."""
     for start in (index, index - 1):
         name, subtitle = names.get(start, ""), names.get(start + 1, "")
         title = f"{name}: {subtitle}"
@@ -255,10 +168,9 @@ def _join_subtitle(names: dict[int, str], index: int, body: BodyText) -> str:
             and title.count(": ") == 1
             and len(title) <= MAX_TITLE_LENGTH
             and get_subject_words(subtitle)
-            and not (body.is_personal_name(subtitle) or body.is_course_line(subtitle))
             and name.lower() not in subtitle.lower()
             and body.measure_vocabulary(subtitle) >= _MIN_SUBTITLE_VOCABULARY
             and (start == index or count_words(name) == 1 or body.measure_mentions(name))
         ):
             return title
-    return names[index]
+    return ""

@@ -3,7 +3,7 @@
 import re
 
 from planloom.analysis.builtin.dates import DATE_EXPRESSION
-from planloom.analysis.builtin.phrases import get_content_words
+from planloom.analysis.builtin.phrases import count_words, get_content_words
 from planloom.analysis.builtin.topics import classify_heading
 from planloom.analysis.builtin.vocabulary import FUNCTION_WORDS, Terms, fold_text, get_words
 
@@ -28,6 +28,7 @@ _PARENTHESES_PATTERN = re.compile(r" ?\(([^()]*)\)")
 _LEADING_IDENTIFIER_PATTERN = re.compile(r"\W*[^\W\d]{2,} #?\d{1,2}\b[.,]? ")
 _TRAILING_IDENTIFIER_PATTERN = re.compile(r"[ ,-]+(?:[^\W\d]{4,} ?#?|[vV] ?)\d+(?:\.\d+)*$")
 _DANGLING_WORDS = FUNCTION_WORDS - {"it", "in", "on"}
+# The kind of a document at the start of a heading, at its end, or between two names.
 _KIND_TERMS = Terms(
     r"^(?:<titles.articles> )?(?:(?=\S+ \S)<titles.document_kinds>(?<=\w)(?P<prefix>)"
     r"(?: <titles.connectors>|\.)? )"
@@ -35,9 +36,13 @@ _KIND_TERMS = Terms(
     r"| <titles.labels> <titles.document_kinds>(?: <titles.connectors>)? "
 )
 _COURSE_TERMS = Terms("<titles.courses>")
+_PARTY_LABEL_TERMS = Terms(r"(?:\w+ ){0,2}<titles.cover_labels>(?: \w+)?(?:\(s\))? ?(?::|$)")
 _PARTY_TERMS = Terms(rf"\b<titles.cover>\b|{DATE_EXPRESSION}|@|https?:|www\.")
 _ANGLE_BRACKETS = str.maketrans("", "", "<>")
 _MAX_PART_COUNT = 2
+_MAX_LABEL_WORD_COUNT = 4
+_MAX_HEADING_LENGTH = 300
+MAX_NAME_WORD_COUNT = 28
 
 
 def get_name_words(text: str) -> frozenset[str]:
@@ -63,9 +68,24 @@ def get_subject_words(text: str) -> frozenset[str]:
     return get_name_words(text) - _UNSPECIFIC_WORDS
 
 
+def is_product_kind(text: str) -> bool:
+    """Return whether text is like "Web application". "Student management system" is not."""
+    return get_content_words(text) <= _UNSPECIFIC_WORDS
+
+
+def is_party_label(text: str) -> bool:
+    """Return whether text is a label such as "Prepared by:", whose value is not a project."""
+    return bool(_PARTY_LABEL_TERMS.fullmatch(text))
+
+
 def extract_name(text: str) -> str:
     """Return the parts of a heading that can name a project, or an empty string."""
-    text = _REMARK_PATTERN.sub("", text.translate(_ANGLE_BRACKETS))
+    word_count = count_words(text)
+    is_label = text.endswith(":") and word_count <= _MAX_LABEL_WORD_COUNT
+    is_long = word_count > MAX_NAME_WORD_COUNT or len(text) > _MAX_HEADING_LENGTH
+    if is_label or is_long or _PARTY_LABEL_TERMS.match(text):
+        return ""
+    text = _REMARK_PATTERN.sub("", text.rstrip(":").translate(_ANGLE_BRACKETS))
     text = _PARENTHESES_PATTERN.sub(_remove_generic_remark, text)
     parts = [
         _trim_part(piece)
@@ -77,6 +97,7 @@ def extract_name(text: str) -> str:
         for part in parts
         if not is_generic(part) and (names_product(part) or not _PARTY_TERMS.search(part))
     ]
+    names = [name for name in names if not is_product_kind(name)] or names
     return ": ".join(names[:_MAX_PART_COUNT])
 
 

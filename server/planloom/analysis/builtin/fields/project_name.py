@@ -36,6 +36,7 @@ _PROJECT_TERMS = Terms(r"\b(?:<sentences.description>|<sentences.stated_goal>)\b
 _CONTEXT_LENGTH = 40
 _MIN_STATEMENT_WORD_COUNT = 7
 _MAX_STATEMENT_COUNT = 40
+_MAX_PARAGRAPH_LENGTH = 4000
 _MIN_SUBJECT_WORD_COUNT = 3
 _MAX_SUBJECT_LENGTH = 120
 
@@ -79,7 +80,7 @@ def find_prose_names(body: BodyText, goals: list[Finding]) -> Iterator[TitleCand
         Finding(text, text, block.first.page)
         for block in body.blocks
         if count_words(block.text) >= _MIN_STATEMENT_WORD_COUNT
-        for text in split_sentences(block.text)
+        for text in split_sentences(block.text[:_MAX_PARAGRAPH_LENGTH])
     )
     statements = [*goals[:1], *islice(sentences, _MAX_STATEMENT_COUNT)]
     yield from _find_proper_names(statements, body)

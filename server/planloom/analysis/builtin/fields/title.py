@@ -5,13 +5,12 @@ from operator import attrgetter
 
 from planloom.analysis.builtin.fields.cover import (
     find_cover_names,
-    find_labelled_names,
-    find_running_names,
     select_cover_lines,
 )
 from planloom.analysis.builtin.fields.findings import Finding
 from planloom.analysis.builtin.fields.project_name import find_prose_names
 from planloom.analysis.builtin.fields.title_evidence import BodyText
+from planloom.analysis.builtin.fields.title_labels import find_labelled_names, find_running_names
 from planloom.analysis.builtin.layout.blocks import Block, BodyStyle
 from planloom.analysis.builtin.phrases import count_words, polish_phrase
 from planloom.analysis.builtin.vocabulary import Terms
@@ -43,7 +42,12 @@ def extract_title(
     if not candidates:
         return None
     best = max(candidates, key=attrgetter("score"))
-    return Finding(_fit_title(body.restore_case(best.name)), best.quote, best.page)
+    name = ": ".join(_recase_part(part, body) for part in best.name.split(": "))
+    return Finding(_fit_title(name), best.quote, best.page)
+
+
+def _recase_part(part: str, body: BodyText) -> str:
+    return polish_phrase(body.restore_case(part), len(part)) if part.isupper() else part
 
 
 def _fit_title(text: str) -> str:

@@ -10,6 +10,7 @@ from planloom.analysis.builtin.fields.names import (
     COURSE_CODE_PATTERN,
     get_name_words,
     get_subject_words,
+    is_product_kind,
     names_product,
 )
 from planloom.analysis.builtin.layout.blocks import Block
@@ -21,6 +22,13 @@ _MIN_PROSE_LENGTH = 30
 _MAX_BODY_LENGTH = 12_000
 _STEM_LENGTH = 6
 _KEYWORD_COUNT = 48
+
+_VOCABULARY_WEIGHT = 4.6
+_MENTION_WEIGHT = 2.5
+_PRODUCT_WEIGHT = 0.8
+_PRODUCT_KIND_PENALTY = 3.0
+_PERSON_PENALTY = 3.0
+_COURSE_PENALTY = 1.5
 
 
 @dataclass(frozen=True, slots=True)
@@ -45,8 +53,20 @@ class BodyText:
                 length += len(block.text)
                 if length >= _MAX_BODY_LENGTH:
                     break
-        self._text = " " + " ".join([block.text for block in self.blocks])
+        self._text = " " + " ".join([block.text for block in self.blocks])[:_MAX_BODY_LENGTH]
         self._folded_text = fold_text(self._text)
+
+    def score_name(self, name: str, line_text: str, is_person: bool) -> float:
+        """Return the evidence for a name in line_text that does not depend on its layout."""
+        if is_product_kind(name):
+            return -_PRODUCT_KIND_PENALTY
+        return (
+            _VOCABULARY_WEIGHT * self.measure_vocabulary(name)
+            + _MENTION_WEIGHT * self.measure_mentions(name.partition(": ")[0])
+            + _PRODUCT_WEIGHT * names_product(name)
+            - _PERSON_PENALTY * is_person
+            - _COURSE_PENALTY * self.is_course_line(line_text)
+        )
 
     def measure_mentions(self, name: str) -> float:
         """Return from 0 to 1 how often the body has the whole of name.
@@ -81,7 +101,7 @@ class BodyText:
             counts.update(dict.fromkeys(get_subject_words(word), count))
         return counts
 
-    def has_lowercase(self, word: str) -> bool:
+    def _has_lowercase(self, word: str) -> bool:
         return f" {word.lower()[:_STEM_LENGTH]}" in self._text
 
     def is_personal_name(self, name: str) -> bool:
@@ -90,7 +110,7 @@ class BodyText:
         return (
             len(words) > 1
             and all(word[0].isupper() for word in words)
-            and not any(len(word) > 3 and self.has_lowercase(word) for word in words)
+            and not any(len(word) > 3 and self._has_lowercase(word) for word in words)
             and not (CAMEL_CASE_PATTERN.search(name) or names_product(name))
             and fold_text("".join(words)) not in self._folded_text
         )
@@ -102,8 +122,7 @@ class BodyText:
 
     def restore_case(self, name: str) -> str:
         """Return the body's spelling of an uppercase name, if it is capitalized there."""
-        if name.isupper():
-            for match in re.finditer(rf"\b{re.escape(name)}\b", self._text, re.IGNORECASE):
-                if match[0][0].isupper() and match[0].split()[-1][0].isupper():
-                    return match[0]
+        for match in re.finditer(rf"\b{re.escape(name)}\b", self._text, re.IGNORECASE):
+            if match[0][0].isupper() and match[0].split()[-1][0].isupper():
+                return match[0]
         return name
