@@ -292,7 +292,7 @@ def test_scope_uses_the_list_items_of_a_document_without_prose(analyze_content):
     assert analyze_content(content).summary.scope == f"{items[0]}. {items[1]}."
 
 
-def test_scope_prefers_a_capability_to_a_problem(analyze_content):
+def test_scope_drops_the_problem_first_when_it_is_too_long(analyze_content):
     # Only two of the three paragraphs fit in MAX_SCOPE_WORD_COUNT.
     opening = f"This project puts {' and '.join(['one screen on a pier'] * 8)}."
     problem = f"Commuters often {' or '.join(['stand in the cold rain'] * 8)}."

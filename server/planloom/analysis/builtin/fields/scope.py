@@ -17,7 +17,7 @@ from planloom.analysis.builtin.sections import (
     get_topics,
 )
 from planloom.analysis.builtin.topics import Topic
-from planloom.analysis.builtin.vocabulary import Terms, fold_text, get_words
+from planloom.analysis.builtin.vocabulary import Terms, get_words
 from planloom.analysis.schemas import MAX_SCOPE_LENGTH
 
 MAX_SCOPE_WORD_COUNT = 130
@@ -39,7 +39,6 @@ _OPENING_WEIGHT = 2.0
 _SCOPE_LEAD_WEIGHT = 2.5
 _ELABORATION_BONUS = 1.0
 _ADMINISTRATIVE_WORDS = get_content_words(" ".join(get_words("words.administration")))
-_CAPABILITY_WORDS = get_words("scope.capabilities")
 _PROBLEM_WORDS = get_content_words(" ".join(get_words("scope.problems")))
 _DIAGRAM_PATTERN = re.compile(r"-->|<--|\| ")
 _DEFINITION_TERMS = Terms(r"(?:\S+ ){1,6}<titles.definition> (?:\S+ ){0,5}<sentences.artifact>\b")
@@ -152,9 +151,8 @@ def _score_sentences(sentences: list[Sentence], title_words: frozenset[str]) -> 
             + 2.0 / (1 + index / 10)
             + 1.5 * len(words & title_words) / (len(title_words) or 1)
             + 2.0 * len(words & frequent_words) / (len(words) + 4)
-            + 1.0 * (not _CAPABILITY_WORDS.isdisjoint(fold_text(text).split()))
             - 1.0 * (not words.isdisjoint(_PROBLEM_WORDS) or text.endswith("?"))
-            - 3.5 * (not words.isdisjoint(_ADMINISTRATIVE_WORDS))
+            - 2.5 * (not words.isdisjoint(_ADMINISTRATIVE_WORDS))
         )
         candidates.append(
             _Candidate(
