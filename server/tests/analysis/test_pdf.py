@@ -198,6 +198,12 @@ def test_string_with_a_right_to_left_word_is_read_whole(read_content):
     assert lines[1].text.replace(" ", "") == "Openthe\u05d0branch"
 
 
+def test_wide_letters_of_a_font_without_widths_stay_in_their_word(read_content):
+    content = build_page("BT /F1 10 Tf 72 700 Td (M) Tj /F1 10 Tf 8.33 0 Td (ost permits) Tj ET")
+
+    assert read_content(content).pages[0].lines[1].text == "Most permits"
+
+
 def test_cells_of_a_sideways_table_are_separate_lines(read_content):
     content = build_page(
         "BT /F1 10 Tf 0 -1 1 0 300 700 Tm (Late building permits) Tj 200 0 Td (Site manager) Tj ET"

@@ -25,7 +25,7 @@ _SWAPPED_LIGATURE_PATTERN = re.compile("[\u6600\u7400][\u6600\u6900\u6c00\u7400]
 _CONTROL_PATTERN = re.compile("[\x01-\x08\x0e-\x1f\x80-\x9f\ud800-\udfff\ufffd]")
 # TeX draws an accent as a separate glyph before its letter.
 _COMBINING_ACCENTS = {"´": "\u0301", "¨": "\u0308", "˜": "\u0303", "ˆ": "\u0302", "`": "\u0300"}
-_SUBSTITUTE = "[!-&(-,0-9:-@A-Z]"
+_SUBSTITUTE = "[!-&(-,0-9:-@A-Z↵]"
 _BROKEN_TI_PATTERN = re.compile(rf"({_SUBSTITUTE})(?<=[a-z][aciu].)(?:ons?|onal|ves?)\b")
 _BROKEN_FF_PATTERN = re.compile(
     rf"{_SUBSTITUTE}(?:(?<=\b[Dd]i.)(?=eren|icult)|(?<=\b[ae].)(?=ect|or[dt]|icien)"

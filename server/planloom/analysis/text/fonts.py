@@ -29,6 +29,8 @@ class Font:
     is_bold: bool
     is_italic: bool
     is_composite: bool
+    # A standard font such as Helvetica can omit its widths, which are then estimates.
+    has_widths: bool
     widths_em: defaultdict[int, float]
 
     def decode_glyphs(self, data: bytes) -> Sequence[int]:
@@ -52,6 +54,7 @@ def read_font(resource: Any) -> Font:
         or _get_entry(descriptor, "/FontWeight", 0) >= _MIN_BOLD_WEIGHT,
         is_italic=bool(_ITALIC_NAME_PATTERN.search(name) or mac_style & _MAC_STYLE_ITALIC),
         is_composite=is_composite,
+        has_widths=is_composite or "/Widths" in resource,
         widths_em=_read_composite_widths(resource) if is_composite else _read_widths(resource),
     )
 

@@ -14,6 +14,7 @@ _MAX_BASELINE_SHIFT_EM = 0.55
 _ALIGNED_COLUMN_GAP_EM = 0.52
 _MAX_JUSTIFIED_GAP_EM = 3.0
 _MIN_WORD_GAP_EM = 0.15
+_MIN_ESTIMATED_WORD_GAP_EM = 0.5
 _MAX_MARKER_GAP_EM = 4.0
 _WORD_PATTERN = re.compile(r"\w")
 _MARKER_PATTERN = re.compile(
@@ -113,6 +114,7 @@ def _build_line(runs: list[Run], page_number: int) -> Line:
 def _join_runs(runs: list[Run]) -> str:
     text = runs[0].text
     for previous, run in pairwise(runs):
-        is_separate = run.left - previous.right > _MIN_WORD_GAP_EM * run.size
+        min_gap_em = _MIN_WORD_GAP_EM if previous.font.has_widths else _MIN_ESTIMATED_WORD_GAP_EM
+        is_separate = run.left - previous.right > min_gap_em * run.size
         text += f" {run.text}" if is_separate else run.text
     return clean_text(text)
