@@ -23,10 +23,13 @@ def fold_text(text: str) -> str:
     if text.isascii():
         return text.lower()
     # "İ" is the only character whose lowercase form is longer.
-    lowercase = text.replace("İ", "i").replace("’", "'").lower()
-    for letter in set(_ACCENTED_PATTERN.findall(lowercase)):
-        lowercase = lowercase.replace(letter, unicodedata.normalize("NFD", letter)[0])
-    return lowercase
+    return _remove_accents(text.replace("İ", "i").lower())
+
+
+def _remove_accents(text: str) -> str:
+    for letter in set(_ACCENTED_PATTERN.findall(text)):
+        text = text.replace(letter, unicodedata.normalize("NFD", letter)[0])
+    return text.replace("’", "'")
 
 
 def _load_terms() -> dict[str, list[str]]:
@@ -34,7 +37,7 @@ def _load_terms() -> dict[str, list[str]]:
     for path in sorted(LANGUAGE_DIRECTORY.glob("*/*.toml")):
         for group, entries in tomllib.loads(path.read_text(encoding="utf-8")).items():
             for name, lines in entries.items():
-                terms[f"{group}.{name}"] += fold_text(lines).strip().splitlines()
+                terms[f"{group}.{name}"] += _remove_accents(lines).strip().splitlines()
     return dict(terms)
 
 
