@@ -10,6 +10,7 @@ from planloom.analysis.schemas import MAX_QUOTE_LENGTH, Citation
 
 CONTEXT_LENGTH = 160
 
+_MAX_CONTEXT_WORD_COUNT = CONTEXT_LENGTH // 3
 _IGNORED_PATTERN = re.compile(r"[\W_]")
 
 
@@ -51,8 +52,8 @@ class _PageIndex:
             return None
         first_index = bisect_right(self._word_ends, start)
         end_index = bisect_right(self._word_ends, start + len(key) - 1) + 1
-        before = " ".join(self._words[max(first_index - CONTEXT_LENGTH, 0) : first_index])
-        after = " ".join(self._words[end_index : end_index + CONTEXT_LENGTH])
+        before = " ".join(self._words[max(first_index - _MAX_CONTEXT_WORD_COUNT, 0) : first_index])
+        after = " ".join(self._words[end_index : end_index + _MAX_CONTEXT_WORD_COUNT])
         if len(before) > CONTEXT_LENGTH:
             before = before[-CONTEXT_LENGTH:].partition(" ")[2]
         if len(after) > CONTEXT_LENGTH:

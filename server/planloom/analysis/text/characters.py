@@ -20,6 +20,7 @@ _TRANSLATION: dict[int, int | str | None] = {
 }
 # Symbol fonts map their bullets to the private use area, and ReportLab maps them to DEL.
 _BULLET_PATTERN = re.compile("[\ue000-\uf8ff\x7f\x95●○◦▪▫■□◆◇❖➢➤►▶▸‣⁃∙⦁✓✔☐☑❑➔➜✦★]")
+_COMMON_BULLETS = "•●\uf0b7\x7f"
 # Ghostscript 10.00 swaps the bytes of each letter of a ligature that starts with "f" or "t".
 _SWAPPED_LIGATURE_PATTERN = re.compile("[\u6600\u7400][\u6600\u6900\u6c00\u7400]{1,2}")
 _CONTROL_PATTERN = re.compile("[\x01-\x08\x0e-\x1f\x80-\x9f\ud800-\udfff\ufffd]")
@@ -37,14 +38,21 @@ _SPACING_ACCENT_PATTERN = re.compile(r"(?<=\w) ?([´¨˜ˆ`]) ?([aeiouın])")
 
 def clean_text(text: str) -> str:
     """Return text on one line, with expanded ligatures, composed accents and one bullet glyph."""
-    if not (text.isascii() and text.isprintable()) or "`" in text:
-        text = _BULLET_PATTERN.sub(BULLET, text.translate(_TRANSLATION))
-        text = _CONTROL_PATTERN.sub("", text)
-        text = _SWAPPED_LIGATURE_PATTERN.sub(_swap_bytes, text)
-        if not _COMBINING_ACCENTS.keys().isdisjoint(text):
-            text = _SPACING_ACCENT_PATTERN.sub(_compose_accent, text)
-        text = unicodedata.normalize("NFC", text)
-    return " ".join(text.split())
+    text = " ".join(text.split())
+    if _is_plain(text):
+        return text
+    if text[0] in _COMMON_BULLETS and _is_plain(text[1:]):
+        return BULLET + text[1:]
+    text = _BULLET_PATTERN.sub(BULLET, text.translate(_TRANSLATION))
+    text = _CONTROL_PATTERN.sub("", text)
+    text = _SWAPPED_LIGATURE_PATTERN.sub(_swap_bytes, text)
+    if any(accent in text for accent in _COMBINING_ACCENTS):
+        text = _SPACING_ACCENT_PATTERN.sub(_compose_accent, text)
+    return " ".join(unicodedata.normalize("NFC", text).split())
+
+
+def _is_plain(text: str) -> bool:
+    return text.isascii() and text.isprintable() and "`" not in text
 
 
 def repair_ligatures(lines: list[str]) -> list[str]:

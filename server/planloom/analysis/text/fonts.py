@@ -37,6 +37,12 @@ class Font:
         """Return the glyph codes in the operand of a text-showing operator."""
         return struct.unpack_from(f">{len(data) // 2}H", data) if self.is_composite else data
 
+    def measure_glyphs(self, glyphs: Sequence[int]) -> float:
+        """Return the total width of glyphs in em."""
+        if not self.has_widths:
+            return len(glyphs) * DEFAULT_GLYPH_WIDTH_EM
+        return sum(map(self.widths_em.__getitem__, glyphs))
+
 
 def read_font(resource: Any) -> Font:
     """Build a Font from a font dictionary. resource is None when the page names no valid font."""

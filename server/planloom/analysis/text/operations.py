@@ -33,13 +33,17 @@ _TEXT_OPERATOR = rb"""(?:T[cwzLfdDmjJ*]|[BE]T|[qQ'"]|cm|Do)(?!%b)""" % _REGULAR_
 _COMMENT = rb"\s*+%[^\r\n]*+"
 # The format recommends at most 4 kB of data. Unlike "EI" inside the data, the end precedes ASCII.
 _INLINE_IMAGE = rb"\s*+BI[\s/].{1,5000}?\sEI(?=\s[\s -~]{10})"
-_FINAL_MOVE = rb"\s*+T\*(?:[-+.\d\s]++Td)?+(?=\s++ET)"
 _OTHER_OPERATION = rb"%b(?!%b|BI)[A-Za-z]%b*+" % (_OPERANDS, _TEXT_OPERATOR, _REGULAR_CHARACTER)
 _GROUP_WITHOUT_TEXT = rb"\s*+q\s(?:%b|[-+.\d\s]++cm)*+\s*+Q(?![A-Za-z*])" % _OTHER_OPERATION
-_SKIPPED = b"|".join([_OTHER_OPERATION, _GROUP_WITHOUT_TEXT, _FINAL_MOVE, _COMMENT, _INLINE_IMAGE])
-# The last group takes all that follows a large inline image, a deeply nested string or an error.
+# A move at the end of a text object has no effect, nor has that end right before the next object.
+_REDUNDANT_OPERATION = rb"\s*+(?:T\*(?:[-+.\d\s]++Td)?+(?=\s++ET)|ET(?=\s++BT\s))"
+_SKIPPED = b"|".join([_OTHER_OPERATION, _GROUP_WITHOUT_TEXT, _COMMENT, _INLINE_IMAGE])
+# A match is a text operation, a series of skipped ones, or all that follows a large inline image,
+# a deeply nested string or a syntax error.
 _OPERATION_PATTERN = re.compile(
-    rb"(?:%b)*+(?:(%b)(%b)|(.*))" % (_SKIPPED, _OPERANDS, _TEXT_OPERATOR), re.DOTALL
+    rb"(?:%b|%b)*+(?:(%b)(%b)|(?:%b)++|(.*))"
+    % (_REDUNDANT_OPERATION, _GROUP_WITHOUT_TEXT, _OPERANDS, _TEXT_OPERATOR, _SKIPPED),
+    re.DOTALL,
 )
 _TEXT_OPERATOR_PATTERN = re.compile(_TEXT_OPERATOR)
 
@@ -69,12 +73,13 @@ def read_text_operations(data: bytes) -> list[Operation]:
     read_operands = cache(_read_operands)
     for match in _OPERATION_PATTERN.finditer(data):
         operand_data, operator, remainder = match.groups()
-        if operator is None:
-            return operations + _parse_text_operations(remainder.strip())
-        byte_count += len(operand_data) + len(operator)
-        if byte_count > MAX_TEXT_OPERATION_BYTES:
-            raise LimitReachedError(f"Text operations exceed {MAX_TEXT_OPERATION_BYTES} bytes.")
-        operations.append((read_operands(operand_data, operator), operator))
+        if operator:
+            byte_count += len(operand_data) + len(operator)
+            if byte_count > MAX_TEXT_OPERATION_BYTES:
+                raise LimitReachedError(f"Text operations exceed {MAX_TEXT_OPERATION_BYTES} bytes.")
+            operations.append((read_operands(operand_data, operator), operator))
+        elif remainder and not remainder.isspace():
+            operations += _parse_text_operations(remainder)
     return operations
 
 

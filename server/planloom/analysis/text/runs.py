@@ -142,8 +142,7 @@ class _PageVisitor:
         self._character_counts[cosine, sine] += len(text)
         x, y = e * cosine + f * sine, e * sine - f * cosine
         size = abs(font_size) * math.hypot(c, d)
-        parts = split_text(text, spans) if len(spans) > 1 else [text]
-        for part, span in zip(parts, spans, strict=False):
+        for part, span in split_text(text, spans):
             self.runs.append(Run(part, x + span.start * scale, x + span.end * scale, y, size, font))
 
     def _get_font(self, resource: Any) -> Font:

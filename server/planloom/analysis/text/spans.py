@@ -41,7 +41,6 @@ def measure_spans(operations: list[ShowOperation], font: Font, font_size: float)
     """Return spans relative to the first operation's text matrix, and advance the cursors."""
     a, b, _, _, origin_x, origin_y = operations[0][2].text_matrix
     squared_scale = a * a + b * b
-    get_width = font.widths_em.__getitem__
     max_gap = COLUMN_GAP_EM * font_size
     spans: list[Span] = []
     for operand, _, cursor, spacing in operations:
@@ -53,7 +52,7 @@ def measure_spans(operations: list[ShowOperation], font: Font, font_size: float)
                 if not spans or abs(offset - spans[-1].end) > max_gap:
                     spans.append(Span(offset, offset))
                 glyphs = font.decode_glyphs(element)
-                offset += sum(map(get_width, glyphs)) * font_size
+                offset += font.measure_glyphs(glyphs) * font_size
                 offset += spacing.character * len(glyphs)
                 if spacing.word and not font.is_composite:
                     offset += spacing.word * element.count(b" ")
@@ -65,8 +64,10 @@ def measure_spans(operations: list[ShowOperation], font: Font, font_size: float)
     return spans
 
 
-def split_text(text: str, spans: list[Span]) -> list[str]:
+def split_text(text: str, spans: list[Span]) -> list[tuple[str, Span]]:
     """Divide text among spans, at the word gaps that agree best with their glyph counts."""
+    if len(spans) < 2:
+        return [(text, spans[0])] if spans else []
     # TeX shows no space glyphs, so the spaces in its text are pypdf's additions.
     glyph_count = sum(span.glyph_count for span in spans)
     has_space_glyphs = glyph_count > len("".join(text.split()))
@@ -80,9 +81,9 @@ def split_text(text: str, spans: list[Span]) -> list[str]:
             for gap in _WORD_GAP_PATTERN.finditer(text, 0, 2 * span.glyph_count + 8)
         ]
         end = min(errors)[1] if errors else 0
-        parts.append(text[:end])
+        parts.append((text[:end], span))
         text = text[end:]
-    return [*parts, text]
+    return [*parts, (text, spans[-1])]
 
 
 def _count_glyphs(text: str, has_space_glyphs: bool) -> int:
