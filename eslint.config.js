@@ -29,7 +29,7 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      // Metro does not tree-shake, so a root import of either package bundles all of it.
+      // Metro does not tree-shake, so a root import of lucide or date-fns bundles all of it.
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
@@ -43,6 +43,11 @@ module.exports = defineConfig([
               name: 'date-fns',
               message: "Import each function by subpath, as in 'date-fns/format'.",
               allowTypeImports: true,
+            },
+            {
+              name: '@shopify/flash-list',
+              importNames: ['FlashList'],
+              message: 'Use RecyclingList from src/ui: FlashList can throw when its data shrinks.',
             },
           ],
         },

@@ -14,6 +14,7 @@ export { ComposerLayout } from './layout/ComposerLayout';
 export { FloatingButton } from './layout/FloatingButton';
 export { ListBody } from './layout/ListBody';
 export { ListSkeleton } from './layout/ListSkeleton';
+export { RecyclingList } from './layout/RecyclingList';
 export { Screen } from './layout/Screen';
 export { ScrollBody } from './layout/ScrollBody';
 export { SectionHeader } from './layout/SectionHeader';

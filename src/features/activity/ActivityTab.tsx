@@ -1,10 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import { useMemo } from 'react';
 
 import { formatDayHeading } from '../../lib/calendarDate';
 import { useToday } from '../../lib/useToday';
-import { PlaceholderView, SectionHeader, useContentPadding, useRefreshControl } from '../../ui';
+import {
+  PlaceholderView,
+  RecyclingList,
+  SectionHeader,
+  useContentPadding,
+  useRefreshControl,
+} from '../../ui';
 import { QueryContent } from '../connectivity/QueryContent';
 import { PagingFooter } from '../messages/PagingFooter';
 import { buildFeedRows } from './activityPages';
@@ -33,7 +38,7 @@ export function ActivityTab({ projectId }: { projectId: string }) {
             message="Changes to this project appear here."
           />
         ) : (
-          <FlashList
+          <RecyclingList
             data={rows}
             keyExtractor={({ key }) => key}
             getItemType={({ kind }) => kind}

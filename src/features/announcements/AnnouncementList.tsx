@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useRef, useState } from 'react';
@@ -7,7 +7,13 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
 import type { Schemas } from '../../api/types';
 import { spacing } from '../../theme';
-import { ComposerLayout, ConfirmSheet, PlaceholderView, useRefreshControl } from '../../ui';
+import {
+  ComposerLayout,
+  ConfirmSheet,
+  PlaceholderView,
+  RecyclingList,
+  useRefreshControl,
+} from '../../ui';
 import { useUserId } from '../auth/sessionStore';
 import { requireOnline } from '../connectivity/requireOnline';
 import { ComposerNote } from '../messages/ComposerNote';
@@ -69,7 +75,7 @@ export function AnnouncementList({ project, announcements, query }: Announcement
           />
         </ScrollView>
       ) : (
-        <FlashList
+        <RecyclingList
           ref={listRef}
           data={announcements}
           keyExtractor={({ id }) => id}

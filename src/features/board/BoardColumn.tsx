@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
@@ -10,6 +10,7 @@ import {
   createStyles,
   Icon,
   PressableSurface,
+  RecyclingList,
   STATUS_LABELS,
   StatusSymbol,
 } from '../../ui';
@@ -68,7 +69,7 @@ export function BoardColumn({
           {formatNumber(tasks.length)}
         </AppText>
       </View>
-      <FlashList
+      <RecyclingList
         {...measurementProps}
         data={tasks}
         keyExtractor={getTaskId}

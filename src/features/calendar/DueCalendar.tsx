@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +17,7 @@ import {
   GroupedItem,
   GroupedList,
   MonthCalendar,
+  RecyclingList,
   SectionHeader,
   STATUS_LABELS,
   useContentPadding,
@@ -146,7 +147,7 @@ export function DueCalendar({ project, tasks }: DueCalendarProps) {
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={dayTasks}
         keyExtractor={(task) => task.id}
         renderItem={renderItem}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import Users from 'lucide-react-native/icons/users';
@@ -16,6 +15,7 @@ import {
   GroupedList,
   Icon,
   PlaceholderView,
+  RecyclingList,
   ScrollBody,
   SectionHeader,
   useContentPadding,
@@ -58,7 +58,7 @@ export function FriendList({ friendList, header, onRefresh }: FriendListProps) {
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={friends}
         keyExtractor={(friend) => friend.id}
         contentContainerStyle={contentPadding}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Archive from 'lucide-react-native/icons/archive';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -9,7 +8,14 @@ import type { Schemas } from '../../api/types';
 import { formatNumber } from '../../lib/format';
 import { useToday } from '../../lib/useToday';
 import { spacing } from '../../theme';
-import { GroupedItem, GroupedList, Icon, useContentPadding, useRefreshControl } from '../../ui';
+import {
+  GroupedItem,
+  GroupedList,
+  Icon,
+  RecyclingList,
+  useContentPadding,
+  useRefreshControl,
+} from '../../ui';
 import { useMoveQueue } from '../moves/moveQueue';
 import { ProjectCard } from './ProjectCard';
 import { recountProject } from './projectCounts';
@@ -53,7 +59,7 @@ export function ProjectList({ projects, header, onRefresh }: ProjectListProps) {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => (row === ARCHIVE_TOGGLE ? row : row.id)}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { useToday } from '../../lib/useToday';
 import {
   AppText,
   GroupedCell,
+  RecyclingList,
   SectionHeader,
   useContentPadding,
   useRefreshControl,
@@ -81,7 +81,7 @@ export function WorkList({ work, initialGroup, onRefresh }: WorkListProps) {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}

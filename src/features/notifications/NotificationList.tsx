@@ -1,6 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-
-import { GroupedCell, SectionHeader, useContentPadding, useRefreshControl } from '../../ui';
+import {
+  GroupedCell,
+  RecyclingList,
+  SectionHeader,
+  useContentPadding,
+  useRefreshControl,
+} from '../../ui';
 import { getPagingProps } from '../messages/messagePages';
 import { PagingFooter } from '../messages/PagingFooter';
 import { refreshNotifications, type useNotificationPages } from './notificationQueries';
@@ -35,7 +39,7 @@ export function NotificationList({ rows, unreadCount, query }: NotificationListP
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,6 +12,7 @@ import {
   GroupedItem,
   GroupedList,
   PressableButton,
+  RecyclingList,
   Screen,
   ScrollBody,
   SectionHeader,
@@ -47,7 +47,7 @@ export function RescheduleScreen({ projectId }: { projectId: string }) {
     );
     return (
       <>
-        <FlashList
+        <RecyclingList
           data={changes}
           keyExtractor={(change) => change.id}
           renderItem={({ item, index }) => (

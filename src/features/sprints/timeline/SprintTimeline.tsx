@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +7,7 @@ import type { Schemas } from '../../../api/types';
 import { formatCount } from '../../../lib/format';
 import { useToday } from '../../../lib/useToday';
 import { spacing } from '../../../theme';
-import { AppText, Divider, useContentPadding, useRefreshControl } from '../../../ui';
+import { AppText, Divider, RecyclingList, useContentPadding, useRefreshControl } from '../../../ui';
 import { findAssignee } from '../../tasks/assignees';
 import { TaskRow } from '../../tasks/TaskRow';
 import { indexTasks, isTaskLocked } from '../../tasks/taskRules';
@@ -84,7 +83,7 @@ export function SprintTimeline({ project, tasks, onAction }: SprintTimelineProps
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       renderItem={({ item: row, index }) => (
         <TimelineCell row={row} isLastSprint={row.sprint === sprints.at(-1)}>
