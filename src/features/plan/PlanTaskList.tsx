@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { formatCount } from '../../lib/format';
-import { GroupedCell, SectionHeader, useContentPadding } from '../../ui';
-import { buildListItems, listPhaseNames, type PlanListItem } from './planRules';
+import { GroupedCell, RecyclingList, SectionHeader, useContentPadding } from '../../ui';
+import { listPhaseNames } from '../tasks/phaseOrder';
+import { buildListItems, type PlanListItem } from './planRules';
 import { PlanTaskRow, type TaskAction } from './PlanTaskRow';
 
 interface PlanTaskListProps {
@@ -20,7 +20,7 @@ export function PlanTaskList({ project, tasks, header, onAdd, onAction }: PlanTa
   const [expandedId, setExpandedId] = useState<string>();
   const contentPadding = useContentPadding();
   const items = useMemo(
-    () => buildListItems(tasks, listPhaseNames(project, tasks)),
+    () => buildListItems(tasks, listPhaseNames(project.summary.phases, tasks)),
     [project, tasks],
   );
 
@@ -56,7 +56,7 @@ export function PlanTaskList({ project, tasks, header, onAdd, onAction }: PlanTa
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}

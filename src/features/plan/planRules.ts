@@ -19,15 +19,6 @@ export function needsGeneration({ status, plan }: Schemas['PlanState']): boolean
   return status !== 'generating';
 }
 
-/** The summary's phases in their order, then the phases that only tasks name. */
-export function listPhaseNames(project: Schemas['ProjectDetail'], tasks: readonly PlanTask[]) {
-  const names = [
-    ...project.summary.phases.map(({ name }) => name),
-    ...tasks.map(({ phase }) => phase),
-  ];
-  return [...new Set(names)].filter(Boolean);
-}
-
 /** Groups `tasks` by phase, earliest first. Tasks without a phase come last. */
 export function buildListItems(
   tasks: readonly PlanTask[],

@@ -71,7 +71,7 @@ describe('time scale', () => {
 });
 
 describe('rows', () => {
-  test('groups follow the summary, then other phases, no phase and no dates', () => {
+  test('groups follow the summary with other phases by start, then no phase and no dates', () => {
     const tasks = [
       buildTask('undated', null),
       buildTask('loose', 0, { phase: '' }),
@@ -81,7 +81,7 @@ describe('rows', () => {
       buildTask('sketch', 9, { phase: 'Design' }),
     ];
     expect(listLabels(buildLayout(tasks, ['Design', 'Unused', 'Build']))).toBe(
-      '[Design] sketch [Build] soon late [Extra] extra [No phase] loose [No dates] undated',
+      '[Extra] extra [Design] sketch [Build] soon late [No phase] loose [No dates] undated',
     );
   });
 

@@ -1,5 +1,6 @@
 import type { Schemas } from '../../../api/types';
 import { compareText } from '../../../lib/compareText';
+import { mergePhaseNames } from '../../tasks/phaseOrder';
 import { convertToDay, type DaySpan } from './days';
 import { GROUP_ROW_HEIGHT, TASK_ROW_HEIGHT } from './dimensions';
 
@@ -65,9 +66,9 @@ function compareEntries(first: Entry, second: Entry): number {
   );
 }
 
-/** Orders the groups: the summary's phases, other phases by start, no phase, then no dates. */
+/** Groups `entries`, which are sorted by start: the phases, no phase, then no dates. */
 function groupEntries(entries: readonly Entry[], phaseNames: readonly string[]) {
-  const entriesByPhase = new Map<string, Entry[]>(phaseNames.map((name) => [name, []]));
+  const entriesByPhase = new Map<string, Entry[]>();
   const unphased: Entry[] = [];
   const undated: Entry[] = [];
   for (const entry of entries) {
@@ -79,10 +80,10 @@ function groupEntries(entries: readonly Entry[], phaseNames: readonly string[]) 
   }
   const hasPhases = unphased.length + undated.length < entries.length;
   return [
-    ...Array.from(entriesByPhase, ([label, members]) => ({
+    ...mergePhaseNames(phaseNames, [...entriesByPhase.keys()]).map((label) => ({
       key: `phase:${label}`,
       label,
-      members,
+      members: entriesByPhase.get(label) ?? [],
     })),
     { key: 'unphased', label: hasPhases ? 'No phase' : 'Tasks', members: unphased },
     { key: 'undated', label: 'No dates', members: undated },

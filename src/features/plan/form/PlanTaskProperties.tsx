@@ -8,11 +8,11 @@ import { fieldLimits } from '../../../api/generated/fieldLimits';
 import type { Schemas } from '../../../api/types';
 import { DayStepper, GroupedItem, GroupedList, UserAvatar } from '../../../ui';
 import { findAssignee } from '../../tasks/assignees';
+import { listPhaseNames } from '../../tasks/phaseOrder';
 import { DependenciesRow } from '../../tasks/properties/DependenciesRow';
 import { PhaseRow } from '../../tasks/properties/PhaseRow';
 import { PropertyRow } from '../../tasks/properties/PropertyRow';
 import { AUTOMATIC_ASSIGNEE_LABEL, PlanAssigneeSheet } from '../PlanAssigneeSheet';
-import { listPhaseNames } from '../planRules';
 import { DeliverablesRow } from './DeliverablesRow';
 import type { PlanTaskFields, PlanTaskValues } from './planTaskSchema';
 
@@ -43,7 +43,7 @@ function convertToCard(task: Schemas['PlanTask'], position: number): Schemas['Ta
 export function PlanTaskProperties({ project, plan, task, control }: PlanTaskPropertiesProps) {
   const { members } = project;
   const cards = useMemo(() => plan.tasks.map(convertToCard), [plan.tasks]);
-  const phases = listPhaseNames(project, plan.tasks).map((name) => ({ name }));
+  const phaseNames = listPhaseNames(project.summary.phases, plan.tasks);
 
   const assigneeField = useController({ control, name: 'assigneeId' }).field;
   const estimate = useController({ control, name: 'estimateDays' }).field;
@@ -84,7 +84,7 @@ export function PlanTaskProperties({ project, plan, task, control }: PlanTaskPro
           />
         }
       />
-      <PhaseRow phases={phases} value={phase.value} onChange={phase.onChange} />
+      <PhaseRow phaseNames={phaseNames} value={phase.value} onChange={phase.onChange} />
       <DependenciesRow
         task={task}
         tasks={cards}

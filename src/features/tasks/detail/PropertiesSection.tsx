@@ -5,6 +5,7 @@ import { spacing } from '../../../theme';
 import { AppText, GroupedList, SectionHeader } from '../../../ui';
 import { IssueRow } from '../../github/IssueRow';
 import { SprintRow } from '../../sprints/SprintRow';
+import { listPhaseNames } from '../phaseOrder';
 import { AssigneeRow } from '../properties/AssigneeRow';
 import { DatesRow } from '../properties/DatesRow';
 import { EstimateRow } from '../properties/EstimateRow';
@@ -14,8 +15,8 @@ import { useUpdateTask } from '../taskQueries';
 import type { TaskView } from './taskView';
 
 export function PropertiesSection({ view, hasHeader }: { view: TaskView; hasHeader: boolean }) {
-  const { project, task, detail, canEdit } = view;
-  const { phases } = project.summary;
+  const { project, task, tasks, detail, canEdit } = view;
+  const phaseNames = listPhaseNames(project.summary.phases, tasks);
   const update = useUpdateTask(task.id);
   const saveValues = canEdit ? update.mutate : undefined;
 
@@ -50,9 +51,9 @@ export function PropertiesSection({ view, hasHeader }: { view: TaskView; hasHead
             onChange={saveValues && ((estimateDays) => saveValues({ estimateDays }))}
           />
         )}
-        {(phases.length > 0 || task.phase !== '') && (
+        {(phaseNames.length > 0 || task.phase !== '') && (
           <PhaseRow
-            phases={phases}
+            phaseNames={phaseNames}
             value={task.phase}
             onChange={saveValues && ((phase) => saveValues({ phase }))}
           />

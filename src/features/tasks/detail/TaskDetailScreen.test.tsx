@@ -213,3 +213,16 @@ test('a task that a teammate deletes is no longer available', async () => {
 
   expect(screen.getByText('This is no longer available')).toBeOnTheScreen();
 });
+
+test('the phase can change to one that only another task names', async () => {
+  arrangeTask();
+  const tasks = [buildTaskCard(), { ...dependency, phase: 'Launch' }];
+  server.arrange('get', '/projects/{project_id}/board', { revision: 1, tasks });
+  await renderDetail();
+
+  await pressButton(/^Phase/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Launch' }));
+  await advanceTime(0);
+
+  expect(listUpdates()).toEqual([{ phase: 'Launch' }]);
+});

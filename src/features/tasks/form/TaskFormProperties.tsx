@@ -6,6 +6,7 @@ import { useBoard, useProject } from '../../../api/queries';
 import type { Schemas } from '../../../api/types';
 import { FormField, GroupedList } from '../../../ui';
 import { SprintRow } from '../../sprints/SprintRow';
+import { listPhaseNames } from '../phaseOrder';
 import { AssigneeRow } from '../properties/AssigneeRow';
 import { DateRow } from '../properties/DateRow';
 import { DependenciesRow } from '../properties/DependenciesRow';
@@ -25,7 +26,7 @@ export function TaskFormProperties({ projectId, task, control }: TaskFormPropert
   const tasks = useBoard(projectId).data?.tasks;
   const members = project?.members ?? [];
   const sprints = project?.sprints ?? [];
-  const phases = project?.summary.phases ?? [];
+  const phaseNames = listPhaseNames(project?.summary.phases ?? [], tasks ?? []);
 
   const assignee = useController({ control, name: 'assigneeId' }).field;
   const start = useController({ control, name: 'startDate', rules: { deps: 'dueDate' } }).field;
@@ -55,8 +56,8 @@ export function TaskFormProperties({ projectId, task, control }: TaskFormPropert
           <SprintRow sprints={sprints} value={sprint.value} onChange={sprint.onChange} />
         )}
         <EstimateRow value={estimate.value} onChange={estimate.onChange} />
-        {(phases.length > 0 || !!task?.phase) && (
-          <PhaseRow phases={phases} value={phase.value} onChange={phase.onChange} />
+        {(phaseNames.length > 0 || !!task?.phase) && (
+          <PhaseRow phaseNames={phaseNames} value={phase.value} onChange={phase.onChange} />
         )}
         {tasks && (
           <DependenciesRow

@@ -4,15 +4,15 @@ import { OptionsSheet } from '../../../ui';
 import { PropertyRow } from './PropertyRow';
 
 interface PhaseRowProps {
-  phases: readonly { name: string }[];
+  phaseNames: readonly string[];
   /** The phase's name, or an empty string for none. */
   value: string;
   onChange?: (phase: string) => void;
 }
 
-export function PhaseRow({ phases, value, onChange }: PhaseRowProps) {
-  // A task keeps its phase after the summary renames or drops it.
-  const names = new Set([...phases.map(({ name }) => name), value, '']);
+export function PhaseRow({ phaseNames, value, onChange }: PhaseRowProps) {
+  // A form keeps its value after a teammate renames or drops that phase.
+  const names = new Set([...phaseNames, value, '']);
   const options = [...names].map((name) => ({ value: name, label: name || 'No phase' }));
   return (
     <PropertyRow
