@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { api } from '../../api/client';
@@ -10,15 +10,19 @@ function fetchPage(projectId: string, cursor?: number, signal?: AbortSignal) {
   return api.get('/projects/{project_id}/activity', request);
 }
 
+export function getActivityQueryOptions(projectId: string) {
+  return queryOptions({
+    queryKey: getProjectKey(projectId, 'activity'),
+    queryFn: ({ signal }) => fetchPage(projectId, undefined, signal),
+  });
+}
+
 /**
  * Only the first page is a query, so only it is refetched after a change and saved for offline use.
  * Older events are component state.
  */
 export function useActivityFeed(projectId: string) {
-  const query = useQuery({
-    queryKey: getProjectKey(projectId, 'activity'),
-    queryFn: ({ signal }) => fetchPage(projectId, undefined, signal),
-  });
+  const query = useQuery(getActivityQueryOptions(projectId));
   const [mergedPage, setMergedPage] = useState(query.data);
   const [feed, setFeed] = useState(query.data);
   if (query.data !== mergedPage) {

@@ -11,6 +11,7 @@ import { discardDraft, type Draft, getDraft, saveDraft } from '../messages/draft
 import { decodeMentions } from '../messages/mentionText';
 import { getPagingProps } from '../messages/messagePages';
 import { PagingFooter } from '../messages/PagingFooter';
+import { ProjectOfflineBanner } from '../moves/ProjectOfflineBanner';
 import type { TaskView } from '../tasks/detail/taskView';
 import { CommentComposer } from './CommentComposer';
 import { CommentMenu } from './CommentMenu';
@@ -80,6 +81,7 @@ export function CommentThread({ view, isComposing }: { view: TaskView; isComposi
 
   return (
     <ComposerLayout composer={composer}>
+      {query.data && <ProjectOfflineBanner projectId={project.id} />}
       <QueryContent query={query} subject="comments" skeleton={<CommentsSkeleton />}>
         {(comments) =>
           comments.length === 0 ? (

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildComment } from '../../../dev/fakeServer/discussionFixtures';
 import {
@@ -119,4 +119,14 @@ test('only the user’s own comment has actions', async () => {
   await renderComments();
 
   expect(screen.getAllByRole('button', { name: 'Comment actions' })).toHaveLength(1);
+});
+
+test('a thread that is not cached claims no offline copy', async () => {
+  server.arrange('get', COMMENTS_PATH, refuseWith(500, 'internal_error'));
+  await renderComments();
+
+  act(() => device.setHasNetwork(false));
+
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.queryByText(/showing your copy/)).not.toBeOnTheScreen();
 });

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 
 import { AppBar, Screen } from '../../ui';
 import { QueryContent } from '../connectivity/QueryContent';
-import { ProjectOfflineBanner } from '../moves/ProjectOfflineBanner';
 import { goBack } from '../shell/navigation';
 import { useTaskView } from '../tasks/detail/useTaskView';
 import { CommentsSkeleton, CommentThread } from './CommentThread';
@@ -29,12 +28,7 @@ export function CommentsScreen({ projectId, taskId, isComposing }: CommentsScree
         textAction={query.data && { label: 'View task', onPress: showTask }}
       />
       <QueryContent query={query} subject="comments" skeleton={<CommentsSkeleton />}>
-        {(view) => (
-          <>
-            <ProjectOfflineBanner projectId={projectId} />
-            <CommentThread view={view} isComposing={isComposing} />
-          </>
-        )}
+        {(view) => <CommentThread view={view} isComposing={isComposing} />}
       </QueryContent>
     </Screen>
   );

@@ -70,6 +70,28 @@ test('New task explains itself while offline', async () => {
   expect(screen.getByText('You’re offline. Reconnect to do this.')).toBeOnTheScreen();
 });
 
+test.each([
+  ['overview', '/projects/{project_id}/forecast'],
+  ['activity', '/projects/{project_id}/activity'],
+] as const)('%s claims no offline copy without its own cached data', async (tab, path) => {
+  server.arrange('get', path, refuseWith(500, 'internal_error'));
+  await renderProject(tab);
+
+  act(() => device.setHasNetwork(false));
+
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.queryByText(/showing your copy/)).not.toBeOnTheScreen();
+});
+
+test.each(['overview', 'kanban', 'activity'])('%s names its offline copy', async (tab) => {
+  server.arrange('get', '/projects/{project_id}/activity', { items: [], nextCursor: null });
+  await renderProject(tab);
+
+  act(() => device.setHasNetwork(false));
+
+  expect(screen.getByText(/showing your copy/)).toBeOnTheScreen();
+});
+
 test('the owner of an empty project can generate tasks', async () => {
   await renderProject();
 

@@ -5,13 +5,13 @@ import { isUnavailableError } from '../../api/apiError';
 import { useProject } from '../../api/queries';
 import { AppBar, Screen, ViewTabs } from '../../ui';
 import { QueryContent } from '../connectivity/QueryContent';
-import { ProjectOfflineBanner } from '../moves/ProjectOfflineBanner';
 import { OverviewSkeleton } from '../overview/OverviewSkeleton';
 import { goBack } from '../shell/navigation';
 import { TabPanel } from '../shell/TabPanel';
 import { ArchivedNotice } from './ArchivedNotice';
 import { ProjectHeader } from './ProjectHeader';
 import { PROJECT_TABS } from './projectTabs';
+import { TabOfflineBanner } from './TabOfflineBanner';
 
 interface ProjectScreenProps {
   projectId: string;
@@ -53,7 +53,7 @@ export function ProjectScreen({ projectId, tab }: ProjectScreenProps) {
       <QueryContent query={query} subject="this project" skeleton={<OverviewSkeleton />}>
         {(project) => (
           <>
-            <ProjectOfflineBanner projectId={projectId} />
+            <TabOfflineBanner projectId={projectId} tab={selectedTab.value} />
             {project.archived && <ArchivedNotice ownerId={project.ownerId} />}
             {PROJECT_TABS.map(({ value, Content }) => (
               <ProjectTabPanel
