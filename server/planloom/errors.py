@@ -59,7 +59,7 @@ class ErrorCode(StrEnum):
     GITHUB_WRITE_ACCESS_MISSING = auto()
 
     # Plans and reschedules
-    DEPENDENCY_LIMIT_EXCEEDED = auto()
+    DEPENDENCY_LIMIT_EXCEEDED = auto()  # maxCount
     PLAN_CHANGED = auto()
     RESCHEDULE_OUTDATED = auto()
     SCHEDULE_TOO_LONG = auto()
@@ -77,7 +77,7 @@ class ErrorCode(StrEnum):
     # Friends, members and invites
     EMAIL_NOT_VERIFIED = auto()
     INVALID_INVITE = auto()
-    MEMBER_LIMIT_EXCEEDED = auto()
+    MEMBER_LIMIT_EXCEEDED = auto()  # maxCount
     NOT_FRIEND = auto()
     NOT_MEMBER = auto()
     OWNER_CANNOT_LEAVE = auto()

@@ -1,3 +1,4 @@
+import { formatNumber } from '../lib/format';
 import { ApiError, type ApiErrorCode } from './apiError';
 
 const UNEXPECTED_MESSAGE = 'Something went wrong. Try again.';
@@ -5,8 +6,11 @@ const UNREACHABLE_MESSAGE = 'Couldn’t reach Planloom. Check your connection an
 
 export const OFFLINE_MESSAGE = 'You’re offline. Reconnect to do this.';
 
+/** A function receives the error's `details.maxCount`, formatted. */
+type Message = string | ((limit: string) => string);
+
 /** A new server error code is a type error until it has its wording here. */
-const MESSAGES: Record<ApiErrorCode, string> = {
+const MESSAGES: Record<ApiErrorCode, Message> = {
   // Raised by the app
   offline: OFFLINE_MESSAGE,
   network_error: UNREACHABLE_MESSAGE,
@@ -45,8 +49,8 @@ const MESSAGES: Record<ApiErrorCode, string> = {
 
   // Deliverables and outputs
   deliverable_accepted: 'This deliverable is accepted. The owner must reopen it first.',
-  deliverable_limit_exceeded: 'A project can have up to 100 deliverables.',
-  output_limit_exceeded: 'A task or a deliverable can have up to 50 outputs.',
+  deliverable_limit_exceeded: (limit) => `A project can have up to ${limit} deliverables.`,
+  output_limit_exceeded: (limit) => `A task or a deliverable can have up to ${limit} outputs.`,
 
   // GitHub
   github_already_linked: 'This project already has a repository.',
@@ -66,7 +70,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   github_write_access_missing: 'Your GitHub account needs write access to this repository.',
 
   // Plans and reschedules
-  dependency_limit_exceeded: 'A task can wait on up to 100 other tasks.',
+  dependency_limit_exceeded: (limit) => `A task can wait on up to ${limit} other tasks.`,
   plan_changed: 'The plan has changed. Check it and try again.',
   reschedule_outdated: 'The tasks have changed. Check the new dates and try again.',
   schedule_too_long: 'This schedule would run past the year 2100.',
@@ -84,7 +88,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   // Friends, members and invites
   email_not_verified: 'Verify your email to find friends.',
   invalid_invite: 'This invite is wrong or has expired. Check the code, or ask for a new one.',
-  member_limit_exceeded: 'A project can have up to 100 members.',
+  member_limit_exceeded: (limit) => `A project can have up to ${limit} members.`,
   not_friend: 'Only accepted friends can join a project.',
   mention_not_member: 'Someone you mentioned is no longer in the project. Remove that mention.',
   not_member: 'This person is no longer in the project.',
@@ -93,7 +97,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   // Sprints
   another_sprint_active: 'One sprint is active at a time.',
   sprint_closed: 'That sprint has been closed.',
-  sprint_limit_exceeded: 'A project can have up to 200 sprints.',
+  sprint_limit_exceeded: (limit) => `A project can have up to ${limit} sprints.`,
   sprint_not_found: 'That sprint was deleted. Choose another.',
   sprint_not_started: 'This sprint hasn’t started yet.',
   sprint_overlap: 'These dates overlap another sprint.',
@@ -103,13 +107,17 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   dependency_cycle: 'This would create a loop',
   dependency_not_found: 'A task in “Blocked by” was deleted. Check the list and try again.',
   stale_move: 'Someone moved this task after you did. We kept the latest version.',
-  step_limit_exceeded: 'A task can have up to 100 steps.',
-  task_limit_exceeded: 'A project can have up to 10,000 tasks.',
+  step_limit_exceeded: (limit) => `A task can have up to ${limit} steps.`,
+  task_limit_exceeded: (limit) => `A project can have up to ${limit} tasks.`,
   task_locked: 'This task is locked until the tasks it waits on are done.',
 };
 
 /** Returns the sentence that the user reads for `error`. */
 export function getErrorMessage(error: unknown): string {
+  if (!(error instanceof ApiError)) return UNEXPECTED_MESSAGE;
   // A newer server can send a code that this build does not know.
-  return (error instanceof ApiError && MESSAGES[error.code]) || UNEXPECTED_MESSAGE;
+  const message = MESSAGES[error.code] ?? UNEXPECTED_MESSAGE;
+  if (typeof message === 'string') return message;
+  const { maxCount } = error.details;
+  return typeof maxCount === 'number' ? message(formatNumber(maxCount)) : UNEXPECTED_MESSAGE;
 }

@@ -2,6 +2,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 from planloom.errors import ApiError, ErrorCode
+from planloom.planning.drafts import MAX_DEPENDENCY_COUNT
 from planloom.planning.errors import PlanningError, PlanningErrorCode
 
 _ERROR_CODES = {
@@ -20,4 +21,6 @@ def convert_planning_errors() -> Iterator[None]:
     try:
         yield
     except PlanningError as error:
-        raise ApiError(_ERROR_CODES[error.code], str(error)) from error
+        is_limit = error.code is PlanningErrorCode.TOO_MANY_DEPENDENCIES
+        details = {"maxCount": MAX_DEPENDENCY_COUNT} if is_limit else None
+        raise ApiError(_ERROR_CODES[error.code], str(error), details) from error

@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { corners } from '../../theme';
 import { AppText, createStyles, Divider, PlaceholderView, PlanIllustration } from '../../ui';
 import { requireOnline } from '../connectivity/requireOnline';
+import { MAX_PAGE_COUNT } from '../create/documentLimits';
 import { JoinSheet } from '../invites/JoinSheet';
 
 const STEPS = [
-  { title: 'Upload your brief', detail: 'Any text PDF, up to 60 pages.' },
+  { title: 'Upload your brief', detail: `Any text PDF, up to ${MAX_PAGE_COUNT} pages.` },
   { title: 'Check the summary', detail: 'Every item points to the page it came from.' },
   { title: 'Accept the plan', detail: 'Tasks arrive with owners, dates and an order.' },
 ];
