@@ -30,7 +30,13 @@ def shorten_text(text: str, language: Language, target_length: int) -> str:
     if all_cuts and not is_tolerable:
         nearest_cut = min(all_cuts, key=lambda cut: abs(cut - target_length))
         return text[:nearest_cut].rstrip(",")
-    return text if len(text) <= max_length else text[:max_length].rsplit(" ", 1)[0] + "…"
+    return text if len(text) <= max_length else truncate_text(text, max_length)
+
+
+def truncate_text(text: str, max_length: int) -> str:
+    """Cut text after a word, or inside a word when the words before it are too short to inform."""
+    space_index = text.rfind(" ", MIN_INFORMATIVE_LENGTH, max_length)
+    return text[: max_length if space_index == -1 else space_index] + "…"
 
 
 def find_longest_prefix(text: str, language: Language, max_length: int) -> str:

@@ -90,3 +90,10 @@ def test_equipment_is_set_up_and_keeps_its_brand(draft_by_title):
 
 def test_unrecognized_deliverable_gets_a_neutral_verb(draft_plan):
     assert get_title(draft_plan, "Harbor mural", "Town square") == "Deliver the harbor mural"
+
+
+def test_word_longer_than_a_title_is_cut_instead_of_dropped(draft_plan):
+    title = get_title(draft_plan, "Hochwasserschutz" * 7, "Town square")
+
+    assert title.casefold().startswith("deliver the hochwasserschutzhochwasserschutz")
+    assert title.endswith("…")
