@@ -63,6 +63,10 @@ describe.each([themes.dark, themes.light])('the $scheme theme', (theme) => {
     },
   );
 
+  test.each<ColorToken>(['layer0', 'layer1'])('a skeleton has 1.2:1 contrast on %s', (layer) => {
+    expect(getContrast(colors.skeletonFill, colors[layer])).toBeGreaterThanOrEqual(1.2);
+  });
+
   test.each<[ColorToken, ColorToken]>([
     ['actionForeground', 'actionFill'],
     ['actionForeground', 'actionPressed'],

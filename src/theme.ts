@@ -28,6 +28,7 @@ const darkColors = {
   statusOverdue: '#FA7B7B',
   statusCritical: '#2FD0E0',
   statusWarning: '#F5A04A',
+  skeletonFill: '#2A2A2A',
   switchThumb: '#FFFFFF',
   backdrop: '#00000099',
 };
@@ -61,6 +62,7 @@ const lightColors: Palette = {
   statusOverdue: '#BA2020',
   statusCritical: '#006B7D',
   statusWarning: '#A04600',
+  skeletonFill: '#DCDCD9',
   switchThumb: '#FFFFFF',
   backdrop: '#00000099',
 };

@@ -11,6 +11,8 @@ test('account', async ({ page, openApp, captureScreen }) => {
   await openApp(await signInSeededUser('maya'), '/account');
   await expect(page.getByText('maya@example.com')).toBeVisible();
   await captureScreen('account');
+  await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
+  await captureScreen('account-scrolled');
 
   await page.getByRole('button', { name: 'Edit name' }).tap();
   await captureScreen('edit-name');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
+  addMembers,
   captureQueryStates,
   connectGitHub,
   createDeliverable,
@@ -91,6 +92,18 @@ test('a task and its pull request', async ({ page, openApp, captureScreen }) => 
   await page.goto(`/projects/${projectId}?tab=activity`);
   await expect(page.getByText('GitHub').first()).toBeVisible();
   await captureScreen('activity');
+});
+
+test('a member’s task without an issue', async ({ page, openApp, captureScreen }) => {
+  const [owner, member] = await Promise.all([createUser(), createUser()]);
+  const { projectId } = await createLinkedProject(owner);
+  await addMembers(owner, projectId, [member]);
+  const task = { title: 'Build the dock API', assigneeId: member.id };
+  const taskId = await createTask(owner, projectId, task);
+  await openApp(member, `/projects/${projectId}/tasks/${taskId}`);
+  await tapButton(page, 'GitHub issue, None');
+  await expect(page.getByRole('button', { name: 'Create an issue' })).toBeVisible();
+  await captureScreen('member-issue-sheet');
 });
 
 test('the sample project, for a member', async ({ page, openApp, captureScreen }) => {

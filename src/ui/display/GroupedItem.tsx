@@ -1,11 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, spacing, type ColorToken } from '../../theme';
 import { AppText } from '../foundation/AppText';
 import { Icon, type IconComponent } from '../foundation/Icon';
 import { PressableSurface, type PressableSurfaceProps } from './PressableSurface';
+
+/** At a font scale of 1. A value that would leave the title less than this goes below it. */
+const MIN_TITLE_WIDTH = 96;
 
 const VARIANTS = {
   default: { title: 'foregroundHigh', icon: 'foregroundMedium' },
@@ -61,6 +64,7 @@ export function GroupedItem({
 }: GroupedItemProps) {
   const colors = VARIANTS[surfaceProps.disabled ? 'muted' : variant];
   const isProperty = variant === 'property';
+  const titleBasis = { flexBasis: MIN_TITLE_WIDTH * useWindowDimensions().fontScale };
 
   return (
     <View style={styles.row}>
@@ -70,39 +74,45 @@ export function GroupedItem({
       >
         {leading}
         {icon && <Icon icon={icon} color={iconColor ?? colors.icon} />}
-        <View style={isProperty ? styles.propertyText : styles.text}>
-          <View style={styles.inline}>
-            <AppText
-              weight={isProperty ? '400' : '500'}
-              color={colors.title}
-              numberOfLines={titleLineCount}
-              style={styles.shrink}
-            >
-              {title}
-            </AppText>
-            {titleAccessory}
+        <View style={[styles.titleAndValue, !isProperty && styles.wrap]}>
+          <View style={isProperty ? styles.propertyText : [styles.text, titleBasis]}>
+            <View style={styles.inline}>
+              <AppText
+                weight={isProperty ? '400' : '500'}
+                color={colors.title}
+                numberOfLines={titleLineCount}
+                style={styles.shrink}
+              >
+                {title}
+              </AppText>
+              {titleAccessory}
+            </View>
+            {!!subtitle && (
+              <AppText
+                variant="labelMedium"
+                color="foregroundLow"
+                numberOfLines={subtitleLineCount}
+              >
+                {subtitle}
+              </AppText>
+            )}
           </View>
-          {!!subtitle && (
-            <AppText variant="labelMedium" color="foregroundLow" numberOfLines={subtitleLineCount}>
-              {subtitle}
-            </AppText>
+          {!!value && (
+            <View style={[styles.inline, styles.shrink]}>
+              {valueLeading}
+              <AppText
+                variant={isProperty ? 'bodyMedium' : 'labelLarge'}
+                weight={isProperty ? '500' : '400'}
+                color={valueColor ?? (isProperty ? 'foregroundHigh' : 'foregroundMedium')}
+                numberOfLines={isProperty && !valueLeading ? 2 : 1}
+                align="right"
+                style={styles.shrink}
+              >
+                {value}
+              </AppText>
+            </View>
           )}
         </View>
-        {!!value && (
-          <View style={[styles.inline, isProperty ? styles.shrink : styles.value]}>
-            {valueLeading}
-            <AppText
-              variant={isProperty ? 'bodyMedium' : 'labelLarge'}
-              weight={isProperty ? '500' : '400'}
-              color={valueColor ?? (isProperty ? 'foregroundHigh' : 'foregroundMedium')}
-              numberOfLines={isProperty && !valueLeading ? 2 : 1}
-              align="right"
-              style={styles.shrink}
-            >
-              {value}
-            </AppText>
-          </View>
-        )}
         {trailing}
         {chevron && <Icon icon={ChevronRight} size={16} color="foregroundLow" />}
       </PressableSurface>
@@ -123,11 +133,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.cardPadding,
   },
   beforeControl: { paddingRight: 10 },
-  text: { flex: 1, gap: 1 },
-  propertyText: { flexGrow: 1, maxWidth: '60%', marginRight: 'auto', gap: 1 },
+  titleAndValue: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: 12 },
+  wrap: { flexWrap: 'wrap' },
+  text: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  propertyText: { flexGrow: 1, maxWidth: '75%', marginRight: 'auto', gap: 1 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrink: { flexShrink: 1 },
-  value: { maxWidth: '50%' },
   control: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -68,7 +68,9 @@ interface SkeletonBlockProps {
 /** A rounded bar in place of a line of text; equal sides make a circle. */
 export function SkeletonBlock({ width = '100%', height = 12, style }: SkeletonBlockProps) {
   const { colors } = useTheme();
-  return <View style={[corners.full, { width, height, backgroundColor: colors.layer2 }, style]} />;
+  return (
+    <View style={[corners.full, { width, height, backgroundColor: colors.skeletonFill }, style]} />
+  );
 }
 
 /** A group of two-line rows, for use inside `Skeleton`. */

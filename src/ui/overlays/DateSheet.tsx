@@ -1,7 +1,6 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 
+import { formatDateWithWeekday } from '../../lib/calendarDate';
 import { ButtonRow } from '../controls/ButtonRow';
 import { selectRangeDate, type DateRange, type DateSelection } from '../controls/dateRange';
 import { MonthCalendar } from '../controls/MonthCalendar';
@@ -69,9 +68,9 @@ export function DateRangeSheet(props: DateSheetProps<DateRange>) {
   return props.visible ? <OpenDateRangeSheet {...props} /> : null;
 }
 
-function describeSelection(selection: DateSelection | null): string {
+function describeSelection(selection: DateSelection | null, today?: string): string {
   if (!selection) return 'Choose the first day.';
-  const formatDate = (date: string) => format(parseISO(date), 'EEE, MMM d');
+  const formatDate = (date: string) => formatDateWithWeekday(date, today);
   const end = selection.end ? formatDate(selection.end) : 'choose the last day';
   return `${formatDate(selection.start)} – ${end}`;
 }
@@ -97,7 +96,7 @@ function OpenDateRangeSheet({
     <ModalSheet
       visible={visible}
       title={title}
-      subtitle={describeSelection(selection)}
+      subtitle={describeSelection(selection, calendarProps.today)}
       onClose={onClose}
       footer={
         <ButtonRow>

@@ -186,4 +186,19 @@ describe('DateRangeSheet', () => {
     pressButton('Save');
     expect(onChange).toHaveBeenCalledWith(expected);
   });
+
+  test('names the year of a date outside the current year', () => {
+    const value = { start: '2027-12-20', end: '2028-01-07' };
+    openSheet((props) => (
+      <DateRangeSheet
+        {...props}
+        title="Dates"
+        today="2027-03-17"
+        value={value}
+        onChange={jest.fn()}
+      />
+    ));
+
+    expect(screen.getByText('Mon, Dec 20 – Fri, Jan 7, 2028')).toBeOnTheScreen();
+  });
 });
