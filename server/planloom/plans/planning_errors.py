@@ -1,6 +1,8 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+from pydantic import JsonValue
+
 from planloom.errors import ApiError, ErrorCode
 from planloom.planning.drafts import MAX_DEPENDENCY_COUNT
 from planloom.planning.errors import PlanningError, PlanningErrorCode
@@ -13,6 +15,9 @@ _ERROR_CODES = {
     PlanningErrorCode.TOO_MANY_DEPENDENCIES: ErrorCode.DEPENDENCY_LIMIT_EXCEEDED,
     PlanningErrorCode.SCHEDULE_TOO_LONG: ErrorCode.SCHEDULE_TOO_LONG,
 }
+_DETAILS: dict[PlanningErrorCode, dict[str, JsonValue]] = {
+    PlanningErrorCode.TOO_MANY_DEPENDENCIES: {"maxCount": MAX_DEPENDENCY_COUNT},
+}
 
 
 @contextmanager
@@ -21,6 +26,4 @@ def convert_planning_errors() -> Iterator[None]:
     try:
         yield
     except PlanningError as error:
-        is_limit = error.code is PlanningErrorCode.TOO_MANY_DEPENDENCIES
-        details = {"maxCount": MAX_DEPENDENCY_COUNT} if is_limit else None
-        raise ApiError(_ERROR_CODES[error.code], str(error), details) from error
+        raise ApiError(_ERROR_CODES[error.code], str(error), _DETAILS.get(error.code)) from error
