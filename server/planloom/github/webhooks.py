@@ -5,6 +5,7 @@ import hmac
 from http import HTTPStatus
 from uuid import UUID
 
+from cryptography.fernet import InvalidToken
 from flask import request
 from pydantic import BaseModel, ValidationError
 from sqlalchemy import select
@@ -51,7 +52,11 @@ def receive_github_webhook(project_id: UUID) -> None:
     repository = get_session().get(GitHubRepository, project_id)
     if repository is None or repository.encrypted_webhook_secret is None:
         raise NotFoundError("Webhook of project", project_id)
-    delivery = _read_delivery(decrypt_text(repository.encrypted_webhook_secret))
+    try:
+        secret = decrypt_text(repository.encrypted_webhook_secret)
+    except InvalidToken:
+        raise NotFoundError("Webhook of project", project_id) from None
+    delivery = _read_delivery(secret)
     if repository.connected_user_id is None:
         return
     event = request.headers.get("X-GitHub-Event", "")

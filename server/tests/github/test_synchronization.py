@@ -1,9 +1,11 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import update
 
 from dev.fake_github.state import Fault
 from planloom.github.inbound import enqueue_due_github_polls, poll_github_repository
+from planloom.github.models import GitHubRepository
 from planloom.github.webhooks import compute_signature
 from planloom.tasks.models import TaskDependency
 from tests.api_client import get_error
@@ -277,6 +279,17 @@ def test_a_bad_signature_is_refused(
     response = anonymous.post(f"/github/webhooks/{project.id}", data=delivery.body, headers=headers)
     assert get_error(response) == (401, "unauthenticated")
     assert get_task(task)["githubIssueNumber"] == 1
+
+
+def test_a_webhook_whose_secret_cannot_be_decrypted_is_unknown(
+    repository, anonymous, project, session
+):
+    session.execute(update(GitHubRepository).values(encrypted_webhook_secret="another key"))
+    session.commit()
+
+    response = anonymous.post(f"/github/webhooks/{project.id}", data=b"{}")
+
+    assert get_error(response) == (404, "not_found")
 
 
 def test_the_signature_matches_githubs_test_vector():
