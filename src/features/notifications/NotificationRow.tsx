@@ -77,8 +77,9 @@ const useStyles = createStyles(({ graphicColors }) => ({
     paddingHorizontal: spacing.cardPadding,
   },
   text: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-  title: { flex: 1 },
+  // The time moves below a title that it would squeeze.
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 8 },
+  title: { flexGrow: 1, flexBasis: 140 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingTop: 2 },
   unreadDot: { ...corners.full, width: 8, height: 8, backgroundColor: graphicColors.selection },
 }));

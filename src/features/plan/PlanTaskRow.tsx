@@ -63,10 +63,12 @@ export const PlanTaskRow = memo(function PlanTaskRow({
             <AppText weight="500" style={styles.title}>
               {task.title}
             </AppText>
-            {task.isCritical && <StatusSymbol status="critical" size={14} />}
-            <AppText variant="labelMedium" color="foregroundMedium" style={styles.dates}>
-              {dates}
-            </AppText>
+            <View style={styles.timing}>
+              {task.isCritical && <StatusSymbol status="critical" size={14} />}
+              <AppText variant="labelMedium" color="foregroundMedium" style={styles.dates}>
+                {dates}
+              </AppText>
+            </View>
           </View>
           <AppText
             variant="labelMedium"
@@ -122,8 +124,10 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.cardPadding,
   },
   text: { flex: 1, gap: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  title: { flexShrink: 1 },
-  dates: { flexShrink: 0, maxWidth: '60%', marginLeft: 'auto', paddingLeft: 6, textAlign: 'right' },
+  // The dates move below a title that they would squeeze.
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  title: { flexGrow: 1, flexBasis: '50%' },
+  timing: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  dates: { flexShrink: 1 },
   details: { gap: 12, paddingHorizontal: spacing.cardPadding, paddingBottom: spacing.cardPadding },
 }));

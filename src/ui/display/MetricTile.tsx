@@ -5,6 +5,9 @@ import { COMPACT_FONT_SCALE_LIMIT, corners, type ColorToken } from '../../theme'
 import { AppText } from '../foundation/AppText';
 import { ContentCard } from './ContentCard';
 
+// Any larger, "progress" breaks in a row of four tiles on a 320-point screen.
+const LABEL_FONT_SCALE_LIMIT = 1.1;
+
 interface MetricTileProps {
   value: number;
   label: string;
@@ -36,7 +39,7 @@ export function MetricTile({ value, label, symbol, valueColor, onPress }: Metric
         weight="500"
         color="foregroundMedium"
         style={styles.label}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
       >
         {label}
       </AppText>

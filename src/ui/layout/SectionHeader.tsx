@@ -38,7 +38,7 @@ export function SectionHeader({
         {label}
       </AppText>
       {count !== undefined && (
-        <AppText variant="labelMedium" weight="500" color="foregroundLow">
+        <AppText variant="labelMedium" weight="500" color="foregroundLow" style={styles.count}>
           {count}
         </AppText>
       )}
@@ -49,7 +49,7 @@ export function SectionHeader({
           weight="500"
           color="foregroundLow"
           align="right"
-          style={styles.label}
+          style={styles.detail}
         >
           {detail}
         </AppText>
@@ -70,6 +70,8 @@ const styles = StyleSheet.create({
   },
   first: { paddingTop: 4 },
   label: { flexShrink: 1 },
+  count: { maxWidth: '55%' },
+  detail: { flexShrink: 1, maxWidth: '55%' },
   spacer: { flexGrow: 1 },
   // The group below covers the end of the link's target, so the target extends upwards instead.
   action: { marginTop: -20, marginBottom: -8, paddingTop: 12 },
