@@ -83,6 +83,7 @@ def _read_children(section: Node, rules: EntryRules) -> list[Entry]:
     listed: list[Entry] = []
     labelled: list[Entry] = []
     subheadings: list[Entry] = []
+    has_markers = any(child.block and child.block.marker for child in section.children)
     for child in section.children:
         if child.table:
             listed += read_entries(child, rules) if _continues_entries(child, listed, rules) else []
@@ -90,7 +91,7 @@ def _read_children(section: Node, rules: EntryRules) -> list[Entry]:
             break
         elif _is_other_subject(child, rules) or _CAPTION_PATTERN.match(child.text):
             continue
-        elif _is_group(child, rules) or _is_period_divider(child, rules):
+        elif _is_group(child, rules) or (has_markers and _is_period_divider(child, rules)):
             listed += collect_entries(child, rules)
         elif child.kind == NodeKind.LIST_ITEM or (
             child.kind == NodeKind.PARAGRAPH and _has_attributes(child)
@@ -202,13 +203,11 @@ def _introduces_list(node: Node, rules: EntryRules) -> bool:
 
 
 def _is_period_divider(node: Node, rules: EntryRules) -> bool:
-    """Return whether node is a line such as "Milestone 2: May 3" between the items of a list."""
+    """Return whether node is a line such as "Milestone 2: May 3", with no list marker."""
     return (
         rules.groups_by_period
         and not (node.children or node.block is None or node.block.marker)
-        and node.parent is not None
         and bool(_PERIOD_TERMS.match(node.text))
-        and any(other.block and other.block.marker for other in node.parent.children)
     )
 
 

@@ -54,11 +54,16 @@ def split_sentences(text: str) -> list[str]:
     start = 0
     for match in _SENTENCE_END_PATTERN.finditer(text):
         last_word = text[text.rfind(" ", 0, match.start()) + 1 : match.start()]
-        is_initial = len(last_word) == 1 and _INITIAL_PATTERN.search(text[start : match.start()])
+        is_initial = len(last_word) == 1 and _ends_with_initial(text[start : match.start()])
         if not is_initial and not _ABBREVIATION_TERMS.fullmatch(last_word):
             sentences.append(text[start : match.end() - 1])
             start = match.end()
     return [*sentences, text[start:]]
+
+
+def _ends_with_initial(text: str) -> bool:
+    last_words = text.rsplit(" ", 2)[-2:]
+    return bool(_INITIAL_PATTERN.search(" ".join(last_words)))
 
 
 def shorten_phrase(text: str, max_word_count: int) -> str:

@@ -16,8 +16,9 @@ TIME_RANGE_EXPRESSION = (
     rf"(?:(?: ?[-–—&,/] ?| <dates.range> )(?:{TIME_EXPRESSION}|\d+(?:st|nd|rd|th)?\b)){{0,3}}"
 )
 TIME_TERMS = Terms(TIME_EXPRESSION)
+# The repetition is bounded because a word such as "due" matches both alternatives.
 _QUALIFIED_TIME_EXPRESSION = (
-    rf"\(?(?:(?:<dates.prepositions>|<columns.times>):?[ -])*(?:\d\d? ?[-–] ?)?"
+    rf"\(?(?:(?:<dates.prepositions>|<columns.times>):?[ -]){{0,6}}(?:\d\d? ?[-–] ?)?"
     rf"{TIME_RANGE_EXPRESSION}"
 )
 LEADING_TIME_TERMS = Terms(_QUALIFIED_TIME_EXPRESSION)

@@ -22,6 +22,7 @@ from planloom.analysis.builtin.sections import Sections
 from planloom.analysis.builtin.times import LEADING_TIME_TERMS, TIME_ONLY_TERMS, TIME_TERMS
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
+from planloom.analysis.schemas import MAX_ITEM_COUNT
 
 _RULES = EntryRules(
     SCHEDULE_TOPICS,
@@ -83,7 +84,7 @@ def _read_following_siblings(heading: Node) -> Schedule:
     """Read the dated headings after an empty section, whose subheadings have its own style."""
     siblings = heading.parent.children if heading.parent else []
     following = siblings[siblings.index(heading) + 1 :] if heading.kind == NodeKind.HEADING else []
-    nodes = takewhile(lambda node: TIME_TERMS.search(node.text), following)
+    nodes = takewhile(lambda node: TIME_TERMS.search(node.text), following[:MAX_ITEM_COUNT])
     return Schedule([create_entry(replace(node, parent=heading)) for node in nodes])
 
 
@@ -137,7 +138,7 @@ def _find_series(nodes: list[Node]) -> Iterator[Schedule]:
             continue
         series = series_by_word.setdefault(match["word"].removesuffix("s"), [{}])
         number = match["ordinal"] or match["number"].strip()
-        if number in list(series[-1])[:-1]:
+        if number in series[-1] and number != next(reversed(series[-1])):
             series.append({})
         if "." not in number or number.partition(".")[0] not in series[-1]:
             series[-1].setdefault(number, node)
