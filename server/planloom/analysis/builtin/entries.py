@@ -13,6 +13,7 @@ from planloom.analysis.builtin.vocabulary import Terms
 NUMBER_EXPRESSION = (
     r" ?[#-]?(?:\d{1,2}(?:\.\d{1,2})*[a-z]?|(?<= )(?:[ivx]{1,4}|[a-f](?=[:.]| [-–—])))\b"
 )
+REFERENCE_TERMS = Terms(r"\b<sentences.reference>\b")
 
 _NUMBER_PREFIX_TERMS = Terms(
     r"(?:(?:<numbered.goals>|<numbered.deliverables>|<numbered.risks>|<numbered.other>)"
@@ -21,7 +22,6 @@ _NUMBER_PREFIX_TERMS = Terms(
     r"|[a-z]{1,4}[-_.]?\d{1,3}(?:\.\d+)*(?= ?[:.)–—-] ))[ :.)·–—-]*"
 )
 _PERIOD_TERMS = Terms(rf"(?:<numbered.phases>|<numbered.periods>){NUMBER_EXPRESSION}|.* phase:?$")
-_REFERENCE_TERMS = Terms(r"\b<sentences.reference>\b")
 _ATTRIBUTE_TERMS = Terms(r"<sentences.attribute>")
 # A section with subsections on these topics is a chapter, whose subheadings are not entries.
 _CHAPTER_TOPICS = frozenset([Topic.BACKGROUND, Topic.PURPOSE, Topic.SCOPE])
@@ -224,7 +224,7 @@ def _is_line_entry(node: Node) -> bool:
         count_words(node.text) <= _MAX_LINE_ENTRY_WORD_COUNT
         and (bool(node.children) or not node.text.endswith(":"))
         and ". " not in node.text
-        and not _REFERENCE_TERMS.search(node.text)
+        and not REFERENCE_TERMS.search(node.text)
     )
 
 

@@ -43,6 +43,11 @@ def get_content_words(text: str) -> frozenset[str]:
     return frozenset([word.removesuffix("s") for word in _find_words(text) - FUNCTION_WORDS])
 
 
+def load_content_words(key: str) -> frozenset[str]:
+    """Return the vocabulary's words for key in the form that get_content_words gives."""
+    return get_content_words(" ".join(get_words(key)))
+
+
 def _find_words(text: str) -> set[str]:
     tokens = set(fold_text(text).split())
     words = set(filter(str.isalnum, tokens))

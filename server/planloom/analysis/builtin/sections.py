@@ -6,13 +6,12 @@ from functools import cached_property
 from itertools import islice
 from typing import TypeVar
 
-from planloom.analysis.builtin.entries import NUMBER_EXPRESSION
+from planloom.analysis.builtin.entries import NUMBER_EXPRESSION, REFERENCE_TERMS
 from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import count_words, split_sentences
 from planloom.analysis.builtin.topics import Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
-_REFERENCE_TERMS = Terms(r"\b<sentences.reference>\b")
 _PART_TERMS = Terms(
     rf"(?:<numbered.phases>|<numbered.periods>|<numbered.other>){NUMBER_EXPRESSION}"
 )
@@ -161,7 +160,7 @@ def _split_prose(node: Node, is_section: bool = False) -> list[Sentence]:
 def _split_node(node: Node, min_word_count: int = _MIN_SENTENCE_WORD_COUNT) -> list[Sentence]:
     if node.sentences is None:
         texts = split_sentences(node.body if node.subject.is_exact else node.text)
-        node.sentences = [text for text in texts if not _REFERENCE_TERMS.search(text)]
+        node.sentences = [text for text in texts if not REFERENCE_TERMS.search(text)]
     return [Sentence(text, node) for text in node.sentences if count_words(text) >= min_word_count]
 
 

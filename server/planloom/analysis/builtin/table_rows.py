@@ -12,7 +12,10 @@ from planloom.analysis.builtin.layout.tables import Cell, Row
 from planloom.analysis.builtin.phrases import count_words
 from planloom.analysis.builtin.vocabulary import Terms
 
-_NAME_TERMS = Terms(r"\b<columns.names>\b")
+NAME_COLUMN_TERMS = Terms(r"\b<columns.names>\b")
+PHASE_COLUMN_TERMS = Terms(r"\b<columns.phases>\b")
+WORK_COLUMN_TERMS = Terms(r"\b<columns.work>\b")
+
 _ATTRIBUTE_TERMS = Terms(r"#|\b<columns.attributes>\b")
 _HEADER_TERMS = Terms(
     r"#|\b(?:<columns.names>|<columns.attributes>|<columns.goals>|<columns.deliverables>"
@@ -81,7 +84,7 @@ def read_rows(node: Node, column_terms: Terms) -> list[TableRow]:
         for index in range(len(rows[0]))
         if not headers or not _ATTRIBUTE_TERMS.search(headers[index])
     ]
-    for index in (*named, *find_column(headers, _NAME_TERMS), *unnamed):
+    for index in (*named, *find_column(headers, NAME_COLUMN_TERMS), *unnamed):
         item_rows = [row for row in rows if is_item(row[index])]
         filled_count = sum(bool(row[index].blocks) for row in rows) if index in named else len(rows)
         if len(item_rows) > _MIN_ITEM_ROW_RATIO * filled_count:

@@ -43,6 +43,7 @@ class Subject:
 
 
 NO_SUBJECT = Subject()
+SCHEDULE_TOPICS = frozenset([Topic.MILESTONES, Topic.SCHEDULE])
 
 _MAX_UNKNOWN_WORD_COUNT = 3
 _MAX_UNKNOWN_LEAD_IN_WORD_COUNT = 8

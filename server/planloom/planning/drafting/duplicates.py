@@ -4,7 +4,7 @@ from collections import defaultdict
 
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.shortening import find_longest_prefix
-from planloom.planning.drafting.tasks import Task, choose_verb, write_task_title
+from planloom.planning.drafting.tasks import Task, choose_verb, copy_deliverables, write_task_title
 from planloom.planning.drafting.titles import write_instruction
 
 MAX_EXTENDED_TITLE_LENGTH = 85
@@ -18,27 +18,27 @@ def resolve_duplicates(tasks: list[Task], brief: Brief) -> list[Task]:
         title = write_task_title(task, brief)
         tasks_by_title[title.casefold()].append((task, title))
     merged_tasks = set()
-    for namesakes in tasks_by_title.values():
-        if len(namesakes) == 1:
-            task, task.title = namesakes[0]
+    for duplicates in tasks_by_title.values():
+        if len(duplicates) == 1:
+            task, task.title = duplicates[0]
         else:
-            merged_tasks.update(resolve_namesakes(namesakes, brief))
+            merged_tasks.update(resolve_equal_titles(duplicates, brief))
     distinct_tasks = [task for task in tasks if task not in merged_tasks]
     number_equal_titles(distinct_tasks)
     return distinct_tasks
 
 
-def resolve_namesakes(namesakes: list[tuple[Task, str]], brief: Brief) -> list[Task]:
-    """Set the titles of namesakes, and return those that were merged into an earlier one."""
+def resolve_equal_titles(duplicates: list[tuple[Task, str]], brief: Brief) -> list[Task]:
+    """Set the titles of duplicates, and return those that were merged into an earlier one."""
     is_ambiguous = False
-    for task, title in namesakes:
+    for task, title in duplicates:
         task.title = task.title or write_extended_title(task, brief) or title
         # A title that was cut and cannot be lengthened would read as a copy of the others.
         is_ambiguous |= task.title == title and len(task.phrase.text) > MAX_EXTENDED_TITLE_LENGTH
-    is_ambiguous &= len({task.phase_index for task, _ in namesakes}) == 1
+    is_ambiguous &= len({task.phase_index for task, _ in duplicates}) == 1
     first_tasks: dict[tuple[int | None, str], Task] = {}
     merged_tasks = []
-    for task, title in namesakes:
+    for task, title in duplicates:
         task.title = title if is_ambiguous else task.title
         first = first_tasks.setdefault((task.phase_index, task.title.casefold()), task)
         if first is not task:
@@ -48,7 +48,7 @@ def resolve_namesakes(namesakes: list[tuple[Task, str]], brief: Brief) -> list[T
 
 
 def merge_task(task: Task, target: Task) -> None:
-    target.deliverables = list(dict.fromkeys(target.deliverables + task.deliverables))
+    copy_deliverables(task, target)
     target.subtasks = target.subtasks + task.subtasks
     own_texts = [task.source_text] if task.source_text != target.source_text else []
     target.notes = own_texts + target.notes + task.notes

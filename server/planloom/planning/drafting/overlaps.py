@@ -3,7 +3,7 @@
 from collections import defaultdict
 
 from planloom.planning.drafting.brief import Brief
-from planloom.planning.drafting.tasks import Origin, Task
+from planloom.planning.drafting.tasks import Origin, Task, copy_deliverables
 
 
 def merge_overlapping_tasks(tasks: list[Task], brief: Brief) -> list[Task]:
@@ -39,7 +39,7 @@ def find_overlapping_task(task: Task, candidates: list[Task], brief: Brief) -> T
 
 
 def merge_activity(task: Task, target: Task) -> None:
-    target.deliverables = list(dict.fromkeys(target.deliverables + task.deliverables))
+    copy_deliverables(task, target)
     own_steps = [] if task.terms == target.terms else [task]
     target.subtasks = target.subtasks + own_steps + task.subtasks
     if target.phase_index is None:

@@ -3,7 +3,7 @@
 from planloom.planning.drafting.brief import Brief
 from planloom.planning.drafting.matching import TermIndex, measure_containment
 from planloom.planning.drafting.phrases import RULE_FORMS
-from planloom.planning.drafting.tasks import Task
+from planloom.planning.drafting.tasks import Task, copy_deliverables
 
 MIN_NAMED_TERM_RATIO = 0.5
 
@@ -48,6 +48,6 @@ def find_subject(rule: Task, tasks: list[Task], index: TermIndex, brief: Brief) 
 
 
 def fold_task(task: Task, target: Task, steps: list[Task]) -> None:
-    target.deliverables = list(dict.fromkeys(target.deliverables + task.deliverables))
+    copy_deliverables(task, target)
     target.subtasks = target.subtasks + steps
     target.notes = target.notes + task.notes

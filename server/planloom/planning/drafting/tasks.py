@@ -110,6 +110,10 @@ def write_task_title(task: Task, brief: Brief) -> str:
     return write_title(phrase, choose_verb(task, brief), brief)
 
 
+def copy_deliverables(source: Task, target: Task) -> None:
+    target.deliverables = list(dict.fromkeys(target.deliverables + source.deliverables))
+
+
 def get_core(task: Task) -> Task | None:
     """Return the core of the product of which task is a feature, if it is one."""
     whole = task.whole

@@ -11,13 +11,13 @@ from planloom.analysis.builtin.fields.names import (
 )
 from planloom.analysis.builtin.fields.title_evidence import BodyText, TitleCandidate
 from planloom.analysis.builtin.layout.blocks import Block, BodyStyle
+from planloom.analysis.builtin.layout.subjects import DOCUMENT_KIND_TERMS
 from planloom.analysis.builtin.phrases import count_words
 from planloom.analysis.builtin.sections import INTRODUCTORY_TOPICS
 from planloom.analysis.builtin.topics import Topic, classify_heading
 from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.schemas import MAX_TITLE_LENGTH
 
-_KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
 _ACTIVITY_NOUN_TERMS = Terms(r"\w{4,}(?:[cst]ion|cao|ung)")
 _OPENING_TOPICS = INTRODUCTORY_TOPICS | {Topic.GOALS, Topic.SCOPE}
 _MAX_COVER_BLOCK_COUNT = 18
@@ -51,7 +51,7 @@ def _starts_body(block: Block) -> bool:
         max_word_count = MAX_NAME_WORD_COUNT / (2 if block.text.endswith(".") else 1)
         return count_words(block.text) > max_word_count and not block.is_bold
     topics = classify_heading(block.text).exact_topics
-    return not topics.isdisjoint(_OPENING_TOPICS) and not _KIND_TERMS.search(block.text)
+    return not topics.isdisjoint(_OPENING_TOPICS) and not DOCUMENT_KIND_TERMS.search(block.text)
 
 
 def find_cover_names(
@@ -81,8 +81,8 @@ def find_cover_names(
             + _LARGEST_WEIGHT * (block.first.size == title_size > style.size + 0.4)
             + _EMPHASIS_WEIGHT * (block.is_bold or block.text.isupper())
             + _FIRST_LINE_WEIGHT * (index == min(names) < 2)
-            + _KIND_WEIGHT * bool(_KIND_TERMS.search(block.text))
-            + _KIND_WEIGHT * any(_KIND_TERMS.search(other.text) for other in neighbors)
+            + _KIND_WEIGHT * bool(DOCUMENT_KIND_TERMS.search(block.text))
+            + _KIND_WEIGHT * any(DOCUMENT_KIND_TERMS.search(other.text) for other in neighbors)
             - _POSITION_PENALTY * index
             - _SECTION_HEADING_PENALTY * _is_section_heading(blocks, index)
         )

@@ -33,7 +33,7 @@ from planloom.analysis.builtin.sections import (
     select_project_level,
 )
 from planloom.analysis.builtin.table_rows import find_column, get_headers
-from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.topics import SCHEDULE_TOPICS, Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
 _KIND_WEIGHTS = {
@@ -50,7 +50,6 @@ _RULES = EntryRules(frozenset([Topic.DELIVERABLES, Topic.OUTPUTS, Topic.OUTCOMES
 _FEATURE_RULES = EntryRules(
     frozenset([Topic.FEATURES, Topic.SCOPE, Topic.DELIVERABLES]), _COLUMN_TERMS
 )
-_SCHEDULE_TOPICS = frozenset([Topic.MILESTONES, Topic.SCHEDULE])
 _NEUTRAL_TOPICS = (Topic.ACTIVITIES, Topic.PURPOSE, None)
 _HEADER_TERMS = Terms(r"\b(?:<headings.deliverables>|<headings.outputs>)\b")
 _NUMBERED_TERMS = compile_numbered_terms("deliverables")
@@ -64,7 +63,7 @@ def extract_deliverables(sections: Sections, goals: list[Finding]) -> list[Findi
     """Read the stated deliverables, or else the features or the scope that stand in for them."""
     find = sections.find_sections
     stated = select_project_level(find(Topic.DELIVERABLES))
-    unscheduled = [node for node in stated if node.subject.topics.isdisjoint(_SCHEDULE_TOPICS)]
+    unscheduled = [node for node in stated if node.subject.topics.isdisjoint(SCHEDULE_TOPICS)]
     scheduled = [node for node in stated if node not in unscheduled]
     sources: list[Source] = [
         ListSource(7, lambda: _read_numbered(sections, chain(*map(Node.walk_descendants, stated)))),

@@ -3,19 +3,16 @@
 import re
 
 from planloom.analysis.builtin.dates import DATE_EXPRESSION
-from planloom.analysis.builtin.phrases import count_words, get_content_words
+from planloom.analysis.builtin.phrases import count_words, get_content_words, load_content_words
 from planloom.analysis.builtin.topics import classify_heading
-from planloom.analysis.builtin.vocabulary import FUNCTION_WORDS, Terms, fold_text, get_words
+from planloom.analysis.builtin.vocabulary import FUNCTION_WORDS, Terms, fold_text
 
-
-def _load_words(key: str) -> frozenset[str]:
-    return get_content_words(" ".join(get_words(key)))
-
-
-_GENERIC_WORDS = _load_words("titles.generic")
-_PRODUCT_WORDS = _load_words("titles.products")
+_GENERIC_WORDS = load_content_words("titles.generic")
+_PRODUCT_WORDS = load_content_words("titles.products")
 _UNSPECIFIC_WORDS = (
-    _PRODUCT_WORDS | _load_words("titles.modifiers") | _load_words("titles.technologies")
+    _PRODUCT_WORDS
+    | load_content_words("titles.modifiers")
+    | load_content_words("titles.technologies")
 )
 # A number, an ordinal, a version, a course's or a student's code, or a single letter.
 _IDENTIFIER_PATTERN = re.compile(r"[a-z]?\d+[a-z]{0,2}|[a-z]{1,4}\d{3,}[a-z]?|[ivx]{1,3}|\w")

@@ -4,7 +4,12 @@ from planloom.analysis.builtin.entries import NUMBER_EXPRESSION, Entry
 from planloom.analysis.builtin.layout.headings import split_label
 from planloom.analysis.builtin.layout.nodes import NodeKind
 from planloom.analysis.builtin.phrases import count_words, get_content_words, shorten_phrase
-from planloom.analysis.builtin.table_rows import TableRow, find_column, split_cell
+from planloom.analysis.builtin.table_rows import (
+    NAME_COLUMN_TERMS,
+    TableRow,
+    find_column,
+    split_cell,
+)
 from planloom.analysis.builtin.times import TIME_EXPRESSION, TIME_RANGE_EXPRESSION
 from planloom.analysis.builtin.vocabulary import Terms
 
@@ -30,7 +35,6 @@ _STATE_TERMS = Terms(rf"{PHASE_LABEL_EXPRESSION} <phases.states>")
 _NUMBER_ONLY_TERMS = Terms(rf"{PHASE_LABEL_EXPRESSION}(?: \w+)?")
 _SENTENCE_TERMS = Terms(rf"{PHASE_LABEL_EXPRESSION}(?='s | <sentences.auxiliary> )")
 _SUBJECT_TERMS = Terms(r"<sentences.planned> ")
-_DESCRIPTION_COLUMN_TERMS = Terms(r"\b<columns.names>\b")
 _MAX_NAME_WORD_COUNT = 12
 _MAX_TITLE_WORD_COUNT = 6
 
@@ -65,7 +69,7 @@ def remove_times(text: str) -> str:
 def _complete_row_name(name: str, row: TableRow) -> str:
     """Join the number of a phase that has no name of its own with its row's description."""
     if _NUMBER_ONLY_TERMS.fullmatch(name):
-        for index in find_column(row.headers, _DESCRIPTION_COLUMN_TERMS):
+        for index in find_column(row.headers, NAME_COLUMN_TERMS):
             cell = row.cells[index]
             description = remove_times(split_cell(cell)[0].text) if cell.blocks else ""
             if description and description != name:

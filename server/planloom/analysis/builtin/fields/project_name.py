@@ -41,8 +41,8 @@ _MIN_SUBJECT_WORD_COUNT = 3
 _MAX_SUBJECT_LENGTH = 120
 
 
-class _Sign(Enum):
-    """A sign that a capitalized phrase is the project's name."""
+class _Cue(Enum):
+    """Evidence that a capitalized phrase is the project's name."""
 
     NAMING = auto()
     DEFINITION = auto()
@@ -54,15 +54,15 @@ class _Sign(Enum):
     PRODUCT = auto()
 
 
-_SIGN_WEIGHTS = {
-    _Sign.NAMING: 3.0,
-    _Sign.DEFINITION: 1.5,
-    _Sign.PRODUCT_DEFINITION: 1.0,
-    _Sign.APPOSITION: 0.8,
-    _Sign.PREDICATE: 0.8,
-    _Sign.QUOTES: 0.8,
-    _Sign.CAMEL_CASE: 1.0,
-    _Sign.PRODUCT: 1.2,
+_CUE_WEIGHTS = {
+    _Cue.NAMING: 3.0,
+    _Cue.DEFINITION: 1.5,
+    _Cue.PRODUCT_DEFINITION: 1.0,
+    _Cue.APPOSITION: 0.8,
+    _Cue.PREDICATE: 0.8,
+    _Cue.QUOTES: 0.8,
+    _Cue.CAMEL_CASE: 1.0,
+    _Cue.PRODUCT: 1.2,
 }
 _MIN_NAME_WEIGHT = 1.0
 _MENTION_WEIGHT = 3.0
@@ -93,7 +93,7 @@ def find_prose_names(body: BodyText, goals: list[Finding]) -> Iterator[TitleCand
 
 def _find_proper_names(statements: list[Finding], body: BodyText) -> Iterator[TitleCandidate]:
     first_indexes: dict[str, int] = {}
-    signs: defaultdict[str, set[_Sign]] = defaultdict(set)
+    cues: defaultdict[str, set[_Cue]] = defaultdict(set)
     for index, statement in enumerate(statements):
         for match in _PROPER_NAME_PATTERN.finditer(statement.text):
             name = match["quoted"] or match[0].removesuffix("’s").removesuffix(" Inc")
@@ -101,9 +101,9 @@ def _find_proper_names(statements: list[Finding], body: BodyText) -> Iterator[Ti
                 name = name[opener.end() :]
             if get_subject_words(name):
                 first_indexes.setdefault(name, index)
-                signs[name].update(_find_signs(name, match))
+                cues[name].update(_find_cues(name, match))
     for name, index in first_indexes.items():
-        weight = sum(_SIGN_WEIGHTS[sign] for sign in signs[name])
+        weight = sum(_CUE_WEIGHTS[cue] for cue in cues[name])
         if weight >= _MIN_NAME_WEIGHT and not is_generic(name):
             score = (
                 weight
@@ -114,7 +114,7 @@ def _find_proper_names(statements: list[Finding], body: BodyText) -> Iterator[Ti
             yield TitleCandidate(name, statements[index].quote, statements[index].page, score)
 
 
-def _find_signs(name: str, match: re.Match[str]) -> set[_Sign]:
+def _find_cues(name: str, match: re.Match[str]) -> set[_Cue]:
     before = match.string[max(match.start() - _CONTEXT_LENGTH, 0) : match.start()]
     after = match.string[match.end() : match.end() + 3 * _CONTEXT_LENGTH]
     is_apposition = after.startswith(",")
@@ -122,16 +122,16 @@ def _find_signs(name: str, match: re.Match[str]) -> set[_Sign]:
     definition = _DEFINITION_TERMS.match(after) if can_be_defined else None
     defines_product = definition and names_product(definition[0])
     evidence = {
-        _Sign.NAMING: _NAMING_TERMS.search(before),
-        _Sign.DEFINITION: defines_product or (definition and not is_apposition),
-        _Sign.PRODUCT_DEFINITION: defines_product,
-        _Sign.APPOSITION: _APPOSITION_TERMS.search(before),
-        _Sign.PREDICATE: _PREDICATE_TERMS.match(after),
-        _Sign.QUOTES: match["quoted"],
-        _Sign.CAMEL_CASE: CAMEL_CASE_PATTERN.search(name),
-        _Sign.PRODUCT: count_words(name) > 2 and names_product(name),
+        _Cue.NAMING: _NAMING_TERMS.search(before),
+        _Cue.DEFINITION: defines_product or (definition and not is_apposition),
+        _Cue.PRODUCT_DEFINITION: defines_product,
+        _Cue.APPOSITION: _APPOSITION_TERMS.search(before),
+        _Cue.PREDICATE: _PREDICATE_TERMS.match(after),
+        _Cue.QUOTES: match["quoted"],
+        _Cue.CAMEL_CASE: CAMEL_CASE_PATTERN.search(name),
+        _Cue.PRODUCT: count_words(name) > 2 and names_product(name),
     }
-    return {sign for sign, is_present in evidence.items() if is_present}
+    return {cue for cue, is_present in evidence.items() if is_present}
 
 
 def _find_subjects(statements: list[Finding], body: BodyText) -> Iterator[TitleCandidate]:

@@ -5,12 +5,12 @@ from collections.abc import Iterator
 from planloom.analysis.builtin.entries import Entry
 from planloom.analysis.builtin.fields.findings import find_complements
 from planloom.analysis.builtin.fields.phase_names import PHASE_LABEL_EXPRESSION
-from planloom.analysis.builtin.fields.schedule_scores import MIN_PHASE_COUNT, SCHEDULE_TOPICS
+from planloom.analysis.builtin.fields.schedule_scores import MIN_PHASE_COUNT
 from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import split_enumeration
 from planloom.analysis.builtin.sections import Sections, Sentence, get_sentences
 from planloom.analysis.builtin.times import TIME_ONLY_TERMS, TIME_RANGE_EXPRESSION, TIME_TERMS
-from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.topics import SCHEDULE_TOPICS, Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
 _ORDINAL_TERMS = Terms(r"\b<sentences.phase> ")

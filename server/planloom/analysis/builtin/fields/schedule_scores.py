@@ -11,16 +11,15 @@ from planloom.analysis.builtin.fields.phase_names import (
 )
 from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.phrases import count_words, get_content_words, starts_with_verb
-from planloom.analysis.builtin.table_rows import find_column
+from planloom.analysis.builtin.table_rows import PHASE_COLUMN_TERMS, WORK_COLUMN_TERMS, find_column
 from planloom.analysis.builtin.times import TIME_HEADER_TERMS, TIME_TERMS
-from planloom.analysis.builtin.topics import Subject, Topic
+from planloom.analysis.builtin.topics import SCHEDULE_TOPICS, Subject, Topic
 from planloom.analysis.builtin.vocabulary import Terms
 
 MIN_PHASE_COUNT = 2
 MIN_SCORE = 3.0
 # No weaker source is searched once a candidate has this score.
 SUFFICIENT_SCORE = 4.5
-SCHEDULE_TOPICS = frozenset([Topic.MILESTONES, Topic.SCHEDULE])
 
 _WORK_TERMS = Terms(r"\b(?:<phases.early>|<phases.middle>|<phases.late>)|^\w{3,}ing\b")
 _CUE_TERMS = Terms(
@@ -35,8 +34,6 @@ _PHASE_TERMS = Terms(
 )
 _PART_TERMS = Terms(rf"{PHASE_LABEL_EXPRESSION}|<numbered.periods>{PHASE_NUMBER_EXPRESSION}")
 _UNRELATED_TERMS = Terms(r"\b(?:<phases.procurement>|<phases.unrelated>)\b")
-_PHASE_COLUMN_TERMS = Terms(r"\b<columns.phases>\b")
-_WORK_COLUMN_TERMS = Terms(r"\b<columns.work>\b")
 _PERIOD_COLUMN_TERMS = Terms(r"<numbered.periods>\b")
 _UNRELATED_COLUMN_TERMS = Terms(r"\b<columns.records>\b|^<columns.risks>\b")
 _HISTORY_TERMS = Terms(r"\b<lead_ins.history>\b")
@@ -168,14 +165,14 @@ def _score_schedule_heading(subject: Subject, is_plain_list: bool) -> float:
 
 def _score_columns(header: str, headers: list[str], is_dated_section: bool) -> float:
     """A column such as "Version" or "Role" counts against a table that nothing else supports."""
-    if find_column([header], _PHASE_COLUMN_TERMS):
+    if find_column([header], PHASE_COLUMN_TERMS):
         return 3
-    is_work_column = bool(_WORK_COLUMN_TERMS.search(header))
+    is_work_column = bool(WORK_COLUMN_TERMS.search(header))
     if not (is_work_column or is_dated_section) and any(
         map(_UNRELATED_COLUMN_TERMS.search, headers)
     ):
         return -2
-    if any(map(_PHASE_COLUMN_TERMS.search, headers[:3])) or any(
+    if any(map(PHASE_COLUMN_TERMS.search, headers[:3])) or any(
         map(_PERIOD_COLUMN_TERMS.match, headers[:1])
     ):
         return 2

@@ -13,6 +13,9 @@ from planloom.analysis.builtin.layout.headings import split_label
 from planloom.analysis.builtin.layout.nodes import Node
 from planloom.analysis.builtin.layout.tables import Cell, Row
 from planloom.analysis.builtin.table_rows import (
+    NAME_COLUMN_TERMS,
+    PHASE_COLUMN_TERMS,
+    WORK_COLUMN_TERMS,
     TableRow,
     find_column,
     get_headers,
@@ -23,9 +26,9 @@ from planloom.analysis.builtin.times import TIME_ONLY_TERMS
 from planloom.analysis.builtin.vocabulary import Terms
 
 _HEADER_SCORES = (
-    (Terms(r"\b<columns.phases>\b"), 3.0),
-    (Terms(r"\b<columns.work>\b"), 2.0),
-    (Terms(r"\b<columns.names>\b"), 1.5),
+    (PHASE_COLUMN_TERMS, 3.0),
+    (WORK_COLUMN_TERMS, 2.0),
+    (NAME_COLUMN_TERMS, 1.5),
 )
 _ATTRIBUTE_TERMS = Terms(r"\b(?:<columns.attributes>|<columns.remarks>)\b")
 _ATTRIBUTE_SCORE = -2.0

@@ -10,7 +10,6 @@ from planloom.analysis.builtin.fields.schedule_prose import read_prose_schedule
 from planloom.analysis.builtin.fields.schedule_scores import (
     MIN_PHASE_COUNT,
     MIN_SCORE,
-    SCHEDULE_TOPICS,
     SUFFICIENT_SCORE,
     Schedule,
     has_cue,
@@ -19,16 +18,13 @@ from planloom.analysis.builtin.fields.schedule_scores import (
 from planloom.analysis.builtin.fields.schedule_tables import continues_table, read_table_schedule
 from planloom.analysis.builtin.layout.nodes import Node, NodeKind
 from planloom.analysis.builtin.sections import Sections
+from planloom.analysis.builtin.table_rows import PHASE_COLUMN_TERMS
 from planloom.analysis.builtin.times import LEADING_TIME_TERMS, TIME_ONLY_TERMS, TIME_TERMS
-from planloom.analysis.builtin.topics import Topic
+from planloom.analysis.builtin.topics import SCHEDULE_TOPICS, Topic
 from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.schemas import MAX_ITEM_COUNT
 
-_RULES = EntryRules(
-    SCHEDULE_TOPICS,
-    Terms(r"\b<columns.phases>\b"),
-    groups_by_period=False,
-)
+_RULES = EntryRules(SCHEDULE_TOPICS, PHASE_COLUMN_TERMS, groups_by_period=False)
 _SERIES_TERMS = Terms(
     r"(?:(?P<ordinal><numbered.ordinals>) )?(?P<word><numbered.phases>|<numbered.periods>)"
     rf"(?(ordinal)|s?(?P<number>{PHASE_NUMBER_EXPRESSION}))(?: ?[:.,(–—-]|[ ']|$)"

@@ -10,6 +10,7 @@ from planloom.analysis.builtin.layout.nodes import Node
 from planloom.analysis.builtin.phrases import (
     count_words,
     get_content_words,
+    load_content_words,
 )
 from planloom.analysis.builtin.sections import (
     Sections,
@@ -17,7 +18,7 @@ from planloom.analysis.builtin.sections import (
     get_topics,
 )
 from planloom.analysis.builtin.topics import Topic
-from planloom.analysis.builtin.vocabulary import Terms, get_words
+from planloom.analysis.builtin.vocabulary import Terms
 from planloom.analysis.schemas import MAX_SCOPE_LENGTH
 
 MAX_SCOPE_WORD_COUNT = 130
@@ -38,8 +39,8 @@ _OPENING_SENTENCE_COUNT = 6
 _OPENING_WEIGHT = 2.0
 _SCOPE_LEAD_WEIGHT = 2.5
 _ELABORATION_BONUS = 1.0
-_ADMINISTRATIVE_WORDS = get_content_words(" ".join(get_words("words.administration")))
-_PROBLEM_WORDS = get_content_words(" ".join(get_words("scope.problems")))
+_ADMINISTRATIVE_WORDS = load_content_words("words.administration")
+_PROBLEM_WORDS = load_content_words("scope.problems")
 _DIAGRAM_PATTERN = re.compile(r"-->|<--|\| ")
 _DEFINITION_TERMS = Terms(r"(?:\S+ ){1,6}<titles.definition> (?:\S+ ){0,5}<sentences.artifact>\b")
 _DESCRIPTION_TERMS = Terms(r"\b<sentences.description>\b")

@@ -30,7 +30,7 @@ _MAIN_TOPICS = frozenset(
 _SECTION_NUMBER_TERMS = Terms(
     r"<numbered.sections> (?:[\d.]+|[ivx]+|[a-h]|<numbered.words>)\b[ :.–—-]+(?=\w)"
 )
-_DOCUMENT_KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
+DOCUMENT_KIND_TERMS = Terms(r"\b<titles.document_kinds>\b")
 
 
 def assign_subjects(root: Node) -> None:
@@ -70,7 +70,7 @@ def _unclassify_containers(node: Node) -> set[Topic]:
     for child in node.children:
         if child.kind == NodeKind.HEADING:
             topics |= _unclassify_containers(child) | child.subject.exact_topics
-    is_title = node.index < _MAX_TITLE_INDEX and _DOCUMENT_KIND_TERMS.search(node.text)
+    is_title = node.index < _MAX_TITLE_INDEX and DOCUMENT_KIND_TERMS.search(node.text)
     other_topics = (topics if node.index == 0 else topics & _MAIN_TOPICS) - node.subject.topics
     if len(other_topics) >= (1 if is_title else _MIN_CONTAINED_TOPIC_COUNT):
         node.subject = NO_SUBJECT
