@@ -6,7 +6,7 @@ from planloom.planning.drafting.brief import GENERAL_TYPE_NAME, Brief
 from planloom.planning.drafting.catalog import IMPROVEMENT_KIND_NAME, RESEARCH_KIND_NAME
 from planloom.planning.drafting.cleaning import split_name, split_sentences
 from planloom.planning.drafting.phrases import NOUN_FORMS, QUOTED_FORMS, Form, split_list
-from planloom.planning.drafting.tasks import Origin, Task, create_task
+from planloom.planning.drafting.tasks import Origin, Task, copy_deliverables, create_task
 from planloom.planning.drafting.words import join_keys
 
 MAX_SCOPE_TASK_COUNT = 20
@@ -143,7 +143,7 @@ def merge_duplicates(tasks: list[Task], brief: Brief) -> list[Task]:
             namesakes.append(task)
             distinct_tasks.append(task)
         else:
-            first.deliverables = list(dict.fromkeys(first.deliverables + task.deliverables))
+            copy_deliverables(task, first)
     return distinct_tasks
 
 

@@ -20,7 +20,9 @@ def count_rule_calls(analyze_content, elements):
         else:
             profile.disable()
 
-    analyze_content(pdf.build_pdf(pdf.create_title("Riverside Park"), *elements), report_stage)
+    analyze_content(
+        pdf.build_pdf(pdf.create_title("Riverside Park Renewal"), *elements), report_stage
+    )
     return sum(entry.callcount for entry in profile.getstats())
 
 
