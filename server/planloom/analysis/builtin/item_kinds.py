@@ -63,7 +63,7 @@ def classify_item(text: str) -> ItemKind:
 
 
 def names_artifact(text: str) -> bool:
-    """Return whether the noun phrase at the start of text is a thing that can be handed over."""
+    """Return whether the noun phrase at the start of text names an artifact."""
     return bool(_ARTIFACT_TERMS.search(_get_name(text)))
 
 

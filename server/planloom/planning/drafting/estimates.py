@@ -21,7 +21,7 @@ DAYS_PER_SECTION_RATIO = 0.1
 MAX_SECTION_COUNT = 8
 
 DIGIT_PATTERN = re.compile(r"\d")
-# A count of things, which excludes years, prices, percentages, durations and versions.
+# A count of items, which excludes years, prices, percentages, durations and versions.
 QUANTITY_PATTERN = re.compile(
     r"(?:^|(?<=[a-z] ))(?!19\d\d|20\d\d)(?:\d+[-–])?(\d{1,3}(?:,\d{3})+|\d{2,6})"
     r"(?:-page\b| (?!(?:second|minute|hour|day|week|month|year|percent|ms)s?\b)[a-zà-ÿ]{3})"

@@ -112,6 +112,6 @@ def score_phase(task: Task, phase: StatedPhase) -> float:
             task.kind.stage > phase.stage and phase.task.is_classified and bool(task.phrase.verb)
         )
         return score - (LATER_WORK_PENALTY if is_later_work else OTHER_STAGE_PENALTY)
-    # A phase that lists several things names a task that is only one of them.
+    # A phase that lists several items names a task that is only one of them.
     is_listed = measure_containment(task.terms, phase.task.terms) >= MIN_LISTED_TERM_RATIO
     return max(score, MIN_NAME_SCORE) if is_listed else score

@@ -121,7 +121,7 @@ def find_action_verb(phrase: Phrase, language: Language) -> str:
 
 
 def names_result(phrase: Phrase, language: Language) -> bool:
-    """Return whether phrase is an instruction whose complement is the thing that it makes."""
+    """Return whether phrase is an instruction whose complement is the artifact that it makes."""
     grammar = language.grammar
     return (
         phrase.form is Form.IMPERATIVE

@@ -191,7 +191,7 @@ class WorkItemRouter:
 
 
 def names_own_work(item: Task, brief: Brief) -> bool:
-    """Return whether item is a feature or a thing to make, even where criteria are listed."""
+    """Return whether item is a feature or an artifact, even where criteria are listed."""
     is_made = item.is_named_by_head and names_result(item.phrase, brief.language)
     return is_made or item.phrase.form is Form.CAPABILITY
 

@@ -260,7 +260,7 @@ def test_deliverables_are_read_from_prose(summarize_elements, heading, text, exp
     assert get_texts(summary.deliverables) == expected
 
 
-def test_goal_that_creates_a_thing_gives_a_deliverable(summarize_elements):
+def test_goal_that_creates_an_artifact_gives_a_deliverable(summarize_elements):
     summary = summarize_elements(
         create_heading("Goals"), create_list(["Build a booking website", "Reduce litter"])
     )

@@ -77,7 +77,7 @@ def test_general_criteria_share_one_task(draft_by_title):
     assert set(texts).isdisjoint(drafts)
 
 
-def test_thing_to_make_among_the_criteria_stays_a_task(draft_by_title):
+def test_artifact_among_the_criteria_stays_a_task(draft_by_title):
     drafts = draft_by_title(
         deliverables=["Booking API"], work_items=[(CRITERIA, "Provide staff training")]
     )

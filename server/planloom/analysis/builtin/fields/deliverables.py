@@ -140,7 +140,7 @@ def _convert_entries(entries: list[Entry]) -> list[Finding]:
 
 
 def _is_group(entry: Entry) -> bool:
-    """Return whether entry, such as "Back end", only groups the things that are handed over."""
+    """Return whether entry, such as "Back end", only groups the artifacts that are handed over."""
     members = _collect_members(entry)
     if len(members) < 2 or entry.description:
         return False

@@ -52,12 +52,12 @@ def read_described_features(sections: list[Node]) -> list[Finding]:
 
 
 def read_stated(sentences: list[Sentence]) -> list[Finding]:
-    """Return the things in sentences such as "The deliverables are a map and a report"."""
+    """Return the artifacts in sentences such as "The deliverables are a map and a report"."""
     return convert_sentences(find_complements(sentences, _STATED_TERMS), splits_phrases=True)
 
 
 def read_promised(sentences: list[Sentence]) -> list[Finding]:
-    """Return the things that sentences such as "We will build a dashboard" promise."""
+    """Return the artifacts that sentences such as "We will build a dashboard" promise."""
     findings = []
     for sentence in sentences:
         if complements := find_complements([sentence], _CUE_TERMS):
@@ -73,7 +73,7 @@ def read_promised(sentences: list[Sentence]) -> list[Finding]:
 
 
 def _split_artifacts(phrase: Sentence) -> list[Finding]:
-    """Return the members of phrase if each is a thing, and otherwise phrase whole."""
+    """Return the members of phrase if each is an artifact, and otherwise phrase whole."""
     members = convert_sentences([phrase], splits_phrases=True)
     is_list = all(names_artifact(member.text) for member in members)
     return members if is_list else convert_sentences([phrase])

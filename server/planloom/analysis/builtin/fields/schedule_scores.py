@@ -87,7 +87,7 @@ def collect_evidence(schedule: Schedule) -> dict[str, float]:
     periods = 1.5 * measure_majority(lambda entry: _PART_TERMS.match(entry.name))
     names = sorted([max(heading, 0), max(column, 0), max(numbering, periods)])
     return {
-        # A heading, a column header and numbering each say the same thing.
+        # A heading, a column header and numbering are redundant evidence.
         "named as phases": names[2] + (names[0] + names[1]) / 3,
         "named as something else": (min(heading, 0) + min(column, 0)) * (1 - numbering / 3),
         "times": 2 * times,
